@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import * as field from './fields';
+import { byId, nothing, type RouteTable, signInAttempt, signInRequest } from './routeSpec';
+
+const rowNotes = z.array(z.object({ row: z.int(), employeeId: z.string().optional(), message: z.string() }));
+const applied = z.object({ id: field.id, count: z.int(), totalMinor: field.minor });
+
+export const employerRoutes = {
+  'POST /admin/api/auth/request': {
+    summary: 'E-mail an administrator a sign-in code',
+    access: 'public',
+    body: signInRequest,
+    reply: nothing,
+  },
+  'POST /admin/api/auth/verify': {
+    summary: "Trade a code for an administrator's token",
+    access: 'public',
+    body: signInAttempt,
+    reply: z.object({ token: z.string() }),
+  },
+  'POST /admin/api/imports': {
+    summary: 'Review a roster or payroll file, sent as application/octet-stream. Nothing is applied',
+    access: 'administrator',
+    query: z.object({ kind: z.enum(['roster', 'payroll']), payDate: field.calendarDate.optional() }),
+    reply: applied.extend({ problems: rowNotes, skipped: rowNotes }),
+  },
+  'POST /admin/api/imports/{id}/commit': {
+    summary: 'Apply a reviewed file, whole or not at all',
+    access: 'administrator',
+    keyed: true,
+    params: byId,
+    body: z.object({ allowDuplicate: z.boolean().optional() }),
+    reply: applied,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { readEmail } from '../identifiers';
+import { MAX_LENGTH } from '../limits';
+import { MAX_AMOUNT_MINOR } from '../money';
+
+export const id = z.guid().toLowerCase();
+export const instant = z.iso.datetime();
+export const calendarDate = z.iso.date().refine((date) => date >= '1900', 'Must be in 1900 or later');
+export const currencyCode = z.string().regex(/^[A-Z]{3}$/, 'Must be an ISO 4217 code');
+export const regionCode = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{2}$/, 'Must be a two-letter code');
+export const rate = z.string().regex(/^\d+\.\d{8}$/);
+export const minor = z.int().nonnegative();
+export const positiveMinor = z.int().positive().max(Number(MAX_AMOUNT_MINOR));
+export const language = z.enum(['en', 'es']);
+export const billCategory = z.enum(['gas', 'electric', 'water', 'cable']);
+export const transactionStatus = z.enum(['pending', 'completed', 'failed', 'reversed']);
+export const transactionType = z.enum([
+  'payroll',
+  'card',
+  'p2p_out',
+  'p2p_in',
+  'xborder',
+  'fx',
+  'bill',
+  'internal',
+]);
+export const requestStatus = z.enum(['open', 'paid', 'declined', 'cancelled', 'expired']);
+export const kycStatus = z.enum(['pending', 'verified', 'rejected']);
+
+/** Trimmed text that PostgreSQL can store: no NUL and no half of a surrogate pair. */
+export function optionalText(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine((value) => !/[\0\p{Surrogate}]/u.test(value), 'Holds a character that is not text');
+}
+
+export function text(maxLength: number): z.ZodString {
+  return optionalText(maxLength).min(1, 'Must not be empty');
+}
+
+export const email = text(MAX_LENGTH.email)
+  .toLowerCase()
+  .refine(
+    (value) => value.length <= MAX_LENGTH.email && readEmail(value) !== undefined,
+    'Must be an e-mail address',
+  );
+
+export const idempotencyKey = z.string().regex(/^[\x20-\x7e]{1,200}$/, 'Must be 1 to 200 ASCII characters');
+
+export function listOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodOptional<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().optional() });
+}
+
+export type Language = z.infer<typeof language>;
+export type BillCategory = z.infer<typeof billCategory>;
+export type TransactionStatus = z.infer<typeof transactionStatus>;
+export type TransactionType = z.infer<typeof transactionType>;
+export type KycStatus = z.infer<typeof kycStatus>;

@@ -1,0 +1,47 @@
+/** An address as it is stored and compared, or undefined if the text is not one. */
+export function readEmail(text: string): string | undefined {
+  const email = text.trim().toLowerCase();
+  return /^[^\s@,;:<>()[\]"\\]+@[^\s@,;:<>()[\]"\\.]+(?:\.[^\s@,;:<>()[\]"\\.]+)+$/.test(email)
+    ? email
+    : undefined;
+}
+
+/** Employee IDs are compared without case, outer spaces or leading zeros, which spreadsheets drop. */
+export function employeeKey(employeeId: string): string {
+  return employeeId
+    .trim()
+    .toUpperCase()
+    .replace(/^0+(?=.)/, '');
+}
+
+/** Drops spaces and dashes of every kind. Leading zeros stay. */
+export function cleanAccountNumber(text: string): string {
+  return text.replace(/[\s\u00ad\u200b-\u200f\u2010-\u2015\u202a-\u202e\u2212-]/g, '').toUpperCase();
+}
+
+export function fitsAccountPattern(accountNumber: string, accountPattern: string): boolean {
+  return new RegExp(`^(?:${accountPattern})$`).test(accountNumber);
+}
+
+/** A short form of a transaction's id to read out or copy, such as `7K4Q-92MD`, from the id's last 40 bits. */
+export function shortReference(transactionId: string): string {
+  const crockfordDigits = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+  const digits = parseInt(transactionId.slice(-10), 16)
+    .toString(32)
+    .padStart(8, '0')
+    .replace(/./g, (digit) => crockfordDigits.charAt(parseInt(digit, 32)));
+  return `${digits.slice(0, 4)}-${digits.slice(4)}`;
+}
+
+/** "Peña, José" and "José Peña" both give "José P.". */
+export function maskName(fullName: string): string {
+  const [beforeComma = '', afterComma = ''] = fullName.split(',');
+  const words = (text: string): string[] => text.split(/\s+/).filter(Boolean);
+  const [given = '', ...rest] = words(afterComma.trim() ? afterComma : beforeComma);
+  const family = afterComma.trim() ? words(beforeComma)[0] : rest.at(-1);
+  return family ? `${given} ${[...family][0]}.` : given;
+}
+
+export function maskEmail(email: string): string {
+  return `${[...email][0]}•••${email.slice(email.lastIndexOf('@'))}`;
+}

@@ -1,0 +1,65 @@
+import * as contract from '@wallet/core/contract';
+import { z } from 'zod';
+
+const reference = contract.text(128);
+
+export const payoutState = z.object({
+  reference,
+  status: z.enum(['pending', 'completed', 'rejected', 'returned', 'cancelled']),
+  /** Why it was rejected or returned: `ACCOUNT_NOT_FOUND`, `AMOUNT_REFUSED`, or a code of the network's own. */
+  reason: contract.text(64).optional(),
+});
+
+export const payoutOrder = z.object({
+  reference,
+  amountMinor: contract.positiveMinor,
+  currency: contract.currencyCode,
+  destination: z.union([
+    z.object({ billerId: reference, accountNumber: reference }),
+    z.object({ partnerUserRef: reference }),
+  ]),
+});
+
+export const partnerUser = z.object({ partnerUserRef: reference, name: contract.text(200) });
+
+export const issuedCard = z.object({ issuerRef: reference, last4: z.string().regex(/^\d{4}$/) });
+
+export const purchaseQuestion = z.object({
+  reference,
+  issuerRef: reference,
+  amountMinor: contract.positiveMinor,
+  merchant: contract.text(200),
+});
+
+export const purchaseAnswer = z.object({
+  approved: z.boolean(),
+  reason: z.enum(['UNKNOWN_CARD', 'FROZEN', 'CLOSED', 'INSUFFICIENT_FUNDS']).optional(),
+});
+
+export const purchaseEvent = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('settle'), reference, amountMinor: contract.positiveMinor }),
+  z.object({ type: z.literal('void'), reference }),
+  /** `refundId` is the same each time that one refund is sent. */
+  z.object({
+    type: z.literal('refund'),
+    reference,
+    refundId: reference,
+    amountMinor: contract.positiveMinor,
+  }),
+]);
+
+/** Where providers call the server. Each call is a POST signed as Standard Webhooks describes. */
+export const HOOK_PATHS = {
+  billers: '/hooks/billers',
+  partner: '/hooks/partner',
+  purchaseQuestion: '/hooks/issuer/authorizations',
+  purchaseEvent: '/hooks/issuer/events',
+} as const;
+
+export type PayoutState = z.infer<typeof payoutState>;
+export type PayoutOrder = z.infer<typeof payoutOrder>;
+export type PartnerUser = z.infer<typeof partnerUser>;
+export type IssuedCard = z.infer<typeof issuedCard>;
+export type PurchaseQuestion = z.infer<typeof purchaseQuestion>;
+export type PurchaseAnswer = z.infer<typeof purchaseAnswer>;
+export type PurchaseEvent = z.infer<typeof purchaseEvent>;

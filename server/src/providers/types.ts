@@ -1,0 +1,76 @@
+import type { AmountDue, Biller } from '@wallet/core/contract';
+import type { IssuedCard, PartnerUser, PayoutOrder, PayoutState } from './protocol';
+
+/** A timeout, an error status or a reply that does not fit the protocol. It says nothing about the outcome. */
+export class ProviderError extends Error {}
+
+export interface ProviderAccess {
+  url: string;
+  /** Sent as a bearer token. */
+  apiKey: string;
+}
+
+export interface NotifyingProviderAccess extends ProviderAccess {
+  /** The Standard Webhooks secret that signs the provider's calls to the server. */
+  signingSecret: string;
+}
+
+export interface ProviderSettings {
+  rates: ProviderAccess;
+  billers: NotifyingProviderAccess;
+  partner: NotifyingProviderAccess;
+  issuer: NotifyingProviderAccess;
+}
+
+export interface RateFeed {
+  stampedAt: Date;
+  /** Each rate exactly as the feed wrote it, unchecked. The base is there too, as "1". */
+  perBase: Record<string, string>;
+}
+
+export interface RateSource {
+  fetchRates(): Promise<RateFeed>;
+}
+
+export interface PayoutNetwork {
+  /** Safe to repeat: a known reference gives its present state and pays nothing more. */
+  submit(order: PayoutOrder): Promise<PayoutState>;
+  /** Undefined if the network has never seen the reference. */
+  poll(reference: string): Promise<PayoutState | undefined>;
+  /** Cancels a pending or unseen reference for good; any other gives its present state. */
+  cancel(reference: string): Promise<PayoutState>;
+}
+
+export interface BillerNetwork extends PayoutNetwork {
+  catalog(): Promise<Biller[]>;
+  /** Undefined if the network does not know. */
+  amountDue(billerId: string, accountNumber: string): Promise<AmountDue | undefined>;
+}
+
+export interface PartnerWallet extends PayoutNetwork {
+  findUser(phone: string): Promise<PartnerUser | undefined>;
+}
+
+export interface CardIssuer {
+  /** Safe to repeat: one holder has one card. */
+  linkCard(holderId: string): Promise<IssuedCard>;
+  revealNumber(issuerRef: string): Promise<string>;
+}
+
+export interface Providers {
+  rates: RateSource;
+  billers: BillerNetwork;
+  partner: PartnerWallet;
+  issuer: CardIssuer;
+  close(): Promise<void>;
+}
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}

@@ -48,6 +48,15 @@ export const purchaseEvent = z.discriminatedUnion('type', [
   }),
 ]);
 
+export const dueQuestion = z.object({ billerId: reference, accountNumber: reference });
+
+/** The `code` of a 404 that means "there is no such thing", as opposed to a wrong address or a proxy's page. */
+export const UNKNOWN = {
+  reference: 'UNKNOWN_REFERENCE',
+  account: 'UNKNOWN_ACCOUNT',
+  user: 'UNKNOWN_USER',
+} as const;
+
 /** Where providers call the server. Each call is a POST signed as Standard Webhooks describes. */
 export const HOOK_PATHS = {
   billers: '/hooks/billers',

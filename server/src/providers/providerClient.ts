@@ -1,0 +1,105 @@
+import { Pool } from 'undici';
+import type { z } from 'zod';
+import { type ProviderAccess, ProviderError } from './types';
+
+/** For calls that someone is waiting on while typing. */
+export const QUICK_TIMEOUT_MS = 2_000;
+const USUAL_TIMEOUT_MS = 5_000;
+const MAX_REPLY_BYTES = 8 * 1024 * 1024;
+
+interface Call<Reply> {
+  /** Names the call in errors, which never quote an address, a request or a reply. */
+  purpose: string;
+  method: 'GET' | 'POST';
+  /** Added to the provider's address. Without it, that address is called as it is. */
+  path?: string;
+  body?: object;
+  reply: z.ZodType<Reply>;
+  /** The reference that the reply must repeat. */
+  reference?: string;
+  timeoutMs?: number;
+  readJson?: (text: string) => unknown;
+}
+
+interface RawReply {
+  status: number;
+  text: string;
+}
+
+/** JSON over kept-alive connections to one provider. Every failure is a `ProviderError`. */
+export class ProviderClient {
+  private readonly address: URL;
+  private readonly pool: Pool;
+
+  constructor(
+    private readonly name: string,
+    private readonly access: ProviderAccess,
+  ) {
+    this.address = new URL(access.url);
+    // No cap on connections: undici does not time a request out while it waits in the pool's queue.
+    this.pool = new Pool(this.address.origin, {
+      maxResponseSize: MAX_REPLY_BYTES,
+      connectTimeout: QUICK_TIMEOUT_MS,
+    });
+  }
+
+  async ask<Reply>(call: Call<Reply>): Promise<Reply> {
+    return this.accept(call, await this.exchange(call));
+  }
+
+  /** Undefined only for a 404 whose body fits `unknownReply`. */
+  async find<Reply>(call: Call<Reply>, unknownReply: z.ZodType): Promise<Reply | undefined> {
+    const raw = await this.exchange(call);
+    if (raw.status !== 404) return this.accept(call, raw);
+    this.read({ ...call, reply: unknownReply }, raw);
+    return undefined;
+  }
+
+  close(): Promise<void> {
+    return this.pool.destroy();
+  }
+
+  private async exchange(call: Call<unknown>): Promise<RawReply> {
+    const { pathname, search } = this.address;
+    const signal = AbortSignal.timeout(call.timeoutMs ?? USUAL_TIMEOUT_MS);
+    try {
+      const { statusCode, body } = await this.pool.request({
+        method: call.method,
+        path: (call.path ? pathname.replace(/\/$/, '') + call.path : pathname) + search,
+        headers: {
+          accept: 'application/json',
+          authorization: `Bearer ${this.access.apiKey}`,
+          ...(call.body && { 'content-type': 'application/json' }),
+        },
+        body: call.body && JSON.stringify(call.body),
+        signal,
+      });
+      return { status: statusCode, text: await body.text() };
+    } catch (error) {
+      const { code = 'unknown cause' } = error as { code?: string };
+      throw this.failure(call, signal.aborted ? 'timed out' : `got no whole reply (${code})`);
+    }
+  }
+
+  private accept<Reply>(call: Call<Reply>, raw: RawReply): Reply {
+    if (raw.status < 200 || raw.status > 299) throw this.failure(call, `got status ${raw.status}`);
+    return this.read(call, raw);
+  }
+
+  private read<Reply>(call: Call<Reply>, { status, text }: RawReply): Reply {
+    let reply: Reply;
+    try {
+      reply = call.reply.parse((call.readJson ?? JSON.parse)(text));
+    } catch {
+      throw this.failure(call, `got status ${status} with a reply that does not fit the protocol`);
+    }
+    if (call.reference !== undefined && (reply as { reference?: string }).reference !== call.reference) {
+      throw this.failure(call, 'got a reply about another reference');
+    }
+    return reply;
+  }
+
+  private failure({ purpose }: Call<unknown>, problem: string): ProviderError {
+    return new ProviderError(`${this.name}: ${purpose} ${problem}`);
+  }
+}

@@ -1,0 +1,93 @@
+import { text } from '@wallet/core/contract';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { dueQuestion, payoutOrder, UNKNOWN } from '../../../server/src/providers/protocol';
+import { CATALOG } from './catalog';
+import { partnerUserWith } from './partnerUsers';
+import type { Network, Payments } from './payments';
+import { Refusal, unavailable } from './refusal';
+import { SANDBOX_SECRETS } from './secrets';
+import type { World } from './world';
+
+export interface ByReference {
+  Params: { reference: string };
+}
+
+const userQuestion = z.object({ phone: text(40) });
+const cardRequest = z.object({ holderId: text(100) });
+const mail = z.object({ to: z.string(), subject: z.string(), text: z.string() });
+
+function known<Thing>(thing: Thing | undefined, code: string, fields?: object): Thing {
+  if (thing === undefined) throw new Refusal(404, code, 'Not known here', fields);
+  return thing;
+}
+
+function addPayoutRoutes(routes: FastifyInstance, network: Network, payments: Payments): void {
+  routes.addHook('onRequest', (_request, _reply, next) => {
+    next(payments.behaviours[network].get().outcome === 'down' ? unavailable() : undefined);
+  });
+  routes.post('/payouts', (request, reply) => {
+    const state = payments.submit(network, payoutOrder.parse(request.body));
+    if (state) return state;
+    reply.hijack();
+    request.socket.destroy();
+    return undefined;
+  });
+  routes.get<ByReference>('/payouts/:reference', ({ params: { reference } }) =>
+    known(payments.poll(network, reference), UNKNOWN.reference, { reference }),
+  );
+  routes.post<ByReference>('/payouts/:reference/cancel', ({ params }) =>
+    payments.cancel(network, params.reference),
+  );
+}
+
+/** The calls that the wallet's server makes, as docs/platform/providers.md describes them. */
+export function addProviderRoutes(server: FastifyInstance, world: World): void {
+  function provider(prefix: string, apiKey: string, addRoutes: (routes: FastifyInstance) => void): void {
+    server.register(
+      (routes, _options, done) => {
+        routes.addHook('onRequest', ({ headers }, _reply, next) => {
+          const allowed = headers.authorization === `Bearer ${apiKey}`;
+          next(allowed ? undefined : new Refusal(401, 'UNAUTHORIZED', 'The API key is wrong'));
+        });
+        addRoutes(routes);
+        done();
+      },
+      { prefix },
+    );
+  }
+
+  provider('/rates', SANDBOX_SECRETS.ratesApiKey, (routes) => {
+    routes.get('/', (_request, reply) => reply.type('application/json').send(world.rates.feed()));
+  });
+
+  provider('/billers', SANDBOX_SECRETS.billersApiKey, (routes) => {
+    addPayoutRoutes(routes, 'billers', world.payments);
+    routes.get('/catalog', () => ({ items: CATALOG }));
+    routes.post('/amount-due', ({ body }) => {
+      const { billerId, accountNumber } = dueQuestion.parse(body);
+      return known(world.statements.amountDue(billerId, accountNumber), UNKNOWN.account);
+    });
+  });
+
+  provider('/partner', SANDBOX_SECRETS.partnerApiKey, (routes) => {
+    addPayoutRoutes(routes, 'partner', world.payments);
+    routes.post('/users/lookup', ({ body }) =>
+      known(partnerUserWith(userQuestion.parse(body).phone), UNKNOWN.user),
+    );
+  });
+
+  provider('/issuer', SANDBOX_SECRETS.issuerApiKey, (routes) => {
+    routes.post('/cards', ({ body }) => world.cards.link(cardRequest.parse(body).holderId));
+    routes.post<ByReference>('/cards/:reference/number', ({ params }) => ({
+      number: world.cards.reveal(params.reference),
+    }));
+  });
+
+  provider('/mail', SANDBOX_SECRETS.mailApiKey, (routes) => {
+    routes.post('/', ({ body }) => {
+      world.mailbox.receive(mail.parse(body));
+      return {};
+    });
+  });
+}

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import type { Clock } from '../../../server/src/clock';
+import { ProviderClient } from '../../../server/src/providers/providerClient';
+import type { Mailer, ProviderSettings } from '../../../server/src/providers/types';
+import { SANDBOX_SECRETS } from './secrets';
+import { standInServer } from './standInServer';
+import { openWorld } from './world';
+
+export interface StandIn {
+  url: string;
+  /** Real time plus the saved offset. */
+  clock: Clock;
+  providers: ProviderSettings;
+  mailer: Mailer;
+  /** Where notices and the issuer's questions go. After a failure, the next address is used. */
+  notifyAt(serverUrls: string[]): void;
+  close(): Promise<void>;
+}
+
+const anyObject = z.object({});
+
+function providersAt(url: string): ProviderSettings {
+  const notifying = (name: 'billers' | 'partner' | 'issuer'): ProviderSettings['billers'] => ({
+    url: `${url}/${name}`,
+    apiKey: SANDBOX_SECRETS[`${name}ApiKey`],
+    signingSecret: SANDBOX_SECRETS[`${name}SigningSecret`],
+  });
+  return {
+    rates: { url: `${url}/rates`, apiKey: SANDBOX_SECRETS.ratesApiKey },
+    billers: notifying('billers'),
+    partner: notifying('partner'),
+    issuer: notifying('issuer'),
+  };
+}
+
+/** Plays the rate source, biller network, partner wallet, card issuer and mailbox, on loopback. */
+export async function startStandIn({
+  port,
+  stateDir,
+}: {
+  port: number;
+  stateDir?: string;
+}): Promise<StandIn> {
+  const world = openWorld(stateDir);
+  const server = standInServer(world);
+  const url = await server.listen({ host: '127.0.0.1', port }).catch(async (error: unknown) => {
+    await world.close();
+    throw error;
+  });
+  await world.resume();
+  const mailClient = new ProviderClient('Mailbox', {
+    url: `${url}/mail`,
+    apiKey: SANDBOX_SECRETS.mailApiKey,
+  });
+  return {
+    url,
+    clock: world.clock,
+    providers: providersAt(url),
+    mailer: {
+      async send(mail) {
+        await mailClient.ask({ purpose: 'sending mail', method: 'POST', body: mail, reply: anyObject });
+      },
+    },
+    notifyAt: (serverUrls) => world.notifier.aimAt(serverUrls),
+    async close() {
+      await mailClient.close();
+      await server.close();
+      await world.close();
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { type AmountDue, type Biller, calendarDate, minor } from '@wallet/core/contract';
+import { cleanAccountNumber, fitsAccountPattern } from '@wallet/core/identifiers';
+import { z } from 'zod';
+import { type Clock, DAY_MS } from '../../../server/src/clock';
+import { dueQuestion } from '../../../server/src/providers/protocol';
+import { billerWithId } from './catalog';
+import { found, Refusal } from './refusal';
+import { scatter } from './scatter';
+import type { Store, Table } from './store';
+
+export const dueChange = dueQuestion.extend({
+  amountMinor: minor.nullable(),
+  dueDate: calendarDate.optional(),
+});
+
+/** One bill to one account. A null amount is one that the network does not know. */
+interface Statement {
+  id: string;
+  amountMinor: number | null;
+  dueDate?: string;
+}
+
+const CYCLE_DAYS = 30;
+
+function usualAmountMinor(biller: Biller, accountNumber: string, statementId: string): number | null {
+  if (biller.partial && accountNumber.endsWith('99')) return null;
+  if (biller.partial && accountNumber.endsWith('88')) return 0;
+  return biller.currency === 'MXN'
+    ? (150 + scatter(statementId, 750)) * 100
+    : 2_500 + scatter(statementId, 12_500);
+}
+
+/** What each biller account owes: a new bill every 30 days, less what has been paid toward it. */
+export class Statements {
+  private readonly setByControl: Table<Statement>;
+  private readonly paidMinor = new Map<string, bigint>();
+
+  constructor(
+    store: Store,
+    private readonly clock: Clock,
+  ) {
+    this.setByControl = store.table('statements');
+  }
+
+  set({ billerId, accountNumber: typedNumber, ...statement }: z.infer<typeof dueChange>): void {
+    const biller = found(billerWithId(billerId), 'biller');
+    const accountNumber = cleanAccountNumber(typedNumber);
+    if (!fitsAccountPattern(accountNumber, biller.accountPattern)) {
+      throw new Refusal(
+        400,
+        'VALIDATION',
+        `Account numbers at ${biller.name} look like ${biller.accountExample}`,
+      );
+    }
+    this.setByControl.save(`${billerId} ${accountNumber}`, { id: randomUUID(), ...statement });
+  }
+
+  current(biller: Biller, accountNumber: string): Statement {
+    const account = `${biller.id} ${accountNumber}`;
+    const controlled = this.setByControl.rows.get(account);
+    if (controlled) return controlled;
+    const today = Math.floor(this.clock.now().getTime() / DAY_MS);
+    const dueDay = today + CYCLE_DAYS - ((today + scatter(account, CYCLE_DAYS)) % CYCLE_DAYS);
+    const dueDate = new Date(dueDay * DAY_MS).toISOString().slice(0, 10);
+    const id = `${account} ${dueDate}`;
+    return { id, dueDate, amountMinor: usualAmountMinor(biller, accountNumber, id) };
+  }
+
+  amountDue(billerId: string, accountNumber: string): AmountDue | undefined {
+    const biller = billerWithId(billerId);
+    if (!biller || !fitsAccountPattern(accountNumber, biller.accountPattern)) return undefined;
+    const { id, amountMinor, dueDate } = this.current(biller, accountNumber);
+    if (amountMinor === null) return undefined;
+    const leftMinor = BigInt(amountMinor) - (this.paidMinor.get(id) ?? 0n);
+    const { currency } = biller;
+    return leftMinor > 0n
+      ? { amountMinor: Number(leftMinor), currency, dueDate }
+      : { amountMinor: 0, currency };
+  }
+
+  addPaid(statementId: string, amountMinor: bigint): void {
+    this.paidMinor.set(statementId, (this.paidMinor.get(statementId) ?? 0n) + amountMinor);
+  }
+}

@@ -25,13 +25,13 @@ const SIGNERS: Record<Hook, Webhook> = {
 
 /** Makes the providers' signed calls to the wallet's servers. */
 export class Notifier {
+  serverUrls: readonly string[] = [];
   private readonly agent = new Agent({
     connections: 128,
     headersTimeout: REPLY_TIMEOUT_MS,
     bodyTimeout: REPLY_TIMEOUT_MS,
   });
   private readonly undelivered: Table<Notice>;
-  private serverUrls: string[] = [];
   /** Moves on after a failure, so calls stay with a server for as long as it answers. */
   private serverIndex = 0;
 

@@ -1,6 +1,7 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import { addConsoleRoutes } from './console/consoleRoutes';
 import { addControlRoutes } from './controlRoutes';
 import { addProviderRoutes } from './providerRoutes';
 import { Refusal } from './refusal';
@@ -38,5 +39,6 @@ export function standInServer(world: World): FastifyInstance {
 
   addProviderRoutes(server, world);
   addControlRoutes(server, world);
+  addConsoleRoutes(server, world);
   return server;
 }

@@ -1,0 +1,46 @@
+import type { ExpoConfig } from 'expo/config';
+
+const PAGE_COLOR = '#050816';
+const APP_ID = 'com.payrollwallet.app';
+
+// Expo applies the base URL to native asset paths too, so only a web export gets it.
+const exportsWeb = process.argv.some((argument) => /^(--platform=)?web$/.test(argument));
+
+const config: ExpoConfig = {
+  name: 'Payroll Wallet',
+  slug: 'payroll-wallet',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: PAGE_COLOR,
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: PAGE_COLOR },
+    blockedPermissions: [
+      'android.permission.WRITE_CONTACTS',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.VIBRATE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icon.png', themeColor: PAGE_COLOR },
+  locales: { es: './src/locales/es/permissions.json' },
+  experiments: exportsWeb ? { baseUrl: '/app' } : {},
+  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-font',
+    'expo-secure-store',
+    'expo-status-bar',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: PAGE_COLOR }],
+    ['expo-contacts', { contactsPermission: 'Pick a person to pay. Your contacts stay on this phone.' }],
+    ['expo-local-authentication', { faceIDPermission: 'Unlock your wallet with Face ID.' }],
+  ],
+};
+
+export default config;

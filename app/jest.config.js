@@ -1,0 +1,12 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/src'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  // uuid is published as ES modules only.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(uuid|')),
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

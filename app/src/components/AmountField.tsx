@@ -1,0 +1,91 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useWording } from '../hooks/resources';
+import { colors, fonts, MAX_TEXT_SCALE, radius, space } from '../theme';
+import { AppText } from './AppText';
+import { FieldError, inputBorder } from './Field';
+
+const LONG_TEXT = 12;
+
+interface AmountFieldProps {
+  /** For screen readers; put the visible label in the card or `Field` around it. */
+  label: string;
+  currency: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  error?: string;
+  disabled?: boolean;
+  autoFocus?: boolean;
+  /** The value is being worked out. */
+  pending?: boolean;
+}
+
+/** Takes an amount as text. Read it with `useTypedAmount`. */
+export function AmountField({
+  label,
+  currency,
+  value,
+  onChangeText,
+  error,
+  disabled,
+  autoFocus,
+  pending,
+}: AmountFieldProps): ReactNode {
+  const { amount, currencyOf } = useWording();
+  const [focused, setFocused] = useState(false);
+  return (
+    <>
+      <View style={[styles.box, (focused || error !== undefined) && inputBorder(error, focused)]}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? currency}
+          inputMode={currencyOf(currency)?.decimals === 0 ? 'numeric' : 'decimal'}
+          keyboardAppearance="dark"
+          autoComplete="off"
+          autoFocus={autoFocus}
+          selectTextOnFocus
+          readOnly={disabled}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          placeholder={pending ? '…' : amount(0, currency)}
+          placeholderTextColor={colors.muted}
+          value={value}
+          onChangeText={onChangeText}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[styles.input, value.length > LONG_TEXT && styles.long, disabled && styles.disabled]}
+        />
+        <AppText variant="strong" tone="muted">
+          {currency}
+        </AppText>
+      </View>
+      <FieldError message={error} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.raised,
+    backgroundColor: colors.raised,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    color: colors.text,
+    fontFamily: fonts.heavy,
+    fontSize: 24,
+    fontVariant: ['tabular-nums'],
+  },
+  long: { fontSize: 17 },
+  disabled: { color: colors.muted },
+});

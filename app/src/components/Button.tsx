@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, radius, space, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+interface ButtonProps extends Action {
+  variant?: 'primary' | 'secondary' | 'danger';
+  busy?: boolean;
+}
+
+/** A full-width pill. */
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  busy = false,
+  disabled,
+}: ButtonProps): ReactNode {
+  return (
+    <Tappable
+      label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[styles.button, variant === 'primary' ? styles.primary : styles.secondary, busy && styles.busy]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={colors.text} />}
+      <AppText
+        variant="button"
+        align="center"
+        tone={variant === 'danger' ? 'negative' : 'text'}
+        style={styles.shrink}
+      >
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+/** A small pill, such as "Add payee". `spoken` replaces a label that is only a symbol. */
+export function PillButton({ label, spoken, onPress, disabled }: Action & { spoken?: string }): ReactNode {
+  return (
+    <Tappable label={spoken ?? label} disabled={disabled} onPress={() => onPress()} style={styles.shrink}>
+      <View style={styles.pill}>
+        <AppText variant="label" tone="pill" align="center">
+          {label}
+        </AppText>
+      </View>
+    </Tappable>
+  );
+}
+
+/** A text link. With `inline` its touch target overlaps its neighbours and takes no more room than a line of text. */
+export function TextLink({
+  label,
+  onPress,
+  disabled,
+  inline,
+  tone = 'link',
+}: Action & { inline?: boolean; tone?: Tone }): ReactNode {
+  return (
+    <Tappable label={label} disabled={disabled} onPress={() => onPress()} style={inline && styles.inline}>
+      <AppText variant="label" tone={tone} align={inline ? 'right' : 'center'}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    borderRadius: radius.pill,
+  },
+  primary: { backgroundColor: colors.action },
+  secondary: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.outline },
+  busy: { opacity: 1 },
+  shrink: { flexShrink: 1 },
+  pill: {
+    paddingHorizontal: space.md,
+    paddingVertical: 7,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.raised,
+  },
+  inline: { marginVertical: -space.md, zIndex: 1 },
+});

@@ -1,0 +1,94 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../theme';
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipsProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  choices: Choice<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+  alignEnd?: boolean;
+}
+
+/** One choice out of a few. The row scrolls sideways and keeps the chosen one in view. */
+export function Chips<Value extends string>({
+  label,
+  choices,
+  value,
+  onChange,
+  disabled,
+  alignEnd,
+}: ChipsProps<Value>): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const offsets = useRef(new Map<Value | undefined, number>());
+  const reveal = (x = 0): void => scroller.current?.scrollTo({ x: Math.max(0, x - 2 * space.lg) });
+  useEffect(() => reveal(offsets.current.get(value)), [value]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      <View role="radiogroup" aria-label={label} style={[styles.group, alignEnd && styles.end]}>
+        {choices.map((choice) => {
+          const chosen = choice.value === value;
+          return (
+            <Tappable
+              key={choice.value}
+              role="radio"
+              label={choice.label}
+              aria-checked={chosen}
+              disabled={disabled}
+              onPress={() => onChange(choice.value)}
+              onLayout={({ nativeEvent: { layout } }) => {
+                offsets.current.set(choice.value, layout.x);
+                if (chosen) reveal(layout.x);
+              }}
+            >
+              <View style={[styles.chip, chosen && styles.chosen]}>
+                <AppText
+                  variant={chosen ? 'label' : 'body'}
+                  numberOfLines={1}
+                  align="center"
+                  style={styles.text}
+                >
+                  {choice.label}
+                </AppText>
+              </View>
+            </Tappable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 1, width: '100%' },
+  content: { flexGrow: 1 },
+  group: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
+  end: { justifyContent: 'flex-end' },
+  chip: {
+    maxWidth: 220,
+    paddingHorizontal: space.md,
+    paddingVertical: 7,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  chosen: { borderColor: colors.action, backgroundColor: colors.action },
+  text: { fontSize: 13, lineHeight: 18 },
+});

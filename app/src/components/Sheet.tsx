@@ -1,0 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, COLUMN_WIDTH, radius, space } from '../theme';
+import { AppText } from './AppText';
+
+interface SheetProps extends PropsWithChildren {
+  open: boolean;
+  /** The back button, Escape, or a tap outside. Give the footer a button that does the same. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Stays above the scrolling content, such as a search field. It makes the sheet full height. */
+  header?: ReactNode;
+  /** The buttons, which never scroll away. */
+  footer: ReactNode;
+}
+
+/** The one bottom sheet, for confirming and for picking. It hides while its screen is covered by another. */
+export function Sheet({ open, onClose, title, subtitle, header, footer, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  if (!open || !focused) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top + space.lg }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            header !== undefined && styles.tall,
+            { paddingBottom: Math.max(insets.bottom, space.gutter) },
+          ]}
+        >
+          <View style={styles.handle} />
+          <View>
+            <AppText variant="headline" role="heading">
+              {title}
+            </AppText>
+            {subtitle !== undefined && (
+              <AppText variant="meta" tone="muted">
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {header}
+          {children !== undefined && (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footer}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    flexShrink: 1,
+    gap: space.md,
+    paddingTop: 10,
+    paddingHorizontal: space.gutter,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  tall: { flexGrow: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
+  content: { gap: space.md },
+});

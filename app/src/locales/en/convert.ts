@@ -1,0 +1,32 @@
+export const convert = {
+  to: 'To',
+  amountToPay: 'Amount to pay',
+  amountToGet: 'Amount to get',
+  swap: 'Swap currencies',
+  max: 'Max',
+  now: 'Now {{amount}}',
+  after: 'after {{amount}}',
+  youPay: 'You pay',
+  youGet: 'You get',
+  enterAmount: 'Enter an amount to hold this rate for {{seconds}} seconds.',
+  nothingToSwap: 'You hold no {{currency}} to convert yet.',
+  chart: {
+    span: 'Time span',
+    short: {
+      '1': '1D',
+      '7': '1W',
+      '30': '1M',
+    },
+    long: {
+      '1': 'Past day',
+      '7': 'Past week',
+      '30': 'Past month',
+    },
+    range: 'Low {{low}} · High {{high}}',
+    title: 'Mid-market history',
+    description: 'Mid-market rate, {{from}} to {{to}}: it went from {{first}} to {{last}}',
+    empty: 'No history for this period yet.',
+    unavailable: 'The history could not be loaded.',
+  },
+  from: 'From',
+};

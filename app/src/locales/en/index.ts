@@ -1,0 +1,43 @@
+import { activity } from './activity';
+import { bills } from './bills';
+import { card } from './card';
+import { common } from './common';
+import { convert } from './convert';
+import { currencies } from './currencies';
+import { dates } from './dates';
+import { enrollment } from './enrollment';
+import { errors } from './errors';
+import { home } from './home';
+import { move } from './move';
+import { payment } from './payment';
+import { profile } from './profile';
+import { quote } from './quote';
+import { receipt } from './receipt';
+import { states } from './states';
+import { subAccounts } from './subAccounts';
+import { titles } from './titles';
+import { transaction } from './transaction';
+import { welcome } from './welcome';
+
+export const en = {
+  activity,
+  bills,
+  card,
+  common,
+  convert,
+  currencies,
+  dates,
+  enrollment,
+  errors,
+  home,
+  move,
+  payment,
+  profile,
+  quote,
+  receipt,
+  states,
+  subAccounts,
+  titles,
+  transaction,
+  welcome,
+};

@@ -1,0 +1,20 @@
+export const payment = {
+  kinds: {
+    conversion: 'conversion of {{amount}}',
+    bill: 'bill payment of {{amount}}',
+    transfer: 'transfer of {{amount}}',
+    move: 'move of {{amount}}',
+  },
+  checking: 'Checking your {{what}}',
+  checkingDetail: 'We have no answer yet. You can try again: it cannot be charged twice.',
+  unrecordedDetail: 'It has not reached us so far. You can try again: it cannot be charged twice.',
+  paid: 'Your {{what}} went through',
+  accepted: 'We received your {{what}}',
+  refused: 'Your {{what}} was not made',
+  viewReceipt: 'View receipt',
+  discard: 'Discard',
+  discardTitle: 'Discard your {{what}}?',
+  discardDetail: 'We will look once more, then stop. Check Activity before you pay again.',
+  keepChecking: 'Keep checking',
+  discardConfirm: 'Yes, discard',
+};

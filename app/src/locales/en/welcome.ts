@@ -1,0 +1,16 @@
+export const welcome = {
+  title: 'Your pay, in any currency',
+  detail: 'Get your wages, convert them, and pay bills here or back home.',
+  email: 'E-mail',
+  emailHint: 'We will send you a code. There is no password.',
+  emailInvalid: 'Enter an e-mail address, such as ana@example.com.',
+  sendCode: 'Send code',
+  codeTitle: 'Check your e-mail',
+  codeDetail: 'Enter the {{digits}}-digit code that we sent to {{email}}.',
+  code: 'Code',
+  codeHint: 'It works for {{minutes}} minutes.',
+  codeResent: 'We sent a new code. It works for {{minutes}} minutes.',
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  changeEmail: 'Use another e-mail',
+};

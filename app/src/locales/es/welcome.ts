@@ -1,0 +1,16 @@
+export const welcome = {
+  title: 'Tu sueldo, en cualquier moneda',
+  detail: 'Recibe tu sueldo, conviértelo y paga servicios aquí o en tu país.',
+  email: 'Correo electrónico',
+  emailHint: 'Te enviaremos un código. No necesitas contraseña.',
+  emailInvalid: 'Escribe un correo, por ejemplo ana@example.com.',
+  sendCode: 'Enviar código',
+  codeTitle: 'Revisa tu correo',
+  codeDetail: 'Escribe el código de {{digits}} dígitos que enviamos a {{email}}.',
+  code: 'Código',
+  codeHint: 'Es válido por {{minutes}} minutos.',
+  codeResent: 'Enviamos un código nuevo. Es válido por {{minutes}} minutos.',
+  signIn: 'Iniciar sesión',
+  resend: 'Enviar otro código',
+  changeEmail: 'Usar otro correo',
+};

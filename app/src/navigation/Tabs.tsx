@@ -1,0 +1,70 @@
+import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TextLink } from '../components/Button';
+import { Icon } from '../components/Icon';
+import { BillsScreen } from '../screens/bills/BillsScreen';
+import { CardScreen } from '../screens/card/CardScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MoveScreen } from '../screens/move/MoveScreen';
+import type { ScreenProps, TabRoutes } from '../screens/routes';
+import { colors, space, typography } from '../theme';
+import type { IconName } from '../theme/icons';
+import { headerLook } from './options';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_BAR_HEIGHT = 58;
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'home',
+  Card: 'credit-card',
+  Move: 'repeat',
+  Bills: 'file-text',
+};
+
+export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  const optionsOf = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
+    ...headerLook,
+    title: t(`titles.${name}`),
+    headerLeftContainerStyle: styles.headerSide,
+    headerRightContainerStyle: styles.headerSide,
+    tabBarAccessibilityLabel: t(`titles.${name}`),
+    tabBarIcon: ({ focused }) => <Icon name={ICONS[name]} size={21} tone={focused ? 'link' : 'muted'} />,
+    tabBarActiveTintColor: colors.link,
+    tabBarInactiveTintColor: colors.muted,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: styles.label,
+    tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+  });
+
+  return (
+    <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{
+          headerLeft: () => (
+            <TextLink label={t('titles.Profile')} onPress={() => navigation.navigate('Profile')} />
+          ),
+          headerRight: () => (
+            <TextLink label={t('titles.Activity')} onPress={() => navigation.navigate('Activity')} />
+          ),
+        }}
+      />
+      <Tab.Screen name="Card" component={CardScreen} />
+      <Tab.Screen name="Move" component={MoveScreen} />
+      <Tab.Screen name="Bills" component={BillsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerSide: { paddingHorizontal: space.gutter },
+  bar: { backgroundColor: colors.card },
+  label: { ...typography.tag, fontWeight: 'normal' },
+});

@@ -1,0 +1,133 @@
+import { MAX_LENGTH } from '@wallet/core/limits';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasCode } from '../../api/errors';
+import { AppText } from '../../components/AppText';
+import { Button, TextLink } from '../../components/Button';
+import { Field, inputBorder, inputBox } from '../../components/Field';
+import { ErrorNotice, Notice } from '../../components/Notice';
+import { PhoneField } from '../../components/PhoneField';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { DateInput } from '../../device/DateInput';
+import { useWrite } from '../../hooks/useWrite';
+import { useLanguage } from '../../state/language';
+import { useSession, useWallet } from '../../state/SessionProvider';
+import { dateText } from '../../text/dates';
+import type { ScreenProps } from '../routes';
+import { ResidenceFields } from './ResidenceFields';
+
+const BLANK = {
+  employerCode: '',
+  employeeId: '',
+  dob: '',
+  residenceCountry: 'US',
+  residenceState: '',
+  phone: '',
+};
+const CHECKED = ['employerCode', 'employeeId', 'dob', 'residenceState', 'phone'] as const;
+type Checked = (typeof CHECKED)[number];
+
+export function EnrollmentScreen({ navigation }: ScreenProps<'Enrollment' | 'ChangeEmployer'>): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { signIn, signOut } = useSession();
+  const { session } = useWallet();
+  const [form, setForm] = useState(BLANK);
+  const [submitted, setSubmitted] = useState(false);
+  const { run, busy, error, clearError } = useWrite('POST /enroll', () =>
+    session.enrolled ? navigation.goBack() : signIn({ ...session, enrolled: true }),
+  );
+
+  const inUs = form.residenceCountry === 'US';
+  const missing = CHECKED.filter((name) => !form[name].trim() && (inUs || name !== 'residenceState'));
+  const refused = CHECKED.find((name) => hasCode(error, 'VALIDATION') && error.details.field === name);
+  const problemWith = (name: Checked): string | undefined =>
+    (submitted && missing.includes(name)) || refused === name ? t(`enrollment.problems.${name}`) : undefined;
+  const edit =
+    (name: keyof typeof BLANK) =>
+    (value: string): void => {
+      setForm((current) => ({ ...current, [name]: value }));
+      clearError();
+    };
+
+  function submit(): void {
+    setSubmitted(true);
+    if (missing.length === 0)
+      run({ body: { ...form, residenceState: inUs ? form.residenceState : undefined } });
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          {hasCode(error, 'NOT_ELIGIBLE') ? (
+            <Notice
+              tone="negative"
+              title={t('errors.codes.NOT_ELIGIBLE')}
+              detail={t('enrollment.notEligibleHelp')}
+            />
+          ) : refused || (submitted && missing.length > 0) ? (
+            <AppText variant="meta" tone="negative" align="center">
+              {t('errors.checkFields')}
+            </AppText>
+          ) : (
+            <ErrorNotice error={error} />
+          )}
+          <Button
+            label={t(session.enrolled ? 'enrollment.submitAgain' : 'enrollment.submit')}
+            busy={busy}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <AppText tone="muted">{t('enrollment.intro')}</AppText>
+      <TextField
+        label={t('enrollment.employerCode')}
+        hint={t('enrollment.employerCodeHint')}
+        error={problemWith('employerCode')}
+        autoCapitalize="characters"
+        maxLength={MAX_LENGTH.employerCode}
+        value={form.employerCode}
+        onChangeText={edit('employerCode')}
+      />
+      <TextField
+        label={t('enrollment.employeeId')}
+        hint={t('enrollment.employeeIdHint')}
+        error={problemWith('employeeId')}
+        autoCapitalize="characters"
+        maxLength={MAX_LENGTH.employeeId}
+        value={form.employeeId}
+        onChangeText={edit('employeeId')}
+      />
+      <Field label={t('enrollment.dob')} error={problemWith('dob')}>
+        <DateInput
+          label={t('enrollment.dob')}
+          language={language}
+          value={form.dob}
+          valueText={form.dob ? dateText(t, form.dob, { withYear: true }) : t('common.choose')}
+          onChange={edit('dob')}
+          style={{ ...inputBox, ...inputBorder(problemWith('dob')) }}
+        />
+      </Field>
+      <ResidenceFields
+        country={form.residenceCountry}
+        state={form.residenceState}
+        stateError={problemWith('residenceState')}
+        onCountry={edit('residenceCountry')}
+        onState={edit('residenceState')}
+      />
+      <PhoneField
+        label={t('enrollment.phone')}
+        hint={t('enrollment.phoneHint')}
+        error={problemWith('phone')}
+        autoComplete="tel"
+        country={form.residenceCountry}
+        value={form.phone}
+        onChangeText={edit('phone')}
+      />
+      {!session.enrolled && <TextLink label={t('common.signOut')} onPress={() => void signOut()} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { TransactionType } from '@wallet/core/contract';
+
+export type TabRoutes = {
+  Home: undefined;
+  Card: undefined;
+  Move: undefined;
+  Bills: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  Enrollment: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Convert: { fromAccountId?: string } | undefined;
+  Receipt: { id: string };
+  Activity: { accountId?: string; type?: TransactionType } | undefined;
+  Profile: undefined;
+  /** Enrollment again, to claim a roster entry with another employer. */
+  ChangeEmployer: undefined;
+  Send: undefined;
+  Request: undefined;
+  Mexico: undefined;
+  SubAccounts: undefined;
+  SubAccount: { id: string };
+  /** Adds a payee, or edits the one given. */
+  Payee: { id?: string } | undefined;
+  PayBill: { payeeId: string; amountMinor?: number };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads the routes from this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Only an interface can be merged into it.
+    interface RootParamList extends StackRoutes {}
+  }
+}

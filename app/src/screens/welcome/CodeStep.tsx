@@ -1,0 +1,75 @@
+import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_MINUTES } from '@wallet/core/limits';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, TextLink } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useSubmit } from '../../hooks/useSubmit';
+import { publicApi } from '../../state/connectivity';
+import { useSession } from '../../state/SessionProvider';
+import { space } from '../../theme';
+import { WelcomeHeading } from './WelcomeHeading';
+
+const CODE_MASK = Array.from({ length: SIGN_IN_CODE_DIGITS }, () => /\d/);
+
+interface CodeStepProps {
+  email: string;
+  requestCode: (email: string) => Promise<unknown>;
+  onBack: () => void;
+}
+
+export function CodeStep({ email, requestCode, onBack }: CodeStepProps): ReactNode {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const { signIn } = useSession();
+  const [code, setCode] = useState('');
+  const [resent, setResent] = useState(false);
+  const verify = useSubmit(() => publicApi.call('POST /auth/verify', { body: { email, code } }).then(signIn));
+  const resend = useSubmit(async () => {
+    verify.clearError();
+    await requestCode(email);
+    setCode('');
+    setResent(true);
+  });
+  const complete = code.length === SIGN_IN_CODE_DIGITS;
+
+  return (
+    <Screen
+      footer={
+        <Button label={t('welcome.signIn')} busy={verify.busy} disabled={!complete} onPress={verify.run} />
+      }
+    >
+      <WelcomeHeading
+        icon="mail"
+        title={t('welcome.codeTitle')}
+        detail={t('welcome.codeDetail', { email, digits: SIGN_IN_CODE_DIGITS })}
+      />
+      <TextField
+        label={t('welcome.code')}
+        hint={t(resent ? 'welcome.codeResent' : 'welcome.codeHint', { minutes: SIGN_IN_CODE_MINUTES })}
+        error={errorText(verify.error ?? resend.error)}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        mask={CODE_MASK}
+        value={code}
+        onChangeText={(text) => {
+          setCode(text);
+          verify.clearError();
+          resend.clearError();
+        }}
+        onSubmitEditing={() => complete && verify.run()}
+      />
+      <View style={styles.links}>
+        <TextLink label={t('welcome.resend')} disabled={resend.busy} onPress={resend.run} />
+        <TextLink label={t('welcome.changeEmail')} onPress={onBack} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.gutter },
+});

@@ -1,0 +1,60 @@
+import { onlineManager, type QueryClient } from '@tanstack/react-query';
+import { type ApiClient, createApiClient } from '../api/client';
+import { PaymentTracker } from '../api/paymentTracker';
+import { listenForEvents } from '../api/socket';
+import { onForeground } from '../device/foreground';
+import { probeServer, watchRequest } from './connectivity';
+import { persistCache } from './persistedCache';
+import { createQueryCache, refetch, refetchMoney, takeTransaction } from './queryCache';
+import type { Session } from './savedSession';
+
+/** Everything that belongs to one sign-in. The next gets its own, so nothing in flight can reach it. */
+export interface Wallet {
+  session: Session;
+  api: ApiClient;
+  queries: QueryClient;
+  payments: PaymentTracker;
+  close: () => void;
+}
+
+function keepCurrent(token: string, queries: QueryClient): (() => void)[] {
+  const catchUp = (): void => void refetch(queries);
+  return [
+    onForeground(catchUp),
+    onlineManager.subscribe((online) => online && catchUp()),
+    listenForEvents(token, {
+      onConnect: catchUp,
+      onConnectionLost: probeServer,
+      onTurnedAway: () => void refetch(queries, ['GET /me']),
+      onTransaction: (transaction) => takeTransaction(queries, transaction),
+      onRequest: () => void refetch(queries, ['GET /requests']),
+    }),
+  ];
+}
+
+export async function openWallet(session: Session, onUnauthorized: () => void): Promise<Wallet> {
+  let open = true;
+  const queries = createQueryCache();
+  const api = createApiClient({
+    token: session.token,
+    watchRequest,
+    onUnauthorized: () => open && onUnauthorized(),
+  });
+  const payments = new PaymentTracker(session.userId, api, (outcome) => {
+    if (outcome.phase === 'paid' && 'timeline' in outcome.reply) takeTransaction(queries, outcome.reply);
+    else refetchMoney(queries);
+  });
+  const cache = persistCache(queries, session.userId);
+  await Promise.allSettled([cache.restored, payments.restore()]);
+  await queries.invalidateQueries();
+  const stops = session.enrolled ? keepCurrent(session.token, queries) : [];
+
+  function close(): void {
+    open = false;
+    [...stops, cache.stop].forEach((stop) => stop());
+    payments.stop();
+    queries.clear();
+  }
+
+  return { session, api, queries, payments, close };
+}

@@ -1,0 +1,45 @@
+import 'react-native-gesture-handler/jestSetup';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { phone } from './phone';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () => require('./phone').netInfo);
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-secure-store', () => require('./phone').secureStore);
+jest.mock('expo-constants', () => ({ expoConfig: { extra: { apiUrl: 'https://wallet.test' } } }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-localization', () => ({ getLocales: () => [require('./phone').phone.locale] }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///receipt.pdf' })) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-contacts', () => ({
+  Contact: { presentPicker: jest.fn() },
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+}));
+jest.mock('socket.io-client', () => ({ io: require('./fakeServer').fakeIo }));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  phone.reset();
+  AppState.addEventListener = phone.addAppStateListener;
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});
+
+// Tests run the whole app on real timers, so its own timers draw outside `act`. Every other complaint is shown.
+const complain = console.error;
+console.error = (message, ...rest) => {
+  if (!String(message).includes('not wrapped in act')) complain(message, ...rest);
+};

@@ -1,0 +1,37 @@
+import { paperColors } from '../theme';
+import type { Receipt } from './receipt';
+
+const STYLE = `
+  body { font: 14px/1.5 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${paperColors.ink}; margin: 40px; }
+  h1 { font-size: 24px; margin: 24px 0 4px; }
+  p { margin: 4px 0; }
+  table { width: 100%; border-collapse: collapse; margin: 24px 0; font-variant-numeric: tabular-nums; }
+  th, td { border-top: 1px solid ${paperColors.line}; padding: 8px 0; vertical-align: top; }
+  th { text-align: left; font-weight: 400; }
+  td { text-align: right; overflow-wrap: anywhere; }
+  th, header, small { color: ${paperColors.muted}; }`;
+
+function escaped(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+function table(rows: { label: string; value: string | undefined; strong?: boolean }[]): string {
+  const cells = rows.map(
+    ({ label, value = '', strong }) =>
+      `<tr><th>${escaped(label)}</th><td>${strong ? `<b>${escaped(value)}</b>` : escaped(value)}</td></tr>`,
+  );
+  return rows.length > 0 ? `<table>${cells.join('')}</table>` : '';
+}
+
+export function receiptHtml(receipt: Receipt, title: string, language: string): string {
+  return [
+    `<!doctype html><html lang="${escaped(language)}"><head><meta charset="utf-8">`,
+    `<title>${escaped(title)}</title><style>${STYLE}</style></head><body>`,
+    `<header>${escaped(title)}</header><h1>${escaped(receipt.headline)}</h1><p>${escaped(receipt.detail)}</p>`,
+    `<p><b>${escaped(receipt.tags.map(({ label }) => label).join(' · '))}</b></p>`,
+    table(receipt.lines),
+    table(receipt.steps.map(({ label, when }) => ({ label, value: when }))),
+    ...receipt.notes.map((note) => `<p><small>${escaped(note)}</small></p>`),
+    '</body></html>',
+  ].join('');
+}

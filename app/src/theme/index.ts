@@ -1,0 +1,53 @@
+import type { TextStyle } from 'react-native';
+
+export const colors = {
+  page: '#050816',
+  card: '#0B1020',
+  raised: '#111827',
+  line: '#1F2937',
+  outline: '#4B5563',
+  text: '#F9FAFB',
+  muted: '#9CA3AF',
+  link: '#93C5FD',
+  pill: '#BFDBFE',
+  action: '#2563EB',
+  positive: '#22C55E',
+  negative: '#F97373',
+  warning: '#F59E0B',
+  scrim: 'rgba(0, 0, 0, 0.66)',
+} as const;
+
+/** Receipts are printed, so they are dark on white. */
+export const paperColors = { ink: '#111827', muted: '#4B5563', line: '#D1D5DB' } as const;
+
+export type Tone = 'text' | 'muted' | 'link' | 'pill' | 'positive' | 'negative' | 'warning';
+
+export const space = { xs: 4, sm: 8, md: 12, card: 14, gutter: 16, lg: 24 } as const;
+export const radius = { input: 10, card: 14, sheet: 22, pill: 999 } as const;
+export const TOUCH_TARGET = 44;
+export const COLUMN_WIDTH = 480;
+export const MAX_TEXT_SCALE = 2;
+export const opacity = { pressed: 0.65, disabled: 0.45 } as const;
+
+export const fonts = {
+  regular: 'Inter_400Regular',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+  heavy: 'Inter_800ExtraBold',
+} as const;
+
+export const typography = {
+  hero: { fontFamily: fonts.heavy, fontSize: 30, lineHeight: 38 },
+  title: { fontFamily: fonts.heavy, fontSize: 24, lineHeight: 30 },
+  headline: { fontFamily: fonts.heavy, fontSize: 21, lineHeight: 27 },
+  heading: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+  button: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
+  input: { fontFamily: fonts.regular, fontSize: 16 },
+  strong: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20 },
+  body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
+  meta: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17 },
+  tag: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 15 },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;

@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+
+/** The web app as a user meets it. Screens under the top one stay in the page, so only what is visible counts. */
+export class AppPage {
+  constructor(
+    readonly page: Page,
+    private readonly url: string,
+  ) {}
+
+  /** Opens Welcome, or Home as `user`. The session survives `page.reload()`, as it does a restart. */
+  async open(user?, { language = 'en' } = {}) {
+    await this.page.goto(`${this.url}/health`);
+    await this.page.evaluate((stored) => Object.assign(localStorage, stored), {
+      'wallet.language': language,
+      ...(user && {
+        'wallet.token': user.token,
+        'wallet.session': JSON.stringify({ userId: user.id, enrolled: true }),
+      }),
+    });
+    await this.page.goto(`${this.url}/app/`);
+    if (user) await this.balance('USD').waitFor();
+  }
+
+  /** A string must match a whole text. */
+  text(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  field(label: string) {
+    return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+  }
+
+  chip(group: string, name: string) {
+    return this.page
+      .getByRole('radiogroup', { name: group, exact: true })
+      .getByRole('radio', { name, exact: true });
+  }
+
+  tab(name: string) {
+    return this.page.getByRole('tab', { name, exact: true });
+  }
+
+  /** A label and its value on a quote or a receipt. */
+  line(label: string) {
+    return this.page.getByTestId(`line:${label}`).filter({ visible: true });
+  }
+
+  /** A currency's tile on Home. */
+  balance(currency: string) {
+    return this.page.getByTestId(`balance:${currency}`);
+  }
+
+  /** Chooses from a `PickerField`. */
+  async pick(label: string, choice: string) {
+    await this.page.getByRole('button', { name: `${label}:` }).click();
+    await this.chip(label, choice).click();
+  }
+
+  async back() {
+    await this.page.getByLabel(/back$/i).filter({ visible: true }).click();
+  }
+
+  /** Two presses in one tick, before the app can draw anything between them. */
+  async doubleTap(name: string | RegExp) {
+    await this.button(name).click({ trial: true });
+    await this.button(name).evaluate((button: HTMLElement) => {
+      button.click();
+      button.click();
+    });
+  }
+
+  /** The next request to `path` reaches the server, and its reply is lost. */
+  async loseReply(path: string) {
+    await this.page.route(this.url + path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  }
+}

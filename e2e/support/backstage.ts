@@ -1,0 +1,144 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { decimalText } from '@wallet/core/money';
+import { routeTarget } from '@wallet/core/routeTarget';
+
+const DATE_OF_BIRTH = '1988-04-19';
+
+async function send(url, method, body?, headers = {}) {
+  const isFile = typeof body === 'string';
+  const response = await fetch(url, {
+    method,
+    headers: {
+      ...(body && { 'Content-Type': isFile ? 'application/octet-stream' : 'application/json' }),
+      ...headers,
+    },
+    body: isFile ? body : JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.ok) throw new Error(`${method} ${url} gave ${response.status}: ${text}`);
+  return JSON.parse(text);
+}
+
+/** Sets the scene through the real API and the stand-in's controls, as an employer and other users would. */
+export class Backstage {
+  private employerToken;
+  private people = 0;
+  private paydays = 0;
+
+  constructor(
+    readonly url: string,
+    readonly standInUrl: string,
+  ) {}
+
+  /** Calls a route by its name in the contract, and throws on a refusal. */
+  call(token, route, input: { params?; query?; body? } = {}) {
+    const { method, url } = routeTarget(route, input);
+    return send(this.url + url, method, input.body, {
+      ...(token && { Authorization: `Bearer ${token}` }),
+      'Idempotency-Key': randomUUID(),
+    });
+  }
+
+  /** For example `control('PUT /control/rates', { down: true })`. */
+  control(route, body?) {
+    const [method, path] = route.split(' ');
+    return send(this.standInUrl + path, method, body ?? (method === 'GET' ? undefined : {}));
+  }
+
+  async resetControls() {
+    await this.control('PUT /control/rates', {
+      down: false,
+      drift: false,
+      rates: { MXN: '18.00', EUR: '0.92', CAD: '1.36', GBP: '0.79' },
+    });
+    await this.control('PUT /control/bills', { outcome: 'complete' });
+    await this.control('PUT /control/partner', { outcome: 'complete' });
+  }
+
+  /** Waits for the newest sign-in code sent to an address. */
+  async codeFor(email) {
+    for (let tries = 0; tries < 200; tries += 1) {
+      const { items } = await this.control(`GET /control/mail?to=${encodeURIComponent(email)}`);
+      const code = items.find((mail) => mail.code)?.code;
+      if (code) return code;
+      await new Promise((resolve) => setTimeout(resolve, 50));
+    }
+    throw new Error(`No code was sent to ${email}`);
+  }
+
+  /** Puts a new person on the employer's roster, without a wallet. */
+  async hire({ name = 'Ana Torres' } = {}) {
+    this.people += 1;
+    const employeeId = `E${this.people}-${randomInt(1e6)}`;
+    await this.post(
+      { kind: 'roster' },
+      `Employee ID,Name,Date of Birth\n${employeeId},"${name}",${DATE_OF_BIRTH}\n`,
+    );
+    const phone = `+1312${7_000_000 + this.people}`;
+    return {
+      employerCode: 'DEMO',
+      employeeId,
+      dob: DATE_OF_BIRTH,
+      phone,
+      email: `${employeeId}@example.com`.toLowerCase(),
+    };
+  }
+
+  /** An enrolled user, paid `usdMinor` in wages. */
+  async newUser({ usdMinor = 0, name = 'Ana Torres', country = 'US', state = 'IL' } = {}) {
+    const { email, ...hired } = await this.hire({ name });
+    const { token } = await this.signIn('', email);
+    const body = {
+      ...hired,
+      residenceCountry: country,
+      residenceState: country === 'US' ? state : undefined,
+    };
+    const { id } = await this.call(token, 'POST /enroll', { body });
+    const call = (route, input?) => this.call(token, route, input);
+    const user = {
+      ...hired,
+      id,
+      email,
+      token,
+      call,
+      mainAccountId: (await call('GET /accounts')).items[0].id,
+      /** In minor units, by currency code or sub-account name. */
+      balances: async () =>
+        Object.fromEntries(
+          (await call('GET /accounts')).items.map((account) => [
+            account.kind === 'sub' ? account.name : account.currency,
+            account.balanceMinor,
+          ]),
+        ),
+      transactions: async (type?) => (await call('GET /transactions', { query: { type } })).items,
+    };
+    if (usdMinor > 0) await this.payWages(user, usdMinor);
+    return user;
+  }
+
+  async payWages({ employeeId }, usdMinor) {
+    this.paydays += 1;
+    const payDate = new Date(Date.now() - (this.paydays % 5) * 86_400_000).toISOString().slice(0, 10);
+    await this.post(
+      { kind: 'payroll', payDate },
+      `Employee ID,Net Pay\n${employeeId},${decimalText(usdMinor, 2)}\n`,
+    );
+  }
+
+  private async signIn(prefix, email) {
+    await this.call(undefined, `POST ${prefix}/auth/request`, { body: { email } });
+    return this.call(undefined, `POST ${prefix}/auth/verify`, {
+      body: { email, code: await this.codeFor(email) },
+    });
+  }
+
+  private async post(query, csv) {
+    this.employerToken ??= this.signIn('/admin/api', 'payroll@demo.example').then(({ token }) => token);
+    const token = await this.employerToken;
+    const { id } = await this.call(token, 'POST /admin/api/imports', { query, body: csv });
+    await this.call(token, 'POST /admin/api/imports/{id}/commit', {
+      params: { id },
+      body: { allowDuplicate: true },
+    });
+  }
+}

@@ -1,0 +1,26 @@
+import { test as base, expect } from '@playwright/test';
+import { AppPage } from './app';
+import type { Backstage } from './backstage';
+import { startPrivateSandbox } from './sandbox';
+
+export { expect };
+
+export const test = base.extend<{ app: AppPage }, { backstage: Backstage }>({
+  backstage: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const sandbox = await startPrivateSandbox();
+      await use(sandbox.backstage);
+      await sandbox.close();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  app: async ({ page, backstage }, use) => {
+    const crashes = [];
+    page.on('pageerror', (error) => crashes.push(error));
+    await backstage.resetControls();
+    await use(new AppPage(page, backstage.url));
+    expect(crashes).toEqual([]);
+  },
+});

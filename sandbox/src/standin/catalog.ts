@@ -25,7 +25,7 @@ const MARKETS: Market[] = [
     deliveryBusinessDays: 1,
     listings: [
       { name: 'Nicor Gas', category: 'gas', example: '12-34-56-7890 1' },
-      { name: 'Peoples Gas', category: 'gas', example: '0612345678-00001' },
+      { name: 'Peoples Gas', category: 'gas', example: '0612345678-001' },
       { name: 'Ameren Illinois', category: 'electric', example: '12345-67890' },
       { name: 'ComEd', category: 'electric', example: '0123456789' },
       { name: 'Chicago Water', category: 'water', example: '123456-654321' },

@@ -105,13 +105,14 @@ export function purchasesCard({ cards, purchases }: World): Html {
     'Card purchases',
     'A card is issued when someone enrolls. The app’s Card tab shows its last four digits.',
     html`<form class="fields" data-call="POST /control/purchases">
-        <label
-          >Card<select id="cards" name="issuerRef" required data-live>
+        <label>
+          Card
+          <select id="cards" name="issuerRef" required data-live>
             ${options}
-          </select></label
-        >
-        <label>Merchant<input name="merchant" value="Grocery store" required /></label>
-        <label>Amount in USD<input ${AMOUNT_INPUT} value="41.20" required /></label>
+          </select>
+        </label>
+        <label> Merchant <input name="merchant" value="Grocery store" required /> </label>
+        <label> Amount in USD <input ${AMOUNT_INPUT} value="41.20" required /> </label>
         <button>Try purchase</button>
       </form>
       ${liveTable(

@@ -33,19 +33,21 @@ export function networkCard({ payments }: World, network: Network): Html {
   return card(
     ...NETWORK_TEXTS[network],
     html`<form id="${network}" class="fields" data-call="PUT ${NETWORK_CONTROLS[network]}" data-live>
-      <label class="wide"
-        >Outcome<select name="outcome">
+      <label class="wide">
+        Outcome
+        <select name="outcome">
           ${options(OUTCOMES, outcome)}
-        </select></label
-      >
-      <label
-        >Delay in ms<input name="delayMs" type="number" min="0" value="${delayMs}" placeholder="Usual"
-      /></label>
-      <label
-        >Reason, if rejected<select name="reason">
+        </select>
+      </label>
+      <label class="wide">
+        Delay in ms <input name="delayMs" type="number" min="0" value="${delayMs}" placeholder="Usual" />
+      </label>
+      <label class="wide">
+        Reason, if rejected
+        <select name="reason">
           ${options(REASONS, reason)}
-        </select></label
-      >
+        </select>
+      </label>
       <button class="wide">Save</button>
     </form>`,
   );
@@ -54,23 +56,23 @@ export function networkCard({ payments }: World, network: Network): Html {
 export function ratesCard({ rates: { settings } }: World): Html {
   const fields = Object.entries(settings.rates).map(
     ([code, rate]) =>
-      html`<label
-        >${code}<input name="rates.${code}" value="${rate}" inputmode="decimal" data-nullable
-      /></label>`,
+      html`<label>
+        ${code}<input name="rates.${code}" value="${rate}" inputmode="decimal" data-nullable />
+      </label>`,
   );
   return card(
     'Rates per USD',
     'The wallet takes a jump of more than 25% for a faulty source.',
     html`<form id="rates" class="fields" data-call="PUT /control/rates" data-live>
       ${fields}
-      <label>Add a currency<input name="newCode" pattern="[A-Za-z]{3}" placeholder="JPY" /></label>
-      <label>Its rate<input name="newRate" inputmode="decimal" placeholder="150.00" /></label>
-      <label class="check"
-        ><input type="checkbox" name="drift" ${settings.drift && 'checked'} />Let rates wander</label
-      >
-      <label class="check"
-        ><input type="checkbox" name="down" ${settings.down && 'checked'} />Source down</label
-      >
+      <label> Add a currency <input name="newCode" pattern="[A-Za-z]{3}" placeholder="JPY" /> </label>
+      <label> Its rate <input name="newRate" inputmode="decimal" placeholder="150.00" /> </label>
+      <label class="check">
+        <input type="checkbox" name="drift" ${settings.drift && 'checked'} /> Let rates wander
+      </label>
+      <label class="check">
+        <input type="checkbox" name="down" ${settings.down && 'checked'} /> Source down
+      </label>
       <button class="wide">Save</button>
     </form>`,
   );
@@ -82,14 +84,15 @@ export function dueCard(): Html {
     'Amount due',
     'Until set here, most accounts owe something. Numbers that end in 88 owe nothing, and those in 99 are unknown.',
     html`<form class="fields" data-call="PUT /control/due">
-      <label class="wide"
-        >Biller<select name="billerId">
+      <label class="wide">
+        Biller
+        <select name="billerId">
           ${options(billers, 'mx-cfe')}
-        </select></label
-      >
-      <label class="wide">Account number<input name="accountNumber" inputmode="numeric" required /></label>
-      <label>Amount<input ${AMOUNT_INPUT} placeholder="Unknown" data-nullable /></label>
-      <label>Due date<input name="dueDate" type="date" /></label>
+        </select>
+      </label>
+      <label class="wide"> Account number <input name="accountNumber" inputmode="numeric" required /> </label>
+      <label> Amount <input ${AMOUNT_INPUT} placeholder="Unknown" data-nullable /> </label>
+      <label> Due date <input name="dueDate" type="date" /> </label>
       <button class="wide">Save</button>
     </form>`,
   );

@@ -60,6 +60,8 @@ export default defineConfig(
     extends: [typescript.configs.recommended],
     rules: {
       eqeqeq: ['error', 'smart'],
+      'no-control-regex': 'error',
+      'no-empty-pattern': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },

@@ -73,7 +73,8 @@ after(async () => {
 
 test("serves the web app, the employer's pages and the console", async () => {
   const script = /<script src="([^"]+)"/.exec(await textAt(`${backstage.url}/app/`, /html/))?.[1];
-  await textAt(backstage.url + script, /javascript/);
+  const font = /"(\/app\/assets\/[^"]+\.ttf)"/.exec(await textAt(backstage.url + script, /javascript/))?.[1];
+  await textAt(backstage.url + font, /font/);
   assert.match(await textAt(`${backstage.url}/admin`, /html/), /type="email"/);
   assert.match(await textAt(backstage.standInUrl, /html/), /Sandbox console/);
 });

@@ -6,8 +6,6 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 /**
  * Runs a Node program to its end, and ends this process too if it fails. No shell is involved, so paths
  * work alike on every system. Its output goes to stderr, because `npm pack` prints its result on stdout.
- * @param {string[]} args
- * @param {import('node:child_process').SpawnSyncOptions} [options]
  */
 export function runNode(args, options) {
   const { status, error } = spawnSync(process.execPath, args, {
@@ -19,10 +17,6 @@ export function runNode(args, options) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-/**
- * @param {string[]} args
- * @param {import('node:child_process').SpawnSyncOptions} [options]
- */
 export function runNpm(args, options) {
   const npm = process.env.npm_execpath;
   if (!npm) throw new Error('Run this script through npm.');

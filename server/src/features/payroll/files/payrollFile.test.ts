@@ -1,0 +1,236 @@
+import { amountText, decimalText, USD } from '@wallet/core/money';
+import fc from 'fast-check';
+import { strToU8, zipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import { describe, expect, it } from 'vitest';
+import { workbook } from '../sampleFiles.testSupport';
+import { type ReadingChoices, readPayrollFile } from './readFile';
+
+const read = (file: string | Buffer, choices?: ReadingChoices) =>
+  readPayrollFile(Buffer.from(file), '2027-01-08', choices);
+
+async function paid(file: string | Buffer, choices?: ReadingChoices) {
+  const { layout, content } = await read(file, choices);
+  expect(layout.question).toBeUndefined();
+  expect(content?.problems).toEqual([]);
+  return content?.rows.map(({ employeeId, amountMinor }) => `${employeeId}=${amountMinor}`).join(' ');
+}
+
+const problems = async (file: string | Buffer) =>
+  (await read(file)).content?.problems.map(({ row, message }) => `${row}: ${message}`);
+const column = (...amounts: string[]) =>
+  `ID\tNet Pay\n${amounts.map((amount, index) => `${index + 1}\t${amount}`).join('\n')}`;
+const BOTH = '101=91240 102=123456';
+
+describe('exports of payroll systems', () => {
+  it.each(
+    Object.entries({
+      ADP: 'Co Code,File #,Name,Gross Pay,Net Pay,YTD Net Pay\nXYZ,101,"Peña, José",1000,912.40,5000\nXYZ,102,Dana,1500,1234.56,6000',
+      Paychex:
+        'Worker ID,Worker Name,Check Date,Net Pay Amount\n101,A,01/08/2027,912.40\n102,B,01/08/2027,"1,234.56"',
+      Gusto:
+        'Payroll Journal Report\n\nAcme\nPay day,01/08/2027\n\nLast Name,First Name,Employee ID,Gross Earnings,Net Pay,Check Amount\nA,B,101,1000,912.40,912.40\nC,D,102,1500,1234.56,1234.56\nPayroll Totals,,,2500,2146.96,2146.96',
+      QuickBooks:
+        ',Emp. No.,Total Pay,Net Amt\n,101,1000,$912.40\n,102,1500,"$1,234.56"\nTOTAL,,2500,"$2,146.96"\n\n"Friday, Jan 08, 2027 10:15 AM"',
+      Workday:
+        'Employee_ID|Worker|Net_Pay_(Current)|Net_Pay_(YTD)|Currency\n101|A|912.40|1|USD\n102|B|1234.56|2|USD',
+      Paylocity: 'EmpId,Chk/Vcr,Gross,NetPay\n101,5001,1,912.40\n102,5002,1,1234.56',
+      CONTPAQi:
+        'CONTPAQ i,Lista de Raya\nCódigo,Empleado,*TOTAL* *PERCEPCIONES*,*NETO*\nDepartamento 1 Cocina\n101,A,1,912.40\nTotal Depto,,1,912.40\nDepartamento 2 Bar\n102,B,1,1234.56\n,,-----,-----\nTotal Depto,,1,1234.56\n,,=====,=====\nTotal Gral.,,2,2146.96',
+      'Aspel NOI':
+        'Clave;Nombre del trabajador;Neto acumulado;Neto a pagar\n101;A;9.000,00;912,40\n102;B;9.000,00;1.234,56',
+      'periods above the headings':
+        ',YTD,,Current,\nID,Gross,Net Pay,Gross,Net Pay\n101,9,8,7,912.40\n102,9,8,7,1234.56',
+      'periods below the headings': 'ID,Net Pay,\n,YTD,Current\n101,5000,912.40\n102,6000,1234.56',
+      'headings split over two rows': 'Employee,Gross,Net\nNumber,Pay,Pay\n101,1,912.40\n102,1,1234.56',
+      'amounts under group names': 'Employee,Gross,Net\nID,Amount,Amount\n101,1,912.40\n102,1,1234.56',
+      'pages with their own headers':
+        'Register\nRun,77\nID,Net\n101,912.40\nPage 1 of 2\n\fRegister\nRun,77\nID,Net\n102,1234.56\n01/08/2027',
+      'protected cells': `sep=;\nID;Net Pay (USD)\n="101";'912.40\n"=""102""";" $ 1,234.56 " `,
+      'empty cells between tabs': 'ID\tNote\tNet\n101\t\t912.40\n102.0\t\t1234.56',
+      'a total on top': 'ID,Net\nTotal,2146.96\n101,912.40\n102,1234.56',
+      'a total without a label': 'ID,Net\n101,912.40\n102,1234.56\n,2146.96',
+      'a total with a head count for an ID': 'Name,ID,Net\nA,101,912.40\nB,102,1234.56\nTotals,2,2146.96',
+      'a total for each employee':
+        'ID,Type,Net\n101,Regular,912.40\n101,Total,912.40\n102,Regular,1234.56\n102,Total,1234.56',
+      'a head count': 'ID,Net\n101,912.40\n102,1234.56\nTotal employees,2',
+      'a department called Total Rewards': 'ID,Dept,Net\n101,Total Rewards,912.40\n102,Bar,1234.56',
+      'commas in the titles of a semicolon file': 'Acme, Inc.\nJan 8, 2027\nID;Neto\n101;912,40\n102;1234,56',
+    }),
+  )('reads %s', async (_, file) => {
+    expect(await paid(file)).toBe(BOTH);
+  });
+
+  it.each(['utf-8', 'utf-16le', 'utf-16be', 'windows-1252'])(
+    'reads %s with any separator and line end',
+    async (encoding) => {
+      for (const separator of [',', ';', '\t', '|']) {
+        for (const lineEnd of ['\n', '\r\n', '\r']) {
+          const text = ['Número de empleado~Líquido', '101~912.40', '102~1234.56']
+            .join(lineEnd)
+            .replaceAll('~', separator);
+          for (const addBOM of [true, false])
+            expect(await paid(iconv.encode(text, encoding, { addBOM }))).toBe(BOTH);
+        }
+      }
+    },
+  );
+});
+
+describe('amounts', () => {
+  it('reads any column back exactly, in either style', async () => {
+    const swapMarks = (text: string) => text.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
+    const styles = [
+      (minor: bigint) => decimalText(minor, 2),
+      (minor: bigint) => `$${amountText(minor, USD)}`,
+      (minor: bigint) => `${swapMarks(amountText(minor, USD))} USD`,
+      (minor: bigint) => swapMarks(amountText(minor, USD).replaceAll(',', '\u202f')),
+    ];
+    const amounts = fc.array(fc.bigInt(1n, 10n ** 13n), { minLength: 1, maxLength: 6 });
+    await fc.assert(
+      fc.asyncProperty(amounts, fc.constantFrom(...styles), async (minors, style) => {
+        expect(await paid(column(...minors.map(style)))).toBe(
+          minors.map((minor, index) => `${index + 1}=${minor}`).join(' '),
+        );
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it.each([
+    [['1,234', '9.70'], '1=123400 2=970'],
+    [['1.234', '9,70'], '1=123400 2=970'],
+    [['$1,234', '$900'], '1=123400 2=90000'],
+    [['912.400', '1234.560'], '1=91240 2=123456'],
+    [['9.699999999999818', '9.124E+02'], '1=970 2=91240'],
+    [['$ -', '0.00', '.5'], '3=50'],
+  ])('lets the column %j decide', async (amounts, expected) => {
+    expect(await paid(column(...amounts))).toBe(expected);
+  });
+
+  it.each([
+    [['1.234', '900'], /^2: .*thousands or decimals/],
+    [['1,234'], /^2: .*thousands or decimals/],
+    [['2.000', '9.70'], /^2: .*thousands or decimals/],
+    [['9.70', '1.50', '912,40'], /^4: .*does not fit this column/],
+    [['1234.567'], /^2: .*fraction of a cent/],
+    [['1,23,4.00'], /^2: .*not an amount/],
+    [['#REF!'], /^2: .*not an amount/],
+    [['', '1'], /^2: .*empty/],
+    [['MX$ 900.00'], /^2: .*not in US dollars/],
+    [['900,00 €'], /^2: .*not in US dollars/],
+    [['1e30'], /^2: .*too large/],
+    ...['-5.00', '5.00-', '($5.00)', '$(5.00)', '−5.00', '-$5.00', '5.00 CR'].map(
+      (text): [string[], RegExp] => [[text], /^2: .*negative/],
+    ),
+  ])('reports %j', async (amounts, message) => {
+    expect(await problems(column(...amounts))).toEqual([expect.stringMatching(message)]);
+  });
+
+  it('takes the decimal mark from the administrator', async () => {
+    expect(await paid(column('2.000'), { decimalMark: ',' })).toBe('1=200000');
+    expect(await paid(column('2.000'), { decimalMark: '.' })).toBe('1=200');
+  });
+
+  it('reads a stored number with a point, whatever style the text beside it has', async () => {
+    const Pay = [
+      ['ID', 'Net'],
+      [101, 912.4000000000001],
+      [102, '1.234,56'],
+    ];
+    expect(await paid(workbook({ Pay }))).toBe(BOTH);
+  });
+});
+
+describe('rows that must not be paid as they stand', () => {
+  it.each([
+    ['ID,Net\n101,1,234.56', /^2: .*more cells/],
+    ['ID,Net,\n101,912,40', /^2: .*more cells/],
+    ['ID,Net,Note\n101,1,234.56,', /^2: .*more cells/],
+    ['ID,Name,Net\n101,"A,1.00\n102,"B",2.00', /^2: .*quotation mark/],
+    ['ID,Net\n101,1.00\nID,Gross', /^3: .*second table/],
+    ['ID,Name,Net\n101,A,1.00\n,B,1.00', /^3: .*ID is empty/],
+    ['ID,Net\n101,1.00\n,2.00', /^3: .*ID is empty/],
+    ['ID,Net\n101,1.00\nJSMITH,n/a', /^3: .*not an amount/],
+    ['ID,Net\n1.23457E+11,1.00', /^2: .*shortened/],
+    ['ID,Net,Moneda\n101,1.00,MXN', /^2: .*paid in USD/],
+    ['ID,Net,Status\n101,1.00,Voided', /^2: .*Voided/],
+    ['ID,Net\n101,1.00\nSubtotal,1.00\n102,2.00\nTotal,2.00', /^5: .*disagrees by USD 1.00/],
+    ['ID,Net\n101,1.00\nSubtotal,1.50\n102,2.00\nTotal,3.00', /^3: .*disagrees by USD 0.50/],
+    ['Total,9.00\nID,Net\n101,1.00\nTotal,9.00', /^4: .*disagrees by USD 8.00/],
+  ])('reports %j', async (file, message) => {
+    expect(await problems(file)).toEqual([expect.stringMatching(message)]);
+  });
+
+  it('warns of other pay dates in the file', async () => {
+    const { content } = await read('ID,Net,Check Date\n101,1.00,12/24/2026\n101,1.00,1/8/27');
+    expect(content?.warnings).toEqual([expect.stringContaining('rows dated December 24, 2026, but')]);
+  });
+});
+
+describe('choosing columns', () => {
+  it.each([
+    ['ID,Net Pay,Net Amount\n101,1,2', /B "Net Pay" and C "Net Amount" could each be/],
+    ['Associate ID,File Number,Net\nG3X,101,2', /could each be the employee ID/],
+    ['ID,Net Pay YTD\n101,1', /no net pay column/],
+    ['ID,Net Pay (MXN)\n101,1', /no net pay column/],
+    ['ID,Earnings Code,Hours,Amount\n101,REG,40,800', /no net pay column/],
+  ])('asks about %j', async (file, question) => {
+    expect(await read(file)).toEqual({
+      layout: expect.objectContaining({ question: expect.stringMatching(question) }),
+    });
+  });
+
+  it('reads unknown headings and files without a header as chosen', async () => {
+    const rows = '101,912.40\n102,1234.56';
+    expect(await paid(`Week 1\nWho,Owed\n${rows}`, { columns: { employeeId: 'who', netPay: 'B' } })).toBe(
+      BOTH,
+    );
+    expect(await paid(rows, { columns: { employeeId: 'A', netPay: 'B' } })).toBe(BOTH);
+  });
+
+  it('never pays a gross column, even if chosen', async () => {
+    const { layout } = await read('ID,GrossPay\n101,1', { columns: { netPay: 'B' } });
+    expect(layout.question).toContain('is gross pay');
+  });
+
+  it('passes over a sheet of notes, and asks when two sheets fit', async () => {
+    const sheet = (amount: number) => [
+      ['ID', 'Net'],
+      [101, amount],
+    ];
+    expect(await paid(workbook({ Notes: [['Read me', 'first']], Pay: sheet(1) }))).toBe('101=100');
+    const twoWeeks = workbook({ One: sheet(1), Two: sheet(2) });
+    expect((await read(twoWeeks)).layout.question).toContain('"One" and "Two"');
+    expect(await paid(twoWeeks, { sheet: 'Two' })).toBe('101=200');
+  });
+});
+
+describe('formats that are not read', () => {
+  const oldOffice = Buffer.from('d0cf11e0a1b11ae1', 'hex');
+  const archive = (name: string, text = '') => Buffer.from(zipSync({ [name]: strToU8(text) }, { level: 0 }));
+
+  it.each([
+    ['.xls', oldOffice],
+    ['password', Buffer.concat([oldOffice, Buffer.from('EncryptedPackage', 'utf16le')])],
+    ['.ods', archive('mimetype', 'application/vnd.oasis.opendocument.spreadsheet')],
+    ['Numbers', archive('Index/Document.iwa')],
+    ['.xlsb', archive('xl/workbook.bin')],
+    ['Word', archive('word/document.xml')],
+    ['ZIP', archive('pay.csv')],
+    ['PDF', '%PDF-1.7'],
+    ['HTML', '\ufeff\n<html><table>'],
+    ['XML', '<?xml version="1.0"?><Workbook>'],
+    ['JSON', '[{"id": 1}]'],
+    ['damaged', workbook({ Pay: [['ID', 'Net']] }).subarray(0, 200)],
+    ['not a table', Buffer.from(Array.from({ length: 600 }, (_, index) => (index * 37) % 256))],
+    ['empty', ' \n,,\n'],
+    ['no rows', 'ID,Net\n'],
+    ['Row 3 never ends', 'ID,Net\n101,1\n102,"2\n103,3'],
+  ])('names the cause: %s', async (name, file) => {
+    await expect(read(file)).rejects.toMatchObject({
+      code: 'FILE_UNREADABLE',
+      message: expect.stringContaining(name),
+    });
+  });
+});

@@ -1,0 +1,60 @@
+import { readFileSync } from 'node:fs';
+import { strToU8, zipSync } from 'fflate';
+import { columnLetter } from './files/cells';
+
+export function sampleFile(name: string): Buffer {
+  return readFileSync(new URL(`../../../test-data/payroll/${name}`, import.meta.url));
+}
+
+interface Expected {
+  roster: { employeeId: string; dob: string; netPayMinor: number }[];
+  payroll: Record<
+    string,
+    { count?: number; totalMinor?: number; problemRow?: number; refused?: string; cause?: string }
+  >;
+}
+
+export const EXPECTED = JSON.parse(sampleFile('expected.json').toString()) as Expected;
+
+export const ROSTER_SAMPLES = [
+  'roster-clean.csv',
+  'roster-1904-dates.xlsx',
+  'roster-spanish-windows-1252.csv',
+  'roster-title-two-digit-years.csv',
+  'roster-utf16-tabs.txt',
+];
+
+type WorkbookCell = string | number;
+
+function sheetXml(rows: WorkbookCell[][]): string {
+  const cellXml = (cell: WorkbookCell, at: string): string =>
+    typeof cell === 'number'
+      ? `<c r="${at}"><v>${cell}</v></c>`
+      : `<c r="${at}" t="inlineStr"><is><t>${cell}</t></is></c>`;
+  return rows
+    .map((cells, index) => {
+      const content = cells.map((cell, column) => cellXml(cell, columnLetter(column) + (index + 1)));
+      return `<row r="${index + 1}">${content.join('')}</row>`;
+    })
+    .join('');
+}
+
+/** An .xlsx file with these sheets, each given as rows or as the XML of its rows. */
+export function workbook(sheets: Record<string, WorkbookCell[][] | string>): Buffer {
+  const relations = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  const entries = Object.entries(sheets);
+  const list = (item: (name: string, index: number) => string): string =>
+    entries.map(([name], index) => item(name, index)).join('');
+  const parts = {
+    'xl/workbook.xml': `<workbook xmlns:r="${relations}"><sheets>${list((name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="r${index}"/>`)}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${list((_, index) => `<Relationship Id="r${index}" Type="${relations}/worksheet" Target="worksheets/${index}.xml"/>`)}</Relationships>`,
+    ...Object.fromEntries(
+      entries.map(([, rows], index) => [
+        `xl/worksheets/${index}.xml`,
+        `<worksheet><sheetData>${typeof rows === 'string' ? rows : sheetXml(rows)}</sheetData></worksheet>`,
+      ]),
+    ),
+  };
+  const files = Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)] as const);
+  return Buffer.from(zipSync(Object.fromEntries(files), { level: 1 }));
+}

@@ -3,6 +3,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
+  testEnvironment: '<rootDir>/src/testing/environment.js',
   roots: ['<rootDir>/src'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   // uuid is published as ES modules only.

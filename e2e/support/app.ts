@@ -60,6 +60,11 @@ export class AppPage {
     await this.chip(label, choice).click();
   }
 
+  async signOut() {
+    await this.button('Profile').click();
+    await this.button('Sign out').click();
+  }
+
   async back() {
     await this.page.getByLabel(/back$/i).filter({ visible: true }).click();
   }

@@ -1,7 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { decimalText } from '@wallet/core/money';
 import { routeTarget } from '@wallet/core/routeTarget';
 
+/** The server uses a fetched rate for one second, so a change takes that long to be sure of. */
+const RATE_REUSE_MS = 1_100;
 const DATE_OF_BIRTH = '1988-04-19';
 
 async function send(url, method, body?, headers = {}) {
@@ -22,6 +25,7 @@ async function send(url, method, body?, headers = {}) {
 /** Sets the scene through the real API and the stand-in's controls, as an employer and other users would. */
 export class Backstage {
   private employerToken;
+  private ratesChanged = false;
   private people = 0;
   private paydays = 0;
 
@@ -40,17 +44,25 @@ export class Backstage {
   }
 
   /** For example `control('PUT /control/rates', { down: true })`. */
-  control(route, body?) {
+  async control(route, body?) {
     const [method, path] = route.split(' ');
-    return send(this.standInUrl + path, method, body ?? (method === 'GET' ? undefined : {}));
+    const reply = await send(this.standInUrl + path, method, body ?? (method === 'GET' ? undefined : {}));
+    if (path === '/control/rates' && method === 'PUT') {
+      this.ratesChanged = true;
+      await sleep(RATE_REUSE_MS);
+    }
+    return reply;
   }
 
   async resetControls() {
-    await this.control('PUT /control/rates', {
-      down: false,
-      drift: false,
-      rates: { MXN: '18.00', EUR: '0.92', CAD: '1.36', GBP: '0.79' },
-    });
+    if (this.ratesChanged) {
+      await this.control('PUT /control/rates', {
+        down: false,
+        drift: false,
+        rates: { MXN: '18.00', EUR: '0.92', CAD: '1.36', GBP: '0.79' },
+      });
+      this.ratesChanged = false;
+    }
     await this.control('PUT /control/bills', { outcome: 'complete' });
     await this.control('PUT /control/partner', { outcome: 'complete' });
   }
@@ -61,7 +73,7 @@ export class Backstage {
       const { items } = await this.control(`GET /control/mail?to=${encodeURIComponent(email)}`);
       const code = items.find((mail) => mail.code)?.code;
       if (code) return code;
-      await new Promise((resolve) => setTimeout(resolve, 50));
+      await sleep(50);
     }
     throw new Error(`No code was sent to ${email}`);
   }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useWording } from '../hooks/resources';
 import { colors, fonts, MAX_TEXT_SCALE, radius, space } from '../theme';
@@ -6,6 +6,11 @@ import { AppText } from './AppText';
 import { FieldError, inputBorder } from './Field';
 
 const LONG_TEXT = 12;
+
+function differByOneCharacter(one: string, other: string): boolean {
+  const [shorter, longer] = one.length < other.length ? [one, other] : [other, one];
+  return [...longer].some((_, at) => longer.slice(0, at) + longer.slice(at + 1) === shorter);
+}
 
 interface AmountFieldProps {
   /** For screen readers; put the visible label in the card or `Field` around it. */
@@ -33,13 +38,26 @@ export function AmountField({
 }: AmountFieldProps): ReactNode {
   const { amount, currencyOf } = useWording();
   const [focused, setFocused] = useState(false);
+  const wholeOnly = currencyOf(currency)?.decimals === 0;
+  const lastTyped = useRef('');
+
+  // Deleting from a figure that the app filled in would take "1,782" to "1,78", which reads as 1.78.
+  function change(text: string): void {
+    const editsOurFigure =
+      value !== lastTyped.current &&
+      (wholeOnly ? /,/ : /,.*\./).test(value) &&
+      differByOneCharacter(value, text);
+    lastTyped.current = editsOurFigure ? text.replaceAll(',', '') : text;
+    onChangeText(lastTyped.current);
+  }
+
   return (
     <>
       <View style={[styles.box, (focused || error !== undefined) && inputBorder(error, focused)]}>
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? currency}
-          inputMode={currencyOf(currency)?.decimals === 0 ? 'numeric' : 'decimal'}
+          inputMode={wholeOnly ? 'numeric' : 'decimal'}
           keyboardAppearance="dark"
           autoComplete="off"
           autoFocus={autoFocus}
@@ -49,7 +67,7 @@ export function AmountField({
           placeholder={pending ? '…' : amount(0, currency)}
           placeholderTextColor={colors.muted}
           value={value}
-          onChangeText={onChangeText}
+          onChangeText={change}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={[styles.input, value.length > LONG_TEXT && styles.long, disabled && styles.disabled]}

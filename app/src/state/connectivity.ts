@@ -8,8 +8,13 @@ import { onForeground } from '../device/foreground';
 const PROBE_EVERY_MS = 3_000;
 
 let probe: Promise<void> | undefined;
-/** Counts the times the phone reported no network. A reply to a request from before the last proves nothing. */
+/** Counts the times the app went offline. A reply to a request from before the last proves nothing. */
 let outages = 0;
+
+function goOffline(): void {
+  outages += 1;
+  onlineManager.setOnline(false);
+}
 
 /** "Online" means that our server answers. One failed request is only a reason to ask it. */
 export function probeServer(): void {
@@ -22,7 +27,8 @@ export function probeServer(): void {
     )
     .then((answered) => {
       probe = undefined;
-      if (outages === outagesAtStart) onlineManager.setOnline(answered);
+      if (!answered) goOffline();
+      else if (outages === outagesAtStart) onlineManager.setOnline(true);
     });
 }
 
@@ -45,9 +51,8 @@ export function watchConnectivity(): () => void {
   // NetInfo's own reachability check would call an outside host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected !== false) return probeIfOffline();
-    outages += 1;
-    onlineManager.setOnline(false);
+    if (isConnected === false) goOffline();
+    else probeIfOffline();
   });
   const stopForeground = onForeground(probeIfOffline);
   const timer = setInterval(probeIfOffline, PROBE_EVERY_MS);

@@ -6,9 +6,8 @@ export const convert = {
   max: 'Max',
   now: 'Now {{amount}}',
   after: 'after {{amount}}',
-  youPay: 'You pay',
   youGet: 'You get',
-  enterAmount: 'Enter an amount to hold this rate for {{seconds}} seconds.',
+  enterAmount: 'Our rate includes a {{percent}}% spread. Enter an amount to hold it for {{seconds}} seconds.',
   nothingToSwap: 'You hold no {{currency}} to convert yet.',
   chart: {
     span: 'Time span',

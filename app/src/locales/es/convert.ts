@@ -6,9 +6,9 @@ export const convert = {
   max: 'Todo',
   now: 'Ahora {{amount}}',
   after: 'después {{amount}}',
-  youPay: 'Pagas',
   youGet: 'Recibes',
-  enterAmount: 'Escribe un monto para fijar este tipo de cambio por {{seconds}} segundos.',
+  enterAmount:
+    'Nuestro tipo de cambio incluye un margen de {{percent}}%. Escribe un monto para fijarlo por {{seconds}} segundos.',
   nothingToSwap: 'Aún no tienes {{currency}} para convertir.',
   chart: {
     span: 'Periodo',

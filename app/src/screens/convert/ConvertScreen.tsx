@@ -1,6 +1,118 @@
 import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { IconDisc } from '../../components/Icon';
+import { MoneyButton } from '../../components/MoneyButton';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { SkeletonRows } from '../../components/Skeleton';
+import { Tappable } from '../../components/Tappable';
+import { useAccounts, useWording } from '../../hooks/resources';
+import { useMoneyAction } from '../../hooks/useMoneyAction';
+import { useTypedAmount } from '../../hooks/useTypedAmount';
+import type { ScreenProps } from '../routes';
+import { PocketCard } from './PocketCard';
+import { QuoteCard } from './QuoteCard';
+import { RateChart } from './RateChart';
+import { type ConversionForm, useConversionForm } from './useConversionForm';
+import { useConversionQuote } from './useConversionQuote';
 
-export function ConvertScreen(): ReactNode {
-  return <Screen />;
+function Converter({
+  form,
+  onConverted,
+}: {
+  form: ConversionForm;
+  onConverted: (id: string) => void;
+}): ReactNode {
+  const { t, money } = useWording();
+  const { from, to, typed } = form;
+  const { amountMinor, problem } = useTypedAmount(typed.text, form[typed.side].currency);
+  const { live, sample } = useConversionQuote(form, amountMinor);
+  const action = useMoneyAction('POST /fx/confirm', { quote: live, onDone: ({ id }) => onConverted(id) });
+  const { locked } = action;
+
+  const shown = amountMinor ? live : sample;
+  const pending = live.status === 'loading';
+  const debitMinor = typed.side === 'from' ? amountMinor : live.quote?.debitMinor;
+  const shortMinor = locked ? 0 : (debitMinor ?? 0) - from.balanceMinor;
+  const shortfall =
+    shortMinor > 0 ? t('errors.shortBy', { short: money(shortMinor, from.currency) }) : undefined;
+
+  function confirm(): void {
+    Keyboard.dismiss();
+    const quote = live.take();
+    if (quote)
+      action.submit({ body: { quoteId: quote.id } }, { amountMinor: quote.debitMinor, currency: quote.from });
+  }
+
+  return (
+    <Screen
+      footer={
+        <MoneyButton
+          action={action}
+          quote={live}
+          label={t('common.confirm')}
+          disabled={shortfall !== undefined}
+          onPress={confirm}
+        />
+      }
+    >
+      <View>
+        <PocketCard
+          form={form}
+          side="from"
+          amountMinor={debitMinor}
+          error={(typed.side === 'from' && problem) || shortfall}
+          pending={pending}
+          locked={locked}
+        />
+        <Tappable label={t('convert.swap')} disabled={locked} onPress={form.swap} style={styles.swap}>
+          <IconDisc name="repeat" size={34} />
+        </Tappable>
+        <PocketCard
+          form={form}
+          side="to"
+          amountMinor={live.quote?.creditMinor}
+          error={typed.side === 'to' ? problem : undefined}
+          pending={pending}
+          locked={locked}
+        />
+      </View>
+      {form.swapRefused && (
+        <Notice tone="link" icon="info" title={t('convert.nothingToSwap', { currency: to.currency })} />
+      )}
+      <QuoteCard live={shown} ratesOnly={shown === sample} locked={locked} />
+      {shown.status !== 'ratesDown' && shown.status !== 'offline' && (
+        <RateChart from={from.currency} to={to.currency} />
+      )}
+    </Screen>
+  );
 }
+
+export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): ReactNode {
+  const { data, error, refetch } = useAccounts();
+  const form = useConversionForm(data?.items ?? [], route.params?.fromAccountId);
+  if (form) return <Converter form={form} onConverted={(id) => navigation.replace('Receipt', { id })} />;
+  return (
+    <Screen>
+      {error ? (
+        <ErrorNotice error={error} onRetry={refetch} />
+      ) : (
+        <Card list>
+          <SkeletonRows />
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // It straddles the gap between the two cards. The arrows are turned to point from one to the other.
+  swap: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    marginVertical: -16,
+    zIndex: 1,
+    transform: [{ rotate: '90deg' }],
+  },
+});

@@ -1,0 +1,48 @@
+import { expect, test } from './support';
+
+test('a payroll deposit shows on Home after a refresh, as a completed row', async ({
+  app,
+  backstage,
+  page,
+}) => {
+  await page.routeWebSocket(/socket\.io/, () => undefined);
+  const ana = await backstage.newUser();
+  await app.open(ana);
+  await expect(app.text('No transactions yet')).toBeVisible();
+
+  await backstage.payWages(ana, 50000);
+  await app.button('Refresh').click();
+
+  await expect(app.balance('USD')).toContainText('USD 500.00');
+  await expect(app.button(/^Payroll .* \+USD 500\.00 · Completed$/)).toBeVisible();
+});
+
+test('wages arrive on Home without a reload', async ({ app, backstage }) => {
+  const ana = await backstage.newUser();
+  await app.open(ana);
+  await backstage.payWages(ana, 91240);
+  await expect(app.balance('USD')).toContainText('USD 912.40');
+});
+
+test('the total follows the display currency, and is unavailable while it lacks a rate', async ({
+  app,
+  backstage,
+  page,
+}) => {
+  const ana = await backstage.newUser({ usdMinor: 10000 });
+  await ana.call('PATCH /me', { body: { displayCurrency: 'MXN' } });
+  await app.open(ana);
+  await expect(page.getByTestId('total')).toHaveText('MXN 1,800.00');
+
+  await backstage.control('PUT /control/rates', { down: true });
+  await app.button('Refresh').click();
+  await expect(app.text('Total unavailable')).toBeVisible();
+  await expect(app.balance('USD')).toContainText('USD 100.00');
+});
+
+test("the server's language follows the app's", async ({ app, backstage }) => {
+  const ana = await backstage.newUser();
+  await app.open(ana, { language: 'es' });
+  await expect(app.text('Aún no hay movimientos')).toBeVisible();
+  await expect.poll(async () => (await ana.call('GET /me')).language).toBe('es');
+});

@@ -8,15 +8,18 @@ export class AppPage {
   ) {}
 
   /** Opens Welcome, or Home as `user`. The session survives `page.reload()`, as it does a restart. */
-  async open(user?, { language = 'en' } = {}) {
+  async open(user?: { id: string; token: string }, { language = 'en' } = {}) {
     await this.page.goto(`${this.url}/health`);
-    await this.page.evaluate((stored) => Object.assign(localStorage, stored), {
-      'wallet.language': language,
-      ...(user && {
-        'wallet.token': user.token,
-        'wallet.session': JSON.stringify({ userId: user.id, enrolled: true }),
-      }),
-    });
+    await this.page.evaluate(
+      (stored) => void Object.assign(Reflect.get(globalThis, 'localStorage'), stored),
+      {
+        'wallet.language': language,
+        ...(user && {
+          'wallet.token': user.token,
+          'wallet.session': JSON.stringify({ userId: user.id, enrolled: true }),
+        }),
+      },
+    );
     await this.page.goto(`${this.url}/app/`);
     if (user) await this.balance('USD').waitFor();
   }
@@ -72,7 +75,7 @@ export class AppPage {
   /** Two presses in one tick, before the app can draw anything between them. */
   async doubleTap(name: string | RegExp) {
     await this.button(name).click({ trial: true });
-    await this.button(name).evaluate((button: HTMLElement) => {
+    await this.button(name).evaluate((button) => {
       button.click();
       button.click();
     });

@@ -1,18 +1,21 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { RouteName, RouteReply } from '@wallet/core/contract';
 import { decimalText } from '@wallet/core/money';
-import { routeTarget } from '@wallet/core/routeTarget';
+import { type RouteParts, routeTarget } from '@wallet/core/routeTarget';
 
 /** The server uses a fetched rate for one second, so a change takes that long to be sure of. */
 const RATE_REUSE_MS = 1_100;
 const DATE_OF_BIRTH = '1988-04-19';
 
-async function send(url, method, body?, headers = {}) {
+type Input = RouteParts & { body?: unknown };
+
+async function send(url: string, method: string, body?: unknown, headers = {}) {
   const isFile = typeof body === 'string';
   const response = await fetch(url, {
     method,
     headers: {
-      ...(body && { 'Content-Type': isFile ? 'application/octet-stream' : 'application/json' }),
+      ...(body !== undefined && { 'Content-Type': isFile ? 'application/octet-stream' : 'application/json' }),
       ...headers,
     },
     body: isFile ? body : JSON.stringify(body),
@@ -24,7 +27,7 @@ async function send(url, method, body?, headers = {}) {
 
 /** Sets the scene through the real API and the stand-in's controls, as an employer and other users would. */
 export class Backstage {
-  private employerToken;
+  private employerToken: Promise<string> | undefined;
   private ratesChanged = false;
   private people = 0;
   private paydays = 0;
@@ -35,7 +38,11 @@ export class Backstage {
   ) {}
 
   /** Calls a route by its name in the contract, and throws on a refusal. */
-  call(token, route, input: { params?; query?; body? } = {}) {
+  call<Name extends RouteName>(
+    token: string | undefined,
+    route: Name,
+    input: Input = {},
+  ): Promise<RouteReply<Name>> {
     const { method, url } = routeTarget(route, input);
     return send(this.url + url, method, input.body, {
       ...(token && { Authorization: `Bearer ${token}` }),
@@ -44,8 +51,8 @@ export class Backstage {
   }
 
   /** For example `control('PUT /control/rates', { down: true })`. */
-  async control(route, body?) {
-    const [method, path] = route.split(' ');
+  async control(route: string, body?: object) {
+    const [method = '', path = ''] = route.split(' ');
     const reply = await send(this.standInUrl + path, method, body ?? (method === 'GET' ? undefined : {}));
     if (path === '/control/rates' && method === 'PUT') {
       this.ratesChanged = true;
@@ -68,10 +75,10 @@ export class Backstage {
   }
 
   /** Waits for the newest sign-in code sent to an address. */
-  async codeFor(email) {
+  async codeFor(email: string): Promise<string> {
     for (let tries = 0; tries < 200; tries += 1) {
       const { items } = await this.control(`GET /control/mail?to=${encodeURIComponent(email)}`);
-      const code = items.find((mail) => mail.code)?.code;
+      const code = items.find((mail: { code?: string }) => mail.code)?.code;
       if (code) return code;
       await sleep(50);
     }
@@ -106,14 +113,14 @@ export class Backstage {
       residenceState: country === 'US' ? state : undefined,
     };
     const { id } = await this.call(token, 'POST /enroll', { body });
-    const call = (route, input?) => this.call(token, route, input);
+    const call = <Name extends RouteName>(route: Name, input?: Input) => this.call(token, route, input);
     const user = {
       ...hired,
       id,
       email,
       token,
       call,
-      mainAccountId: (await call('GET /accounts')).items[0].id,
+      mainAccountId: (await call('GET /accounts')).items[0]?.id,
       /** In minor units, by currency code or sub-account name. */
       balances: async () =>
         Object.fromEntries(
@@ -122,13 +129,13 @@ export class Backstage {
             account.balanceMinor,
           ]),
         ),
-      transactions: async (type?) => (await call('GET /transactions', { query: { type } })).items,
+      transactions: async (type?: string) => (await call('GET /transactions', { query: { type } })).items,
     };
     if (usdMinor > 0) await this.payWages(user, usdMinor);
     return user;
   }
 
-  async payWages({ employeeId }, usdMinor) {
+  async payWages({ employeeId }: { employeeId: string }, usdMinor: number) {
     this.paydays += 1;
     const payDate = new Date(Date.now() - (this.paydays % 5) * 86_400_000).toISOString().slice(0, 10);
     await this.post(
@@ -137,14 +144,14 @@ export class Backstage {
     );
   }
 
-  private async signIn(prefix, email) {
+  private async signIn(prefix: '' | '/admin/api', email: string) {
     await this.call(undefined, `POST ${prefix}/auth/request`, { body: { email } });
     return this.call(undefined, `POST ${prefix}/auth/verify`, {
       body: { email, code: await this.codeFor(email) },
     });
   }
 
-  private async post(query, csv) {
+  private async post(query: RouteParts['query'], csv: string) {
     this.employerToken ??= this.signIn('/admin/api', 'payroll@demo.example').then(({ token }) => token);
     const token = await this.employerToken;
     const { id } = await this.call(token, 'POST /admin/api/imports', { query, body: csv });

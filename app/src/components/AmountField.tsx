@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useWording } from '../hooks/resources';
 import { colors, fonts, MAX_TEXT_SCALE, radius, space } from '../theme';
@@ -21,7 +21,7 @@ interface AmountFieldProps {
   error?: string;
   disabled?: boolean;
   autoFocus?: boolean;
-  /** The value is being worked out. */
+  /** The value is not known yet, so no zero is suggested. */
   pending?: boolean;
 }
 
@@ -39,16 +39,16 @@ export function AmountField({
   const { amount, currencyOf } = useWording();
   const [focused, setFocused] = useState(false);
   const wholeOnly = currencyOf(currency)?.decimals === 0;
-  const lastTyped = useRef('');
+  const [lastTyped, setLastTyped] = useState('');
+  const filledIn = value !== '' && value !== lastTyped;
 
   // Deleting from a figure that the app filled in would take "1,782" to "1,78", which reads as 1.78.
   function change(text: string): void {
     const editsOurFigure =
-      value !== lastTyped.current &&
-      (wholeOnly ? /,/ : /,.*\./).test(value) &&
-      differByOneCharacter(value, text);
-    lastTyped.current = editsOurFigure ? text.replaceAll(',', '') : text;
-    onChangeText(lastTyped.current);
+      filledIn && (wholeOnly ? /,/ : /,.*\./).test(value) && differByOneCharacter(value, text);
+    const typed = editsOurFigure ? text.replaceAll(',', '') : text;
+    setLastTyped(typed);
+    onChangeText(typed);
   }
 
   return (
@@ -61,7 +61,7 @@ export function AmountField({
           keyboardAppearance="dark"
           autoComplete="off"
           autoFocus={autoFocus}
-          selectTextOnFocus
+          selectTextOnFocus={filledIn}
           readOnly={disabled}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           placeholder={pending ? '…' : amount(0, currency)}

@@ -1,5 +1,5 @@
 import type { Quote, RouteInput } from '@wallet/core/contract';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { ApiError, hasCode } from '../api/errors';
 import { onForeground } from '../device/foreground';
 import { startStopwatch } from '../device/stopwatch';
@@ -43,21 +43,18 @@ interface Answer {
 const lifetimeMs = (quote: Quote): number => Date.parse(quote.expiresAt) - Date.parse(quote.serverTime);
 
 function useSecondsLeft(msLeft: (() => number) | undefined): number {
-  const [, setShown] = useState(0);
-  useEffect(() => {
-    if (!msLeft) return undefined;
-    const tick = (): void => {
-      setShown(Math.ceil(msLeft() / 1000));
-      if (msLeft() === 0) clearInterval(timer);
-    };
-    const timer = setInterval(tick, TICK_MS);
-    const stopForeground = onForeground(tick);
-    return () => {
-      clearInterval(timer);
-      stopForeground();
-    };
-  }, [msLeft]);
-  return Math.ceil((msLeft?.() ?? 0) / 1000);
+  const subscribe = useCallback(
+    (tick: () => void) => {
+      const timer = msLeft && setInterval(tick, TICK_MS);
+      const stopForeground = onForeground(tick);
+      return () => {
+        clearInterval(timer);
+        stopForeground();
+      };
+    },
+    [msLeft],
+  );
+  return useSyncExternalStore(subscribe, () => Math.ceil((msLeft?.() ?? 0) / 1000));
 }
 
 /** Keeps a quote in step with `body`, or idle without one. An expired quote is never replaced unasked. */

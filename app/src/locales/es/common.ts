@@ -1,6 +1,6 @@
 export const common = {
   appName: 'Payroll Wallet',
-  ok: 'Entendido',
+  ok: 'OK',
   done: 'Listo',
   cancel: 'Cancelar',
   close: 'Cerrar',

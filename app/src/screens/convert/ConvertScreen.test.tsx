@@ -61,7 +61,7 @@ it('expires in the background, fetches nothing unasked, and speaks the expiry bu
   const realNow = Date.now;
   const wallClock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 31_000);
   await phone.setAppState('active');
-  await screen.findByText('Quote expired');
+  expect(screen.getByText('Quote expired')).toBeOnTheScreen();
   wallClock.mockRestore();
 
   await press('Confirm');

@@ -32,7 +32,7 @@ function Converter({
   const { locked } = action;
 
   const shown = amountMinor ? live : sample;
-  const pending = live.status === 'loading';
+  const pending = amountMinor !== undefined;
   const debitMinor = typed.side === 'from' ? amountMinor : live.quote?.debitMinor;
   const shortMinor = locked ? 0 : (debitMinor ?? 0) - from.balanceMinor;
   const shortfall =

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Account } from '@wallet/core/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PillButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,10 +10,13 @@ import { useWording } from '../../hooks/resources';
 import { dotted } from '../../text/wording';
 import { space } from '../../theme';
 
+const NARROW_SCREEN = 360;
+
 /** A tile for each currency balance, then a chip for each sub-account. */
 export function Balances({ accounts }: { accounts: Account[] }): ReactNode {
   const { t, money, currencyName } = useWording();
   const { navigate } = useNavigation();
+  const narrow = useWindowDimensions().width < NARROW_SCREEN;
   const balances = accounts.filter(({ kind }) => kind === 'main');
   const subAccounts = accounts.filter(({ kind }) => kind === 'sub');
 
@@ -35,7 +38,7 @@ export function Balances({ accounts }: { accounts: Account[] }): ReactNode {
                 <AppText variant="meta" tone="muted">
                   {name}
                 </AppText>
-                <AppText variant="heading" tabular>
+                <AppText variant={narrow ? 'strong' : 'heading'} tabular>
                   {balance}
                 </AppText>
               </Card>
@@ -63,7 +66,7 @@ export function Balances({ accounts }: { accounts: Account[] }): ReactNode {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  tile: { flexGrow: 1, flexBasis: '45%' },
+  tile: { flexGrow: 1, minWidth: '45%' },
   tileCard: { flexGrow: 1, justifyContent: 'space-between', gap: 0, padding: space.md },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginTop: 7, marginBottom: -5 },
 });

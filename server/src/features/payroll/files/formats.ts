@@ -1,5 +1,5 @@
 import type { Sheet } from './cells';
-import { FileRefusal, MAX_FILE_BYTES, tooLarge } from './limits';
+import { unreadable, MAX_FILE_BYTES, tooLarge } from './limits';
 import { textSheets } from './textSheets';
 import { workbookSheets } from './workbookSheets';
 
@@ -56,8 +56,8 @@ export async function openSheets(bytes: Buffer): Promise<Sheet[]> {
   const unread = UNREAD_FORMATS.find(
     ({ start, part }) => start.test(firstBytes) && (!part || bytes.includes(part)),
   );
-  if (unread) throw new FileRefusal(unread.message);
+  if (unread) throw unreadable(unread.message);
   if (!ZIP.test(firstBytes)) return textSheets(bytes);
   if (bytes.includes('xl/')) return workbookSheets(bytes);
-  throw new FileRefusal('This is a ZIP archive. Unpack it and upload the CSV or .xlsx file inside.');
+  throw unreadable('This is a ZIP archive. Unpack it and upload the CSV or .xlsx file inside.');
 }

@@ -10,7 +10,7 @@ import {
   rolesOf,
   whyNotNetPay,
 } from './headings';
-import { FileRefusal } from './limits';
+import { unreadable } from './limits';
 
 const MAX_COLUMNS = 1000;
 const MAX_HEADING_LENGTH = 120;
@@ -116,7 +116,7 @@ function chosenColumn(choice: string, columns: Layout['columns']): number {
     byLetter >= 0
       ? byLetter
       : columns.findIndex(({ heading }) => heading.toLowerCase() === choice.toLowerCase());
-  if (index < 0) throw new FileRefusal(`The file has no column ${quoted(choice)}.`);
+  if (index < 0) throw unreadable(`The file has no column ${quoted(choice)}.`);
   return index;
 }
 
@@ -162,7 +162,7 @@ export function findLayout(
   const complete = candidates.filter(({ header }) => isComplete(header));
   const found = complete[0] ?? candidates[0];
   if (!found) {
-    throw new FileRefusal(
+    throw unreadable(
       choices.sheet
         ? `The workbook has no sheet ${quoted(choices.sheet)} with rows in it.`
         : 'The file is empty.',

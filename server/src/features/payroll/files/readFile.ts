@@ -4,7 +4,7 @@ import { type DateOrder, looksLikeDate } from './dates';
 import { openSheets } from './formats';
 import type { FileKind } from './headings';
 import { findLayout, type Layout, type LayoutChoices } from './layout';
-import { FileRefusal } from './limits';
+import { unreadable } from './limits';
 import { type Line, readLines, type RowNote } from './lines';
 import { type PayrollRows, readPayrollRows } from './payrollRows';
 import { readRosterRows, type RosterRows } from './rosterRows';
@@ -36,7 +36,7 @@ async function readFile<Content>(
     kind === 'roster' ? looksLikeDate : looksLikeAmount,
   );
   if (lines.length === 0) {
-    if (leftOut.length === 0) throw new FileRefusal('The file has a header but no rows.');
+    if (leftOut.length === 0) throw unreadable('The file has a header but no rows.');
     return { layout: { ...layout, question: 'No row can be read from these columns. Choose them again.' } };
   }
   return { layout, content: { ...(await readRows(lines)), leftOut } };

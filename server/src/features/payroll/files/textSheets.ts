@@ -4,8 +4,9 @@ import { setImmediate } from 'node:timers/promises';
 import { analyse } from 'chardet';
 import { CsvError, parse } from 'csv-parse';
 import iconv from 'iconv-lite';
+import { Refusal } from '../../../refusal';
 import { HEAD_ROWS, type Sheet } from './cells';
-import { FileRefusal } from './limits';
+import { unreadable } from './limits';
 
 /** Commas come last: files with another separator have them in names and amounts. */
 const SEPARATORS = ['\t', ';', '|', ','];
@@ -44,8 +45,8 @@ async function* rowBatches(chunks: Iterable<string>, separator: string): AsyncGe
     rowCount += 1;
   });
   const outcome = finished(parser).catch((error: unknown) => error);
-  const brokenRow = (): FileRefusal =>
-    new FileRefusal(`Row ${rowCount + 1} never ends. Look there for a quotation mark that is not closed.`);
+  const brokenRow = (): Refusal =>
+    unreadable(`Row ${rowCount + 1} never ends. Look there for a quotation mark that is not closed.`);
 
   let chunksInRow = 0;
   for (const chunk of chunks) {
@@ -69,7 +70,7 @@ async function firstRows(batches: AsyncIterable<string[][]>): Promise<string[][]
     }
   } catch (error) {
     // A wrong separator can break the quoting. With the right one, reading the whole file reports it.
-    if (!(error instanceof FileRefusal)) throw error;
+    if (!(error instanceof Refusal)) throw error;
   }
   return rows.slice(0, HEAD_ROWS);
 }
@@ -79,7 +80,7 @@ export async function textSheets(bytes: Buffer): Promise<Sheet[]> {
   const encoding = encodingOf(bytes);
   const opening = iconv.decode(bytes.subarray(0, 1024), encoding);
   if (opening.replace(/[\P{Cc}\s\0]/gu, '').length > opening.length / 20) {
-    throw new FileRefusal('This is not a table. Upload a CSV file or an Excel workbook (.xlsx).');
+    throw unreadable('This is not a table. Upload a CSV file or an Excel workbook (.xlsx).');
   }
   const declared = SEPARATOR_LINE.exec(opening)?.[1];
   const sheets = await Promise.all(

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { setImmediate } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { type Cell, HEAD_ROWS, type Sheet } from './cells';
-import { FileRefusal, MAX_FILE_BYTES, tooLarge } from './limits';
+import { unreadable, MAX_FILE_BYTES, tooLarge } from './limits';
 
 const WORKER_HEAP_MB = 400;
 const WORKER_TIMEOUT_MS = 60_000;
@@ -68,9 +68,7 @@ async function readInWorker(bytes: Buffer): Promise<PackedSheet[] | null> {
     const { code } = error as NodeJS.ErrnoException;
     if (code === 'ERR_WORKER_OUT_OF_MEMORY' || code === 'ABORT_ERR')
       throw tooLarge('The workbook has too many cells');
-    throw new FileRefusal(
-      'The workbook is damaged or incomplete. Open it and save it again, as .xlsx or CSV.',
-    );
+    throw unreadable('The workbook is damaged or incomplete. Open it and save it again, as .xlsx or CSV.');
   } finally {
     await worker.terminate();
   }

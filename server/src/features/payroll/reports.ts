@@ -1,0 +1,87 @@
+import type { Clock } from '../../clock';
+import type { Database } from '../../db/database';
+import { lookalikeWarning } from './earlierRuns';
+import { employerTerms, type EmployerTerms, fundingLeft } from './employer';
+import { type Paged, pageOf } from './paging';
+import {
+  type Actor,
+  type EmployerAction,
+  employerActions,
+  type Import,
+  importRows,
+  imports,
+  type Outcome,
+  type ReviewedRow,
+} from './tables';
+
+export type RunSummary = Omit<Import, 'reading'>;
+
+export interface Tally {
+  outcome: Outcome;
+  count: number;
+  totalMinor: bigint;
+}
+
+const DOWNLOAD_BATCH = 5000;
+
+/** What an employer can read. An `Import` comes from `Reviews.find`, which checks whose it is. */
+export class Reports {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  employer({ employerId }: Actor): Promise<EmployerTerms> {
+    return employerTerms(this.db, employerId);
+  }
+
+  funding({ employerId }: Actor): Promise<bigint> {
+    return fundingLeft(this.db, employerId);
+  }
+
+  runs({ employerId }: Actor, page: number): Promise<Paged<RunSummary>> {
+    const sql = `${imports.select} where employer_id = $1 and kind = 'payroll' and committed_at is not null order by committed_at desc, id`;
+    return pageOf(this.db, sql, [employerId], page);
+  }
+
+  actions({ employerId }: Actor, page: number): Promise<Paged<EmployerAction>> {
+    return pageOf(
+      this.db,
+      `${employerActions.select} where employer_id = $1 order by seq desc`,
+      [employerId],
+      page,
+    );
+  }
+
+  lookalike(run: Import): Promise<string | undefined> {
+    return lookalikeWarning(this.db, run, this.clock.now());
+  }
+
+  tallies({ id }: Import): Promise<Tally[]> {
+    return this.db.query(
+      `select outcome, count(*)::integer as count, coalesce(sum(amount_minor), 0)::bigint as "totalMinor"
+       from import_rows where import_id = $1 group by outcome`,
+      [id],
+    );
+  }
+
+  rows({ id }: Import, outcome: Outcome, page: number): Promise<Paged<ReviewedRow>> {
+    return pageOf(
+      this.db,
+      `${importRows.select} where import_id = $1 and outcome = $2 order by row_number`,
+      [id, outcome],
+      page,
+    );
+  }
+
+  async *allRows({ id }: Import): AsyncGenerator<ReviewedRow> {
+    for (let after: number | undefined = 0; after !== undefined;) {
+      const rows: ReviewedRow[] = await this.db.query(
+        `${importRows.select} where import_id = $1 and row_number > $2 order by row_number limit ${DOWNLOAD_BATCH}`,
+        [id, after],
+      );
+      yield* rows;
+      after = rows[DOWNLOAD_BATCH - 1]?.rowNumber;
+    }
+  }
+}

@@ -3,6 +3,7 @@ import * as field from './fields';
 import { byId, nothing, type RouteTable, signInAttempt, signInRequest } from './routeSpec';
 
 const rowNotes = z.array(z.object({ row: z.int(), employeeId: z.string().optional(), message: z.string() }));
+const column = field.text(120).optional().describe("A column's letter or heading");
 const applied = z.object({ id: field.id, count: z.int(), totalMinor: field.minor });
 
 export const employerRoutes = {
@@ -21,8 +22,23 @@ export const employerRoutes = {
   'POST /admin/api/imports': {
     summary: 'Review a roster or payroll file, sent as application/octet-stream. Nothing is applied',
     access: 'administrator',
-    query: z.object({ kind: z.enum(['roster', 'payroll']), payDate: field.calendarDate.optional() }),
-    reply: applied.extend({ problems: rowNotes, skipped: rowNotes }),
+    query: z.object({
+      kind: z.enum(['roster', 'payroll']),
+      payDate: field.calendarDate.optional(),
+      fileName: field.text(120).optional(),
+      sheet: field.text(120).optional(),
+      employeeIdColumn: column,
+      netPayColumn: column,
+      dobColumn: column,
+      dateOrder: z.enum(['monthFirst', 'dayFirst']).optional(),
+      decimalMark: z.enum(['.', ',']).optional(),
+    }),
+    reply: applied.extend({
+      problems: rowNotes,
+      skipped: rowNotes,
+      leftOut: rowNotes,
+      warnings: z.array(z.string()),
+    }),
   },
   'POST /admin/api/imports/{id}/commit': {
     summary: 'Apply a reviewed file, whole or not at all',

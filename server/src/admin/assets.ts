@@ -1,0 +1,43 @@
+import { PAGE_CSS } from './pageStyle';
+
+export const ADMIN_CSS = `${PAGE_CSS}
+header { border-bottom: 1px solid var(--line); }
+header > div { max-width: 1080px; margin: 0 auto; padding: 10px 16px; }
+main.narrow { max-width: 420px; padding-top: 12vh; }
+.pill { display: inline-flex; align-items: center; min-height: 44px; padding: 0 14px; border-radius: 999px; color: var(--pill); }
+.pill:hover { background: var(--raised); text-decoration: none; }
+.pill[aria-current] { background: var(--action); color: var(--text); }
+.figure { font-size: 24px; font-weight: 800; font-variant-numeric: tabular-nums; }
+.columns.figures { grid-template-columns: repeat(auto-fit, minmax(min(100%, 220px), 1fr)); }
+.figures .card { gap: 2px; }
+.fields { display: grid; gap: 12px; align-items: end; grid-template-columns: repeat(auto-fill, minmax(min(100%, 200px), 1fr)); }
+.search { display: flex; gap: 8px; align-items: end; }
+.search label { flex: 1; }
+.whole { white-space: nowrap; }
+.notice { overflow-wrap: anywhere; }
+.notice p { color: var(--text); }
+th.amount { text-align: right; }
+th.amount:not(:last-child), td.amount:not(:last-child) { padding-right: 24px; }
+button.danger { color: var(--bad); background: var(--raised); border-color: var(--bad); }
+input::file-selector-button { font: inherit; font-weight: 600; color: var(--pill); background: none; border: 0; padding: 3px 12px 3px 0; }
+progress { width: 100%; height: 6px; accent-color: var(--link); }
+summary { cursor: pointer; color: var(--link); font-weight: 600; padding: 12px 0; }
+`;
+
+/** Shows that a sent form is being worked on. The pages work without it. */
+export const ADMIN_SCRIPT = `
+document.addEventListener('submit', ({ target: form }) => {
+  const status = form.querySelector('[data-working]');
+  if (!status) return;
+  const button = form.querySelector('button');
+  const seconds = status.querySelector('time');
+  const started = Date.now();
+  const timer = setInterval(() => (seconds.textContent = Math.round((Date.now() - started) / 1000) + ' s'), 1000);
+  const show = (working) => {
+    button.disabled = working;
+    status.hidden = !working;
+  };
+  show(true);
+  addEventListener('pageshow', () => { clearInterval(timer); show(false); }, { once: true });
+});
+`;

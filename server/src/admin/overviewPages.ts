@@ -1,0 +1,55 @@
+import { type Pages, pageIn } from './context';
+import { html } from './html';
+import { card, countText, dollars, figures, notice, pager, sectionPage, table, timeText } from './parts';
+import { runsTable } from './payrollPages';
+
+const LATEST_RUNS = 5;
+
+export const overviewPages: Pages = {
+  async 'GET /'({ payroll: { reports, roster }, actor, viewer }) {
+    const [employer, fundingMinor, { enrolled, eligible }, runs] = await Promise.all([
+      reports.employer(actor),
+      reports.funding(actor),
+      roster.headCount(actor),
+      reports.runs(actor, 1),
+    ]);
+    return sectionPage(
+      viewer,
+      'Overview',
+      employer.name,
+      html`${notice('warn', !employer.contractActive && 'Your contract has ended. Nobody can enroll, and no payroll can be posted.')}
+        ${figures([
+          { label: 'Funding left', value: dollars(fundingMinor), hint: 'Each run draws on it.' },
+          {
+            label: 'Enrolled',
+            value: `${countText(enrolled)} of ${countText(eligible)}`,
+            hint: 'Employees on the roster who have a wallet.',
+          },
+          { label: 'Employer code', value: employer.code, hint: 'Employees enter it in the app to enroll.' },
+        ])}
+        <div class="row">
+          <a class="button" href="/admin/payroll">Run payroll</a>
+          <a class="button quiet" href="/admin/roster/add">Add employees</a>
+        </div>
+        ${card('Latest runs', runsTable(runs.items.slice(0, LATEST_RUNS)), { label: 'See all', href: '/admin/payroll' })}`,
+    );
+  },
+
+  async 'GET /log'({ payroll, actor, viewer, request }) {
+    const actions = await payroll.reports.actions(actor, pageIn(request));
+    const list = table(
+      actions.items,
+      [
+        { heading: 'When', cell: ({ createdAt }) => timeText(createdAt), style: 'whole' },
+        { heading: 'Who', cell: ({ administratorEmail }) => administratorEmail, style: 'dim' },
+        {
+          heading: 'What',
+          cell: ({ description, importId }) =>
+            importId ? html`<a href="/admin/imports/${importId}">${description}</a>` : description,
+        },
+      ],
+      'Nothing yet. Every run and every change to the roster is listed here.',
+    );
+    return sectionPage(viewer, 'Log', 'Log', card('Who did what', html`${list}${pager(actions)}`));
+  },
+};

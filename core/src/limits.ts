@@ -8,6 +8,7 @@ export const MAX_PAYEES = 100;
 export const MAX_OPEN_REQUESTS = 100;
 export const SIGN_IN_CODE_DIGITS = 8;
 export const SIGN_IN_CODE_MINUTES = 10;
+export const MAX_UPLOAD_BYTES = 50 * 1024 * 1024;
 
 /** Longest text that each field takes, in characters. */
 export const MAX_LENGTH = {

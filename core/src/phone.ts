@@ -12,3 +12,8 @@ export function readPhone(text: string, homeCountry: string): string | undefined
   });
   return phone?.isValid() && !phone.ext ? phone.number : undefined;
 }
+
+/** Whether people can live in this ISO 3166 country, judged by its having phone numbers. */
+export function isKnownCountry(code: string): boolean {
+  return isSupportedCountry(code);
+}

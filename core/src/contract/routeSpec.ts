@@ -7,6 +7,8 @@ export interface RouteSpec {
   access: 'public' | 'signedIn' | 'enrolled' | 'administrator';
   /** Whether the call needs an `Idempotency-Key`. */
   keyed?: true;
+  /** Whether the body is a file's bytes. */
+  upload?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

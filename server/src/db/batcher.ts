@@ -1,0 +1,103 @@
+import { DatabaseUnavailable } from './database';
+
+const MAX_LIST = 256;
+
+export interface BatchRules<Item> {
+  /** How many lists may run at once. */
+  lanes: number;
+  /** Items with the same owner never share a list. */
+  ownerOf?(item: Item): string;
+  /** Lists that run at once never share a resource. */
+  resourcesOf?(item: Item): readonly string[];
+}
+
+interface Waiting<Item, Result> {
+  item: Item;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Gathers concurrent calls into lists; a lone call goes at once. `runList` gives one result per item, in order.
+ * A list that fails is split and run again, so one bad item cannot fail its neighbours.
+ */
+export function batched<Item, Result>(
+  runList: (items: Item[]) => Promise<Result[]>,
+  rules: BatchRules<Item> = { lanes: 2 },
+): (item: Item) => Promise<Result> {
+  type Entry = Waiting<Item, Result>;
+  let queue: Entry[] = [];
+  let freeLanes = rules.lanes;
+  let scheduled = false;
+  const held = new Set<string>();
+
+  async function settle(list: Entry[]): Promise<void> {
+    try {
+      const results = await runList(list.map(({ item }) => item));
+      list.forEach((entry, index) => entry.resolve(results[index] as Result));
+    } catch (error) {
+      if (list.length === 1 || error instanceof DatabaseUnavailable) {
+        list.forEach((entry) => entry.reject(error));
+        return;
+      }
+      const half = list.length >> 1;
+      await settle(list.slice(0, half));
+      await settle(list.slice(half));
+    }
+  }
+
+  function takeList(): Entry[] {
+    const list: Entry[] = [];
+    const owners = new Set<string | undefined>();
+    queue = queue.filter((entry) => {
+      if (list.length === MAX_LIST) return true;
+      const owner = rules.ownerOf?.(entry.item);
+      if (owner !== undefined && owners.has(owner)) return true;
+      if (rules.resourcesOf?.(entry.item).some((resource) => held.has(resource))) return true;
+      owners.add(owner);
+      list.push(entry);
+      return false;
+    });
+    return list;
+  }
+
+  function fillLanes(): void {
+    scheduled = false;
+    while (freeLanes > 0) {
+      const list = takeList();
+      if (list.length === 0) return;
+      const resources = list.flatMap(({ item }) => rules.resourcesOf?.(item) ?? []);
+      for (const resource of resources) held.add(resource);
+      freeLanes -= 1;
+      void settle(list).then(() => {
+        for (const resource of resources) held.delete(resource);
+        freeLanes += 1;
+        schedule();
+      });
+    }
+  }
+
+  function schedule(): void {
+    if (scheduled || freeLanes === 0 || queue.length === 0) return;
+    scheduled = true;
+    // Waits only for the requests that this turn of the event loop has already read.
+    setImmediate(fillLanes);
+  }
+
+  return (item) =>
+    new Promise((resolve, reject) => {
+      queue.push({ item, resolve, reject });
+      schedule();
+    });
+}
+
+/** A batched read of one row per key. */
+export function batchedLookup<Row>(
+  load: (keys: string[]) => Promise<Row[]>,
+  keyOf: (row: Row) => string,
+): (key: string) => Promise<Row | undefined> {
+  return batched(async (keys) => {
+    const rows = new Map((await load(keys)).map((row) => [keyOf(row), row]));
+    return keys.map((key) => rows.get(key));
+  });
+}

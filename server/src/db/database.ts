@@ -1,0 +1,33 @@
+/** On both engines `bigint` columns read as bigint, `date` and `numeric` as text, `timestamptz` as Date. */
+export interface Queryable {
+  /** Statements are prepared and kept by their text, so values belong in `params`. */
+  query<Row = never>(sql: string, params?: unknown[]): Promise<Row[]>;
+}
+
+/** Statements sent without waiting for each other share a round trip, and run in the order sent. */
+export interface DbTransaction extends Queryable {
+  script(sql: string): Promise<void>;
+}
+
+export interface Listener {
+  onMessage(payload: string): void;
+  /** The connection was lost and is back, so messages may have been missed. */
+  onGap(): void;
+}
+
+export interface Database extends Queryable {
+  transaction<Result>(work: (tx: DbTransaction) => Promise<Result>): Promise<Result>;
+  listen(channel: string, listener: Listener): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** The database is out of reach or overloaded. A commit that was under way may or may not have happened. */
+export class DatabaseUnavailable extends Error {}
+
+export const BIGINT_TYPE_ID = 20;
+export const DATE_TYPE_ID = 1082;
+
+/** Whether another transaction won a race (unique value, deadlock), so that running again sees its result. */
+export function lostRace(error: unknown): boolean {
+  return error instanceof Error && ['23505', '40P01', '40001'].includes(String(Reflect.get(error, 'code')));
+}

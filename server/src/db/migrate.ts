@@ -1,0 +1,40 @@
+import Postgrator from 'postgrator';
+import { packagePath } from '../packagePath';
+import type { Database, DbTransaction } from './database';
+
+const MIGRATIONS_FOLDER = packagePath('server/migrations');
+const MIGRATION_LOCK = 7_001;
+
+function migratorOn(tx: DbTransaction): Postgrator {
+  // The pattern is a glob: it wants forward slashes, and brackets in the folder's name must not act as wildcards.
+  const folder = MIGRATIONS_FOLDER.replaceAll('\\', '/').replace(/[[\](){}*?]/g, '\\$&');
+  return new Postgrator({
+    driver: 'pg',
+    migrationPattern: `${folder}/*.sql`,
+    newline: 'LF',
+    execQuery: async (sql) => ({ rows: await tx.query(sql) }),
+    execSqlScript: (sql) => tx.script(sql),
+  });
+}
+
+async function countPending(migrator: Postgrator): Promise<number> {
+  const [stored, known] = [await migrator.getDatabaseVersion(), await migrator.getMaxVersion()];
+  if (stored > known) {
+    throw new Error(`The database is at version ${stored}, and this release knows only ${known}. Run a newer release.`);
+  }
+  return known - stored;
+}
+
+/** Applies what is missing, all or nothing, one process at a time. Gives the names applied. */
+export function migrate(db: Database): Promise<string[]> {
+  return db.transaction(async (tx) => {
+    await tx.query('select pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
+    const migrator = migratorOn(tx);
+    await countPending(migrator);
+    return (await migrator.migrate()).map(({ version, name }) => `${version} ${name}`);
+  });
+}
+
+export function pendingMigrations(db: Database): Promise<number> {
+  return db.transaction((tx) => countPending(migratorOn(tx)));
+}

@@ -1,0 +1,114 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
+import type { Log } from '../log';
+import { BIGINT_TYPE_ID, type Database, DatabaseUnavailable, DATE_TYPE_ID, type DbTransaction, type Listener } from './database';
+
+const POOL_SIZE = 20;
+const RELISTEN_MS = 500;
+/** Connection faults, exhausted resources, shutdowns, lock timeouts, and a primary that became a standby. */
+const UNAVAILABLE_STATES = /^(08|53|57|55P03|25006|25P03)/;
+
+const SESSION_SETTINGS = {
+  synchronous_commit: 'on',
+  lock_timeout: '60s',
+  idle_in_transaction_session_timeout: '120s',
+  jit: 'off',
+  random_page_cost: '1.1',
+};
+
+function classify(error: unknown): never {
+  if (error instanceof pg.DatabaseError && !UNAVAILABLE_STATES.test(error.code ?? '')) throw error;
+  throw new DatabaseUnavailable(`The database is unavailable: ${(error as Error).message}`, { cause: error });
+}
+
+export function openPostgres(url: string, log: Log): Database {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(BIGINT_TYPE_ID, BigInt);
+  types.setTypeParser(DATE_TYPE_ID, String);
+  const config: pg.ClientConfig = {
+    connectionString: url,
+    types,
+    pipeline: true,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    connectionTimeoutMillis: 5000,
+    options: Object.entries(SESSION_SETTINGS)
+      .map(([name, value]) => `-c ${name}=${value}`)
+      .join(' '),
+  };
+  const pool = new pg.Pool({ ...config, max: POOL_SIZE, idleTimeoutMillis: 300_000 });
+  const logLoss = (err: Error): void => log.warn({ err }, 'database connection lost');
+  // The pool watches only idle clients; without a listener of its own, a busy one's error would end the process.
+  pool.on('connect', (client) => client.on('error', logLoss));
+  pool.on('error', () => undefined);
+
+  const statementNames = new Map<string, string>();
+  const listening = new Set<pg.Client>();
+  let closed = false;
+
+  function run<Row>(on: pg.Pool | pg.PoolClient, text: string, values: unknown[] = []): Promise<Row[]> {
+    const name = statementNames.get(text) ?? `s${statementNames.size}`;
+    statementNames.set(text, name);
+    return on.query({ name, text, values }).then(({ rows }) => rows as Row[], classify);
+  }
+
+  async function transaction<Result>(work: (tx: DbTransaction) => Promise<Result>): Promise<Result> {
+    const client = await pool.connect().catch(classify);
+    let reusable = false;
+    try {
+      await client.query('begin').catch(classify);
+      const result = await work({
+        query: (sql, params) => run(client, sql, params),
+        script: async (sql) => void (await client.query(sql).catch(classify)),
+      });
+      const { command } = await client.query('commit').catch(classify);
+      if (command !== 'COMMIT') throw new Error('A failed statement rolled the transaction back');
+      reusable = true;
+      return result;
+    } finally {
+      // After a failure, statements of `work` may still be on their way. Closing the connection rolls back
+      // and stops them, where a rollback would let them run outside the transaction.
+      client.release(!reusable);
+    }
+  }
+
+  async function listen(channel: string, listener: Listener): Promise<void> {
+    const client = new pg.Client(config);
+    client.on('error', logLoss);
+    client.on('notification', ({ payload }) => listener.onMessage(payload ?? ''));
+    try {
+      await client.connect();
+      await client.query(`listen ${pg.escapeIdentifier(channel)}`);
+    } catch (error) {
+      await client.end();
+      classify(error);
+    }
+    if (closed) return client.end();
+    listening.add(client);
+    client.once('end', () => {
+      listening.delete(client);
+      void listenAgain(channel, listener);
+    });
+  }
+
+  async function listenAgain(channel: string, listener: Listener): Promise<void> {
+    while (!closed) {
+      try {
+        await listen(channel, listener);
+        return listener.onGap();
+      } catch {
+        await sleep(RELISTEN_MS);
+      }
+    }
+  }
+
+  return {
+    query: (sql, params) => run(pool, sql, params),
+    transaction,
+    listen,
+    async close() {
+      closed = true;
+      await Promise.all([pool.end(), ...[...listening].map((client) => client.end())]);
+    },
+  };
+}

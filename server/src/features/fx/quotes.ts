@@ -1,0 +1,163 @@
+import type { Quote } from '@wallet/core/contract';
+import { MAX_AMOUNT_MINOR } from '@wallet/core/money';
+import { type FixedSide, priceExchange, QUOTE_LIFETIME_MS, rateText } from '@wallet/core/rates';
+import { DAY_MS, later } from '../../clock';
+import { batched } from '../../db/batcher';
+import type { Queryable } from '../../db/database';
+import { newId } from '../../db/ids';
+import { defineTable, indexBy } from '../../db/table';
+import type { AccountRow } from '../../ledger/accounts';
+import type { TransactionRow } from '../../ledger/transactions';
+import { Refusal } from '../../refusal';
+import type { Context } from '../context';
+import type { LiveRates } from './liveRates';
+
+export interface QuoteRow {
+  id: string;
+  userId: string;
+  purpose: 'fx' | 'bill' | 'xborder';
+  fromAccountId: string;
+  targetId: string | null;
+  fromCurrency: string;
+  toCurrency: string;
+  midRate: string;
+  clientRate: string;
+  debitMinor: bigint;
+  creditMinor: bigint;
+  spreadMinor: bigint;
+  feeMinor: bigint;
+  expiresAt: Date;
+}
+
+export type LoadedQuotes = Map<string, QuoteRow & { used: boolean }>;
+
+interface QuoteOrder {
+  purpose: QuoteRow['purpose'];
+  from: AccountRow;
+  targetId: string | null;
+  toCurrency: string;
+  side: FixedSide;
+  amountMinor: number;
+  feeMinor?: bigint;
+}
+
+const quotes = defineTable<QuoteRow>('quotes', {
+  id: 'uuid',
+  userId: 'uuid',
+  purpose: 'text',
+  fromAccountId: 'uuid',
+  targetId: 'uuid',
+  fromCurrency: 'text',
+  toCurrency: 'text',
+  midRate: 'numeric',
+  clientRate: 'numeric',
+  debitMinor: 'bigint',
+  creditMinor: 'bigint',
+  spreadMinor: 'bigint',
+  feeMinor: 'bigint',
+  expiresAt: 'timestamptz',
+});
+
+/** Prices conversions, bills and transfers to Mexico alike. */
+export class Quoter {
+  private readonly store = batched(async (rows: QuoteRow[]) => {
+    await quotes.insert(this.context.db, rows);
+    return [];
+  });
+
+  constructor(
+    private readonly context: Context,
+    private readonly rates: LiveRates,
+  ) {}
+
+  /** `check` may refuse the priced quote before it is stored. */
+  async issue(order: QuoteOrder, check?: (quote: QuoteRow) => void): Promise<Quote> {
+    const { currencies, clock } = this.context;
+    const [from, to] = [currencies.get(order.from.currency), currencies.get(order.toCurrency, 'toCurrency')];
+    if (from.code === to.code) throw new Refusal('VALIDATION', `Both sides are in ${to.code}, so there is nothing to quote.`);
+
+    const price = priceExchange((await this.rates.current()).pair(from, to), order.side, BigInt(order.amountMinor));
+    if (price.creditMinor === 0n) {
+      throw new Refusal('LIMIT', 'The amount is too small to credit anything.', { reason: 'creditsNothing' });
+    }
+    if (price.creditMinor > MAX_AMOUNT_MINOR || price.debitMinor > MAX_AMOUNT_MINOR) {
+      const currency = price.debitMinor > MAX_AMOUNT_MINOR ? from.code : to.code;
+      throw new Refusal('LIMIT', 'The amount is too large.', { reason: 'maximum', limitMinor: Number(MAX_AMOUNT_MINOR), currency });
+    }
+
+    const now = clock.now();
+    const quote: QuoteRow = {
+      ...price,
+      id: newId(),
+      userId: order.from.userId,
+      purpose: order.purpose,
+      fromAccountId: order.from.id,
+      targetId: order.targetId,
+      fromCurrency: from.code,
+      toCurrency: to.code,
+      midRate: rateText(price.midRate),
+      clientRate: rateText(price.clientRate),
+      feeMinor: order.feeMinor ?? 0n,
+      expiresAt: later(now, QUOTE_LIFETIME_MS),
+    };
+    check?.(quote);
+    await this.store(quote);
+    return toQuote(quote, now);
+  }
+
+  async forgetOld(): Promise<void> {
+    await this.context.db.query('delete from quotes where expires_at < $1', [later(this.context.clock.now(), -DAY_MS)]);
+  }
+}
+
+function toQuote(quote: QuoteRow, now: Date): Quote {
+  return {
+    id: quote.id,
+    from: quote.fromCurrency,
+    to: quote.toCurrency,
+    midRate: quote.midRate,
+    clientRate: quote.clientRate,
+    expiresAt: quote.expiresAt.toISOString(),
+    serverTime: now.toISOString(),
+    debitMinor: Number(quote.debitMinor),
+    creditMinor: Number(quote.creditMinor),
+    spreadMinor: Number(quote.spreadMinor),
+    feeMinor: Number(quote.feeMinor),
+  };
+}
+
+/** A quote is used once a transaction names it; a unique index there allows only one. */
+export async function loadQuotes(db: Queryable, calls: { body: { quoteId?: string | null | undefined } }[]): Promise<LoadedQuotes> {
+  const rows = await db.query<QuoteRow & { used: boolean }>(
+    `select ${quotes.columns}, (select true from transactions where quote_id = quotes.id) is not null as used
+     from quotes where id = any ($1::uuid[])`,
+    [calls.flatMap(({ body }) => body.quoteId ?? [])],
+  );
+  return indexBy(rows, ({ id }) => id);
+}
+
+export function usableQuote(loaded: LoadedQuotes, wanted: Pick<QuoteRow, 'id' | 'userId' | 'purpose'>, now: Date): QuoteRow {
+  const quote = loaded.get(wanted.id);
+  if (quote?.userId !== wanted.userId || quote.purpose !== wanted.purpose) throw new Refusal('NOT_FOUND');
+  if (quote.used) throw new Refusal('QUOTE_USED');
+  if (now >= quote.expiresAt) throw new Refusal('QUOTE_EXPIRED');
+  return quote;
+}
+
+export type Terms = Pick<TransactionRow, 'userId' | 'amountMinor' | 'currency'> & { debitAccountId: string } & Partial<TransactionRow>;
+
+/** The figures that a transaction takes from its quote. */
+export function termsOf(quote: QuoteRow): Terms {
+  return {
+    userId: quote.userId,
+    quoteId: quote.id,
+    debitAccountId: quote.fromAccountId,
+    amountMinor: quote.debitMinor,
+    currency: quote.fromCurrency,
+    counterAmountMinor: quote.creditMinor,
+    counterCurrency: quote.toCurrency,
+    rate: quote.clientRate,
+    feeMinor: quote.feeMinor,
+    details: { midRate: quote.midRate, spreadMinor: Number(quote.spreadMinor) },
+  };
+}

@@ -1,0 +1,64 @@
+import type { RouteReply } from '@wallet/core/contract';
+import { rateText } from '@wallet/core/rates';
+import { DAY_MS, later, MINUTE_MS } from '../../clock';
+import type { Queryable } from '../../db/database';
+import { defineTable } from '../../db/table';
+import type { Snapshot } from './liveRates';
+import { RateTable } from './rateTable';
+
+export const SNAPSHOT_EVERY_MS = 15 * MINUTE_MS;
+const KEPT_DAYS = 92;
+const MAX_POINTS = 120;
+
+interface SnapshotRow {
+  /** One snapshot is kept per slot, however many servers offer one. */
+  slot: number;
+  at: Date;
+  perBase: Readonly<Record<string, string>>;
+}
+
+const snapshots = defineTable<SnapshotRow>('rate_snapshots', { slot: 'integer', at: 'timestamptz', perBase: 'json' });
+const insertNew = snapshots.upsert('on conflict do nothing');
+const slotOf = (at: Date): number => Math.floor(at.getTime() / SNAPSHOT_EVERY_MS);
+
+export async function recordSnapshots(db: Queryable, taken: Snapshot[]): Promise<void> {
+  const rows = taken.map(({ at, table }) => ({ slot: slotOf(at), at, perBase: table.perBase }));
+  await insertNew(db, rows.filter(({ perBase }) => Object.keys(perBase).length > 1));
+}
+
+export async function newestSnapshot(db: Queryable): Promise<Snapshot | undefined> {
+  const [row] = await db.query<SnapshotRow>(`${snapshots.select} order by slot desc limit 1`);
+  return row && { at: row.at, table: new RateTable(row.perBase) };
+}
+
+export async function forgetOldSnapshots(db: Queryable, now: Date): Promise<void> {
+  await db.query('delete from rate_snapshots where slot < $1', [slotOf(later(now, -KEPT_DAYS * DAY_MS))]);
+}
+
+export async function rateHistory(
+  db: Queryable,
+  { from, to, days }: { from: string; to: string; days: number },
+  now: Date,
+): Promise<RouteReply<'GET /fx/history'>> {
+  const since = later(now, -days * DAY_MS);
+  const rows = await db.query<SnapshotRow>(`${snapshots.select} where slot >= $1 and at >= $2 order by slot desc`, [
+    slotOf(since),
+    since,
+  ]);
+  const points = rows.flatMap(({ at, perBase }) => {
+    const midRate = new RateTable(perBase).midRate(from, to);
+    return midRate === undefined ? [] : [{ at, midRate }];
+  });
+  if (points.length === 0) return { items: [] };
+
+  const low = points.reduce((best, point) => (point.midRate < best.midRate ? point : best));
+  const high = points.reduce((best, point) => (point.midRate > best.midRate ? point : best));
+  const stride = Math.ceil(points.length / MAX_POINTS);
+  return {
+    items: points
+      .filter((point, index) => index % stride === 0 || point === low || point === high)
+      .map(({ at, midRate }) => ({ at: at.toISOString(), midRate: rateText(midRate) })),
+    low: rateText(low.midRate),
+    high: rateText(high.midRate),
+  };
+}

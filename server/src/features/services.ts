@@ -1,0 +1,58 @@
+import { HOUR_MS, MINUTE_MS } from '../clock';
+import { AccountReader } from './accounts/accountReader';
+import { accountRoutes } from './accounts/routes';
+import { subAccountRoutes } from './accounts/subAccountRoutes';
+import { activityRoutes } from './activity/routes';
+import { authRoutes } from './auth/routes';
+import { Sessions } from './auth/sessions';
+import { SignIn } from './auth/signIn';
+import type { Context } from './context';
+import { enrollmentRoutes } from './enrollment/routes';
+import { LiveRates } from './fx/liveRates';
+import { Quoter } from './fx/quotes';
+import { forgetOldSnapshots, newestSnapshot, recordSnapshots } from './fx/rateHistory';
+import { fxRoutes } from './fx/routes';
+import type { Handlers } from './handler';
+import { userRoutes } from './users/routes';
+
+export interface Services {
+  context: Context;
+  handlers: Handlers;
+  sessions: Sessions;
+  signIn: SignIn;
+}
+
+/** Builds every feature and schedules its jobs. */
+export async function createServices(context: Context): Promise<Services> {
+  const { db, clock, jobs, currencies, throttles } = context;
+  await currencies.reload();
+
+  const sessions = new Sessions(context);
+  const signIn = new SignIn(context, sessions);
+  const accounts = new AccountReader(db);
+  const rates = new LiveRates(context);
+  const quoter = new Quoter(context, rates);
+
+  const lastRates = await newestSnapshot(db);
+  if (lastRates) rates.remember(lastRates);
+
+  jobs.every(MINUTE_MS, 'record rates', async () => {
+    await currencies.reload();
+    await recordSnapshots(db, [{ table: await rates.current(), at: clock.now() }]);
+  });
+  jobs.every(HOUR_MS, 'clean up', async () => {
+    for (const store of [sessions, signIn, quoter, throttles]) await store.forgetOld();
+    await forgetOldSnapshots(db, clock.now());
+  });
+
+  const handlers = {
+    ...authRoutes(signIn, sessions),
+    ...userRoutes(context),
+    ...enrollmentRoutes(context),
+    ...accountRoutes(context, accounts, rates),
+    ...subAccountRoutes(context),
+    ...activityRoutes(context),
+    ...fxRoutes(context, quoter, accounts),
+  } as Handlers;
+  return { context, handlers, sessions, signIn };
+}

@@ -1,0 +1,41 @@
+import { storedOperations } from '../../ledger/replies';
+import { found } from '../../refusal';
+import type { Context } from '../context';
+import { employersById } from '../employers/employers';
+import type { Call, HandlersUnder } from '../handler';
+import { type Holder, toUser, users, usersById } from './users';
+
+const savePreferences = users.update('id', ['displayCurrency', 'language']);
+
+export function userRoutes({ db, money, currencies, settings }: Context): HandlersUnder<'/me' | '/config' | '/operations'> {
+  return {
+    'GET /config': () =>
+      Promise.resolve({ currencies: currencies.all, operator: settings.operator, regulators: settings.regulators }),
+
+    'GET /me': async ({ user }) => {
+      const employers = await employersById(db, [user.employerId]);
+      return toUser(user, found(employers.get(user.employerId)).name, settings.gate);
+    },
+
+    'PATCH /me': money.define({
+      load: (tx, calls: Call<'PATCH /me'>[]) =>
+        Promise.all([
+          usersById(tx, calls.map(({ actorId }) => actorId)),
+          employersById(tx, calls.map(({ user }) => user.employerId)),
+        ]),
+      decide({ user, body }, books, [latest, employers]) {
+        if (body.displayCurrency) currencies.get(body.displayCurrency, 'displayCurrency');
+        const { displayCurrency, language } = found(latest.get(user.id));
+        const changed: Holder = { ...user, displayCurrency, language, ...body };
+        const employer = found(employers.get(user.employerId));
+        books.write(savePreferences, changed);
+        return toUser(changed, employer.name, settings.gate);
+      },
+    }),
+
+    'GET /operations/{key}': async ({ actorId, params }) => {
+      const { status, body } = found((await storedOperations(db, [{ actorId, key: params.key }]))[0]);
+      return { status, body: JSON.parse(body) as unknown };
+    },
+  };
+}

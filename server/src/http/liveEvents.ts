@@ -1,0 +1,85 @@
+import type { Server as HttpServer } from 'node:http';
+import type { WalletEvents } from '@wallet/core/contract';
+import { Server } from 'socket.io';
+import { batched } from '../db/batcher';
+import { indexBy } from '../db/table';
+import { requestsById, toMoneyRequest } from '../features/requests/requests';
+import type { Services } from '../features/services';
+import { type Announcement, hearAnnouncements } from '../ledger/announcements';
+import { toTransaction, transactionsById } from '../ledger/transactions';
+import { refusalFor } from './errors';
+
+const SESSION_CHECK_MS = 30_000;
+const MAX_SOCKETS_PER_USER = 20;
+
+interface SocketData {
+  userId: string;
+  tokenHash: string;
+}
+
+type Io = Server<Record<string, never>, WalletEvents, Record<string, never>, SocketData>;
+
+/** Sends each committed change to its owner's sockets on this server. Gives a function that stops it. */
+export async function serveLiveEvents(httpServer: HttpServer, { context, sessions }: Services): Promise<() => void> {
+  const { db, clock, jobs, log } = context;
+  const io: Io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: 4096 });
+  const socketIdsOf = (userId: string): string[] => [...(io.sockets.adapter.rooms.get(userId) ?? [])];
+
+  io.use((socket, next) => {
+    const token: unknown = socket.handshake.auth.token;
+    sessions.user(typeof token === 'string' ? token : undefined).then(
+      ({ actorId, tokenHash }) => {
+        if (socketIdsOf(actorId).length >= MAX_SOCKETS_PER_USER) return next(new Error('RATE_LIMITED'));
+        socket.data = { userId: actorId, tokenHash };
+        next();
+      },
+      (error: unknown) => next(new Error(refusalFor(error, log, 'socket').code)),
+    );
+  });
+  io.on('connection', (socket) => void socket.join(socket.data.userId));
+
+  async function dropEndedSessions(socketIds: string[]): Promise<void> {
+    await Promise.all(
+      socketIds.map(async (id) => {
+        const socket = io.sockets.sockets.get(id);
+        if (socket && !(await sessions.isLive(socket.data.tokenHash))) socket.disconnect(true);
+      }),
+    );
+  }
+
+  /** Clients reconnect by themselves and then refetch, which makes up for events that were missed. */
+  function makeClientsRefetch(): void {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  }
+
+  // One list at a time, so that a newer state is never followed by an older one.
+  const deliver = batched(
+    async (announcements: Announcement[]) => {
+      const idsOf = (kind: string): string[] => announcements.filter(([, event]) => event.startsWith(kind)).map(([, , id]) => id);
+      const [transactions, requests] = await Promise.all([
+        transactionsById(db, idsOf('transaction')).then((rows) => indexBy(rows, ({ id }) => id)),
+        requestsById(db, idsOf('request')),
+      ]);
+      for (const [userId, event, id] of announcements) {
+        const [transaction, request] = [transactions.get(id), requests.get(id)];
+        if (event === 'sessions.ended') await dropEndedSessions(socketIdsOf(userId));
+        else if (transaction) io.to(userId).emit('transaction.updated', toTransaction(transaction));
+        else if (request && event !== 'transaction.updated') io.to(userId).emit(event, toMoneyRequest(request, clock.now()));
+      }
+      return [];
+    },
+    { lanes: 1 },
+  );
+
+  await hearAnnouncements(
+    db,
+    (announcements) => {
+      const ours = announcements.filter(([userId]) => io.sockets.adapter.rooms.has(userId));
+      if (ours.length > 0) jobs.inBackground('live events', Promise.all(ours.map(deliver)).catch(makeClientsRefetch));
+    },
+    makeClientsRefetch,
+  );
+  jobs.every(SESSION_CHECK_MS, 'end sockets', () => dropEndedSessions([...io.sockets.sockets.keys()]));
+
+  return () => void io.engine.close();
+}

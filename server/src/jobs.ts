@@ -1,0 +1,57 @@
+import type { Log } from './log';
+
+export interface Job {
+  /** Runs the job now, or once more if it is running. */
+  wake(): void;
+}
+
+/** Background work on real-time timers. Every server runs every job, so each must be safe to run twice at once. */
+export class Jobs {
+  private readonly schedule: { job: Job; everyMs: number }[] = [];
+  private readonly running = new Set<Promise<void>>();
+  private timers: NodeJS.Timeout[] = [];
+  private started = false;
+
+  constructor(private readonly log: Log) {}
+
+  every(everyMs: number, name: string, work: () => Promise<unknown>): Job {
+    let busy = false;
+    let wanted = false;
+    const runWhileWanted = async (): Promise<void> => {
+      busy = true;
+      while (wanted && this.started) {
+        wanted = false;
+        await work().catch((err: unknown) => this.log.warn({ err, job: name }, 'job failed'));
+      }
+      busy = false;
+    };
+    const job: Job = {
+      wake: () => {
+        wanted = true;
+        if (!busy) this.inBackground(name, runWhileWanted());
+      },
+    };
+    this.schedule.push({ job, everyMs });
+    return job;
+  }
+
+  /** Lets work go on unawaited; a failure is logged, and `stop` waits for it. */
+  inBackground(name: string, work: Promise<unknown>): void {
+    const tracked: Promise<void> = work
+      .catch((err: unknown) => this.log.warn({ err, job: name }, 'job failed'))
+      .then(() => void this.running.delete(tracked));
+    this.running.add(tracked);
+  }
+
+  start(): void {
+    this.started = true;
+    this.timers = this.schedule.map(({ job, everyMs }) => setInterval(() => job.wake(), everyMs));
+    for (const { job } of this.schedule) job.wake();
+  }
+
+  async stop(): Promise<void> {
+    this.started = false;
+    this.timers.forEach(clearInterval);
+    while (this.running.size > 0) await Promise.all(this.running);
+  }
+}

@@ -1,0 +1,40 @@
+import type { Account } from '@wallet/core/contract';
+import type { Queryable } from '../db/database';
+import { defineTable } from '../db/table';
+
+export interface AccountRow {
+  id: string;
+  userId: string;
+  kind: Account['kind'];
+  name: string;
+  currency: string;
+  balanceMinor: bigint;
+  goalMinor: bigint | null;
+  archived: boolean;
+  createdAt: Date;
+}
+
+export const accounts = defineTable<AccountRow>('accounts', {
+  id: 'uuid',
+  userId: 'uuid',
+  kind: 'text',
+  name: 'text',
+  currency: 'text',
+  balanceMinor: 'bigint',
+  goalMinor: 'bigint',
+  archived: 'boolean',
+  createdAt: 'timestamptz',
+});
+
+export function openAccountsOf(db: Queryable, userIds: readonly string[]): Promise<AccountRow[]> {
+  return db.query(`${accounts.select} where user_id = any ($1::uuid[]) and not archived`, [userIds]);
+}
+
+export function toAccount(row: AccountRow): Account {
+  return {
+    ...row,
+    balanceMinor: Number(row.balanceMinor),
+    goalMinor: row.goalMinor === null ? undefined : Number(row.goalMinor),
+    createdAt: row.createdAt.toISOString(),
+  };
+}

@@ -1,0 +1,126 @@
+import { isStoredStatus } from '@wallet/core/errors';
+import type { Clock } from '../clock';
+import { batched } from '../db/batcher';
+import { type Database, type DbTransaction, lostRace, type Queryable } from '../db/database';
+import { indexBy } from '../db/table';
+import { Refusal } from '../refusal';
+import { openAccountsOf } from './accounts';
+import type { Announcement } from './announcements';
+import { Books } from './books';
+import { type Idempotency, operations, replayOf, Reply, storedOperations } from './replies';
+
+export interface Command {
+  /** The user or administrator who acts, or whose money a provider reports on. A list holds one command per actor. */
+  actorId: string;
+  /** Left out by commands that their own state makes safe to repeat. */
+  idempotency?: Idempotency;
+}
+
+export interface Operation<Input extends Command, State, Result> {
+  /** The wallets to lock; the actor's by default. */
+  wallets?(command: Input): readonly string[];
+  /** Reads what the whole list needs, after the wallets are locked. */
+  load?(tx: Queryable, commands: Input[]): Promise<State>;
+  /** Decides one command without I/O. It throws a Refusal, or writes to the books and returns the result. */
+  decide(command: Input, books: Books, state: State): Result;
+}
+
+export type Execute<Input, Result> = (command: Input) => Promise<Reply<Result>>;
+
+const LANES = 3;
+const RACE_RETRIES = 3;
+const LOCK_WALLETS = 'select id from users where id = any ($1::uuid[]) order by id for no key update';
+
+function decideOrRefuse<Result>(books: Books, decide: () => Result): Reply<Result> {
+  const writesBefore = books.writeCount;
+  try {
+    return Reply.of(decide());
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    if (books.writeCount !== writesBefore) throw new Error('A command refused after it had written', { cause: error });
+    return Reply.of<Result>(error);
+  }
+}
+
+/** The one way to write to a wallet: lock, read, decide, write, commit, announce, for a list of commands at a time. */
+export class MoneyPath {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly announce: (announcements: Announcement[]) => void,
+  ) {}
+
+  define<Input extends Command, State, Result>(operation: Operation<Input, State, Result>): Execute<Input, Result> {
+    const walletsOf = (command: Input): readonly string[] => operation.wallets?.(command) ?? [command.actorId];
+    const lane = (lockSql: string, lanes: number): ((command: Input) => Promise<Reply<Result> | undefined>) =>
+      batched((commands) => this.commitList(operation, commands, walletsOf, lockSql), {
+        lanes,
+        ownerOf: (command) => command.actorId,
+        resourcesOf: walletsOf,
+      });
+    // A command whose wallet is busy, say in a payroll run, waits in a lane of its own and holds nobody else up.
+    const ifFree = lane(`${LOCK_WALLETS} skip locked`, LANES);
+    const whenFree = lane(LOCK_WALLETS, 1);
+
+    return async (command) => {
+      const reply = (await ifFree(command)) ?? (await whenFree(command));
+      if (!reply) throw new Error('A command named a wallet that does not exist');
+      return reply;
+    };
+  }
+
+  /** The stored answer to a repeat, for a handler that would otherwise call a provider first. */
+  async replay<Result>({ actorId, idempotency }: Required<Command>): Promise<Reply<Result> | undefined> {
+    const [stored] = await storedOperations(this.db, [{ actorId, key: idempotency.key }]);
+    return stored && replayOf(stored, idempotency);
+  }
+
+  /** Gives each command its reply, or undefined if its wallets were not all locked. */
+  private async commitList<Input extends Command, State, Result>(
+    operation: Operation<Input, State, Result>,
+    commands: Input[],
+    walletsOf: (command: Input) => readonly string[],
+    lockSql: string,
+  ): Promise<(Reply<Result> | undefined)[]> {
+    const wallets = [...new Set(commands.flatMap(walletsOf))];
+    const keys = commands.flatMap(({ actorId, idempotency }) => (idempotency ? [{ actorId, key: idempotency.key }] : []));
+
+    const run = async (tx: DbTransaction): Promise<{ books: Books; replies: (Reply<Result> | undefined)[] }> => {
+      // These run in order, so the reads see whatever the last holder of the locks committed.
+      const [lockedRows, openAccounts, stored, state] = await Promise.all([
+        tx.query<{ id: string }>(lockSql, [wallets]),
+        openAccountsOf(tx, wallets),
+        keys.length > 0 ? storedOperations(tx, keys) : [],
+        operation.load?.(tx, commands),
+      ]);
+      const locked = new Set(lockedRows.map(({ id }) => id));
+      const storedByActor = indexBy(stored, ({ actorId }) => actorId);
+      const books = new Books(this.clock.now(), locked, openAccounts);
+
+      const replies = commands.map((command) => {
+        const { actorId, idempotency } = command;
+        const earlier = storedByActor.get(actorId);
+        if (earlier && idempotency) return replayOf<Result>(earlier, idempotency);
+        if (!walletsOf(command).every((wallet) => locked.has(wallet))) return undefined;
+
+        const reply = decideOrRefuse(books, () => operation.decide(command, books, state as State));
+        if (idempotency && isStoredStatus(reply.status)) {
+          books.write(operations.insert, { actorId, ...idempotency, status: reply.status, body: reply.body, createdAt: books.now });
+        }
+        return reply;
+      });
+      await books.save(tx);
+      return { books, replies };
+    };
+
+    for (let attempt = 0; ; attempt += 1) {
+      try {
+        const { books, replies } = await this.db.transaction(run);
+        if (books.announcements.length > 0) this.announce(books.announcements);
+        return replies;
+      } catch (error) {
+        if (commands.length > 1 || attempt === RACE_RETRIES || !lostRace(error)) throw error;
+      }
+    }
+  }
+}

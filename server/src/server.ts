@@ -1,0 +1,67 @@
+import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import type { Clock } from './clock';
+import { Currencies } from './db/currencies';
+import type { Database } from './db/database';
+import { Throttles } from './db/throttles';
+import type { Context } from './features/context';
+import { createServices, type Services } from './features/services';
+import { buildHttpServer } from './http/httpServer';
+import { Jobs } from './jobs';
+import { type Announcement, announcer } from './ledger/announcements';
+import { MoneyPath } from './ledger/moneyPath';
+import type { Log } from './log';
+import { connectProviders } from './providers/connect';
+import type { Mailer } from './providers/types';
+import type { ServerSettings } from './settings';
+
+export interface ServerParts {
+  /** Already migrated. Whoever opened it closes it. */
+  db: Database;
+  clock: Clock;
+  mailer: Mailer;
+  log: Log;
+  settings: ServerSettings;
+}
+
+export interface WalletServer {
+  services: Services;
+  http: FastifyInstance;
+  /** Starts the jobs and takes requests. Gives the port. */
+  listen(): Promise<number>;
+  /** Finishes the requests and jobs under way. */
+  close(): Promise<void>;
+}
+
+export async function createServer(parts: ServerParts): Promise<WalletServer> {
+  const { db, clock, log, settings } = parts;
+  const jobs = new Jobs(log);
+  const notifyServers = announcer(db);
+  const announce = (announcements: Announcement[]): void => jobs.inBackground('announce', notifyServers(announcements));
+  const context: Context = {
+    ...parts,
+    jobs,
+    announce,
+    providers: connectProviders(settings.providers),
+    money: new MoneyPath(db, clock, announce),
+    currencies: new Currencies(db),
+    throttles: new Throttles(db, clock),
+  };
+  const services = await createServices(context);
+  const http = await buildHttpServer(services);
+
+  return {
+    services,
+    http,
+    async listen() {
+      await http.listen({ host: settings.host, port: settings.port });
+      jobs.start();
+      return (http.server.address() as AddressInfo).port;
+    },
+    async close() {
+      await http.close();
+      await jobs.stop();
+      await context.providers.close();
+    },
+  };
+}

@@ -20,6 +20,7 @@ export const employerRoutes = {
     reply: z.object({ token: z.string() }),
   },
   'POST /admin/api/imports': {
+    upload: true,
     summary: 'Review a roster or payroll file, sent as application/octet-stream. Nothing is applied',
     access: 'administrator',
     query: z.object({

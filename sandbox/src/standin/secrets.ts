@@ -4,6 +4,7 @@ function signingSecret(phrase: string): string {
 
 /** Public by design: they guard nothing but the stand-in, and a real deployment refuses them. */
 export const SANDBOX_SECRETS = {
+  serverSecret: 'sandbox-server-secret-for-codes-and-cookies',
   ratesApiKey: 'sandbox-rates-key',
   billersApiKey: 'sandbox-billers-key',
   partnerApiKey: 'sandbox-partner-key',

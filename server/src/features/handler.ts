@@ -18,7 +18,9 @@ export interface Callers {
 
 /** A checked request. A keyed one is also a command for the money path. */
 export type Call<Name extends RouteName> = CheckedInput<Name> &
-  Callers[Routes[Name]['access']] & { ip: string } & (Name extends KeyedRouteName ? { idempotency: Idempotency } : object) &
+  Callers[Routes[Name]['access']] & { ip: string } & (Name extends KeyedRouteName
+    ? { idempotency: Idempotency }
+    : object) &
   (Routes[Name] extends { upload: true } ? { file: Buffer } : object);
 
 /** A keyed route must answer through the money path, which stores the reply with what it did. */

@@ -1,4 +1,10 @@
 /** Cuts rows that were read with one to spare. The cursor is the last row's id, so new rows cannot shift a page. */
-export function pageOf<Item extends { id: string }>(items: Item[], limit: number): { items: Item[]; nextCursor?: string } {
-  return { items: items.slice(0, limit), nextCursor: items.length > limit ? items[limit - 1]?.id : undefined };
+export function pageOf<Item extends { id: string }>(
+  items: Item[],
+  limit: number,
+): { items: Item[]; nextCursor?: string } {
+  return {
+    items: items.slice(0, limit),
+    nextCursor: items.length > limit ? items[limit - 1]?.id : undefined,
+  };
 }

@@ -6,6 +6,9 @@ import { activityRoutes } from './activity/routes';
 import { authRoutes } from './auth/routes';
 import { Sessions } from './auth/sessions';
 import { SignIn } from './auth/signIn';
+import { billRoutes } from './bills/billRoutes';
+import { copyCatalog } from './bills/catalog';
+import { payeeRoutes } from './bills/payeeRoutes';
 import type { Context } from './context';
 import { enrollmentRoutes } from './enrollment/routes';
 import { LiveRates } from './fx/liveRates';
@@ -13,11 +16,16 @@ import { Quoter } from './fx/quotes';
 import { forgetOldSnapshots, newestSnapshot, recordSnapshots } from './fx/rateHistory';
 import { fxRoutes } from './fx/routes';
 import type { Handlers } from './handler';
+import { PayoutLifecycle } from './payouts/lifecycle';
+import { createPayroll, type Payroll } from './payroll/payroll';
+import { payrollRoutes } from './payroll/routes';
 import { userRoutes } from './users/routes';
 
 export interface Services {
   context: Context;
-  handlers: Handlers;
+  handlers: Partial<Handlers>;
+  payouts: PayoutLifecycle;
+  payroll: Payroll;
   sessions: Sessions;
   signIn: SignIn;
 }
@@ -33,6 +41,9 @@ export async function createServices(context: Context): Promise<Services> {
   const rates = new LiveRates(context);
   const quoter = new Quoter(context, rates);
 
+  const payouts = new PayoutLifecycle(context);
+  const payroll = createPayroll(context);
+
   const lastRates = await newestSnapshot(db);
   if (lastRates) rates.remember(lastRates);
 
@@ -40,6 +51,7 @@ export async function createServices(context: Context): Promise<Services> {
     await currencies.reload();
     await recordSnapshots(db, [{ table: await rates.current(), at: clock.now() }]);
   });
+  jobs.every(HOUR_MS, 'copy the biller catalog', () => copyCatalog(context));
   jobs.every(HOUR_MS, 'clean up', async () => {
     for (const store of [sessions, signIn, quoter, throttles]) await store.forgetOld();
     await forgetOldSnapshots(db, clock.now());
@@ -53,6 +65,9 @@ export async function createServices(context: Context): Promise<Services> {
     ...subAccountRoutes(context),
     ...activityRoutes(context),
     ...fxRoutes(context, quoter, accounts),
-  } as Handlers;
-  return { context, handlers, sessions, signIn };
+    ...payeeRoutes(context),
+    ...billRoutes(context, quoter, accounts, payouts),
+    ...payrollRoutes(payroll),
+  };
+  return { context, handlers, sessions, signIn, payouts, payroll };
 }

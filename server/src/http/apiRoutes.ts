@@ -14,7 +14,11 @@ declare module 'fastify' {
   }
 }
 
-async function identify(sessions: Sessions, access: RouteSpec['access'], request: FastifyRequest): Promise<object | null> {
+async function identify(
+  sessions: Sessions,
+  access: RouteSpec['access'],
+  request: FastifyRequest,
+): Promise<object | null> {
   if (access === 'public') return null;
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (access === 'administrator') return sessions.administrator(token);
@@ -23,7 +27,7 @@ async function identify(sessions: Sessions, access: RouteSpec['access'], request
   return caller;
 }
 
-function routeOf(name: RouteName, handlers: Handlers, sessions: Sessions): RouteOptions {
+function routeOf(name: RouteName, handlers: Partial<Handlers>, sessions: Sessions): RouteOptions {
   const spec: RouteSpec = routes[name];
   const handle = handlers[name] as (call: object) => Promise<unknown>;
   const [method, path = ''] = name.split(' ');
@@ -55,9 +59,13 @@ function routeOf(name: RouteName, handlers: Handlers, sessions: Sessions): Route
   };
 }
 
-/** Serves every route of the contract. */
-export async function registerApi(app: FastifyInstance, handlers: Handlers, sessions: Sessions): Promise<void> {
-  const names = Object.keys(routes) as RouteName[];
+/** Serves the routes of the contract that have a handler. */
+export async function registerApi(
+  app: FastifyInstance,
+  handlers: Partial<Handlers>,
+  sessions: Sessions,
+): Promise<void> {
+  const names = Object.keys(handlers) as RouteName[];
   const isUpload = (name: RouteName): boolean => 'upload' in routes[name];
   app.decorateRequest('caller', null);
 

@@ -20,7 +20,10 @@ interface SocketData {
 type Io = Server<Record<string, never>, WalletEvents, Record<string, never>, SocketData>;
 
 /** Sends each committed change to its owner's sockets on this server. Gives a function that stops it. */
-export async function serveLiveEvents(httpServer: HttpServer, { context, sessions }: Services): Promise<() => void> {
+export async function serveLiveEvents(
+  httpServer: HttpServer,
+  { context, sessions }: Services,
+): Promise<() => void> {
   const { db, clock, jobs, log } = context;
   const io: Io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: 4096 });
   const socketIdsOf = (userId: string): string[] => [...(io.sockets.adapter.rooms.get(userId) ?? [])];
@@ -55,7 +58,8 @@ export async function serveLiveEvents(httpServer: HttpServer, { context, session
   // One list at a time, so that a newer state is never followed by an older one.
   const deliver = batched(
     async (announcements: Announcement[]) => {
-      const idsOf = (kind: string): string[] => announcements.filter(([, event]) => event.startsWith(kind)).map(([, , id]) => id);
+      const idsOf = (kind: string): string[] =>
+        announcements.filter(([, event]) => event.startsWith(kind)).map(([, , id]) => id);
       const [transactions, requests] = await Promise.all([
         transactionsById(db, idsOf('transaction')).then((rows) => indexBy(rows, ({ id }) => id)),
         requestsById(db, idsOf('request')),
@@ -64,7 +68,8 @@ export async function serveLiveEvents(httpServer: HttpServer, { context, session
         const [transaction, request] = [transactions.get(id), requests.get(id)];
         if (event === 'sessions.ended') await dropEndedSessions(socketIdsOf(userId));
         else if (transaction) io.to(userId).emit('transaction.updated', toTransaction(transaction));
-        else if (request && event !== 'transaction.updated') io.to(userId).emit(event, toMoneyRequest(request, clock.now()));
+        else if (request && event !== 'transaction.updated')
+          io.to(userId).emit(event, toMoneyRequest(request, clock.now()));
       }
       return [];
     },
@@ -75,7 +80,8 @@ export async function serveLiveEvents(httpServer: HttpServer, { context, session
     db,
     (announcements) => {
       const ours = announcements.filter(([userId]) => io.sockets.adapter.rooms.has(userId));
-      if (ours.length > 0) jobs.inBackground('live events', Promise.all(ours.map(deliver)).catch(makeClientsRefetch));
+      if (ours.length > 0)
+        jobs.inBackground('live events', Promise.all(ours.map(deliver)).catch(makeClientsRefetch));
     },
     makeClientsRefetch,
   );

@@ -10,15 +10,23 @@ function schemaOf(schema: z.ZodType, io: 'input' | 'output'): z.core.JSONSchema.
 function parametersOf(schema: z.ZodType | undefined, place: 'path' | 'query' | 'header'): object[] {
   if (!schema) return [];
   const { properties = {}, required = [] } = schemaOf(schema, 'input');
-  return Object.entries(properties).map(([name, field]) => ({ name, in: place, required: required.includes(name), schema: field }));
+  return Object.entries(properties).map(([name, field]) => ({
+    name,
+    in: place,
+    required: required.includes(name),
+    schema: field,
+  }));
 }
 
 function operationOf(spec: RouteSpec): object {
   const json = (schema: object): object => ({ 'application/json': { schema } });
-  const content = spec.upload ? { 'application/octet-stream': {} } : spec.body && json(schemaOf(spec.body, 'input'));
+  const content = spec.upload
+    ? { 'application/octet-stream': {} }
+    : spec.body && json(schemaOf(spec.body, 'input'));
   return {
     summary: spec.summary,
-    security: spec.access === 'public' ? [] : [{ [spec.access === 'administrator' ? 'administrator' : 'user']: [] }],
+    security:
+      spec.access === 'public' ? [] : [{ [spec.access === 'administrator' ? 'administrator' : 'user']: [] }],
     parameters: [
       ...parametersOf(spec.params, 'path'),
       ...parametersOf(spec.query, 'query'),
@@ -32,9 +40,10 @@ function operationOf(spec: RouteSpec): object {
   };
 }
 
-export function openApiDocument(): object {
+export function openApiDocument(served: string[]): object {
   const paths: Record<string, Record<string, object>> = {};
   for (const [name, spec] of Object.entries<RouteSpec>(routes)) {
+    if (!served.includes(name)) continue;
     const [method = '', path = ''] = name.split(' ');
     (paths[path] ??= {})[method.toLowerCase()] = operationOf(spec);
   }
@@ -43,6 +52,9 @@ export function openApiDocument(): object {
     openapi: '3.1.0',
     info: { title: 'Payroll Wallet API', version: '1.0.0' },
     paths,
-    components: { schemas: { Error: schemaOf(errorBody, 'output') }, securitySchemes: { user: bearer, administrator: bearer } },
+    components: {
+      schemas: { Error: schemaOf(errorBody, 'output') },
+      securitySchemes: { user: bearer, administrator: bearer },
+    },
   };
 }

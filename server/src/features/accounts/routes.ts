@@ -7,7 +7,11 @@ import type { LiveRates } from '../fx/liveRates';
 import type { Handlers } from '../handler';
 import type { AccountReader } from './accountReader';
 
-export function accountRoutes({ clock, currencies }: Context, accounts: AccountReader, rates: LiveRates): Handlers<'GET /accounts'> {
+export function accountRoutes(
+  { clock, currencies }: Context,
+  accounts: AccountReader,
+  rates: LiveRates,
+): Handlers<'GET /accounts'> {
   async function totalOf(held: AccountRow[], displayCurrency: string): Promise<AccountList['total']> {
     let totalMinor = 0n;
     for (const [code, group] of groupBy(held, ({ currency }) => currency)) {
@@ -33,7 +37,11 @@ export function accountRoutes({ clock, currencies }: Context, accounts: AccountR
     'GET /accounts': async ({ user }) => {
       const asOf = clock.now().toISOString();
       const held = await accounts.all(user.id);
-      return { items: inDisplayOrder(held).map(toAccount), total: await totalOf(held, user.displayCurrency), asOf };
+      return {
+        items: inDisplayOrder(held).map(toAccount),
+        total: await totalOf(held, user.displayCurrency),
+        asOf,
+      };
     },
   };
 }

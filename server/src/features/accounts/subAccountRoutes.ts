@@ -6,13 +6,17 @@ import { Refusal } from '../../refusal';
 import type { Context } from '../context';
 import type { Call, HandlersUnder } from '../handler';
 
-function subAccount(books: Books, { actorId, params }: { actorId: string; params: { id: string } }): AccountRow {
+function subAccount(
+  books: Books,
+  { actorId, params }: { actorId: string; params: { id: string } },
+): AccountRow {
   const account = books.account(actorId, params.id);
   if (account.kind !== 'sub') throw new Refusal('NOT_FOUND', 'That is not a sub-account.');
   return account;
 }
 
-const goalOf = (goalMinor: number | null | undefined): bigint | null => (goalMinor ? BigInt(goalMinor) : null);
+const goalOf = (goalMinor: number | null | undefined): bigint | null =>
+  goalMinor ? BigInt(goalMinor) : null;
 
 export function subAccountRoutes({ money, currencies }: Context): HandlersUnder<'/sub-accounts'> {
   return {
@@ -20,9 +24,17 @@ export function subAccountRoutes({ money, currencies }: Context): HandlersUnder<
       decide({ actorId, body }: Call<'POST /sub-accounts'>, books) {
         const currency = currencies.get(body.currency).code;
         if (books.accountsOf(actorId).filter(({ kind }) => kind === 'sub').length >= MAX_SUB_ACCOUNTS) {
-          throw new Refusal('LIMIT', `You can have up to ${MAX_SUB_ACCOUNTS} sub-accounts.`, { reason: 'subAccounts' });
+          throw new Refusal('LIMIT', `You can have up to ${MAX_SUB_ACCOUNTS} sub-accounts.`, {
+            reason: 'subAccounts',
+          });
         }
-        const account = books.newAccount({ userId: actorId, kind: 'sub', name: body.name, currency, goalMinor: goalOf(body.goalMinor) });
+        const account = books.newAccount({
+          userId: actorId,
+          kind: 'sub',
+          name: body.name,
+          currency,
+          goalMinor: goalOf(body.goalMinor),
+        });
         return toAccount(books.open(account));
       },
     }),
@@ -31,7 +43,12 @@ export function subAccountRoutes({ money, currencies }: Context): HandlersUnder<
       decide(call: Call<'PATCH /sub-accounts/{id}'>, books) {
         const account = subAccount(books, call);
         const { name = account.name, goalMinor } = call.body;
-        return toAccount(books.change(account, { name, goalMinor: goalMinor === undefined ? account.goalMinor : goalOf(goalMinor) }));
+        return toAccount(
+          books.change(account, {
+            name,
+            goalMinor: goalMinor === undefined ? account.goalMinor : goalOf(goalMinor),
+          }),
+        );
       },
     }),
 

@@ -1,5 +1,10 @@
 import { indexBy } from '../../db/table';
-import { toTransaction, type TransactionRow, transactions, transactionsById } from '../../ledger/transactions';
+import {
+  toTransaction,
+  type TransactionRow,
+  transactions,
+  transactionsById,
+} from '../../ledger/transactions';
 import { ownedBy } from '../../refusal';
 import type { Context } from '../context';
 import type { Call, HandlersUnder } from '../handler';
@@ -27,7 +32,13 @@ export function activityRoutes({ db, money }: Context): HandlersUnder<'/transact
 
     'DELETE /alerts/{id}': money.define({
       load: async (tx, calls: Call<'DELETE /alerts/{id}'>[]) =>
-        indexBy(await transactionsById(tx, calls.map(({ params }) => params.id)), ({ id }) => id),
+        indexBy(
+          await transactionsById(
+            tx,
+            calls.map(({ params }) => params.id),
+          ),
+          ({ id }) => id,
+        ),
       decide({ actorId, params }, books, rows) {
         books.write(saveSeen, { id: ownedBy(actorId, rows.get(params.id)).id, unseen: false });
         return {};

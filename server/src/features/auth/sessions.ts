@@ -25,7 +25,10 @@ export class Sessions {
 
   constructor(private readonly context: Context) {
     this.findUser = this.ownerLookup(users.columns, 'users on users.id = user_id');
-    this.findAdministrator = this.ownerLookup(administrators.columns, 'administrators on administrators.id = administrator_id');
+    this.findAdministrator = this.ownerLookup(
+      administrators.columns,
+      'administrators on administrators.id = administrator_id',
+    );
   }
 
   /** Gives the token. Only its hash is stored. */
@@ -63,7 +66,10 @@ export class Sessions {
     await this.context.db.query('delete from sessions where expires_at <= $1', [this.context.clock.now()]);
   }
 
-  private async admit<Row extends { id: string }>(find: FindOwner<Row>, token: string | undefined): Promise<WithSession<Row>> {
+  private async admit<Row extends { id: string }>(
+    find: FindOwner<Row>,
+    token: string | undefined,
+  ): Promise<WithSession<Row>> {
     const owner = token ? await find(hashOf(token)) : undefined;
     if (!owner) throw new Refusal('UNAUTHORIZED');
     await this.context.throttles.take(CALLS, owner.id);

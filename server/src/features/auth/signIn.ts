@@ -29,7 +29,11 @@ export class SignIn {
   ) {}
 
   /** Does the same work for any address, so that neither the answer nor its timing tells who has an account. */
-  async sendCode(audience: Audience, { email, language = 'en' }: { email: string; language?: Language | undefined }, ip: string): Promise<void> {
+  async sendCode(
+    audience: Audience,
+    { email, language = 'en' }: { email: string; language?: Language | undefined },
+    ip: string,
+  ): Promise<void> {
     const { db, clock, mailer, throttles, settings } = this.context;
     await throttles.take(CODES_PER_NETWORK, ip);
     await throttles.take(CODES_PER_ADDRESS, email);
@@ -44,7 +48,9 @@ export class SignIn {
     );
     const welcome = audience === 'user' || (await this.administratorId(db, email)) !== undefined;
     const operator = settings.operator.name;
-    await mailer.send(welcome ? codeMail(email, code, language, operator) : notAnAdministratorMail(email, operator));
+    await mailer.send(
+      welcome ? codeMail(email, code, language, operator) : notAnAdministratorMail(email, operator),
+    );
   }
 
   verifyUser(attempt: Attempt, ip: string): Promise<{ token: string; enrolled: boolean; userId: string }> {
@@ -54,7 +60,13 @@ export class SignIn {
          on conflict (email) do update set language = users.language returning ${users.columns}`,
         [newId(), attempt.email, language, this.context.clock.now()],
       );
-      return user && { token: await this.sessions.start(tx, 'user', user.id), enrolled: isHolder(user), userId: user.id };
+      return (
+        user && {
+          token: await this.sessions.start(tx, 'user', user.id),
+          enrolled: isHolder(user),
+          userId: user.id,
+        }
+      );
     });
   }
 
@@ -66,7 +78,9 @@ export class SignIn {
   }
 
   async forgetOld(): Promise<void> {
-    await this.context.db.query('delete from sign_in_codes where expires_at <= $1', [this.context.clock.now()]);
+    await this.context.db.query('delete from sign_in_codes where expires_at <= $1', [
+      this.context.clock.now(),
+    ]);
   }
 
   private async redeem<Result>(
@@ -96,6 +110,8 @@ export class SignIn {
 
   private hashOf({ email, code }: Attempt): string {
     const digits = code.replace(/[\s-]/g, '');
-    return createHmac('sha256', this.context.settings.secret).update(`${email} ${digits}`).digest('base64url');
+    return createHmac('sha256', this.context.settings.secret)
+      .update(`${email} ${digits}`)
+      .digest('base64url');
   }
 }

@@ -30,8 +30,14 @@ export const administrators = defineTable<AdministratorRow>('administrators', {
   email: 'text',
 });
 
-export async function employersById(db: Queryable, ids: readonly string[]): Promise<Map<string, EmployerRow>> {
-  return indexBy(await db.query<EmployerRow>(`${employers.select} where id = any ($1::uuid[])`, [ids]), ({ id }) => id);
+export async function employersById(
+  db: Queryable,
+  ids: readonly string[],
+): Promise<Map<string, EmployerRow>> {
+  return indexBy(
+    await db.query<EmployerRow>(`${employers.select} where id = any ($1::uuid[])`, [ids]),
+    ({ id }) => id,
+  );
 }
 
 export async function employerByCode(db: Queryable, code: string): Promise<EmployerRow | undefined> {
@@ -44,8 +50,14 @@ export async function addEmployer(db: Queryable, name: string, code: string): Pr
   return employer;
 }
 
-export async function addAdministrator(db: Queryable, employerId: string, email: string): Promise<void> {
-  await administrators.insert(db, [{ id: newId(), employerId, email }]);
+export async function addAdministrator(
+  db: Queryable,
+  employerId: string,
+  email: string,
+): Promise<AdministratorRow> {
+  const administrator = { id: newId(), employerId, email };
+  await administrators.insert(db, [administrator]);
+  return administrator;
 }
 
 export interface Funding extends Required<Command> {

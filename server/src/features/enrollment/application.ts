@@ -35,7 +35,11 @@ export function readWhereabouts(givenCountry: string, givenState: string | null 
 export function readApplication(form: CheckedInput<'POST /enroll'>['body']): Application {
   const whereabouts = readWhereabouts(form.residenceCountry, form.residenceState);
   const phone = readPhone(form.phone, whereabouts.residenceCountry);
-  if (!phone) throw Refusal.ofField('phone', 'Must be a phone number; start with + and the country code if it is foreign');
+  if (!phone)
+    throw Refusal.ofField(
+      'phone',
+      'Must be a phone number; start with + and the country code if it is foreign',
+    );
   return {
     employerCode: form.employerCode.toUpperCase(),
     employeeKey: employeeKey(form.employeeId),
@@ -45,19 +49,28 @@ export function readApplication(form: CheckedInput<'POST /enroll'>['body']): App
   };
 }
 
-export function entryName({ employerCode, employeeKey: key }: Pick<Application, 'employerCode' | 'employeeKey'>): string {
+export function entryName({
+  employerCode,
+  employeeKey: key,
+}: Pick<Application, 'employerCode' | 'employeeKey'>): string {
   return JSON.stringify([employerCode, key]);
 }
 
 /** The entries that these applications name, where the contract is active. Locked until `db` commits. */
-export async function offeredEntries(db: Queryable, applications: Application[]): Promise<Map<string, OfferedEntry>> {
+export async function offeredEntries(
+  db: Queryable,
+  applications: Application[],
+): Promise<Map<string, OfferedEntry>> {
   const rows = await db.query<OfferedEntry>(
     `select ${rosterEntries.columns}, employers.code as "employerCode", employers.name as "employerName"
      from unnest($1::text[], $2::text[]) as asked (code, key)
      join employers on employers.code = asked.code and contract_active
      join roster_entries on employer_id = employers.id and employee_key = asked.key
      order by roster_entries.id for no key update of roster_entries`,
-    [applications.map(({ employerCode }) => employerCode), applications.map((application) => application.employeeKey)],
+    [
+      applications.map(({ employerCode }) => employerCode),
+      applications.map((application) => application.employeeKey),
+    ],
   );
   return indexBy(rows, entryName);
 }
@@ -65,7 +78,8 @@ export async function offeredEntries(db: Queryable, applications: Application[])
 /** Only the operator changes a holder's phone and residence, so a second enrollment is checked on the stored ones. */
 export function mayClaim(user: UserRow, application: Application, entry: RosterEntryRow): boolean {
   const person = isHolder(user) ? user : application;
-  const agrees = (onRoster: string | null, given: string | null): boolean => onRoster === null || onRoster === given;
+  const agrees = (onRoster: string | null, given: string | null): boolean =>
+    onRoster === null || onRoster === given;
   return (
     agrees(entry.claimedBy, user.id) &&
     entry.dob === application.dob &&

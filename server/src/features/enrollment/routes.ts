@@ -29,12 +29,24 @@ const saveEnrollment = users.update('id', [
 /** `card` is there if the application matched when first checked. */
 type Enrolling = Call<'POST /enroll'> & { application: Application; card: IssuedCard | undefined };
 
-export function enrollmentRoutes({ db, money, providers, throttles, settings }: Context): Handlers<'POST /enroll'> {
+export function enrollmentRoutes({
+  db,
+  money,
+  providers,
+  throttles,
+  settings,
+}: Context): Handlers<'POST /enroll'> {
   const enroll = money.define({
     load: (tx, calls: Enrolling[]) =>
       Promise.all([
-        usersById(tx, calls.map(({ actorId }) => actorId)),
-        offeredEntries(tx, calls.map(({ application }) => application)),
+        usersById(
+          tx,
+          calls.map(({ actorId }) => actorId),
+        ),
+        offeredEntries(
+          tx,
+          calls.map(({ application }) => application),
+        ),
         tx.query<{ phone: string }>('select phone from users where phone = any ($1::text[])', [
           calls.map(({ application }) => application.phone),
         ]),
@@ -46,7 +58,11 @@ export function enrollmentRoutes({ db, money, providers, throttles, settings }: 
       if (!card || !entry || !mayClaim(user, application, entry)) throw new Refusal('NOT_ELIGIBLE');
 
       const { dob, phone, residenceCountry, residenceState } = application;
-      const job = { employerId: entry.employerId, employeeId: entry.employeeId, name: entry.name ?? user.name };
+      const job = {
+        employerId: entry.employerId,
+        employeeId: entry.employeeId,
+        name: entry.name ?? user.name,
+      };
       const holder: Holder = isHolder(user)
         ? { ...user, ...job }
         : { ...user, ...job, dob, phone, residenceCountry, residenceState, kycStatus: 'verified' };
@@ -54,7 +70,13 @@ export function enrollmentRoutes({ db, money, providers, throttles, settings }: 
       if (!isHolder(user)) {
         if (phonesInUse.some((taken) => taken.phone === phone)) throw new Refusal('PHONE_TAKEN');
         const main = books.open(books.balanceIn(user.id, USD.code));
-        books.write(cards.insert, { id: newId(), userId: user.id, accountId: main.id, status: 'active', ...card });
+        books.write(cards.insert, {
+          id: newId(),
+          userId: user.id,
+          accountId: main.id,
+          status: 'active',
+          ...card,
+        });
       }
       // Another command of this list may name the same entry.
       entry.claimedBy = user.id;

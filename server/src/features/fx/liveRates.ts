@@ -25,7 +25,11 @@ export class LiveRates {
     const ageMs = nowMs - (this.latest?.startedMs ?? 0);
     if (this.latest && (!this.latest.settled || (ageMs >= 0 && ageMs < REUSE_MS))) return this.latest.table;
 
-    const fetching = { startedMs: nowMs, settled: false, table: this.fetch().finally(() => (fetching.settled = true)) };
+    const fetching = {
+      startedMs: nowMs,
+      settled: false,
+      table: this.fetch().finally(() => (fetching.settled = true)),
+    };
     this.latest = fetching;
     return fetching.table;
   }
@@ -59,7 +63,8 @@ export class LiveRates {
     const accepted: Record<string, string> = {};
     for (const { code } of currencies.all) {
       const text = perBase[code];
-      if (text !== undefined && this.isPlausible(code, offered.midRate(USD.code, code), now)) accepted[code] = text;
+      if (text !== undefined && this.isPlausible(code, offered.midRate(USD.code, code), now))
+        accepted[code] = text;
       else log.warn({ currency: code }, 'rate is missing or implausible');
     }
     const table = new RateTable(accepted);

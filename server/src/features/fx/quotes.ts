@@ -74,15 +74,24 @@ export class Quoter {
   async issue(order: QuoteOrder, check?: (quote: QuoteRow) => void): Promise<Quote> {
     const { currencies, clock } = this.context;
     const [from, to] = [currencies.get(order.from.currency), currencies.get(order.toCurrency, 'toCurrency')];
-    if (from.code === to.code) throw new Refusal('VALIDATION', `Both sides are in ${to.code}, so there is nothing to quote.`);
+    if (from.code === to.code)
+      throw new Refusal('VALIDATION', `Both sides are in ${to.code}, so there is nothing to quote.`);
 
-    const price = priceExchange((await this.rates.current()).pair(from, to), order.side, BigInt(order.amountMinor));
+    const price = priceExchange(
+      (await this.rates.current()).pair(from, to),
+      order.side,
+      BigInt(order.amountMinor),
+    );
     if (price.creditMinor === 0n) {
       throw new Refusal('LIMIT', 'The amount is too small to credit anything.', { reason: 'creditsNothing' });
     }
     if (price.creditMinor > MAX_AMOUNT_MINOR || price.debitMinor > MAX_AMOUNT_MINOR) {
       const currency = price.debitMinor > MAX_AMOUNT_MINOR ? from.code : to.code;
-      throw new Refusal('LIMIT', 'The amount is too large.', { reason: 'maximum', limitMinor: Number(MAX_AMOUNT_MINOR), currency });
+      throw new Refusal('LIMIT', 'The amount is too large.', {
+        reason: 'maximum',
+        limitMinor: Number(MAX_AMOUNT_MINOR),
+        currency,
+      });
     }
 
     const now = clock.now();
@@ -106,7 +115,9 @@ export class Quoter {
   }
 
   async forgetOld(): Promise<void> {
-    await this.context.db.query('delete from quotes where expires_at < $1', [later(this.context.clock.now(), -DAY_MS)]);
+    await this.context.db.query('delete from quotes where expires_at < $1', [
+      later(this.context.clock.now(), -DAY_MS),
+    ]);
   }
 }
 
@@ -127,7 +138,10 @@ function toQuote(quote: QuoteRow, now: Date): Quote {
 }
 
 /** A quote is used once a transaction names it; a unique index there allows only one. */
-export async function loadQuotes(db: Queryable, calls: { body: { quoteId?: string | null | undefined } }[]): Promise<LoadedQuotes> {
+export async function loadQuotes(
+  db: Queryable,
+  calls: { body: { quoteId?: string | null | undefined } }[],
+): Promise<LoadedQuotes> {
   const rows = await db.query<QuoteRow & { used: boolean }>(
     `select ${quotes.columns}, (select true from transactions where quote_id = quotes.id) is not null as used
      from quotes where id = any ($1::uuid[])`,
@@ -136,7 +150,11 @@ export async function loadQuotes(db: Queryable, calls: { body: { quoteId?: strin
   return indexBy(rows, ({ id }) => id);
 }
 
-export function usableQuote(loaded: LoadedQuotes, wanted: Pick<QuoteRow, 'id' | 'userId' | 'purpose'>, now: Date): QuoteRow {
+export function usableQuote(
+  loaded: LoadedQuotes,
+  wanted: Pick<QuoteRow, 'id' | 'userId' | 'purpose'>,
+  now: Date,
+): QuoteRow {
   const quote = loaded.get(wanted.id);
   if (quote?.userId !== wanted.userId || quote.purpose !== wanted.purpose) throw new Refusal('NOT_FOUND');
   if (quote.used) throw new Refusal('QUOTE_USED');
@@ -144,7 +162,9 @@ export function usableQuote(loaded: LoadedQuotes, wanted: Pick<QuoteRow, 'id' | 
   return quote;
 }
 
-export type Terms = Pick<TransactionRow, 'userId' | 'amountMinor' | 'currency'> & { debitAccountId: string } & Partial<TransactionRow>;
+export type Terms = Pick<TransactionRow, 'userId' | 'amountMinor' | 'currency'> & {
+  debitAccountId: string;
+} & Partial<TransactionRow>;
 
 /** The figures that a transaction takes from its quote. */
 export function termsOf(quote: QuoteRow): Terms {

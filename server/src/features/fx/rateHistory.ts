@@ -17,13 +17,20 @@ interface SnapshotRow {
   perBase: Readonly<Record<string, string>>;
 }
 
-const snapshots = defineTable<SnapshotRow>('rate_snapshots', { slot: 'integer', at: 'timestamptz', perBase: 'json' });
+const snapshots = defineTable<SnapshotRow>('rate_snapshots', {
+  slot: 'integer',
+  at: 'timestamptz',
+  perBase: 'json',
+});
 const insertNew = snapshots.upsert('on conflict do nothing');
 const slotOf = (at: Date): number => Math.floor(at.getTime() / SNAPSHOT_EVERY_MS);
 
 export async function recordSnapshots(db: Queryable, taken: Snapshot[]): Promise<void> {
   const rows = taken.map(({ at, table }) => ({ slot: slotOf(at), at, perBase: table.perBase }));
-  await insertNew(db, rows.filter(({ perBase }) => Object.keys(perBase).length > 1));
+  await insertNew(
+    db,
+    rows.filter(({ perBase }) => Object.keys(perBase).length > 1),
+  );
 }
 
 export async function newestSnapshot(db: Queryable): Promise<Snapshot | undefined> {
@@ -41,10 +48,10 @@ export async function rateHistory(
   now: Date,
 ): Promise<RouteReply<'GET /fx/history'>> {
   const since = later(now, -days * DAY_MS);
-  const rows = await db.query<SnapshotRow>(`${snapshots.select} where slot >= $1 and at >= $2 order by slot desc`, [
-    slotOf(since),
-    since,
-  ]);
+  const rows = await db.query<SnapshotRow>(
+    `${snapshots.select} where slot >= $1 and at >= $2 order by slot desc`,
+    [slotOf(since), since],
+  );
   const points = rows.flatMap(({ at, perBase }) => {
     const midRate = new RateTable(perBase).midRate(from, to);
     return midRate === undefined ? [] : [{ at, midRate }];

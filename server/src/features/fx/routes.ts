@@ -7,7 +7,11 @@ import type { Call, HandlersUnder } from '../handler';
 import { loadQuotes, type Quoter, termsOf, usableQuote } from './quotes';
 import { rateHistory } from './rateHistory';
 
-export function fxRoutes({ db, clock, money, currencies }: Context, quoter: Quoter, accounts: AccountReader): HandlersUnder<'/fx'> {
+export function fxRoutes(
+  { db, clock, money, currencies }: Context,
+  quoter: Quoter,
+  accounts: AccountReader,
+): HandlersUnder<'/fx'> {
   return {
     'POST /fx/quote': async ({ actorId, body }) => {
       const [from, to] = await Promise.all([
@@ -16,8 +20,16 @@ export function fxRoutes({ db, clock, money, currencies }: Context, quoter: Quot
       ]);
       const toCurrency = body.toCurrency ?? to?.currency;
       if (toCurrency === undefined) throw Refusal.ofField('toCurrency', 'Give toAccountId or toCurrency');
-      if (to && to.currency !== toCurrency) throw Refusal.ofField('toCurrency', 'Is not the currency of toAccountId');
-      return quoter.issue({ purpose: 'fx', from, targetId: to?.id ?? null, toCurrency, side: body.side, amountMinor: body.amountMinor });
+      if (to && to.currency !== toCurrency)
+        throw Refusal.ofField('toCurrency', 'Is not the currency of toAccountId');
+      return quoter.issue({
+        purpose: 'fx',
+        from,
+        targetId: to?.id ?? null,
+        toCurrency,
+        side: body.side,
+        amountMinor: body.amountMinor,
+      });
     },
 
     'POST /fx/confirm': money.define({
@@ -25,8 +37,15 @@ export function fxRoutes({ db, clock, money, currencies }: Context, quoter: Quot
       decide({ actorId, body, idempotency }, books, quotes) {
         const quote = usableQuote(quotes, { id: body.quoteId, userId: actorId, purpose: 'fx' }, books.now);
         const from = books.account(actorId, quote.fromAccountId);
-        const to = quote.targetId ? books.account(actorId, quote.targetId) : books.balanceIn(actorId, quote.toCurrency);
-        const conversion = books.draft({ ...termsOf(quote), type: 'fx', creditAccountId: to.id, idempotencyKey: idempotency.key });
+        const to = quote.targetId
+          ? books.account(actorId, quote.targetId)
+          : books.balanceIn(actorId, quote.toCurrency);
+        const conversion = books.draft({
+          ...termsOf(quote),
+          type: 'fx',
+          creditAccountId: to.id,
+          idempotencyKey: idempotency.key,
+        });
         books.post(
           [
             { account: from, transactionId: conversion.id, amountMinor: -quote.debitMinor },

@@ -33,7 +33,10 @@ export const requests = defineTable<RequestRow>('money_requests', {
 });
 
 export async function requestsById(db: Queryable, ids: readonly string[]): Promise<Map<string, RequestRow>> {
-  return indexBy(await db.query<RequestRow>(`${requests.select} where id = any ($1::uuid[])`, [ids]), ({ id }) => id);
+  return indexBy(
+    await db.query<RequestRow>(`${requests.select} where id = any ($1::uuid[])`, [ids]),
+    ({ id }) => id,
+  );
 }
 
 /** Expiry is read from the clock, so no job has to run on time for it. */

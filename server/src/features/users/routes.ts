@@ -7,10 +7,19 @@ import { type Holder, toUser, users, usersById } from './users';
 
 const savePreferences = users.update('id', ['displayCurrency', 'language']);
 
-export function userRoutes({ db, money, currencies, settings }: Context): HandlersUnder<'/me' | '/config' | '/operations'> {
+export function userRoutes({
+  db,
+  money,
+  currencies,
+  settings,
+}: Context): HandlersUnder<'/me' | '/config' | '/operations'> {
   return {
     'GET /config': () =>
-      Promise.resolve({ currencies: currencies.all, operator: settings.operator, regulators: settings.regulators }),
+      Promise.resolve({
+        currencies: currencies.all,
+        operator: settings.operator,
+        regulators: settings.regulators,
+      }),
 
     'GET /me': async ({ user }) => {
       const employers = await employersById(db, [user.employerId]);
@@ -20,8 +29,14 @@ export function userRoutes({ db, money, currencies, settings }: Context): Handle
     'PATCH /me': money.define({
       load: (tx, calls: Call<'PATCH /me'>[]) =>
         Promise.all([
-          usersById(tx, calls.map(({ actorId }) => actorId)),
-          employersById(tx, calls.map(({ user }) => user.employerId)),
+          usersById(
+            tx,
+            calls.map(({ actorId }) => actorId),
+          ),
+          employersById(
+            tx,
+            calls.map(({ user }) => user.employerId),
+          ),
         ]),
       decide({ user, body }, books, [latest, employers]) {
         if (body.displayCurrency) currencies.get(body.displayCurrency, 'displayCurrency');

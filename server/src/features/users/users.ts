@@ -22,7 +22,8 @@ export interface UserRow {
 }
 
 /** A user who has enrolled, and so has a wallet. */
-export type Holder = UserRow & Record<'employerId' | 'employeeId' | 'dob' | 'phone' | 'residenceCountry', string>;
+export type Holder = UserRow &
+  Record<'employerId' | 'employeeId' | 'dob' | 'phone' | 'residenceCountry', string>;
 
 export const users = defineTable<UserRow>('users', {
   id: 'uuid',
@@ -45,7 +46,10 @@ export function isHolder(user: UserRow): user is Holder {
 }
 
 export async function usersById(db: Queryable, ids: readonly string[]): Promise<Map<string, UserRow>> {
-  return indexBy(await db.query<UserRow>(`${users.select} where id = any ($1::uuid[])`, [ids]), ({ id }) => id);
+  return indexBy(
+    await db.query<UserRow>(`${users.select} where id = any ($1::uuid[])`, [ids]),
+    ({ id }) => id,
+  );
 }
 
 /** How a user appears to other users. */

@@ -1,6 +1,7 @@
+import { MAX_UPLOAD_BYTES } from '@wallet/core/limits';
 import { Refusal } from '../../../refusal';
 
-export const MAX_FILE_BYTES = 50 * 1024 * 1024;
+export const MAX_FILE_BYTES = MAX_UPLOAD_BYTES;
 export const MAX_ROWS = 200_000;
 export const LIMITS_TEXT = '200,000 rows and 50 MB';
 

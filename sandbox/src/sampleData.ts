@@ -1,0 +1,55 @@
+import { rateText } from '@wallet/core/rates';
+import { DAY_MS, later } from '../../server/src/clock';
+import type { Context } from '../../server/src/features/context';
+import {
+  addAdministrator,
+  addEmployer,
+  type AdministratorRow,
+  defineFunding,
+  employerByCode,
+} from '../../server/src/features/employers/employers';
+import { recordSnapshots, SNAPSHOT_EVERY_MS } from '../../server/src/features/fx/rateHistory';
+import { RateTable } from '../../server/src/features/fx/rateTable';
+
+const FUNDING_MINOR = 100_000_000_00n;
+const HISTORY_DAYS = 31;
+
+export const SAMPLE_ADMINISTRATOR = 'payroll@demo.example';
+
+/** Gives DEMO's administrator, or undefined if the database has its samples already. */
+export async function addSampleEmployers({ db, money }: Context): Promise<AdministratorRow | undefined> {
+  if (await employerByCode(db, 'DEMO')) return undefined;
+  const fund = defineFunding(money);
+  async function add(name: string, code: string, email: string): Promise<AdministratorRow> {
+    const { id } = await addEmployer(db, name, code);
+    (
+      await fund({
+        actorId: id,
+        amountMinor: FUNDING_MINOR,
+        idempotency: { key: 'sample', fingerprint: 'sample' },
+      })
+    ).unwrap();
+    return addAdministrator(db, id, email);
+  }
+  await add('Other employer', 'OTHER', 'payroll@other.example');
+  return add('Demo employer', 'DEMO', SAMPLE_ADMINISTRATOR);
+}
+
+/** A month of made-up history that wanders within about 2% and ends at the feed's present rates. */
+export async function addSampleRates({ db, clock, providers }: Context): Promise<void> {
+  const present = new RateTable((await providers.rates.fetchRates()).perBase);
+  const codes = Object.keys(present.perBase);
+  const now = clock.now();
+  const snapshots = Array.from({ length: (HISTORY_DAYS * DAY_MS) / SNAPSHOT_EVERY_MS }, (_, age) => {
+    const perUsd = codes.map((code, index): [string, string] => {
+      const wave =
+        1200 * Math.sin(age / (260 + 70 * index)) +
+        450 * Math.sin(age / 53) +
+        120 * Math.sin(age / (5 + index));
+      const offsetPer100k = code === 'USD' ? 0n : BigInt(Math.round(wave));
+      return [code, rateText(((present.midRate('USD', code) ?? 0n) * (100_000n - offsetPer100k)) / 100_000n)];
+    });
+    return { at: later(now, -age * SNAPSHOT_EVERY_MS), table: new RateTable(Object.fromEntries(perUsd)) };
+  });
+  await recordSnapshots(db, snapshots);
+}

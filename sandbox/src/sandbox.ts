@@ -1,0 +1,84 @@
+import path from 'node:path';
+import type { Clock } from '../../server/src/clock';
+import type { Database } from '../../server/src/db/database';
+import { openEmbedded } from '../../server/src/db/embedded';
+import { migrate } from '../../server/src/db/migrate';
+import { openPostgres } from '../../server/src/db/postgres';
+import { createLog } from '../../server/src/log';
+import { createServer, type WalletServer } from '../../server/src/server';
+import { DEFAULT_RULES } from '../../server/src/settings';
+import { addSampleEmployers, addSampleRates } from './sampleData';
+import { addSampleWallets } from './sampleWallets';
+import { SANDBOX_SECRETS } from './standin/secrets';
+import { startStandIn } from './standin/standIn';
+
+export interface SandboxOptions {
+  port: number;
+  standInPort: number;
+  dataDir: string;
+  databaseUrl?: string | undefined;
+  webDir?: string;
+  /** Opens the wallet server, and nothing else, to the local network. */
+  lan?: boolean;
+  /** Takes the place of the stand-in's clock in the server. */
+  clock?: Clock;
+}
+
+export interface Sandbox {
+  url: string;
+  standInUrl: string;
+  db: Database;
+  server: WalletServer;
+  close(): Promise<void>;
+}
+
+/** The real server against the stand-in, with sample data in a new database. */
+export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
+  const { dataDir, databaseUrl } = options;
+  const log = createLog('error');
+  const started: { close(): Promise<void> }[] = [];
+  async function close(): Promise<void> {
+    for (const part of started.splice(0).reverse()) await part.close();
+  }
+
+  try {
+    const db = databaseUrl
+      ? openPostgres(databaseUrl, log)
+      : await openEmbedded(path.join(dataDir, 'database'));
+    started.push(db);
+    await migrate(db);
+    const standIn = await startStandIn({ port: options.standInPort, stateDir: dataDir });
+    started.push(standIn);
+
+    const server = await createServer({
+      db,
+      log,
+      clock: options.clock ?? standIn.clock,
+      mailer: standIn.mailer,
+      settings: {
+        ...DEFAULT_RULES,
+        host: options.lan ? '0.0.0.0' : '127.0.0.1',
+        port: options.port,
+        secret: SANDBOX_SECRETS.serverSecret,
+        providers: standIn.providers,
+        operator: { name: 'Payroll Wallet', contact: 'help@wallet.example' },
+        proxyHops: 0,
+        https: false,
+        webAppDir: options.webDir,
+      },
+    });
+    started.push(server);
+
+    const administrator = await addSampleEmployers(server.services.context);
+    if (administrator) {
+      await addSampleRates(server.services.context);
+      await addSampleWallets(server, administrator);
+    }
+    const url = `http://127.0.0.1:${await server.listen()}`;
+    standIn.notifyAt([url]);
+    return { url, standInUrl: standIn.url, db, server, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

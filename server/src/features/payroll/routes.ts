@@ -1,0 +1,17 @@
+import type { HandlersUnder } from '../handler';
+import { reviewOverApi } from './importCalls';
+import type { Payroll } from './payroll';
+
+export function payrollRoutes(payroll: Payroll): HandlersUnder<'/admin/api/imports'> {
+  return {
+    'POST /admin/api/imports': ({ administrator, query, file }) =>
+      reviewOverApi(payroll.reviews, administrator, query, file),
+    'POST /admin/api/imports/{id}/commit': ({ administrator, params, body, idempotency }) =>
+      payroll.commit({
+        actor: administrator,
+        importId: params.id,
+        allowDuplicate: body.allowDuplicate,
+        idempotency,
+      }),
+  };
+}

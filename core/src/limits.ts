@@ -1,11 +1,5 @@
-import { type Currency, powerOfTen } from './money';
-
-export const XBORDER_FEE_MINOR = 299n;
-export const DAILY_CAP_USD_MINOR = { p2p: 250_000n, xborder: 299_900n } as const;
-export const REQUEST_LIFETIME_DAYS = 14;
 export const MAX_SUB_ACCOUNTS = 10;
 export const MAX_PAYEES = 100;
-export const MAX_OPEN_REQUESTS = 100;
 export const SIGN_IN_CODE_DIGITS = 8;
 export const SIGN_IN_CODE_MINUTES = 10;
 export const MAX_UPLOAD_BYTES = 50 * 1024 * 1024;
@@ -21,8 +15,3 @@ export const MAX_LENGTH = {
   personName: 120,
   note: 140,
 } as const;
-
-/** Each send is at least 1.00 of its currency. */
-export function minimumSendMinor({ decimals }: Currency): bigint {
-  return powerOfTen(decimals);
-}

@@ -69,17 +69,6 @@ export function found<Value>(value: Value | undefined | null): Value {
   return value;
 }
 
-/** Holds back the refusal of a step before the money path, so that a repeated key is answered first. */
-export function deferRefusal(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
-  throw error;
-}
-
-export function unlessRefused<Value>(outcome: Value | Refusal): Value {
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
-}
-
 /** Someone else's record is as absent as one that does not exist. */
 export function ownedBy<Row extends { userId: string }>(userId: string, row: Row | undefined): Row {
   return found(row?.userId === userId ? row : undefined);

@@ -37,7 +37,8 @@ export async function createServer(parts: ServerParts): Promise<WalletServer> {
   const { db, clock, log, settings } = parts;
   const jobs = new Jobs(log);
   const notifyServers = announcer(db);
-  const announce = (announcements: Announcement[]): void => jobs.inBackground('announce', notifyServers(announcements));
+  const announce = (announcements: Announcement[]): void =>
+    jobs.inBackground('announce', notifyServers(announcements));
   const context: Context = {
     ...parts,
     jobs,

@@ -24,7 +24,10 @@ export const DEFAULT_RULES = {
   gate: { licensedStates: ['IL'], prohibitedCountries: ['CU', 'IR', 'KP'] },
   rateMaxAgeSeconds: 120,
   regulators: [
-    { name: 'Illinois Department of Financial and Professional Regulation', contact: '1-888-473-4858, idfpr.illinois.gov' },
+    {
+      name: 'Illinois Department of Financial and Professional Regulation',
+      contact: '1-888-473-4858, idfpr.illinois.gov',
+    },
     { name: 'Consumer Financial Protection Bureau', contact: '1-855-411-2372, consumerfinance.gov' },
   ],
 } satisfies Partial<ServerSettings>;

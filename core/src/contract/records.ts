@@ -220,7 +220,6 @@ export type Biller = z.infer<typeof biller>;
 export type Payee = z.infer<typeof payee>;
 export type AmountDue = z.infer<typeof amountDue>;
 export type MoneyRequest = z.infer<typeof moneyRequest>;
-export type XBorderRecipient = z.infer<typeof xborderRecipient>;
 
 /** What the server sends over Socket.IO, to the owner alone. */
 export interface WalletEvents {

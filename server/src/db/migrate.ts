@@ -17,12 +17,13 @@ function migratorOn(tx: DbTransaction): Postgrator {
   });
 }
 
-async function countPending(migrator: Postgrator): Promise<number> {
+async function refuseNewerDatabase(migrator: Postgrator): Promise<void> {
   const [stored, known] = [await migrator.getDatabaseVersion(), await migrator.getMaxVersion()];
   if (stored > known) {
-    throw new Error(`The database is at version ${stored}, and this release knows only ${known}. Run a newer release.`);
+    throw new Error(
+      `The database is at version ${stored}, and this release knows only ${known}. Run a newer release.`,
+    );
   }
-  return known - stored;
 }
 
 /** Applies what is missing, all or nothing, one process at a time. Gives the names applied. */
@@ -30,11 +31,7 @@ export function migrate(db: Database): Promise<string[]> {
   return db.transaction(async (tx) => {
     await tx.query('select pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
     const migrator = migratorOn(tx);
-    await countPending(migrator);
+    await refuseNewerDatabase(migrator);
     return (await migrator.migrate()).map(({ version, name }) => `${version} ${name}`);
   });
-}
-
-export function pendingMigrations(db: Database): Promise<number> {
-  return db.transaction((tx) => countPending(migratorOn(tx)));
 }

@@ -1,7 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Log } from '../log';
-import { BIGINT_TYPE_ID, type Database, DatabaseUnavailable, DATE_TYPE_ID, type DbTransaction, type Listener } from './database';
+import {
+  BIGINT_TYPE_ID,
+  type Database,
+  DatabaseUnavailable,
+  DATE_TYPE_ID,
+  type DbTransaction,
+  type Listener,
+} from './database';
 
 const POOL_SIZE = 20;
 const RELISTEN_MS = 500;

@@ -1,6 +1,7 @@
 import type { Queryable } from './database';
 
-type ColumnType = 'uuid' | 'text' | 'bigint' | 'integer' | 'boolean' | 'numeric' | 'date' | 'timestamptz' | 'json' | 'jsonb';
+type ColumnType =
+  'uuid' | 'text' | 'bigint' | 'integer' | 'boolean' | 'numeric' | 'date' | 'timestamptz' | 'json' | 'jsonb';
 
 /** Writes any number of rows with one statement. */
 export type RowWriter<Row> = (db: Queryable, rows: readonly Row[]) => Promise<unknown>;
@@ -16,7 +17,10 @@ export interface Table<Row> {
   /** An insert with an `on conflict` clause. */
   upsert(onConflict: string): RowWriter<Row>;
   /** Sets these fields on the rows with the same key. */
-  update<Key extends Field<Row>, Changed extends Field<Row>>(key: Key, fields: Changed[]): RowWriter<Pick<Row, Key | Changed>>;
+  update<Key extends Field<Row>, Changed extends Field<Row>>(
+    key: Key,
+    fields: Changed[],
+  ): RowWriter<Pick<Row, Key | Changed>>;
 }
 
 const columnOf = (field: string): string => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);

@@ -22,9 +22,12 @@ const keyOf = (rule: ThrottleRule, subject: string): string => `${rule.name}:${s
 
 /** Counts in the database, so that a limit holds across servers. */
 export class Throttles {
-  private readonly count = batched((hits: { key: string; windowMs: number }[]) => this.countAll(hits), { lanes: 1 });
+  private readonly count = batched((hits: { key: string; windowMs: number }[]) => this.countAll(hits), {
+    lanes: 1,
+  });
   private readonly read = batchedLookup(
-    (keys) => this.db.query<Count>(`select ${COUNT_COLUMNS} from throttles where key = any ($1::text[])`, [keys]),
+    (keys) =>
+      this.db.query<Count>(`select ${COUNT_COLUMNS} from throttles where key = any ($1::text[])`, [keys]),
     ({ key }) => key,
   );
 
@@ -47,7 +50,9 @@ export class Throttles {
 
   /** Undoes `take` for a try that turned out right. */
   async giveBack(rule: ThrottleRule, subject: string): Promise<void> {
-    await this.db.query('update throttles set hits = hits - 1 where key = $1 and hits > 0', [keyOf(rule, subject)]);
+    await this.db.query('update throttles set hits = hits - 1 where key = $1 and hits > 0', [
+      keyOf(rule, subject),
+    ]);
   }
 
   async forgetOld(): Promise<void> {

@@ -16,7 +16,9 @@ export function announcer(db: Queryable): (announcements: Announcement[]) => Pro
       const payloads = Array.from({ length: Math.ceil(all.length / PER_MESSAGE) }, (_, index) =>
         JSON.stringify(all.slice(index * PER_MESSAGE, (index + 1) * PER_MESSAGE)),
       );
-      await db.query(`select count(pg_notify('${CHANNEL}', payload)) from unnest($1::text[]) as payload`, [payloads]);
+      await db.query(`select count(pg_notify('${CHANNEL}', payload)) from unnest($1::text[]) as payload`, [
+        payloads,
+      ]);
       return [];
     },
     { lanes: 1 },
@@ -28,5 +30,8 @@ export function hearAnnouncements(
   onAnnouncements: (announcements: Announcement[]) => void,
   onGap: () => void,
 ): Promise<void> {
-  return db.listen(CHANNEL, { onMessage: (payload) => onAnnouncements(JSON.parse(payload) as Announcement[]), onGap });
+  return db.listen(CHANNEL, {
+    onMessage: (payload) => onAnnouncements(JSON.parse(payload) as Announcement[]),
+    onGap,
+  });
 }

@@ -8,13 +8,22 @@ import type { Announcement } from './announcements';
 import { type Line, type PostingRow, postings } from './postings';
 import { type TransactionRow, transactions } from './transactions';
 
-type NewTransaction = Pick<TransactionRow, 'userId' | 'type' | 'amountMinor' | 'currency' | 'idempotencyKey'> &
+type NewTransaction = Pick<
+  TransactionRow,
+  'userId' | 'type' | 'amountMinor' | 'currency' | 'idempotencyKey'
+> &
   Partial<TransactionRow>;
 
 const changeAccounts = accounts.update('id', ['name', 'goalMinor', 'archived', 'balanceMinor']);
-const changeTransactions = transactions.update('id', ['status', 'creditAccountId', 'amountMinor', 'unseen', 'details']);
+const changeTransactions = transactions.update('id', [
+  'status',
+  'creditAccountId',
+  'amountMinor',
+  'unseen',
+  'details',
+]);
 
-export function requireFunds(account: Pick<AccountRow, 'balanceMinor' | 'currency'>, neededMinor: bigint): void {
+function requireFunds(account: Pick<AccountRow, 'balanceMinor' | 'currency'>, neededMinor: bigint): void {
   if (account.balanceMinor >= neededMinor) return;
   const shortMinor = Number(neededMinor - account.balanceMinor);
   throw Refusal.withDetails('INSUFFICIENT_FUNDS', { shortMinor, currency: account.currency });
@@ -65,7 +74,13 @@ export class Books {
   balanceIn(userId: string, currency: string): AccountRow {
     return (
       this.accountsOf(userId).find((account) => account.kind === 'main' && account.currency === currency) ??
-      this.newAccount({ userId, kind: 'main', name: currency === USD.code ? 'Main' : currency, currency, goalMinor: null })
+      this.newAccount({
+        userId,
+        kind: 'main',
+        name: currency === USD.code ? 'Main' : currency,
+        currency,
+        goalMinor: null,
+      })
     );
   }
 
@@ -81,7 +96,10 @@ export class Books {
     return this.change(account, {});
   }
 
-  change(account: AccountRow, changes: Partial<Pick<AccountRow, 'name' | 'goalMinor' | 'archived'>>): AccountRow {
+  change(
+    account: AccountRow,
+    changes: Partial<Pick<AccountRow, 'name' | 'goalMinor' | 'archived'>>,
+  ): AccountRow {
     if (this.unopened.delete(account)) this.opened.add(account);
     if (!this.opened.has(account)) this.changed.add(account);
     this.writeCount += 1;
@@ -141,7 +159,8 @@ export class Books {
 
   /** Keeps a later state of a stored transaction. */
   amend(transaction: TransactionRow): TransactionRow {
-    if (!this.amended.has(transaction.id)) this.announce([transaction.userId, 'transaction.updated', transaction.id]);
+    if (!this.amended.has(transaction.id))
+      this.announce([transaction.userId, 'transaction.updated', transaction.id]);
     this.amended.set(transaction.id, transaction);
     return transaction;
   }
@@ -168,6 +187,8 @@ export class Books {
       [postings.insert, this.posted],
       ...this.otherRows,
     ];
-    await Promise.all(writes.filter(([, rows]) => rows.length > 0).map(([write, rows]) => write(tx, rows as never[])));
+    await Promise.all(
+      writes.filter(([, rows]) => rows.length > 0).map(([write, rows]) => write(tx, rows as never[])),
+    );
   }
 }

@@ -37,7 +37,8 @@ function decideOrRefuse<Result>(books: Books, decide: () => Result): Reply<Resul
     return Reply.of(decide());
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    if (books.writeCount !== writesBefore) throw new Error('A command refused after it had written', { cause: error });
+    if (books.writeCount !== writesBefore)
+      throw new Error('A command refused after it had written', { cause: error });
     return Reply.of<Result>(error);
   }
 }
@@ -50,8 +51,11 @@ export class MoneyPath {
     private readonly announce: (announcements: Announcement[]) => void,
   ) {}
 
-  define<Input extends Command, State, Result>(operation: Operation<Input, State, Result>): Execute<Input, Result> {
-    const walletsOf = (command: Input): readonly string[] => operation.wallets?.(command) ?? [command.actorId];
+  define<Input extends Command, State, Result>(
+    operation: Operation<Input, State, Result>,
+  ): Execute<Input, Result> {
+    const walletsOf = (command: Input): readonly string[] =>
+      operation.wallets?.(command) ?? [command.actorId];
     const lane = (lockSql: string, lanes: number): ((command: Input) => Promise<Reply<Result> | undefined>) =>
       batched((commands) => this.commitList(operation, commands, walletsOf, lockSql), {
         lanes,
@@ -83,9 +87,13 @@ export class MoneyPath {
     lockSql: string,
   ): Promise<(Reply<Result> | undefined)[]> {
     const wallets = [...new Set(commands.flatMap(walletsOf))];
-    const keys = commands.flatMap(({ actorId, idempotency }) => (idempotency ? [{ actorId, key: idempotency.key }] : []));
+    const keys = commands.flatMap(({ actorId, idempotency }) =>
+      idempotency ? [{ actorId, key: idempotency.key }] : [],
+    );
 
-    const run = async (tx: DbTransaction): Promise<{ books: Books; replies: (Reply<Result> | undefined)[] }> => {
+    const run = async (
+      tx: DbTransaction,
+    ): Promise<{ books: Books; replies: (Reply<Result> | undefined)[] }> => {
       // These run in order, so the reads see whatever the last holder of the locks committed.
       const [lockedRows, openAccounts, stored, state] = await Promise.all([
         tx.query<{ id: string }>(lockSql, [wallets]),
@@ -105,7 +113,13 @@ export class MoneyPath {
 
         const reply = decideOrRefuse(books, () => operation.decide(command, books, state as State));
         if (idempotency && isStoredStatus(reply.status)) {
-          books.write(operations.insert, { actorId, ...idempotency, status: reply.status, body: reply.body, createdAt: books.now });
+          books.write(operations.insert, {
+            actorId,
+            ...idempotency,
+            status: reply.status,
+            body: reply.body,
+            createdAt: books.now,
+          });
         }
         return reply;
       });

@@ -58,7 +58,10 @@ export const postings = defineTable<PostingRow>('postings', {
 
 /** What reaches the far side of a transaction: its counter amount if it was exchanged. */
 export function deliveredBy(row: TransactionRow): { currency: string; amountMinor: bigint } {
-  return { currency: row.counterCurrency ?? row.currency, amountMinor: row.counterAmountMinor ?? row.amountMinor };
+  return {
+    currency: row.counterCurrency ?? row.currency,
+    amountMinor: row.counterAmountMinor ?? row.amountMinor,
+  };
 }
 
 /** The house lines between a transaction's debit and what it delivers: the fee, both legs of an exchange, the spread. */

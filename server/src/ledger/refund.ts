@@ -14,8 +14,13 @@ export interface Undoing {
  * Gives back exactly what was debited, fee included, by reversing the first entry at its own rate.
  * If the account has since been deleted, the money goes to the balance of its currency.
  */
-export function refund(books: Books, paid: TransactionRow, { status, reason, from }: Undoing): TransactionRow {
-  const account = books.findAccount(paid.userId, paid.debitAccountId) ?? books.balanceIn(paid.userId, paid.currency);
+export function refund(
+  books: Books,
+  paid: TransactionRow,
+  { status, reason, from }: Undoing,
+): TransactionRow {
+  const account =
+    books.findAccount(paid.userId, paid.debitAccountId) ?? books.balanceIn(paid.userId, paid.currency);
   const amountMinor = paid.amountMinor + paid.feeMinor;
   const houseLines = [...linesBetween(paid), { house: from, ...deliveredBy(paid) }];
   books.post([
@@ -30,7 +35,12 @@ export function refund(books: Books, paid: TransactionRow, { status, reason, fro
     details: {
       ...refunded.details,
       failureReason: reason,
-      refund: { accountId: account.id, amountMinor: Number(amountMinor), currency: paid.currency, at: books.now.toISOString() },
+      refund: {
+        accountId: account.id,
+        amountMinor: Number(amountMinor),
+        currency: paid.currency,
+        at: books.now.toISOString(),
+      },
     },
   });
 }

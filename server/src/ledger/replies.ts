@@ -46,7 +46,10 @@ export const operations = defineTable<OperationRow>('operations', {
   createdAt: 'timestamptz',
 });
 
-export function storedOperations(db: Queryable, keys: { actorId: string; key: string }[]): Promise<OperationRow[]> {
+export function storedOperations(
+  db: Queryable,
+  keys: { actorId: string; key: string }[],
+): Promise<OperationRow[]> {
   // `limit` keeps the planner to one index probe per key, however small the table was when it planned.
   return db.query(
     `select stored.* from unnest($1::uuid[], $2::text[]) as asked (actor_id, key),

@@ -75,7 +75,12 @@ export function transactionsById(db: Queryable, ids: readonly string[]): Promise
 function timelineOf({ details, status, createdAt }: TransactionRow): TimelineStep[] {
   if (details.timeline) return details.timeline;
   const at = createdAt.toISOString();
-  return status === 'pending' ? [{ step: 'created', at }] : [{ step: 'created', at }, { step: status, at }];
+  return status === 'pending'
+    ? [{ step: 'created', at }]
+    : [
+        { step: 'created', at },
+        { step: status, at },
+      ];
 }
 
 /** A copy with one more step in its timeline, and the status that the step brings. */

@@ -1,6 +1,5 @@
 import type { Card } from '@wallet/core/contract';
-import type { Queryable } from '../../db/database';
-import { defineTable, indexBy } from '../../db/table';
+import { defineTable } from '../../db/table';
 
 export const cards = defineTable<Card>('cards', {
   id: 'uuid',
@@ -10,8 +9,3 @@ export const cards = defineTable<Card>('cards', {
   status: 'text',
   issuerRef: 'text',
 });
-
-export async function cardsByUser(db: Queryable, userIds: readonly string[]): Promise<Map<string, Card>> {
-  const rows = await db.query<Card>(`${cards.select} where user_id = any ($1::uuid[])`, [userIds]);
-  return indexBy(rows, ({ userId }) => userId);
-}

@@ -17,7 +17,7 @@ export interface AdministratorRow {
   email: string;
 }
 
-export const employers = defineTable<EmployerRow>('employers', {
+const employers = defineTable<EmployerRow>('employers', {
   id: 'uuid',
   name: 'text',
   code: 'text',

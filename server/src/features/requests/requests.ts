@@ -17,7 +17,7 @@ export interface RequestRow {
   createdAt: Date;
 }
 
-export const requests = defineTable<RequestRow>('money_requests', {
+const requests = defineTable<RequestRow>('money_requests', {
   id: 'uuid',
   fromUserId: 'uuid',
   toUserId: 'uuid',
@@ -40,7 +40,7 @@ export async function requestsById(db: Queryable, ids: readonly string[]): Promi
 }
 
 /** Expiry is read from the clock, so no job has to run on time for it. */
-export function statusAt(request: RequestRow, now: Date): MoneyRequest['status'] {
+function statusAt(request: RequestRow, now: Date): MoneyRequest['status'] {
   return request.status === 'open' && now >= request.expiresAt ? 'expired' : request.status;
 }
 

@@ -38,7 +38,7 @@ function fullName({ name, firstName, lastName, secondLastName }: Line['texts']):
 }
 
 /** One person's details, from a file or a form. */
-export function readPerson(line: Line, order: DateOrder, today: string): RosterRow | { problem: string } {
+function readPerson(line: Line, order: DateOrder, today: string): RosterRow | { problem: string } {
   const given = (text = ''): string => (NOTHING.test(text) ? '' : text);
   if (line.fault) return { problem: line.fault };
   if (!line.employeeId) return { problem: 'The employee ID is empty.' };

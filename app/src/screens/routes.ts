@@ -24,9 +24,8 @@ export type StackRoutes = {
   Mexico: undefined;
   SubAccounts: undefined;
   SubAccount: { id: string };
-  /** Adds a payee, or edits the one given. */
-  Payee: { id?: string } | undefined;
-  PayBill: { payeeId: string; amountMinor?: number };
+  Payee: undefined;
+  PayBill: { payeeId: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -19,7 +19,7 @@ function momentOf(when: string): Date {
 }
 
 /** `18:02` */
-export function timeText(instant: string): string {
+function timeText(instant: string): string {
   const moment = new Date(instant);
   return `${twoDigits(moment.getHours())}:${twoDigits(moment.getMinutes())}`;
 }

@@ -1,0 +1,151 @@
+import type { Account, Payee } from '@wallet/core/contract';
+import { SPREAD_PERCENT } from '@wallet/core/rates';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { hasCode } from '../../api/errors';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Divider, Lines } from '../../components/Lines';
+import { MoneyButton } from '../../components/MoneyButton';
+import { Notice } from '../../components/Notice';
+import { QuoteCountdown, QuoteProblem } from '../../components/QuoteParts';
+import { Sheet } from '../../components/Sheet';
+import { useWording } from '../../hooks/resources';
+import { useLiveQuote } from '../../hooks/useLiveQuote';
+import { useMoneyAction } from '../../hooks/useMoneyAction';
+import { dotted, rateLine } from '../../text/wording';
+import { payeeDetail } from './billRules';
+
+interface ConfirmBillSheetProps {
+  open: boolean;
+  payee: Payee;
+  account: Account;
+  /** In the biller's currency. */
+  amountMinor: number;
+  onClose: () => void;
+  onPaid: (transactionId: string) => void;
+}
+
+function deliveryText(t: TFunction, days: number): string {
+  if (days > 1) return t('bills.arrivesInDays', { days });
+  return t(days === 1 ? 'bills.arrivesNextDay' : 'bills.arrivesToday');
+}
+
+/** The disclosure that comes before a bill payment, and the button that pays. */
+export function ConfirmBillSheet({
+  open,
+  payee,
+  account,
+  amountMinor,
+  onClose,
+  onPaid,
+}: ConfirmBillSheetProps): ReactNode {
+  const { t, money, accountName } = useWording();
+  const { biller } = payee;
+  const { currency } = account;
+  const bill = { payeeId: payee.id, accountId: account.id, amountMinor };
+  const exchanges = currency !== biller.currency;
+  const live = useLiveQuote('POST /bills/quote', open && exchanges ? bill : undefined);
+  const paidOn = exchanges ? live : undefined;
+  const action = useMoneyAction('POST /bills/pay', { open, quote: paidOn, onDone: ({ id }) => onPaid(id) });
+  const repeated = hasCode(action.error, 'DUPLICATE_PAYMENT');
+
+  const { quote } = live;
+  const price = exchanges ? quote : { debitMinor: amountMinor, feeMinor: 0 };
+  const totalMinor = price && price.debitMinor + price.feeMinor;
+  const total = totalMinor === undefined ? undefined : money(totalMinor, currency);
+  const shortMinor = action.locked ? 0 : (totalMinor ?? 0) - account.balanceMinor;
+  const delivery = (
+    <AppText variant="meta" tone="muted">
+      {deliveryText(t, biller.deliveryBusinessDays)}
+    </AppText>
+  );
+
+  function pay(allowDuplicate: boolean): void {
+    if (totalMinor === undefined || (exchanges && !live.take())) return;
+    action.submit(
+      { body: { ...bill, quoteId: quote?.id, allowDuplicate } },
+      { amountMinor: totalMinor, currency },
+    );
+  }
+
+  function close(): void {
+    if (!action.busy) onClose();
+  }
+
+  return (
+    <Sheet
+      open={open}
+      onClose={close}
+      title={t('bills.payBiller', { biller: biller.name })}
+      subtitle={dotted(payeeDetail(t, payee), t('bills.fromAccount', { account: accountName(account) }))}
+      footer={
+        <>
+          {shortMinor > 0 && (
+            <Notice tone="negative" title={t('errors.shortBy', { short: money(shortMinor, currency) })} />
+          )}
+          {/* A button of its own, so that a stray second tap on Pay cannot confirm the repeat. */}
+          {repeated && (
+            <Notice
+              title={t('errors.codes.DUPLICATE_PAYMENT')}
+              detail={t('bills.duplicateDetail')}
+              actions={[
+                { label: t('bills.payAgain'), disabled: action.disabled || !price, onPress: () => pay(true) },
+              ]}
+            />
+          )}
+          <MoneyButton
+            action={action}
+            quote={paidOn}
+            hideError={repeated}
+            disabled={repeated || shortMinor > 0}
+            label={total ? t('bills.payTotal', { total }) : t('bills.pay')}
+            onPress={() => pay(false)}
+          />
+          <Button
+            variant="secondary"
+            label={t(action.locked ? 'common.close' : 'common.cancel')}
+            disabled={action.busy}
+            onPress={close}
+          />
+        </>
+      }
+    >
+      {exchanges && <QuoteProblem live={live} />}
+      <Card>
+        <Lines
+          lines={[
+            { label: t('bills.transferAmount'), value: price && money(price.debitMinor, currency) },
+            { label: t('bills.transferFees'), value: price && money(price.feeMinor, currency) },
+            { label: t('receipt.total'), value: total, strong: true },
+          ]}
+        />
+        <Divider />
+        {exchanges && (
+          <Lines
+            lines={[
+              { label: t('quote.rate'), value: quote && rateLine(quote.from, quote.to, quote.clientRate) },
+              {
+                label: t('quote.spread', { percent: SPREAD_PERCENT }),
+                value: quote && money(quote.spreadMinor, quote.to),
+              },
+            ]}
+          />
+        )}
+        <Lines
+          lines={[
+            { label: t('receipt.recipientGets'), value: money(amountMinor, biller.currency), strong: true },
+          ]}
+        />
+      </Card>
+      {exchanges ? (
+        <QuoteCountdown live={live} locked={action.locked}>
+          {delivery}
+        </QuoteCountdown>
+      ) : (
+        delivery
+      )}
+    </Sheet>
+  );
+}

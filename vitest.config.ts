@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{core,server,sandbox,cli}/src/**/*.test.ts'],
+    globalSetup: 'server/src/testing/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

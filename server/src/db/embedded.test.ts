@@ -1,0 +1,53 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { openEmbedded } from './embedded';
+
+function scratchFolder() {
+  const folder = fs.mkdtempSync(path.join(tmpdir(), 'wallet-embedded-'));
+  onTestFinished(() => fs.rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+test('each commit syncs the write-ahead log to disk before it returns', async () => {
+  const folder = scratchFolder();
+  const db = await openEmbedded(folder);
+  onTestFinished(() => db.close());
+  await db.query('create table notes (number integer)');
+  const walFolder = path.join(folder, 'cluster/pg_wal');
+  const walFiles = fs.readdirSync(walFolder).map((name) => fs.statSync(path.join(walFolder, name)).ino);
+  const fsync = vi.spyOn(fs, 'fsyncSync');
+  onTestFinished(() => fsync.mockRestore());
+
+  for (let number = 0; number < 10; number += 1) {
+    fsync.mockClear();
+    const insert = (on) => on.query('insert into notes values ($1)', [number]);
+    await (number % 2 ? db.transaction(insert) : insert(db));
+    expect(fsync.mock.calls.some(([file]) => walFiles.includes(fs.fstatSync(file).ino))).toBe(true);
+  }
+});
+
+test('a second process is refused, and after kill -9 every acknowledged commit is there', async () => {
+  const folder = scratchFolder();
+  const writer = fork(new URL('../testing/embeddedWriterProcess.ts', import.meta.url), [folder], {
+    execArgv: ['--import', 'tsx'],
+  });
+  onTestFinished(() => void writer.kill('SIGKILL'));
+  let acknowledged = 0;
+  writer.on('message', (number) => (acknowledged = Number(number)));
+  await once(writer, 'message');
+
+  await expect(openEmbedded(folder)).rejects.toThrow('in use by another process');
+
+  writer.kill('SIGKILL');
+  expect(await once(writer, 'exit')).toEqual([null, 'SIGKILL']);
+  const db = await openEmbedded(folder);
+  onTestFinished(() => db.close());
+  expect(acknowledged).toBeGreaterThan(1);
+  expect(await db.query('select count(*) from commits where number <= $1', [acknowledged])).toEqual([
+    { count: BigInt(acknowledged) },
+  ]);
+}, 120_000);

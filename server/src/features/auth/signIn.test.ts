@@ -1,0 +1,31 @@
+import { describe, expect, test } from 'vitest';
+import { ENGINES } from '../../testing/engines';
+import { Scene } from '../../testing/scene';
+
+describe.each(ENGINES)('a sign-in code on %s', (engine) => {
+  const scene = new Scene(engine);
+
+  async function requestCode(email) {
+    await scene.send(undefined, 'POST /auth/request', { email });
+    const code = await scene.backstage.codeFor(email);
+    const typo = `${(Number(code[0]) + 1) % 10}${code.slice(1)}`;
+    const enter = async (typed) =>
+      (await scene.send(undefined, 'POST /auth/verify', { email, code: typed })).outcome;
+    return { code, typo, enter };
+  }
+
+  test.each([
+    [4, 'OK'],
+    [5, 'CODE_INVALID'],
+  ])('after %i wrong tries the right code gives %s', async (wrongTries, outcome) => {
+    const { code, typo, enter } = await requestCode(`tries${wrongTries}@example.com`);
+    for (let tried = 0; tried < wrongTries; tried += 1) expect(await enter(typo)).toBe('CODE_INVALID');
+    expect(await enter(code)).toBe(outcome);
+  });
+
+  test('works once, even when sent twice at the same time', async () => {
+    const { code, enter } = await requestCode('once@example.com');
+    expect((await Promise.all([enter(code), enter(code)])).sort()).toEqual(['CODE_INVALID', 'OK']);
+    expect(await enter(code)).toBe('CODE_INVALID');
+  });
+});

@@ -1,0 +1,63 @@
+import { beforeAll, describe, expect, test } from 'vitest';
+import { ENGINES } from '../../testing/engines';
+import { Scene } from '../../testing/scene';
+
+const UNAVAILABLE = { status: 503, outcome: 'RATES_UNAVAILABLE' };
+
+describe.each(ENGINES)('rates on %s', (engine) => {
+  const scene = new Scene(engine);
+  let user;
+  beforeAll(async () => {
+    user = await scene.backstage.newUser({ usdMinor: 1000_00 });
+  });
+  const setFeed = (change) => scene.backstage.control('PUT /control/rates', change);
+  const askQuote = (toCurrency) =>
+    scene.send(user, 'POST /fx/quote', {
+      fromAccountId: user.mainAccountId,
+      toCurrency,
+      amountMinor: 100_00,
+    });
+
+  test('with the source down there is no new quote, and one already given stays good', async () => {
+    const quote = await scene.quote(user, 100_00);
+    await setFeed({ down: true });
+    expect(await askQuote('MXN')).toMatchObject(UNAVAILABLE);
+    expect((await scene.confirm(user, quote)).outcome).toBe('OK');
+  });
+
+  test('a feed stamped over 120 s ago gives no quote', async () => {
+    scene.stopClockAt(Date.now() + 60_000);
+    expect((await askQuote('MXN')).outcome).toBe('OK');
+    scene.stopClockAt(Date.now() + 180_000);
+    expect(await askQuote('MXN')).toMatchObject(UNAVAILABLE);
+  });
+
+  test('a move of over 25% either way counts as down, and one of exactly 25% does not', async () => {
+    await setFeed({ rates: { MXN: '22.51', EUR: '0.68', CAD: '1.70' } });
+    expect(await askQuote('MXN')).toMatchObject(UNAVAILABLE);
+    expect(await askQuote('EUR')).toMatchObject(UNAVAILABLE);
+    expect((await askQuote('CAD')).outcome).toBe('OK');
+  });
+
+  test('a zero, negative or missing rate counts as down for that currency alone', async () => {
+    await setFeed({ rates: { MXN: '0', EUR: '-0.92', CAD: null } });
+    for (const code of ['MXN', 'EUR', 'CAD']) expect(await askQuote(code)).toMatchObject(UNAVAILABLE);
+    expect((await askQuote('GBP')).outcome).toBe('OK');
+  });
+
+  test('a currency with no decimals is added by a row and a rate', async () => {
+    expect((await askQuote('JPY')).outcome).toBe('VALIDATION');
+    await scene.sandbox.db.query("insert into currencies (code, decimals) values ('JPY', 0)");
+    await scene.sandbox.server.services.context.currencies.reload();
+    await setFeed({ rates: { JPY: '150' } });
+
+    const saver = await scene.backstage.newUser({ usdMinor: 100_01 });
+    await scene.confirm(saver, await scene.quote(saver, 100_01, 'JPY'));
+    expect(await saver.balances()).toEqual({ USD: 0, JPY: 14_851 });
+
+    const yen = (await saver.call('GET /accounts')).items.find(({ currency }) => currency === 'JPY');
+    const body = { fromAccountId: yen.id, toCurrency: 'USD', amountMinor: 10_000 };
+    await scene.confirm(saver, await saver.call('POST /fx/quote', { body }));
+    expect(await saver.balances()).toEqual({ USD: 66_00, JPY: 4_851 });
+  });
+});

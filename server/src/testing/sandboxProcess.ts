@@ -1,0 +1,11 @@
+import { startSandbox } from '../../../sandbox/src/sandbox';
+
+// Tells its parent the server's address, and stops when the parent lets go.
+const sandbox = await startSandbox({
+  port: 0,
+  standInPort: 0,
+  dataDir: String(process.argv[2]),
+  databaseUrl: process.env.DATABASE_URL,
+});
+process.once('disconnect', () => void sandbox.close());
+process.send?.(sandbox.url);

@@ -10,7 +10,8 @@ import { payDateInput } from './uploads';
 
 const choicesForm = z.looseObject({
   sheet: z.string().optional(),
-  payDate: payDateInput.optional(),
+  // Named apart from `payDate`, which is the choice of the file's pay date column.
+  runDate: payDateInput.optional(),
   dateOrder: z.enum(['monthFirst', 'dayFirst']).optional().catch(undefined),
   decimalMark: z.enum(['.', ',']).optional().catch(undefined),
 });
@@ -20,13 +21,13 @@ export function readChoices(
   { kind, reading: { layout } }: Import,
   body: unknown,
 ): Pick<FileToReview, 'choices' | 'payDate'> {
-  const { sheet, payDate, dateOrder, decimalMark, ...rest } = readInput(choicesForm, body);
+  const { sheet, runDate, dateOrder, decimalMark, ...rest } = readInput(choicesForm, body);
   const chosen = rolesOf(kind).map(
     (role) => [role, readInput(z.string().optional(), rest[role] ?? '')] as const,
   );
   // Another sheet has other columns.
   const columns = sheet === undefined || sheet === layout.sheet ? Object.fromEntries(chosen) : undefined;
-  return { payDate, choices: { sheet, dateOrder, decimalMark, columns } };
+  return { payDate: runDate, choices: { sheet, dateOrder, decimalMark, columns } };
 }
 
 function choicesFields({ kind, payDate, reading: { layout, choices } }: Import): Html {
@@ -74,7 +75,7 @@ function choicesFields({ kind, payDate, reading: { layout, choices } }: Import):
                 [asTheFile, ['.', 'Point: 1,234.56'], [',', 'Comma: 1.234,56']],
                 choices.decimalMark,
               ),
-              field('Pay this run for', 'payDate', payDate ?? '', html`type="date" required`),
+              field('Pay this run for', 'runDate', payDate ?? '', html`type="date" required`),
             ]
       }
     </div>

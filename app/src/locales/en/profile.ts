@@ -1,1 +1,4 @@
-export const profile = {};
+export const profile = {
+  displayCurrency: 'Display currency',
+  displayCurrencyHint: 'Home shows your total balance in this currency.',
+};

@@ -1,1 +1,1 @@
-export const activity = {};
+export const activity = { older: 'Ver anteriores' };

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../components/Screen';
+import { NotOpenYet } from '../../components/NotOpenYet';
 
 export function SendScreen(): ReactNode {
-  return <Screen />;
+  return <NotOpenYet />;
 }

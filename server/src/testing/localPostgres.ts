@@ -20,10 +20,12 @@ export interface LocalPostgres {
 export function findPostgres(): string | undefined {
   const versions = fs.existsSync(DEBIAN_VERSIONS) ? fs.readdirSync(DEBIAN_VERSIONS) : [];
   const newestFirst = versions.sort((one, other) => Number(other) - Number(one));
-  return [
+  const found = [
     ...(process.env.PATH ?? '').split(path.delimiter),
     ...newestFirst.map((version) => path.join(DEBIAN_VERSIONS, version, 'bin')),
   ].find((folder) => ['initdb', 'postgres'].every((name) => fs.existsSync(path.join(folder, name))));
+  // PATH may hold links to only some of the programs; the rest are beside the real ones.
+  return found && path.dirname(fs.realpathSync(path.join(found, 'initdb')));
 }
 
 async function freePort(): Promise<number> {

@@ -28,6 +28,7 @@ async function send(url: string, method: string, body?: unknown, headers = {}) {
 /** Sets the scene through the real API and the stand-in's controls, as an employer and other users would. */
 export class Backstage {
   private employerToken: Promise<string> | undefined;
+  private readonly codesRead = new Set<string>();
   private ratesChanged = false;
   private people = 0;
   private paydays = 0;
@@ -74,12 +75,15 @@ export class Backstage {
     await this.control('PUT /control/partner', { outcome: 'complete' });
   }
 
-  /** Waits for the newest sign-in code sent to an address. */
+  /** Waits for a new sign-in code. Mail leaves after the reply, so the newest in the box can be a used one. */
   async codeFor(email: string): Promise<string> {
     for (let tries = 0; tries < 200; tries += 1) {
       const { items } = await this.control(`GET /control/mail?to=${encodeURIComponent(email)}`);
       const code = items.find((mail: { code?: string }) => mail.code)?.code;
-      if (code) return code;
+      if (code && !this.codesRead.has(code)) {
+        this.codesRead.add(code);
+        return code;
+      }
       await sleep(50);
     }
     throw new Error(`No code was sent to ${email}`);

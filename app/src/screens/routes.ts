@@ -24,8 +24,10 @@ export type StackRoutes = {
   Mexico: undefined;
   SubAccounts: undefined;
   SubAccount: { id: string };
-  Payee: undefined;
-  PayBill: { payeeId: string };
+  /** Adds a payee, or edits the one named. */
+  Payee: { payeeId: string } | undefined;
+  /** The amount and account are those of an earlier payment that is made again. */
+  PayBill: { payeeId: string; amountMinor?: number; accountId?: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -24,8 +24,6 @@ export const bills = {
   review: 'Review payment',
   payBiller: 'Pay {{biller}}',
   fromAccount: 'from {{account}}',
-  transferAmount: 'Transfer Amount',
-  transferFees: 'Transfer Fees',
   arrivesToday: 'Usually arrives the same day',
   arrivesNextDay: 'Usually arrives within one business day',
   arrivesInDays: 'Usually arrives within {{days}} business days',

@@ -1,4 +1,6 @@
 export const quote = {
+  transferAmount: 'Transfer Amount',
+  transferFees: 'Transfer Fees',
   rate: 'Exchange Rate',
   midRate: 'Mid-market rate',
   spread: 'Spread ({{percent}}%)',

@@ -24,8 +24,6 @@ export const bills = {
   review: 'Revisar pago',
   payBiller: 'Pagar a {{biller}}',
   fromAccount: 'desde {{account}}',
-  transferAmount: 'Cantidad de envío',
-  transferFees: 'Cargos por envío',
   arrivesToday: 'Suele llegar el mismo día',
   arrivesNextDay: 'Suele llegar en un día hábil',
   arrivesInDays: 'Suele llegar en {{days}} días hábiles',

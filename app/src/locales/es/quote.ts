@@ -1,4 +1,6 @@
 export const quote = {
+  transferAmount: 'Cantidad de envío',
+  transferFees: 'Cargos por envío',
   rate: 'Tipo de cambio',
   midRate: 'Tipo de cambio medio',
   spread: 'Margen ({{percent}}%)',

@@ -1,12 +1,10 @@
 import type { Account, Payee } from '@wallet/core/contract';
-import { SPREAD_PERCENT } from '@wallet/core/rates';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { hasCode } from '../../api/errors';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Divider, Lines } from '../../components/Lines';
+import { Disclosure } from '../../components/Disclosure';
 import { MoneyButton } from '../../components/MoneyButton';
 import { Notice } from '../../components/Notice';
 import { QuoteCountdown, QuoteProblem } from '../../components/QuoteParts';
@@ -14,7 +12,7 @@ import { Sheet } from '../../components/Sheet';
 import { useWording } from '../../hooks/resources';
 import { useLiveQuote } from '../../hooks/useLiveQuote';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
-import { dotted, rateLine } from '../../text/wording';
+import { dotted } from '../../text/wording';
 import { payeeDetail } from './billRules';
 
 interface ConfirmBillSheetProps {
@@ -52,7 +50,9 @@ export function ConfirmBillSheet({
   const repeated = hasCode(action.error, 'DUPLICATE_PAYMENT');
 
   const { quote } = live;
-  const price = exchanges ? quote : { debitMinor: amountMinor, feeMinor: 0 };
+  const price = exchanges
+    ? quote
+    : { from: currency, to: currency, debitMinor: amountMinor, creditMinor: amountMinor, feeMinor: 0 };
   const totalMinor = price && price.debitMinor + price.feeMinor;
   const total = totalMinor === undefined ? undefined : money(totalMinor, currency);
   const shortMinor = action.locked ? 0 : (totalMinor ?? 0) - account.balanceMinor;
@@ -113,32 +113,7 @@ export function ConfirmBillSheet({
       }
     >
       {exchanges && <QuoteProblem live={live} />}
-      <Card>
-        <Lines
-          lines={[
-            { label: t('bills.transferAmount'), value: price && money(price.debitMinor, currency) },
-            { label: t('bills.transferFees'), value: price && money(price.feeMinor, currency) },
-            { label: t('receipt.total'), value: total, strong: true },
-          ]}
-        />
-        <Divider />
-        {exchanges && (
-          <Lines
-            lines={[
-              { label: t('quote.rate'), value: quote && rateLine(quote.from, quote.to, quote.clientRate) },
-              {
-                label: t('quote.spread', { percent: SPREAD_PERCENT }),
-                value: quote && money(quote.spreadMinor, quote.to),
-              },
-            ]}
-          />
-        )}
-        <Lines
-          lines={[
-            { label: t('receipt.recipientGets'), value: money(amountMinor, biller.currency), strong: true },
-          ]}
-        />
-      </Card>
+      <Disclosure quote={price} />
       {exchanges ? (
         <QuoteCountdown live={live} locked={action.locked}>
           {delivery}

@@ -1,0 +1,36 @@
+import type { Quote } from '@wallet/core/contract';
+import { SPREAD_PERCENT } from '@wallet/core/rates';
+import { type Line, rateLine, type Wording } from './wording';
+
+/** A quote, or the like of one for a payment that needs no exchange. */
+export type PaymentTerms = Pick<Quote, 'from' | 'to' | 'debitMinor' | 'creditMinor' | 'feeMinor'> &
+  Partial<Pick<Quote, 'clientRate' | 'spreadMinor'>>;
+
+/** The figures that US remittance rules ask for, under their names. Without terms each is still loading. */
+export function disclosureLines(
+  terms: PaymentTerms | undefined,
+  { t, money }: Wording,
+): { cost: Line[]; delivery: Line[] } {
+  const exchange: Line[] = [
+    { label: t('quote.rate'), value: terms?.clientRate && rateLine(terms.from, terms.to, terms.clientRate) },
+    {
+      label: t('quote.spread', { percent: SPREAD_PERCENT }),
+      value: terms?.spreadMinor === undefined ? undefined : money(terms.spreadMinor, terms.to),
+    },
+  ];
+  return {
+    cost: [
+      { label: t('quote.transferAmount'), value: terms && money(terms.debitMinor, terms.from) },
+      { label: t('quote.transferFees'), value: terms && money(terms.feeMinor, terms.from) },
+      {
+        label: t('receipt.total'),
+        value: terms && money(BigInt(terms.debitMinor) + BigInt(terms.feeMinor), terms.from),
+        strong: true,
+      },
+    ],
+    delivery: [
+      ...(terms ? exchange.filter(({ value }) => value) : exchange),
+      { label: t('receipt.recipientGets'), value: terms && money(terms.creditMinor, terms.to), strong: true },
+    ],
+  };
+}

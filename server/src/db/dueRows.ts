@@ -1,13 +1,12 @@
 import type { Queryable } from './database';
 
-const FIRST_RETRY_SECONDS = 3;
-const LONGEST_RETRY_SECONDS = 300;
-
 export interface JobTable {
   name: string;
   columns: string;
   /** Which rows still have work to do. */
   unfinished: string;
+  firstRetrySeconds: number;
+  longestRetrySeconds: number;
 }
 
 /**
@@ -19,11 +18,16 @@ export function claimDueRows<Row>(db: Queryable, table: JobTable, limit: number)
     `update ${table.name} set
        attempts = attempts + 1,
        next_attempt_at = now() + make_interval(
-         secs => least(${FIRST_RETRY_SECONDS} * 2 ^ least(attempts, 20), ${LONGEST_RETRY_SECONDS}))
+         secs => least(${table.firstRetrySeconds} * 2 ^ least(attempts, 20), ${table.longestRetrySeconds}))
      where id = any (array(
        select id from ${table.name} where ${table.unfinished} and next_attempt_at <= now()
        order by next_attempt_at limit $1 for no key update skip locked))
      returning ${table.columns}`,
     [limit],
   );
+}
+
+/** The assignments of an `update` that start a row's back-off again, for when it has a new kind of work. */
+export function restartedBackOff({ firstRetrySeconds }: JobTable): string {
+  return `attempts = 1, next_attempt_at = now() + make_interval(secs => ${firstRetrySeconds})`;
 }

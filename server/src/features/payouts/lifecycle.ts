@@ -1,38 +1,21 @@
 import type { Transaction } from '@wallet/core/contract';
 import { id as idField } from '@wallet/core/contract';
 import { batchedLookup } from '../../db/batcher';
-import type { Queryable } from '../../db/database';
 import { claimDueRows } from '../../db/dueRows';
-import { indexBy } from '../../db/table';
 import type { Job } from '../../jobs';
-import type { Command, Execute } from '../../ledger/moneyPath';
+import type { Execute } from '../../ledger/moneyPath';
 import type { Reply } from '../../ledger/replies';
-import { toTransaction, type TransactionRow, transactionsById } from '../../ledger/transactions';
+import { toTransaction } from '../../ledger/transactions';
 import type { PayoutState } from '../../providers/protocol';
-import { found, ownedBy, Refusal } from '../../refusal';
+import { found, Refusal } from '../../refusal';
 import type { Context } from '../context';
-import { type NetworkName, type PayoutRow, payouts } from './payouts';
+import { scheduleMailDelivery } from '../mail/outbox';
+import { loadCases, type PayoutCommand } from './payoutCases';
+import { type NetworkName, type PayoutRow, payoutsById, UNFINISHED_PAYOUTS } from './payouts';
 import { applyReport, askToCancel } from './settlement';
 
 const CHECK_EVERY_MS = 1000;
 const MAX_CALLS_AT_ONCE = 256;
-const UNFINISHED = { name: 'payouts', columns: payouts.columns, unfinished: `stage <> 'ended'` };
-
-type PayoutCommand = Command & { payoutId: string };
-
-function payoutsById(db: Queryable, ids: string[]): Promise<PayoutRow[]> {
-  return db.query(`${payouts.select} where id = any ($1::uuid[])`, [ids]);
-}
-
-async function loadPayouts(
-  tx: Queryable,
-  commands: PayoutCommand[],
-): Promise<(command: PayoutCommand) => [PayoutRow, TransactionRow]> {
-  const ids = commands.map(({ payoutId }) => payoutId);
-  const [payoutRows, paymentRows] = await Promise.all([payoutsById(tx, ids), transactionsById(tx, ids)]);
-  const [byId, payments] = [indexBy(payoutRows, ({ id }) => id), indexBy(paymentRows, ({ id }) => id)];
-  return ({ actorId, payoutId }) => [ownedBy(actorId, byId.get(payoutId)), found(payments.get(payoutId))];
-}
 
 /** Drives each payout to its end. A timeout or an error is never an outcome: the payout is simply tried again. */
 export class PayoutLifecycle {
@@ -49,18 +32,19 @@ export class PayoutLifecycle {
   constructor(private readonly context: Context) {
     const { money, jobs } = context;
     this.worker = jobs.every(CHECK_EVERY_MS, 'claim payouts', () => this.attemptDue());
+    scheduleMailDelivery(context);
     this.record = money.define({
-      load: (tx, commands: (PayoutCommand & { report: PayoutState })[]) => loadPayouts(tx, commands),
-      decide: (command, books, rowsOf) => applyReport(books, ...rowsOf(command), command.report),
+      load: (tx, commands: (PayoutCommand & { report: PayoutState })[]) => loadCases(tx, commands),
+      decide: (command, books, caseOf) => applyReport(context, books, caseOf(command), command.report),
     });
     this.markCancelling = money.define({
-      load: loadPayouts,
-      decide: (command, books, rowsOf) => askToCancel(books, ...rowsOf(command)),
+      load: loadCases,
+      decide: (command, books, caseOf) => askToCancel(books, caseOf(command)),
     });
     this.answerCancel = money.define({
-      load: loadPayouts,
-      decide(command, _books, rowsOf) {
-        const [, payment] = rowsOf(command);
+      load: loadCases,
+      decide(command, _books, caseOf) {
+        const { payment } = caseOf(command);
         if (payment.status !== 'pending' && payment.details.failureReason !== 'CANCELLED')
           throw new Refusal('NOT_CANCELLABLE');
         return toTransaction(payment);
@@ -92,7 +76,7 @@ export class PayoutLifecycle {
   private async attemptDue(): Promise<void> {
     const room = MAX_CALLS_AT_ONCE - this.callsUnderWay;
     if (room === 0) return;
-    const due = await claimDueRows<PayoutRow>(this.context.db, UNFINISHED, room);
+    const due = await claimDueRows<PayoutRow>(this.context.db, UNFINISHED_PAYOUTS, room);
     this.callsUnderWay += due.length;
     for (const payout of due) {
       const attempt = this.attempt(payout).finally(() => {

@@ -1,4 +1,6 @@
-import { defineTable } from '../../db/table';
+import type { Queryable } from '../../db/database';
+import { type JobTable, restartedBackOff } from '../../db/dueRows';
+import { defineTable, type RowWriter } from '../../db/table';
 import type { Books } from '../../ledger/books';
 import { deliveredBy, linesBetween } from '../../ledger/postings';
 import type { TransactionRow } from '../../ledger/transactions';
@@ -15,6 +17,7 @@ export interface PayoutRow {
   destination: PayoutOrder['destination'];
   amountMinor: bigint;
   currency: string;
+  /** What the worker does next: submit, poll, cancel, or nothing. */
   stage: 'submitting' | 'submitted' | 'cancelling' | 'ended';
   createdAt: Date;
 }
@@ -29,6 +32,30 @@ export const payouts = defineTable<PayoutRow>('payouts', {
   stage: 'text',
   createdAt: 'timestamptz',
 });
+
+export const UNFINISHED_PAYOUTS: JobTable = {
+  name: 'payouts',
+  columns: payouts.columns,
+  unfinished: `stage <> 'ended'`,
+  firstRetrySeconds: 3,
+  longestRetrySeconds: 300,
+};
+
+const saveStage: RowWriter<Pick<PayoutRow, 'id' | 'stage'>> = (db, rows) =>
+  db.query(
+    `update payouts set stage = ($2::text[])[array_position($1::uuid[], id)], ${restartedBackOff(UNFINISHED_PAYOUTS)}
+     where id = any ($1::uuid[])`,
+    [rows.map(({ id }) => id), rows.map(({ stage }) => stage)],
+  );
+
+export function payoutsById(db: Queryable, ids: string[]): Promise<PayoutRow[]> {
+  return db.query(`${payouts.select} where id = any ($1::uuid[])`, [ids]);
+}
+
+/** A new stage starts its back-off afresh, so a long outage before it does not delay the first poll or a cancel. */
+export function moveToStage(books: Books, payout: PayoutRow, stage: PayoutRow['stage']): void {
+  if (payout.stage !== stage) books.write(saveStage, { id: payout.id, stage });
+}
 
 /** Debits the account into the money in flight, and commits the job that will pay it out. */
 export function startPayout(

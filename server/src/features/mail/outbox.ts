@@ -1,0 +1,69 @@
+import { claimDueRows, type JobTable } from '../../db/dueRows';
+import { newId } from '../../db/ids';
+import { defineTable } from '../../db/table';
+import type { Books } from '../../ledger/books';
+import type { Mail } from '../../providers/types';
+import type { Context } from '../context';
+
+const CHECK_EVERY_MS = 1000;
+const MAILS_AT_ONCE = 20;
+/** About three days of back-off. */
+const MAX_ATTEMPTS = 80;
+
+interface MailRow {
+  id: string;
+  recipient: string;
+  subject: string;
+  body: string;
+}
+
+const outgoingMail = defineTable<MailRow>('outgoing_mail', {
+  id: 'uuid',
+  recipient: 'text',
+  subject: 'text',
+  body: 'text',
+});
+
+const UNSENT: JobTable = {
+  name: 'outgoing_mail',
+  columns: `${outgoingMail.columns}, attempts`,
+  unfinished: 'true',
+  // Longer than a slow exchange with the mail server, so that no other server takes a mail still being sent.
+  firstRetrySeconds: 60,
+  longestRetrySeconds: 3600,
+};
+
+/** The mail is committed with the books, so it goes out only if what it tells of has happened. */
+export function queueMail(books: Books, { to, subject, text }: Mail): void {
+  books.write(outgoingMail.insert, { id: newId(), recipient: to, subject, body: text });
+}
+
+/** A server killed between sending a mail and crossing it off makes it go twice. */
+export function scheduleMailDelivery({
+  db,
+  jobs,
+  log,
+  mailer,
+}: Pick<Context, 'db' | 'jobs' | 'log' | 'mailer'>): void {
+  async function deliver({
+    id,
+    recipient,
+    subject,
+    body,
+    attempts,
+  }: MailRow & { attempts: number }): Promise<void> {
+    try {
+      await mailer.send({ to: recipient, subject, text: body });
+    } catch (err) {
+      if (attempts < MAX_ATTEMPTS) return log.warn({ err, mailId: id }, 'mail not sent yet');
+      log.error({ err, mailId: id }, 'mail given up');
+    }
+    await db.query('delete from outgoing_mail where id = $1', [id]);
+  }
+
+  const job = jobs.every(CHECK_EVERY_MS, 'send mail', async () => {
+    const due = await claimDueRows<MailRow & { attempts: number }>(db, UNSENT, MAILS_AT_ONCE);
+    await Promise.all(due.map(deliver));
+    if (due.length === MAILS_AT_ONCE) job.wake();
+  });
+}

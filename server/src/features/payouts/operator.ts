@@ -1,0 +1,163 @@
+import type { TransactionStatus } from '@wallet/core/contract';
+import { id as idField } from '@wallet/core/contract';
+import { DAY_MS, later } from '../../clock';
+import type { Queryable } from '../../db/database';
+import { newId } from '../../db/ids';
+import { defineTable, indexBy } from '../../db/table';
+import type { Books } from '../../ledger/books';
+import type { House } from '../../ledger/postings';
+import type { PayoutState } from '../../providers/protocol';
+import { found, Refusal } from '../../refusal';
+import type { Context } from '../context';
+import type { MailContext } from './failureMail';
+import { loadCases, type PayoutCase, type PayoutCommand } from './payoutCases';
+import { moveToStage, type PayoutRow, payouts, payoutsById } from './payouts';
+import { complete, giveBack, moveDelivered } from './settlement';
+
+/** Bears a payment that the network made although its owner had been refunded. */
+const LOSSES: House = 'fees';
+
+export interface PayoutForOperator extends PayoutRow {
+  status: TransactionStatus;
+  /** What the network has reported against `status`, oldest first. Empty for a payout that is only overdue. */
+  conflicts: PayoutState['status'][];
+}
+
+export interface Resolution {
+  payoutId: string;
+  /** What the operator has learnt from the network: `complete` that it was paid, `refund` that it was not. */
+  outcome: 'complete' | 'refund';
+  reason: string;
+}
+
+/**
+ * What a resolution did. `written_off`: it was both refunded and paid, so the owner keeps the refund at the
+ * operator's cost. `recovered`: the network gave such money back. `unchanged`: the books were right already.
+ */
+type Effect = 'completed' | 'refunded' | 'written_off' | 'recovered' | 'unchanged';
+
+export interface Resolved {
+  payoutId: string;
+  effect: Effect;
+}
+
+/** Whether the network says that a refunded payout was paid, and whether the operator has borne that. */
+interface Standing {
+  id: string;
+  reportedPaid: boolean;
+  writtenOff: boolean;
+}
+
+const resolutions = defineTable<Resolution & { id: string; effect: Effect; resolvedAt: Date }>(
+  'payout_resolutions',
+  {
+    id: 'uuid',
+    payoutId: 'uuid',
+    outcome: 'text',
+    effect: 'text',
+    reason: 'text',
+    resolvedAt: 'timestamptz',
+  },
+);
+
+const closeConflicts = defineTable<{ payoutId: string; resolved: boolean }>('payout_conflicts', {
+  payoutId: 'uuid',
+  resolved: 'boolean',
+}).update('payoutId', ['resolved']);
+
+/** Those pending for over 24 hours or contradicted by the network, oldest first. */
+export function payoutsNeedingOperator(db: Queryable, now: Date): Promise<PayoutForOperator[]> {
+  return db.query(
+    `select ${payouts.columns}, status,
+       array(select reported_status from payout_conflicts
+             where payout_id = payouts.id and not resolved order by received_at) as conflicts
+     from payouts join transactions using (id)
+     where id in (
+       select id from payouts join transactions using (id)
+       where stage <> 'ended' and status = 'pending' and payouts.created_at < $1
+       union select payout_id from payout_conflicts where not resolved)
+     order by payouts.created_at, id`,
+    [later(now, -DAY_MS)],
+  );
+}
+
+async function loadStandings(tx: Queryable, commands: PayoutCommand[]): Promise<Map<string, Standing>> {
+  const rows = await tx.query<Standing>(
+    `select id,
+       exists (select from payout_conflicts where payout_id = payouts.id and reported_status = 'completed')
+         as "reportedPaid",
+       (select count(*) filter (where effect = 'written_off') > count(*) filter (where effect = 'recovered')
+        from payout_resolutions where payout_id = payouts.id) as "writtenOff"
+     from payouts where id = any ($1::uuid[])`,
+    [commands.map(({ payoutId }) => payoutId)],
+  );
+  return indexBy(rows, ({ id }) => id);
+}
+
+function settleAsPaid(books: Books, { payout, payment }: PayoutCase, standing: Standing): Effect {
+  if (payment.status === 'pending') {
+    moveToStage(books, payout, 'ended');
+    complete(books, payment);
+    return 'completed';
+  }
+  if (payment.status === 'completed' || standing.writtenOff) return 'unchanged';
+  if (!standing.reportedPaid) {
+    throw new Refusal(
+      'VALIDATION',
+      'The payment has been refunded, and the network has not reported it as paid.',
+    );
+  }
+  moveDelivered(books, payment, LOSSES, 'paid_out');
+  return 'written_off';
+}
+
+function settleAsUnpaid(context: MailContext, books: Books, stored: PayoutCase, standing: Standing): Effect {
+  const { payout, payment } = stored;
+  if (payment.status === 'pending' || payment.status === 'completed') {
+    // The worker goes on to cancel the reference, so the network either never pays it or says that it has.
+    if (payment.status === 'pending') moveToStage(books, payout, 'cancelling');
+    giveBack(context, books, stored, 'OPERATOR');
+    return 'refunded';
+  }
+  if (!standing.writtenOff) return 'unchanged';
+  moveDelivered(books, payment, 'paid_out', LOSSES);
+  return 'recovered';
+}
+
+/** Safe to repeat. A refund is never made twice and never taken back from its owner. Throws a Refusal. */
+export function defineResolvePayout(
+  context: MailContext & Pick<Context, 'db' | 'money'>,
+): (resolution: Resolution) => Promise<Resolved> {
+  const resolve = context.money.define({
+    load: (tx, commands: (PayoutCommand & Resolution)[]) =>
+      Promise.all([loadCases(tx, commands), loadStandings(tx, commands)]),
+    decide(command, books, [caseOf, standings]): Resolved {
+      const { payoutId, outcome, reason } = command;
+      const [stored, standing] = [caseOf(command), found(standings.get(payoutId))];
+      const effect =
+        outcome === 'complete'
+          ? settleAsPaid(books, stored, standing)
+          : settleAsUnpaid(context, books, stored, standing);
+      books.write(closeConflicts, { payoutId, resolved: true });
+      books.write(resolutions.insert, {
+        id: newId(),
+        payoutId,
+        outcome,
+        effect,
+        reason,
+        resolvedAt: books.now,
+      });
+      return { payoutId, effect };
+    },
+  });
+
+  return async ({ payoutId, outcome, reason }) => {
+    if (!reason.trim()) throw Refusal.ofField('reason', 'Is needed');
+    const [payout] = idField.safeParse(payoutId).success ? await payoutsById(context.db, [payoutId]) : [];
+    if (!payout) throw new Refusal('NOT_FOUND', 'No bill or transfer to Mexico has that id.');
+    await context.currencies.reload();
+    return (
+      await resolve({ actorId: payout.userId, payoutId: payout.id, outcome, reason: reason.trim() })
+    ).unwrap();
+  };
+}

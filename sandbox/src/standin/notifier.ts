@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
 import { Agent } from 'undici';
 import { HOOK_PATHS } from '../../../server/src/providers/protocol';
-import { SANDBOX_SECRETS } from './secrets';
+import type { Secrets } from './secrets';
 import type { Store, Table } from './store';
 import type { Timers } from './timers';
 
@@ -16,13 +16,6 @@ interface Notice {
 const RETRY_DELAYS_MS = [250, 500, 1_000, 2_000, 4_000, 8_000, 15_000, 30_000, 60_000];
 const REPLY_TIMEOUT_MS = 5_000;
 
-const SIGNERS: Record<Hook, Webhook> = {
-  billers: new Webhook(SANDBOX_SECRETS.billersSigningSecret),
-  partner: new Webhook(SANDBOX_SECRETS.partnerSigningSecret),
-  purchaseQuestion: new Webhook(SANDBOX_SECRETS.issuerSigningSecret),
-  purchaseEvent: new Webhook(SANDBOX_SECRETS.issuerSigningSecret),
-};
-
 /** Makes the providers' signed calls to the wallet's servers. */
 export class Notifier {
   serverUrls: readonly string[] = [];
@@ -31,6 +24,7 @@ export class Notifier {
     headersTimeout: REPLY_TIMEOUT_MS,
     bodyTimeout: REPLY_TIMEOUT_MS,
   });
+  private readonly signers: Record<Hook, Webhook>;
   private readonly undelivered: Table<Notice>;
   /** Moves on after a failure, so calls stay with a server for as long as it answers. */
   private serverIndex = 0;
@@ -38,7 +32,15 @@ export class Notifier {
   constructor(
     store: Store,
     private readonly timers: Timers,
+    secrets: Secrets,
   ) {
+    const issuer = new Webhook(secrets.issuerSigningSecret);
+    this.signers = {
+      billers: new Webhook(secrets.billersSigningSecret),
+      partner: new Webhook(secrets.partnerSigningSecret),
+      purchaseQuestion: issuer,
+      purchaseEvent: issuer,
+    };
     this.undelivered = store.table('notices');
   }
 
@@ -85,7 +87,7 @@ export class Notifier {
         'content-type': 'application/json',
         'webhook-id': id,
         'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
-        'webhook-signature': SIGNERS[hook].sign(id, sentAt, payload),
+        'webhook-signature': this.signers[hook].sign(id, sentAt, payload),
       },
       body: payload,
     });

@@ -6,7 +6,6 @@ import { CATALOG } from './catalog';
 import { partnerUserWith } from './partnerUsers';
 import type { Network, Payments } from './payments';
 import { Refusal, unavailable } from './refusal';
-import { SANDBOX_SECRETS } from './secrets';
 import type { World } from './world';
 
 export interface ByReference {
@@ -57,11 +56,11 @@ export function addProviderRoutes(server: FastifyInstance, world: World): void {
     );
   }
 
-  provider('/rates', SANDBOX_SECRETS.ratesApiKey, (routes) => {
+  provider('/rates', world.secrets.ratesApiKey, (routes) => {
     routes.get('/', (_request, reply) => reply.type('application/json').send(world.rates.feed()));
   });
 
-  provider('/billers', SANDBOX_SECRETS.billersApiKey, (routes) => {
+  provider('/billers', world.secrets.billersApiKey, (routes) => {
     addPayoutRoutes(routes, 'billers', world.payments);
     routes.get('/catalog', () => ({ items: CATALOG }));
     routes.post('/amount-due', ({ body }) => {
@@ -70,21 +69,21 @@ export function addProviderRoutes(server: FastifyInstance, world: World): void {
     });
   });
 
-  provider('/partner', SANDBOX_SECRETS.partnerApiKey, (routes) => {
+  provider('/partner', world.secrets.partnerApiKey, (routes) => {
     addPayoutRoutes(routes, 'partner', world.payments);
     routes.post('/users/lookup', ({ body }) =>
       known(partnerUserWith(userQuestion.parse(body).phone), UNKNOWN.user),
     );
   });
 
-  provider('/issuer', SANDBOX_SECRETS.issuerApiKey, (routes) => {
+  provider('/issuer', world.secrets.issuerApiKey, (routes) => {
     routes.post('/cards', ({ body }) => world.cards.link(cardRequest.parse(body).holderId));
     routes.post<ByReference>('/cards/:reference/number', ({ params }) => ({
       number: world.cards.reveal(params.reference),
     }));
   });
 
-  provider('/mail', SANDBOX_SECRETS.mailApiKey, (routes) => {
+  provider('/mail', world.secrets.mailApiKey, (routes) => {
     routes.post('/', ({ body }) => {
       world.mailbox.receive(mail.parse(body));
       return {};

@@ -14,3 +14,5 @@ export const SANDBOX_SECRETS = {
   partnerSigningSecret: signingSecret('sandbox partner signing secret'),
   issuerSigningSecret: signingSecret('sandbox issuer signing secret'),
 } as const;
+
+export type Secrets = Record<keyof typeof SANDBOX_SECRETS, string>;

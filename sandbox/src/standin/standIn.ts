@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Clock } from '../../../server/src/clock';
 import { ProviderClient } from '../../../server/src/providers/providerClient';
 import type { Mailer, ProviderSettings } from '../../../server/src/providers/types';
-import { SANDBOX_SECRETS } from './secrets';
+import { SANDBOX_SECRETS, type Secrets } from './secrets';
 import { standInServer } from './standInServer';
 import { openWorld } from './world';
 
@@ -19,14 +19,14 @@ export interface StandIn {
 
 const anyObject = z.object({});
 
-function providersAt(url: string): ProviderSettings {
+function providersAt(url: string, secrets: Secrets): ProviderSettings {
   const notifying = (name: 'billers' | 'partner' | 'issuer'): ProviderSettings['billers'] => ({
     url: `${url}/${name}`,
-    apiKey: SANDBOX_SECRETS[`${name}ApiKey`],
-    signingSecret: SANDBOX_SECRETS[`${name}SigningSecret`],
+    apiKey: secrets[`${name}ApiKey`],
+    signingSecret: secrets[`${name}SigningSecret`],
   });
   return {
-    rates: { url: `${url}/rates`, apiKey: SANDBOX_SECRETS.ratesApiKey },
+    rates: { url: `${url}/rates`, apiKey: secrets.ratesApiKey },
     billers: notifying('billers'),
     partner: notifying('partner'),
     issuer: notifying('issuer'),
@@ -37,11 +37,14 @@ function providersAt(url: string): ProviderSettings {
 export async function startStandIn({
   port,
   stateDir,
+  secrets = SANDBOX_SECRETS,
 }: {
   port: number;
   stateDir?: string;
+  /** For a server that refuses the sandbox's published secrets. */
+  secrets?: Secrets;
 }): Promise<StandIn> {
-  const world = openWorld(stateDir);
+  const world = openWorld(secrets, stateDir);
   const server = standInServer(world);
   const url = await server.listen({ host: '127.0.0.1', port }).catch(async (error: unknown) => {
     await world.close();
@@ -50,12 +53,12 @@ export async function startStandIn({
   await world.resume();
   const mailClient = new ProviderClient('Mailbox', {
     url: `${url}/mail`,
-    apiKey: SANDBOX_SECRETS.mailApiKey,
+    apiKey: secrets.mailApiKey,
   });
   return {
     url,
     clock: world.clock,
-    providers: providersAt(url),
+    providers: providersAt(url, secrets),
     mailer: {
       async send(mail) {
         await mailClient.ask({ purpose: 'sending mail', method: 'POST', body: mail, reply: anyObject });

@@ -5,12 +5,14 @@ import { Notifier } from './notifier';
 import { Payments } from './payments';
 import { Purchases } from './purchases';
 import { Rates } from './rates';
+import type { Secrets } from './secrets';
 import { Statements } from './statements';
 import { Store } from './store';
 import { Timers } from './timers';
 
 /** Everything outside the wallet, without its HTTP front. */
 export interface World {
+  secrets: Secrets;
   clock: MovableClock;
   notifier: Notifier;
   rates: Rates;
@@ -24,15 +26,16 @@ export interface World {
   close(): Promise<void>;
 }
 
-export function openWorld(stateDir?: string): World {
+export function openWorld(secrets: Secrets, stateDir?: string): World {
   const store = new Store(stateDir);
   const timers = new Timers();
   const clock = movableClock(store);
-  const notifier = new Notifier(store, timers);
+  const notifier = new Notifier(store, timers, secrets);
   const statements = new Statements(store, clock);
   const payments = new Payments(store, statements, notifier, timers);
   const purchases = new Purchases(store, notifier);
   return {
+    secrets,
     clock,
     notifier,
     statements,

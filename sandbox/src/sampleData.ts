@@ -5,6 +5,7 @@ import {
   addAdministrator,
   addEmployer,
   type AdministratorRow,
+  administrators,
   defineFunding,
   employerByCode,
 } from '../../server/src/features/employers/employers';
@@ -16,20 +17,15 @@ const HISTORY_DAYS = 31;
 
 export const SAMPLE_ADMINISTRATOR = 'payroll@demo.example';
 
-/** Gives DEMO's administrator, or undefined if the database has its samples already. */
-export async function addSampleEmployers({ db, money }: Context): Promise<AdministratorRow | undefined> {
-  if (await employerByCode(db, 'DEMO')) return undefined;
+/** Gives DEMO's administrator. Adds only what is missing. */
+export async function addSampleEmployers({ db, money }: Context): Promise<AdministratorRow> {
   const fund = defineFunding(money);
   async function add(name: string, code: string, email: string): Promise<AdministratorRow> {
-    const { id } = await addEmployer(db, name, code);
-    (
-      await fund({
-        actorId: id,
-        amountMinor: FUNDING_MINOR,
-        idempotency: { key: 'sample', fingerprint: 'sample' },
-      })
-    ).unwrap();
-    return addAdministrator(db, id, email);
+    const { id } = (await employerByCode(db, code)) ?? (await addEmployer(db, name, code));
+    const idempotency = { key: 'sample', fingerprint: 'sample' };
+    (await fund({ actorId: id, amountMinor: FUNDING_MINOR, idempotency })).unwrap();
+    const [known] = await db.query<AdministratorRow>(`${administrators.select} where email = $1`, [email]);
+    return known ?? addAdministrator(db, id, email);
   }
   await add('Other employer', 'OTHER', 'payroll@other.example');
   return add('Demo employer', 'DEMO', SAMPLE_ADMINISTRATOR);

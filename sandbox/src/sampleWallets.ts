@@ -1,8 +1,10 @@
-import type { Account, Quote, RouteName } from '@wallet/core/contract';
-import { routeTarget } from '@wallet/core/routeTarget';
+import type { RouteName, RouteReply, Transaction, TransactionType } from '@wallet/core/contract';
+import { USD } from '@wallet/core/money';
+import { type RouteParts, routeTarget } from '@wallet/core/routeTarget';
 import type { InjectOptions } from 'fastify';
 import { newId } from '../../server/src/db/ids';
 import type { AdministratorRow } from '../../server/src/features/employers/employers';
+import { found } from '../../server/src/refusal';
 import type { WalletServer } from '../../server/src/server';
 
 export const SAMPLE_HOLDERS = [
@@ -37,16 +39,72 @@ export const UNCLAIMED_SAMPLES = [
   { employeeId: 'DEMO-5', name: 'Lucía Ramos', dob: '2000-06-30' },
 ] as const;
 
-/** Made through the server's own routes, so the samples obey every rule. */
-export async function addSampleWallets(
-  { services, http }: WalletServer,
-  actor: AdministratorRow,
-): Promise<void> {
-  const { payroll, sessions, context } = services;
-  const { db, clock } = context;
+type Caller = <Name extends RouteName>(
+  route: Name,
+  input?: RouteParts & { body?: object },
+) => Promise<RouteReply<Name>>;
+
+async function signedIn({ services, http }: WalletServer, email: string): Promise<Caller> {
+  const { db, clock } = services.context;
+  const [user] = await db.query<{ id: string }>(
+    `insert into users (id, email, created_at) values ($1, $2, $3)
+     on conflict (email) do update set email = excluded.email returning id`,
+    [newId(), email, clock.now()],
+  );
+  const token = await services.sessions.start(db, 'user', found(user).id);
+  return async (route, input = {}) => {
+    const { method, url } = routeTarget(route, input);
+    const headers = { authorization: `Bearer ${token}`, 'idempotency-key': newId() };
+    const reply = await http.inject({
+      method: method as InjectOptions['method'],
+      url,
+      headers,
+      body: input.body,
+    });
+    if (reply.statusCode !== 200) throw new Error(`Sample data: ${route} answered ${reply.body}`);
+    return reply.json();
+  };
+}
+
+async function newestOf(call: Caller, type: TransactionType): Promise<Transaction | undefined> {
+  return (await call('GET /transactions', { query: { type } })).items[0];
+}
+
+/** A conversion, a payee, and a bill to it that was turned down and refunded. */
+async function addHistory({ services }: WalletServer, call: Caller): Promise<void> {
+  const accountId = (await call('GET /accounts')).items.find(({ currency }) => currency === USD.code)?.id;
+  if (!(await newestOf(call, 'fx'))) {
+    const quote = await call('POST /fx/quote', {
+      body: { fromAccountId: accountId, toCurrency: 'MXN', amountMinor: 100_00 },
+    });
+    await call('POST /fx/confirm', { body: { quoteId: quote.id } });
+  }
+  const payee = await call('POST /payees', {
+    body: {
+      country: 'MX',
+      category: 'water',
+      billerId: 'mx-sacmex',
+      accountNumber: '2134567890124471',
+      beneficiaryName: 'Mamá',
+    },
+  });
+  let bill = await newestOf(call, 'bill');
+  if (!bill) {
+    const body = { payeeId: payee.id, accountId, amountMinor: 420_00 };
+    const quote = await call('POST /bills/quote', { body });
+    bill = await call('POST /bills/pay', { body: { ...body, quoteId: quote.id } });
+  }
+  // No job runs yet, so the bill never reaches the stand-in, whose list of payments starts empty.
+  await services.payouts.takeNotice('billers', { reference: bill.id, status: 'rejected' });
+  await call('DELETE /alerts/{id}', { params: { id: bill.id } });
+}
+
+/** Made through the server's own routes, so the samples obey every rule. Adds only what is missing. */
+export async function addSampleWallets(server: WalletServer, actor: AdministratorRow): Promise<void> {
+  const { payroll, context } = server.services;
 
   async function post(kind: 'roster' | 'payroll', lines: string[]): Promise<void> {
-    const payDate = kind === 'payroll' ? clock.now().toISOString().slice(0, 10) : undefined;
+    const payDate = kind === 'payroll' ? context.clock.now().toISOString().slice(0, 10) : undefined;
     const bytes = Buffer.from(lines.join('\n'));
     const { summary } = await payroll.reviews.review(actor, {
       kind,
@@ -57,49 +115,29 @@ export async function addSampleWallets(
     (await payroll.commit({ actor, importId: summary.id })).unwrap();
   }
 
-  async function call<Result>(token: string, route: RouteName, body?: object): Promise<Result> {
-    const { method, url } = routeTarget(route, {});
-    const headers = { authorization: `Bearer ${token}`, 'idempotency-key': newId() };
-    const reply = await http.inject({ method: method as InjectOptions['method'], url, headers, body });
-    if (reply.statusCode !== 200) throw new Error(`Sample data: ${route} answered ${reply.body}`);
-    return reply.json<Result>();
-  }
+  const posted = await context.db.query<{ kind: string }>(
+    'select kind from imports where committed_at is not null',
+  );
+  const isPosted = (wanted: string): boolean => posted.some(({ kind }) => kind === wanted);
 
-  const people = [...SAMPLE_HOLDERS, ...UNCLAIMED_SAMPLES];
-  await post('roster', [
-    'Employee ID,Name,Date of Birth',
-    ...people.map(({ employeeId, name, dob }) => `${employeeId},${name},${dob}`),
-  ]);
-
-  const tokens: string[] = [];
-  for (const holder of SAMPLE_HOLDERS) {
-    const id = newId();
-    await db.query('insert into users (id, email, created_at) values ($1, $2, $3)', [
-      id,
-      holder.email,
-      clock.now(),
+  if (!isPosted('roster')) {
+    const people = [...SAMPLE_HOLDERS, ...UNCLAIMED_SAMPLES];
+    await post('roster', [
+      'Employee ID,Name,Date of Birth',
+      ...people.map(({ employeeId, name, dob }) => `${employeeId},${name},${dob}`),
     ]);
-    const token = await sessions.start(db, 'user', id);
-    await call(token, 'POST /enroll', { ...holder, employerCode: 'DEMO', residenceCountry: 'US' });
-    tokens.push(token);
   }
-  await post('payroll', ['Employee ID,Net Pay', 'DEMO-1,1412.40', 'DEMO-2,1180.25', 'DEMO-3,968.00']);
-
-  for (const token of tokens) {
-    const { items } = await call<{ items: Account[] }>(token, 'GET /accounts');
-    const quote = await call<Quote>(token, 'POST /fx/quote', {
-      fromAccountId: items[0]?.id,
-      toCurrency: 'MXN',
-      amountMinor: 100_00,
-    });
-    await call(token, 'POST /fx/confirm', { quoteId: quote.id });
-    await call(token, 'POST /payees', {
-      country: 'MX',
-      category: 'water',
-      billerId: 'mx-sacmex',
-      accountNumber: '2134567890124471',
-      beneficiaryName: 'Mamá',
-    });
-    await call(token, 'POST /auth/sign-out');
+  const callers: Caller[] = [];
+  for (const holder of SAMPLE_HOLDERS) {
+    const call = await signedIn(server, holder.email);
+    await call('POST /enroll', { body: { ...holder, employerCode: 'DEMO', residenceCountry: 'US' } });
+    callers.push(call);
+  }
+  if (!isPosted('payroll')) {
+    await post('payroll', ['Employee ID,Net Pay', 'DEMO-1,1412.40', 'DEMO-2,1180.25', 'DEMO-3,968.00']);
+  }
+  for (const call of callers) {
+    await addHistory(server, call);
+    await call('POST /auth/sign-out');
   }
 }

@@ -7,8 +7,7 @@ import { openPostgres } from '../../server/src/db/postgres';
 import { createLog } from '../../server/src/log';
 import { createServer, type WalletServer } from '../../server/src/server';
 import { DEFAULT_RULES } from '../../server/src/settings';
-import { addSampleEmployers, addSampleRates } from './sampleData';
-import { addSampleWallets } from './sampleWallets';
+import { seedSamples } from './seeding';
 import { SANDBOX_SECRETS } from './standin/secrets';
 import { startStandIn } from './standin/standIn';
 
@@ -69,11 +68,7 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
     });
     started.push(server);
 
-    const administrator = await addSampleEmployers(server.services.context);
-    if (administrator) {
-      await addSampleRates(server.services.context);
-      await addSampleWallets(server, administrator);
-    }
+    await seedSamples(server);
     const url = `http://127.0.0.1:${await server.listen()}`;
     standIn.notifyAt([url]);
     return { url, standInUrl: standIn.url, db, server, close };

@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+import { emptyDatabaseUrl, ENGINES } from '../../server/src/testing/engines';
+import { ledgerFaults } from '../../server/src/testing/ledgerFaults';
+import { startSandbox } from './sandbox';
+import { scratchFolder } from './standin/testing/connectedStandIn';
+
+/** Every step of seeding reads the clock, so one that breaks cuts the seeding short at that step. */
+function clockThatBreaksAfter(readings) {
+  return {
+    now() {
+      readings -= 1;
+      if (readings < 0) throw new Error('Cut short');
+      return new Date();
+    },
+  };
+}
+
+test(
+  'seeding that is cut short again and again ends with each sample once',
+  { timeout: 180_000 },
+  async () => {
+    const options = {
+      port: 0,
+      standInPort: 0,
+      dataDir: scratchFolder(),
+      databaseUrl: await emptyDatabaseUrl(ENGINES.at(-1)),
+    };
+    const cutShort = (error) => void expect(error.message).toMatch(/Cut short|INTERNAL/);
+    let cuts = 0;
+    for (let sandbox; !sandbox; cuts += 1) {
+      sandbox = await startSandbox({ ...options, clock: clockThatBreaksAfter(cuts * cuts) }).catch(cutShort);
+      await sandbox?.close();
+    }
+    expect(cuts).toBeGreaterThan(5);
+
+    const { db, close } = await startSandbox(options);
+    try {
+      expect(
+        await db.query(`select type, status, count(*)::integer from transactions group by 1, 2 order by 1`),
+      ).toEqual([
+        { type: 'bill', status: 'failed', count: 3 },
+        { type: 'fx', status: 'completed', count: 3 },
+        { type: 'payroll', status: 'completed', count: 3 },
+      ]);
+      expect(
+        await db.query(
+          `select balance_minor::integer as usd from accounts where currency = 'USD' order by 1`,
+        ),
+      ).toEqual([{ usd: 868_00 }, { usd: 1080_25 }, { usd: 1312_40 }]);
+      expect(await db.query(`select sum(amount_minor)::text from postings where house = 'bank'`)).toEqual([
+        { sum: '-20000000000' },
+      ]);
+      expect(await ledgerFaults(db)).toEqual([]);
+    } finally {
+      await close();
+    }
+  },
+);

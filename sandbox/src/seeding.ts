@@ -1,0 +1,23 @@
+import { employerByCode } from '../../server/src/features/employers/employers';
+import type { WalletServer } from '../../server/src/server';
+import { addSampleEmployers, addSampleRates } from './sampleData';
+import { addSampleWallets } from './sampleWallets';
+
+/** An empty table that exists from the first sample to the last, so that a start after a kill finishes them. */
+const UNFINISHED = 'unfinished_samples';
+
+/** Gives a new database its samples. The server must not be listening yet. */
+export async function seedSamples(server: WalletServer): Promise<void> {
+  const { context } = server.services;
+  const { db } = context;
+  if (!(await employerByCode(db, 'DEMO'))) await db.query(`create table if not exists ${UNFINISHED} ()`);
+  const marks = await db.query(`select where to_regclass('${UNFINISHED}') is not null`);
+  if (marks.length === 0) return;
+
+  const administrator = await addSampleEmployers(context);
+  await addSampleRates(context);
+  await addSampleWallets(server, administrator);
+  // The refunded bills are history, not news for the mailbox.
+  await db.query(`delete from outgoing_mail where recipient like '%@demo.example'`);
+  await db.query(`drop table ${UNFINISHED}`);
+}

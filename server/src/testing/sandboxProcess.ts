@@ -1,6 +1,6 @@
 import { startSandbox } from '../../../sandbox/src/sandbox';
 
-// Tells its parent the server's address, and stops when the parent lets go.
+// Tells its parent the server's address and then the stand-in's, and stops when the parent lets go.
 const sandbox = await startSandbox({
   port: 0,
   standInPort: 0,
@@ -9,3 +9,4 @@ const sandbox = await startSandbox({
 });
 process.once('disconnect', () => void sandbox.close());
 process.send?.(sandbox.url);
+process.send?.(sandbox.standInUrl);

@@ -1,8 +1,10 @@
 import type { AmountDue } from '@wallet/core/contract';
 import { DAY_MS, later } from '../../clock';
+import { batchedLookup } from '../../db/batcher';
+import type { Queryable } from '../../db/database';
 import type { Books } from '../../ledger/books';
 import { toTransaction } from '../../ledger/transactions';
-import { Refusal } from '../../refusal';
+import { ownedBy, Refusal } from '../../refusal';
 import type { AccountReader } from '../accounts/accountReader';
 import type { Context } from '../context';
 import { type LoadedQuotes, loadQuotes, type Quoter, type Terms, termsOf, usableQuote } from '../fx/quotes';
@@ -10,12 +12,21 @@ import type { Call, HandlersUnder } from '../handler';
 import type { PayoutLifecycle } from '../payouts/lifecycle';
 import { type PayoutRow, payouts, startPayout } from '../payouts/payouts';
 import { arrivalDate, requireBillerTakes } from './billRules';
-import { amountDueOf, ownPayee, payeesOf, type SavedPayee } from './payees';
+import { amountDueOf, ownPayee, payeesById, type SavedPayee } from './payees';
 
 type Paying = Call<'POST /bills/pay'> & { due: AmountDue | null };
 
-const RECENT_BILLS = `${payouts.select} join transactions using (id)
-  where payouts.user_id = any ($1::uuid[]) and payouts.created_at > $2 and status in ('pending', 'completed')`;
+/** The pending or completed payouts of the last 24 hours that have a caller's amount, newest first. */
+function sameAmountLately(db: Queryable, calls: Paying[], now: Date): Promise<PayoutRow[]> {
+  return db.query(
+    `select earlier.* from unnest($1::uuid[], $2::bigint[]) as asked (user_id, amount_minor),
+     lateral (${payouts.select}
+       where user_id = asked.user_id and amount_minor = asked.amount_minor and created_at > $3
+         and (select status from transactions where id = payouts.id) in ('pending', 'completed')
+       order by created_at desc) as earlier`,
+    [calls.map(({ actorId }) => actorId), calls.map(({ body }) => body.amountMinor), later(now, -DAY_MS)],
+  );
+}
 
 function billTerms({ actorId, body }: Paying, currency: string, books: Books, quotes: LoadedQuotes): Terms {
   const account = books.account(actorId, body.accountId);
@@ -36,11 +47,10 @@ function billTerms({ actorId, body }: Paying, currency: string, books: Books, qu
   return termsOf(quote);
 }
 
-function refuseRepeat(recent: PayoutRow[], payee: SavedPayee, amountMinor: number): void {
+function refuseRepeat(recent: PayoutRow[], payee: SavedPayee): void {
   const earlier = recent.find(
-    ({ userId, destination, amountMinor: paidMinor }) =>
+    ({ userId, destination }) =>
       userId === payee.userId &&
-      paidMinor === BigInt(amountMinor) &&
       'billerId' in destination &&
       destination.billerId === payee.billerId &&
       destination.accountNumber === payee.accountNumber,
@@ -60,19 +70,31 @@ export function billRoutes(
 ): HandlersUnder<'/bills'> {
   const { db, clock, money } = context;
 
+  const findPayee = batchedLookup(
+    (ids) => payeesById(db, ids),
+    ({ id }) => id,
+  );
+
   const pay = money.define({
     load: (tx, calls: Paying[]) =>
       Promise.all([
-        payeesOf(tx, calls),
+        payeesById(
+          tx,
+          calls.map(({ body }) => body.payeeId),
+        ),
         loadQuotes(tx, calls),
-        tx.query<PayoutRow>(RECENT_BILLS, [calls.map(({ actorId }) => actorId), later(clock.now(), -DAY_MS)]),
+        sameAmountLately(
+          tx,
+          calls.filter(({ body }) => !body.allowDuplicate),
+          clock.now(),
+        ),
       ]),
     decide(call, books, [saved, quotes, recent]) {
       const payee = ownPayee(saved, call.actorId, call.body.payeeId);
       const { biller, billerId, accountNumber } = payee;
       requireBillerTakes(biller, call.body.amountMinor, call.due);
       const terms = billTerms(call, biller.currency, books, quotes);
-      if (!call.body.allowDuplicate) refuseRepeat(recent, payee, call.body.amountMinor);
+      if (!call.body.allowDuplicate) refuseRepeat(recent, payee);
 
       const details = {
         ...terms.details,
@@ -102,7 +124,7 @@ export function billRoutes(
   return {
     'POST /bills/quote': async (call) => {
       const { payeeId, accountId, amountMinor } = call.body;
-      const { biller } = ownPayee(await payeesOf(db, [call]), call.actorId, payeeId);
+      const { biller } = ownedBy(call.actorId, await findPayee(payeeId));
       requireBillerTakes(biller, amountMinor, null);
       const from = await accounts.one(call.actorId, accountId);
       return quoter.issue({
@@ -116,11 +138,9 @@ export function billRoutes(
     },
 
     'POST /bills/pay': async (call) => {
-      const payee = (await payeesOf(db, [call])).find(({ id }) => id === call.body.payeeId);
-      const reply = await pay({
-        ...call,
-        due: payee && !payee.biller.partial ? await amountDueOf(context, payee) : null,
-      });
+      const payee = await findPayee(call.body.payeeId);
+      const needsDue = payee?.userId === call.actorId && !payee.biller.partial;
+      const reply = await pay({ ...call, due: needsDue ? await amountDueOf(context, payee) : null });
       lifecycle.worker.wake();
       return reply;
     },

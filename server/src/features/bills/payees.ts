@@ -27,13 +27,18 @@ export const payees = defineTable<PayeeRow>('payees', {
   createdAt: 'timestamptz',
 });
 
+const SAVED = `select ${payees.columns}, record as biller from payees join billers on billers.id = biller_id
+  where not removed`;
+
 /** Newest first. */
 export function payeesOf(db: Queryable, callers: { actorId: string }[]): Promise<SavedPayee[]> {
-  return db.query(
-    `select ${payees.columns}, record as biller from payees join billers on billers.id = biller_id
-     where user_id = any ($1::uuid[]) and not removed order by payees.id desc`,
-    [callers.map(({ actorId }) => actorId)],
-  );
+  return db.query(`${SAVED} and user_id = any ($1::uuid[]) order by payees.id desc`, [
+    callers.map(({ actorId }) => actorId),
+  ]);
+}
+
+export function payeesById(db: Queryable, ids: string[]): Promise<SavedPayee[]> {
+  return db.query(`${SAVED} and payees.id = any ($1::uuid[])`, [ids]);
 }
 
 export function ownPayee(saved: SavedPayee[], userId: string, payeeId: string): SavedPayee {

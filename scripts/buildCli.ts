@@ -1,4 +1,4 @@
-import { chmodSync } from 'node:fs';
+import { chmodSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../package.json';
@@ -6,10 +6,14 @@ import { ROOT } from './run.js';
 
 const outfile = join(ROOT, manifest.bin['payroll-wallet']);
 
+rmSync(join(ROOT, 'dist/chunks'), { recursive: true, force: true });
 await build({
   absWorkingDir: ROOT,
-  entryPoints: ['cli/src/main.ts'],
-  outfile,
+  entryPoints: { cli: 'cli/src/main.ts' },
+  outdir: 'dist',
+  // In one file, every command would load every library.
+  splitting: true,
+  chunkNames: 'chunks/[name]-[hash]',
   bundle: true,
   platform: 'node',
   target: 'node20',

@@ -1,10 +1,12 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { runSandbox } from './sandboxCommand';
+import manifest from '../../package.json';
 
-const program = new Command('payroll-wallet').description(
-  'A multi-currency wallet for people paid on a payroll card.',
-);
+// Each command is loaded when it is run, so that help and small commands start quickly.
+const program = new Command('payroll-wallet')
+  .description(manifest.description)
+  .version(manifest.version)
+  .showHelpAfterError('Add --help for usage.');
 
 program
   .command('sandbox')
@@ -14,8 +16,28 @@ program
     'after',
     '\nSettings: PORT (4000), STANDIN_PORT (4001), DATA_DIR (.data), DATABASE_URL (embedded if unset)',
   )
-  .action(runSandbox);
+  .action(async (options) => (await import('./commands/sandbox')).runSandbox(options));
 
-await program
-  .parseAsync()
-  .catch((error: unknown) => program.error(error instanceof Error ? error.message : String(error)));
+program
+  .command('serve')
+  .description('Run a real server, on PostgreSQL and real providers.')
+  .addHelpText(
+    'after',
+    '\nSettings come from the environment. Run it with none to list those required, or see docs/operations/deploy.md.',
+  )
+  .action(async () => (await import('./commands/serve')).serve());
+
+program
+  .command('migrate')
+  .description("Bring the database's tables up to this release.")
+  .action(async () => (await import('./commands/books')).runMigrations());
+
+program
+  .command('audit')
+  .description('Recompute the books from the postings. Exits with 2 on any difference.')
+  .action(async () => (await import('./commands/books')).audit());
+
+await program.parseAsync().catch((error: unknown) => {
+  console.error(`error: ${error instanceof Error ? error.message : String(error)}`);
+  process.exit(1);
+});

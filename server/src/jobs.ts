@@ -12,7 +12,10 @@ export class Jobs {
   private timers: NodeJS.Timeout[] = [];
   private started = false;
 
-  constructor(private readonly log: Log) {}
+  constructor(
+    private readonly log: Log,
+    private readonly countFailure?: (job: string) => void,
+  ) {}
 
   every(everyMs: number, name: string, work: () => Promise<unknown>): Job {
     let busy = false;
@@ -21,7 +24,7 @@ export class Jobs {
       busy = true;
       while (wanted && this.started) {
         wanted = false;
-        await work().catch((err: unknown) => this.log.warn({ err, job: name }, 'job failed'));
+        await work().catch((err: unknown) => this.report(name, err));
       }
       busy = false;
     };
@@ -38,7 +41,7 @@ export class Jobs {
   /** Lets work go on unawaited; a failure is logged, and `stop` waits for it. */
   inBackground(name: string, work: Promise<unknown>): void {
     const tracked: Promise<void> = work
-      .catch((err: unknown) => this.log.warn({ err, job: name }, 'job failed'))
+      .catch((err: unknown) => this.report(name, err))
       .then(() => void this.running.delete(tracked));
     this.running.add(tracked);
   }
@@ -53,5 +56,10 @@ export class Jobs {
     this.started = false;
     this.timers.forEach(clearInterval);
     while (this.running.size > 0) await Promise.all(this.running);
+  }
+
+  private report(job: string, err: unknown): void {
+    this.log.warn({ err, job }, 'job failed');
+    this.countFailure?.(job);
   }
 }

@@ -7,10 +7,12 @@ import { Throttles } from './db/throttles';
 import type { Context } from './features/context';
 import { createServices, type Services } from './features/services';
 import { buildHttpServer } from './http/httpServer';
+import { closeGently } from './http/traffic';
 import { Jobs } from './jobs';
 import { type Announcement, announcer } from './ledger/announcements';
 import { MoneyPath } from './ledger/moneyPath';
 import type { Log } from './log';
+import { Metrics } from './metrics';
 import { connectProviders } from './providers/connect';
 import type { Mailer } from './providers/types';
 import type { ServerSettings } from './settings';
@@ -27,15 +29,20 @@ export interface ServerParts {
 export interface WalletServer {
   services: Services;
   http: FastifyInstance;
+  metrics: Metrics;
   /** Starts the jobs and takes requests. Gives the port. */
   listen(): Promise<number>;
+  /** Goes on serving, but reports that it is not ready, so that a load balancer moves away. */
+  drain(): void;
   /** Finishes the requests and jobs under way. */
   close(): Promise<void>;
 }
 
 export async function createServer(parts: ServerParts): Promise<WalletServer> {
   const { db, clock, log, settings } = parts;
-  const jobs = new Jobs(log);
+  const metrics = new Metrics(db);
+  const leaving = new AbortController();
+  const jobs = new Jobs(log, (job) => metrics.jobFailures.inc({ job }));
   const notifyServers = announcer(db);
   const announce = (announcements: Announcement[]): void =>
     jobs.inBackground('announce', notifyServers(announcements));
@@ -49,18 +56,21 @@ export async function createServer(parts: ServerParts): Promise<WalletServer> {
     throttles: new Throttles(db, clock),
   };
   const services = await createServices(context);
-  const http = await buildHttpServer(services);
+  const http = await buildHttpServer(services, metrics, leaving.signal);
 
   return {
     services,
     http,
+    metrics,
     async listen() {
       await http.listen({ host: settings.host, port: settings.port });
       jobs.start();
       return (http.server.address() as AddressInfo).port;
     },
+    drain: () => leaving.abort(),
     async close() {
-      await http.close();
+      leaving.abort();
+      await closeGently(http);
       await jobs.stop();
       await context.providers.close();
     },

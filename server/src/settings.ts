@@ -18,6 +18,8 @@ export interface ServerSettings {
   https: boolean;
   /** The app's web build, served at `/app`. */
   webAppDir?: string | undefined;
+  /** Past this many, a request gets 503 at once. */
+  maxRequestsInFlight?: number | undefined;
 }
 
 export const DEFAULT_RULES = {

@@ -17,13 +17,15 @@ function migratorOn(tx: DbTransaction): Postgrator {
   });
 }
 
-async function refuseNewerDatabase(migrator: Postgrator): Promise<void> {
+/** Whether the database lacks migrations. One that is ahead of this release is refused. */
+async function isBehind(migrator: Postgrator): Promise<boolean> {
   const [stored, known] = [await migrator.getDatabaseVersion(), await migrator.getMaxVersion()];
   if (stored > known) {
     throw new Error(
       `The database is at version ${stored}, and this release knows only ${known}. Run a newer release.`,
     );
   }
+  return stored < known;
 }
 
 /** Applies what is missing, all or nothing, one process at a time. Gives the names applied. */
@@ -31,7 +33,12 @@ export function migrate(db: Database): Promise<string[]> {
   return db.transaction(async (tx) => {
     await tx.query('select pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
     const migrator = migratorOn(tx);
-    await refuseNewerDatabase(migrator);
+    await isBehind(migrator);
     return (await migrator.migrate()).map(({ version, name }) => `${version} ${name}`);
   });
+}
+
+export async function requireMigrated(db: Database): Promise<void> {
+  if (await db.transaction((tx) => isBehind(migratorOn(tx))))
+    throw new Error('The database is not migrated to this release. Run `payroll-wallet migrate` first.');
 }

@@ -7,6 +7,7 @@ import { requestsById, toMoneyRequest } from '../features/requests/requests';
 import type { Services } from '../features/services';
 import { type Announcement, hearAnnouncements } from '../ledger/announcements';
 import { toTransaction, transactionsById } from '../ledger/transactions';
+import type { Metrics } from '../metrics';
 import { refusalFor } from './errors';
 
 const SESSION_CHECK_MS = 30_000;
@@ -23,9 +24,16 @@ type Io = Server<Record<string, never>, WalletEvents, Record<string, never>, Soc
 export async function serveLiveEvents(
   httpServer: HttpServer,
   { context, sessions }: Services,
+  metrics: Metrics,
 ): Promise<() => void> {
   const { db, clock, jobs, log } = context;
-  const io: Io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: 4096 });
+  let stopped = false;
+  const io: Io = new Server(httpServer, {
+    serveClient: false,
+    maxHttpBufferSize: 4096,
+    allowRequest: (_request, answer) => answer(null, !stopped),
+  });
+  metrics.gauge('sockets', 'Open sockets of signed-in users', () => io.sockets.sockets.size);
   const socketIdsOf = (userId: string): string[] => [...(io.sockets.adapter.rooms.get(userId) ?? [])];
 
   io.use((socket, next) => {
@@ -63,11 +71,13 @@ export async function serveLiveEvents(
       const [transactions, requests] = await Promise.all([
         transactionsById(db, idsOf('transaction')).then((rows) => indexBy(rows, ({ id }) => id)),
         requestsById(db, idsOf('request')),
+        // Before anything is sent, so that a session which has just expired hears nothing more.
+        dropEndedSessions([...new Set(announcements.flatMap(([userId]) => socketIdsOf(userId)))]),
       ]);
       for (const [userId, event, id] of announcements) {
         const [transaction, request] = [transactions.get(id), requests.get(id)];
-        if (event === 'sessions.ended') await dropEndedSessions(socketIdsOf(userId));
-        else if (transaction) io.to(userId).emit('transaction.updated', toTransaction(transaction));
+        if (event === 'sessions.ended') continue;
+        if (transaction) io.to(userId).emit('transaction.updated', toTransaction(transaction));
         else if (request && event !== 'transaction.updated')
           io.to(userId).emit(event, toMoneyRequest(request, clock.now()));
       }
@@ -87,5 +97,8 @@ export async function serveLiveEvents(
   );
   jobs.every(SESSION_CHECK_MS, 'end sockets', () => dropEndedSessions([...io.sockets.sockets.keys()]));
 
-  return () => void io.engine.close();
+  return () => {
+    stopped = true;
+    io.engine.close();
+  };
 }

@@ -1,0 +1,154 @@
+import { appConfig } from '@wallet/core/contract';
+import { US_STATES } from '@wallet/core/gate';
+import { readEmail } from '@wallet/core/identifiers';
+import { isKnownCountry } from '@wallet/core/phone';
+import { z } from 'zod';
+import { SANDBOX_SECRETS } from '../../sandbox/src/standin/secrets';
+import { packagePath } from '../../server/src/packagePath';
+import type { NotifyingProviderAccess } from '../../server/src/providers/types';
+import { DEFAULT_RULES, type ServerSettings } from '../../server/src/settings';
+import { port, postgresUrl, readEnvironment, unlessMissing } from './environment';
+
+export interface ServeSettings {
+  server: ServerSettings;
+  databaseUrl: string;
+  mail: { url: string; from: string };
+  metrics: { host: string; port: number };
+  logLevel: string;
+  drainSeconds: number;
+}
+
+const isLoopback = ({ hostname }: URL): boolean => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(hostname);
+
+function address(protocol: RegExp, problem: string, isEncrypted: (url: URL) => boolean): z.ZodURL {
+  return z
+    .url({ protocol, abort: true, error: unlessMissing(problem) })
+    .refine((text) => isEncrypted(new URL(text)) || isLoopback(new URL(text)), problem);
+}
+
+const providerUrl = address(
+  /^https?$/,
+  'must be an https:// address, or http:// on loopback',
+  (url) => url.protocol === 'https:',
+);
+// A sign-in code is all that guards a wallet, so it never crosses a network in the clear.
+const smtpUrl = address(
+  /^smtps?$/,
+  'must be an smtps:// address, or smtp:// on loopback or with ?requireTLS=true',
+  (url) => url.protocol === 'smtps:' || url.searchParams.get('requireTLS') === 'true',
+);
+
+const secret = z
+  .string()
+  .trim()
+  .refine((text) => !Object.values<string>(SANDBOX_SECRETS).includes(text), {
+    error: "is one of the sandbox's secrets, which are public",
+    abort: true,
+  });
+const apiKey = secret.regex(/^[\x21-\x7e]+$/, 'must be ASCII with no spaces');
+const signingSecret = secret.refine(
+  (text) => /^whsec_.{32,}$/.test(text) && z.base64().safeParse(text.slice('whsec_'.length)).success,
+  'must be whsec_ and at least 24 bytes in base64',
+);
+
+function wholeNumber(least: number, most: number): z.ZodType<number, string> {
+  return z
+    .string()
+    .refine(
+      (text) => /^\d+$/.test(text) && Number(text) >= least && Number(text) <= most,
+      `must be a whole number from ${least} to ${most}`,
+    )
+    .transform(Number);
+}
+
+function codes(what: string, isKnown: (code: string) => boolean): z.ZodType<string[], string> {
+  return z
+    .string()
+    .transform((text) => (text === 'none' ? [] : text.split(',').map((code) => code.trim().toUpperCase())))
+    .refine((list) => list.every(isKnown), `must be two-letter ${what} codes with commas between, or none`);
+}
+
+const regulators = z.string().transform((text, context) => {
+  try {
+    return appConfig.shape.regulators.min(1).parse(JSON.parse(text));
+  } catch {
+    context.addIssue('must be JSON such as [{"name": "…", "contact": "…"}]');
+    return z.NEVER;
+  }
+});
+
+const yesOrNo = z.stringbool({ error: 'must be true or false' });
+
+const serveEnvironment = z.object({
+  DATABASE_URL: postgresUrl,
+  SERVER_SECRET: secret.min(32, 'must have at least 32 characters'),
+  SMTP_URL: smtpUrl,
+  MAIL_FROM: z
+    .string()
+    .refine((text) => readEmail(text.replace(/^.*<(.*)>$/, '$1')), 'must be an address, or Name <address>'),
+  OPERATOR_NAME: z.string(),
+  OPERATOR_CONTACT: z.string(),
+  RATES_URL: providerUrl,
+  RATES_API_KEY: apiKey,
+  BILLERS_URL: providerUrl,
+  BILLERS_API_KEY: apiKey,
+  BILLERS_SIGNING_SECRET: signingSecret,
+  PARTNER_URL: providerUrl,
+  PARTNER_API_KEY: apiKey,
+  PARTNER_SIGNING_SECRET: signingSecret,
+  ISSUER_URL: providerUrl,
+  ISSUER_API_KEY: apiKey,
+  ISSUER_SIGNING_SECRET: signingSecret,
+
+  HOST: z.string().default('127.0.0.1'),
+  PORT: port.default(4000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.default(9464),
+  PROXY_HOPS: wholeNumber(0, 10).default(0),
+  HTTPS: yesOrNo.default(true),
+  WEB_APP: yesOrNo.default(false),
+  LICENSED_STATES: codes('state', (code) => US_STATES.includes(code)).default(
+    DEFAULT_RULES.gate.licensedStates,
+  ),
+  PROHIBITED_COUNTRIES: codes('country', isKnownCountry).default(DEFAULT_RULES.gate.prohibitedCountries),
+  RATE_MAX_AGE_SECONDS: wholeNumber(1, 86_400).default(DEFAULT_RULES.rateMaxAgeSeconds),
+  REGULATORS: regulators.default(DEFAULT_RULES.regulators),
+  MAX_REQUESTS_IN_FLIGHT: wholeNumber(1, 100_000).optional(),
+  DRAIN_SECONDS: wholeNumber(0, 300).default(5),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error').default('info'),
+});
+
+export function readServeSettings(environment: NodeJS.ProcessEnv): ServeSettings {
+  const env = readEnvironment(serveEnvironment, environment);
+  const notifying = (name: 'BILLERS' | 'PARTNER' | 'ISSUER'): NotifyingProviderAccess => ({
+    url: env[`${name}_URL`],
+    apiKey: env[`${name}_API_KEY`],
+    signingSecret: env[`${name}_SIGNING_SECRET`],
+  });
+  return {
+    databaseUrl: env.DATABASE_URL,
+    mail: { url: env.SMTP_URL, from: env.MAIL_FROM },
+    metrics: { host: env.METRICS_HOST, port: env.METRICS_PORT },
+    logLevel: env.LOG_LEVEL,
+    drainSeconds: env.DRAIN_SECONDS,
+    server: {
+      host: env.HOST,
+      port: env.PORT,
+      secret: env.SERVER_SECRET,
+      providers: {
+        rates: { url: env.RATES_URL, apiKey: env.RATES_API_KEY },
+        billers: notifying('BILLERS'),
+        partner: notifying('PARTNER'),
+        issuer: notifying('ISSUER'),
+      },
+      gate: { licensedStates: env.LICENSED_STATES, prohibitedCountries: env.PROHIBITED_COUNTRIES },
+      rateMaxAgeSeconds: env.RATE_MAX_AGE_SECONDS,
+      operator: { name: env.OPERATOR_NAME, contact: env.OPERATOR_CONTACT },
+      regulators: env.REGULATORS,
+      proxyHops: env.PROXY_HOPS,
+      https: env.HTTPS,
+      webAppDir: env.WEB_APP ? packagePath('dist/web') : undefined,
+      maxRequestsInFlight: env.MAX_REQUESTS_IN_FLIGHT,
+    },
+  };
+}

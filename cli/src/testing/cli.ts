@@ -1,0 +1,23 @@
+import { type ChildProcessWithoutNullStreams, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { packagePath } from '../../../server/src/packagePath';
+
+export type Environment = Record<string, string | undefined>;
+
+/** Starts `payroll-wallet` from source, as one process, with no settings but these. */
+export function spawnCli(args: string[], env: Environment): ChildProcessWithoutNullStreams {
+  return spawn(process.execPath, ['--import', 'tsx', 'cli/src/main.ts', ...args], {
+    cwd: packagePath('.'),
+    env: { PATH: process.env.PATH, ...env },
+  });
+}
+
+export async function runCli(
+  args: string[],
+  env: Environment,
+): Promise<{ code: number | null; stdout: string; stderr: string }> {
+  const child = spawnCli(args, env);
+  const [stdout, stderr] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'close')]);
+  return { code: child.exitCode, stdout, stderr };
+}

@@ -1,0 +1,62 @@
+import { Backstage } from '../../../e2e/support/backstage';
+import { SAMPLE_ADMINISTRATOR } from '../../../sandbox/src/sampleData';
+import { type StandIn, startStandIn } from '../../../sandbox/src/standin/standIn';
+import type { Database } from '../../../server/src/db/database';
+import { migrate } from '../../../server/src/db/migrate';
+import { openPostgres } from '../../../server/src/db/postgres';
+import {
+  addAdministrator,
+  addEmployer,
+  defineFunding,
+} from '../../../server/src/features/employers/employers';
+import { MoneyPath } from '../../../server/src/ledger/moneyPath';
+import { createLog } from '../../../server/src/log';
+import type { Environment } from './cli';
+import { startSmtp } from './localSmtp';
+import { freshSecrets, type ServeOptions, type ServeProcess, startServe } from './serve';
+
+export interface Deployment {
+  db: Database;
+  standIn: StandIn;
+  options: ServeOptions;
+  /** Starts one more server. Notices go to the newest first. */
+  serve(env?: Environment): Promise<ServeProcess & { backstage: Backstage }>;
+  close(): Promise<void>;
+}
+
+/** All that `serve` needs around an empty database: tables, providers, SMTP, and the employer that Backstage uses. */
+export async function startDeployment(databaseUrl: string): Promise<Deployment> {
+  const db = openPostgres(databaseUrl, createLog('silent'));
+  await migrate(db);
+  const { id } = await addEmployer(db, 'Demo employer', 'DEMO');
+  await addAdministrator(db, id, SAMPLE_ADMINISTRATOR);
+  const fund = defineFunding(new MoneyPath(db, { now: () => new Date() }, () => undefined));
+  const idempotency = { key: 'first', fingerprint: 'first' };
+  (await fund({ actorId: id, amountMinor: 100_000_000_00n, idempotency })).unwrap();
+
+  const secrets = freshSecrets();
+  const standIn = await startStandIn({ port: 0, secrets });
+  const smtp = await startSmtp(standIn.mailer);
+  const options = {
+    databaseUrl,
+    providers: standIn.providers,
+    secret: secrets.serverSecret,
+    smtpUrl: smtp.url,
+  };
+  const servers: ServeProcess[] = [];
+  return {
+    db,
+    standIn,
+    options,
+    async serve(env) {
+      const server = await startServe({ ...options, env });
+      servers.unshift(server);
+      standIn.notifyAt(servers.map(({ url }) => url));
+      return { ...server, backstage: new Backstage(server.url, standIn.url) };
+    },
+    async close() {
+      await Promise.all(servers.map((server) => server.kill()));
+      await Promise.all([smtp.close(), standIn.close(), db.close()]);
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { Counter, Gauge, Histogram, Registry } from 'prom-client';
+import type { Queryable } from './db/database';
+
+/** The same on every server, since they are read from the database. */
+const BACKLOG = {
+  payouts_pending: ['Payouts that no network has settled', `count(*) from payouts where stage <> 'ended'`],
+  payouts_oldest_pending_seconds: [
+    'Age of the oldest pending payout',
+    `extract(epoch from now() - min(created_at)) from payouts where stage <> 'ended'`,
+  ],
+  payouts_contradicted: [
+    'Payouts whose network has contradicted their outcome',
+    'count(distinct payout_id) from payout_conflicts where not resolved',
+  ],
+  mail_waiting: ['Mails not sent yet', 'count(*) from outgoing_mail'],
+} as const;
+
+export class Metrics {
+  readonly registry = new Registry();
+
+  readonly requestSeconds = new Histogram({
+    name: 'wallet_http_request_duration_seconds',
+    help: 'Time from the start of a request to the end of its reply',
+    labelNames: ['route', 'status'],
+    buckets: [0.005, 0.025, 0.1, 0.25, 1, 5],
+    registers: [this.registry],
+  });
+
+  readonly jobFailures = new Counter({
+    name: 'wallet_job_failures_total',
+    help: 'Background work that failed',
+    labelNames: ['job'],
+    registers: [this.registry],
+  });
+
+  constructor(db: Queryable) {
+    // A scrape must still work without the database, which is when it matters most.
+    const read = (select: string, otherwise: number): Promise<number> =>
+      db.query<{ value: number }>(`select coalesce((select ${select}), 0)::float8 as value`).then(
+        ([row]) => row?.value ?? otherwise,
+        () => otherwise,
+      );
+    this.gauge('database_up', 'Whether the database answers', () => read('1', 0));
+    for (const [name, [help, select]] of Object.entries(BACKLOG))
+      this.gauge(name, help, () => read(select, NaN));
+  }
+
+  /** `read` is called at each scrape. */
+  gauge(name: string, help: string, read: () => number | Promise<number>): void {
+    new Gauge({
+      name: `wallet_${name}`,
+      help,
+      registers: [this.registry],
+      async collect() {
+        this.set(await read());
+      },
+    });
+  }
+}

@@ -30,7 +30,7 @@ test('each commit syncs the write-ahead log to disk before it returns', async ()
   }
 });
 
-test('a second process is refused, and after kill -9 every acknowledged commit is there', async () => {
+test('a second process is refused though the first has long stalled, and after kill -9 every acknowledged commit is there', async () => {
   const folder = scratchFolder();
   const writer = fork(new URL('../testing/embeddedWriterProcess.ts', import.meta.url), [folder], {
     execArgv: ['--import', 'tsx'],
@@ -38,7 +38,9 @@ test('a second process is refused, and after kill -9 every acknowledged commit i
   onTestFinished(() => void writer.kill('SIGKILL'));
   let acknowledged = 0;
   writer.on('message', (number) => (acknowledged = Number(number)));
-  await once(writer, 'message');
+  await vi.waitFor(() => expect(acknowledged).toBeGreaterThan(1), { timeout: 60_000 });
+  writer.kill('SIGSTOP');
+  for (const name of fs.readdirSync(folder)) fs.utimesSync(path.join(folder, name), 0, 0);
 
   await expect(openEmbedded(folder)).rejects.toThrow('in use by another process');
 
@@ -46,7 +48,6 @@ test('a second process is refused, and after kill -9 every acknowledged commit i
   expect(await once(writer, 'exit')).toEqual([null, 'SIGKILL']);
   const db = await openEmbedded(folder);
   onTestFinished(() => db.close());
-  expect(acknowledged).toBeGreaterThan(1);
   expect(await db.query('select count(*) from commits where number <= $1', [acknowledged])).toEqual([
     { count: BigInt(acknowledged) },
   ]);

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { AccountList, AppConfig, Transaction, User } from '@wallet/core/contract';
+import type { AccountList, AppConfig, MoneyRequest, Transaction, User } from '@wallet/core/contract';
 import { createContext, use } from 'react';
 import { listedTransaction } from '../state/queryCache';
 import { useWallet } from '../state/SessionProvider';
@@ -27,6 +27,20 @@ export const useWording = (): Wording => useEssentials().wording;
 
 export function useAccounts(): UseQueryResult<AccountList> {
   return useRead('GET /accounts', {});
+}
+
+/** The balance of a currency, apart from its sub-accounts: 0 if it is not held, undefined until accounts are known. */
+export function useBalanceMinor(currency: string): number | undefined {
+  const accounts = useAccounts().data?.items;
+  return (
+    accounts &&
+    (accounts.find((each) => each.kind === 'main' && each.currency === currency)?.balanceMinor ?? 0)
+  );
+}
+
+/** Made and received alike. */
+export function useOpenRequests(): MoneyRequest[] {
+  return useRead('GET /requests', { query: { status: 'open', limit: 200 } }).data?.items ?? [];
 }
 
 /** Opens at once, also offline, from any list that holds it. */

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EssentialsGate } from '../components/EssentialsGate';
+import { LockGate } from '../components/LockGate';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { PayBillScreen } from '../screens/bills/PayBillScreen';
 import { PayeeScreen } from '../screens/bills/PayeeScreen';
@@ -17,6 +18,7 @@ import type { StackRoutes } from '../screens/routes';
 import { SubAccountScreen } from '../screens/subAccounts/SubAccountScreen';
 import { SubAccountsScreen } from '../screens/subAccounts/SubAccountsScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import { AppLockProvider } from '../state/AppLock';
 import { useSession } from '../state/SessionProvider';
 import { headerLook, navigationTheme } from './options';
 import { Tabs } from './Tabs';
@@ -62,22 +64,26 @@ export function AppNavigator(): ReactNode {
     );
   }
   return (
-    <EssentialsGate>
-      <StackOf>
-        <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
-        <Stack.Screen name="Convert" component={ConvertScreen} />
-        <Stack.Screen name="Receipt" component={ReceiptScreen} />
-        <Stack.Screen name="Activity" component={ActivityScreen} />
-        <Stack.Screen name="Profile" component={ProfileScreen} />
-        <Stack.Screen name="ChangeEmployer" component={EnrollmentScreen} />
-        <Stack.Screen name="Send" component={SendScreen} />
-        <Stack.Screen name="Request" component={RequestScreen} />
-        <Stack.Screen name="Mexico" component={MexicoScreen} />
-        <Stack.Screen name="SubAccounts" component={SubAccountsScreen} />
-        <Stack.Screen name="SubAccount" component={SubAccountScreen} />
-        <Stack.Screen name="Payee" component={PayeeScreen} />
-        <Stack.Screen name="PayBill" component={PayBillScreen} />
-      </StackOf>
-    </EssentialsGate>
+    <AppLockProvider>
+      <LockGate>
+        <EssentialsGate>
+          <StackOf>
+            <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+            <Stack.Screen name="Convert" component={ConvertScreen} />
+            <Stack.Screen name="Receipt" component={ReceiptScreen} />
+            <Stack.Screen name="Activity" component={ActivityScreen} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="ChangeEmployer" component={EnrollmentScreen} />
+            <Stack.Screen name="Send" component={SendScreen} />
+            <Stack.Screen name="Request" component={RequestScreen} />
+            <Stack.Screen name="Mexico" component={MexicoScreen} />
+            <Stack.Screen name="SubAccounts" component={SubAccountsScreen} />
+            <Stack.Screen name="SubAccount" component={SubAccountScreen} />
+            <Stack.Screen name="Payee" component={PayeeScreen} />
+            <Stack.Screen name="PayBill" component={PayBillScreen} />
+          </StackOf>
+        </EssentialsGate>
+      </LockGate>
+    </AppLockProvider>
   );
 }

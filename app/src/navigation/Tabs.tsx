@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TextLink } from '../components/Button';
 import { Icon } from '../components/Icon';
+import { useOpenRequests, useUser } from '../hooks/resources';
 import { BillsScreen } from '../screens/bills/BillsScreen';
 import { CardScreen } from '../screens/card/CardScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -27,6 +28,9 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const userId = useUser().id;
+  const toAnswer = useOpenRequests().filter(({ toUserId }) => toUserId === userId).length;
+  const activityLabel = toAnswer > 0 ? `${t('titles.Activity')} (${toAnswer})` : t('titles.Activity');
 
   const optionsOf = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
     ...headerLook,
@@ -52,7 +56,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
             <TextLink label={t('titles.Profile')} onPress={() => navigation.navigate('Profile')} />
           ),
           headerRight: () => (
-            <TextLink label={t('titles.Activity')} onPress={() => navigation.navigate('Activity')} />
+            <TextLink label={activityLabel} onPress={() => navigation.navigate('Activity')} />
           ),
         }}
       />

@@ -24,8 +24,8 @@ export type StackRoutes = {
   Mexico: undefined;
   SubAccounts: undefined;
   SubAccount: { id: string };
-  /** Adds a payee, or edits the one named. */
-  Payee: { payeeId: string } | undefined;
+  /** Adds a payee, or edits the one named. `billerId` preselects the biller of a new one. */
+  Payee: { payeeId?: string; billerId?: string } | undefined;
   /** The amount and account are those of an earlier payment that is made again. */
   PayBill: { payeeId: string; amountMinor?: number; accountId?: string };
 };

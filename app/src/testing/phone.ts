@@ -3,18 +3,27 @@ import { act } from '@testing-library/react-native';
 const networkListeners = new Set();
 const appStateListeners = new Set();
 
-/** The parts of a phone that a test can change. */
-export const phone = {
+const asNew = () => ({
   keychain: new Map(),
   keychainError: undefined,
   connected: true,
   locale: { languageCode: 'en', decimalSeparator: '.' },
+  contactsPermission: { granted: false, canAskAgain: true },
+  /** What the user answers when asked for contacts. */
+  allowsContacts: true,
+  /** Who is chosen in the picker: `{ phones, emails }`, or null to close it. */
+  pickedContact: null,
+  hasScreenLock: true,
+  /** Whether the face, finger or passcode given is the owner's. */
+  heldByOwner: true,
+});
+
+/** The parts of a phone that a test can change. */
+export const phone = {
+  ...asNew(),
 
   reset() {
-    phone.keychain.clear();
-    phone.keychainError = undefined;
-    phone.connected = true;
-    phone.locale = { languageCode: 'en', decimalSeparator: '.' };
+    Object.assign(phone, asNew());
   },
 
   /** What the phone says of its network. Whether requests succeed is `server.reachable`. */
@@ -53,4 +62,33 @@ export const secureStore = {
   getItemAsync: unlessBroken((key) => phone.keychain.get(key) ?? null),
   setItemAsync: unlessBroken((key, value) => void phone.keychain.set(key, value)),
   deleteItemAsync: unlessBroken((key) => void phone.keychain.delete(key)),
+};
+
+export const contacts = {
+  getPermissionsAsync: jest.fn(async () => phone.contactsPermission),
+  requestPermissionsAsync: jest.fn(async () => {
+    const { granted, canAskAgain } = phone.contactsPermission;
+    if (!granted && canAskAgain)
+      phone.contactsPermission = { granted: phone.allowsContacts, canAskAgain: false };
+    return phone.contactsPermission;
+  }),
+  Contact: {
+    presentPicker: jest.fn(
+      async () =>
+        phone.pickedContact && {
+          getPhones: async () => phone.pickedContact.phones.map((number) => ({ id: 'phone', number })),
+          getEmails: async () => phone.pickedContact.emails.map((address) => ({ id: 'email', address })),
+        },
+    ),
+  },
+};
+
+export const localAuthentication = {
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  getEnrolledLevelAsync: jest.fn(async () => (phone.hasScreenLock ? 1 : 0)),
+  authenticateAsync: jest.fn(async () =>
+    phone.hasScreenLock && phone.heldByOwner
+      ? { success: true }
+      : { success: false, error: phone.hasScreenLock ? 'user_cancel' : 'not_enrolled' },
+  ),
 };

@@ -21,11 +21,8 @@ jest.mock('expo-localization', () => ({ getLocales: () => [require('./phone').ph
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///receipt.pdf' })) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
-jest.mock('expo-contacts', () => ({
-  Contact: { presentPicker: jest.fn() },
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-}));
+jest.mock('expo-contacts', () => require('./phone').contacts);
+jest.mock('expo-local-authentication', () => require('./phone').localAuthentication);
 jest.mock('socket.io-client', () => ({ io: require('./fakeServer').fakeIo }));
 
 configure({ asyncUtilTimeout: 10_000 });

@@ -20,3 +20,14 @@ export function errorText(error: unknown, { t, money }: Pick<Wording, 't'> & Par
   }
   return reason ? t(`errors.reasons.${reason}`) : t(`errors.codes.${error.code}`);
 }
+
+/** Says by how much the funds fall short, or nothing if they do not or are not known yet. */
+export function shortfallText(
+  { t, money }: Wording,
+  neededMinor: number | undefined,
+  heldMinor: number | undefined,
+  currency: string,
+): string | undefined {
+  if (neededMinor === undefined || heldMinor === undefined || neededMinor <= heldMinor) return undefined;
+  return t('errors.shortBy', { short: money(neededMinor - heldMinor, currency) });
+}

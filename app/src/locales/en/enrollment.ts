@@ -1,5 +1,7 @@
 export const enrollment = {
   intro: 'We check these details against your employer’s list, then link your payroll card.',
+  introAgain:
+    'We check these details against your new employer’s list. Your card and your money stay as they are.',
   employerCode: 'Employer code',
   employerCodeHint: 'Your payroll office has it.',
   employeeId: 'Employee ID',

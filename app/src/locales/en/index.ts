@@ -13,6 +13,7 @@ import { payment } from './payment';
 import { profile } from './profile';
 import { quote } from './quote';
 import { receipt } from './receipt';
+import { requests } from './requests';
 import { states } from './states';
 import { subAccounts } from './subAccounts';
 import { titles } from './titles';
@@ -35,6 +36,7 @@ export const en = {
   profile,
   quote,
   receipt,
+  requests,
   states,
   subAccounts,
   titles,

@@ -1,5 +1,6 @@
 export const enrollment = {
   intro: 'Comparamos estos datos con la lista de tu empleador y vinculamos tu tarjeta de nómina.',
+  introAgain: 'Comparamos estos datos con la lista de tu nuevo empleador. Tu tarjeta y tu dinero no cambian.',
   employerCode: 'Código del empleador',
   employerCodeHint: 'Pídelo en el área de nómina.',
   employeeId: 'Número de empleado',

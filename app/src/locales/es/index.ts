@@ -14,6 +14,7 @@ import { payment } from './payment';
 import { profile } from './profile';
 import { quote } from './quote';
 import { receipt } from './receipt';
+import { requests } from './requests';
 import { states } from './states';
 import { subAccounts } from './subAccounts';
 import { titles } from './titles';
@@ -36,6 +37,7 @@ export const es: typeof en = {
   profile,
   quote,
   receipt,
+  requests,
   states,
   subAccounts,
   titles,

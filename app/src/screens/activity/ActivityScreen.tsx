@@ -1,49 +1,78 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { Transaction } from '@wallet/core/contract';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { FlatList, StyleSheet } from 'react-native';
 import { Card, EmptyNote } from '../../components/Card';
-import { ErrorNotice } from '../../components/Notice';
+import { MorePages } from '../../components/MorePages';
 import { Screen } from '../../components/Screen';
-import { SkeletonRows } from '../../components/Skeleton';
-import { TransactionRow } from '../../components/TransactionRow';
-import { useOnline } from '../../state/connectivity';
-import { useWallet } from '../../state/SessionProvider';
+import { Unloaded } from '../../components/Unloaded';
+import { useOpenRequests } from '../../hooks/resources';
+import { usePages } from '../../hooks/usePages';
+import { calendarDateOf } from '../../text/dates';
+import { space } from '../../theme';
+import { RequestList } from '../requests/RequestList';
+import type { ScreenProps } from '../routes';
+import { DayRow } from './DayRow';
+import { type ActivityFilter, Filters } from './Filters';
 
-export function ActivityScreen(): ReactNode {
+const dayOf = (transaction?: Transaction): string | undefined =>
+  transaction && calendarDateOf(new Date(transaction.createdAt));
+
+function NoTransactions({ filtered, onClear }: { filtered: boolean; onClear: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { api } = useWallet();
-  const online = useOnline();
-  const list = useInfiniteQuery({
-    queryKey: ['GET /transactions', 'paged'],
-    initialPageParam: undefined as string | undefined,
-    queryFn: ({ pageParam, signal }) =>
-      api.call('GET /transactions', { query: { cursor: pageParam } }, signal),
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-  });
-  const transactions = list.data?.pages.flatMap(({ items }) => items);
+  return (
+    <Card>
+      {filtered ? (
+        <EmptyNote
+          icon="filter"
+          title={t('activity.noMatches')}
+          action={{ label: t('activity.clearFilters'), onPress: onClear }}
+        />
+      ) : (
+        <EmptyNote icon="inbox" title={t('transaction.none')} hint={t('activity.noneHint')} />
+      )}
+    </Card>
+  );
+}
+
+export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactNode {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<ActivityFilter>(route.params ?? {});
+  const openRequests = useOpenRequests();
+  const pages = usePages('GET /transactions', filter);
+  const { items } = pages;
 
   return (
-    <Screen refreshable>
-      {online && <ErrorNotice error={list.error} onRetry={() => list.refetch()} />}
-      <Card list title={t('home.latest')}>
-        {!transactions && <SkeletonRows />}
-        {transactions?.length === 0 && (
-          <EmptyNote icon="inbox" title={t('transaction.none')} hint={t('home.noneHint')} />
-        )}
-        {transactions?.map((transaction) => (
-          <TransactionRow key={transaction.id} transaction={transaction} />
-        ))}
-      </Card>
-      {list.hasNextPage && (
-        <Button
-          variant="secondary"
-          label={t('activity.older')}
-          busy={list.isFetchingNextPage}
-          disabled={!online}
-          onPress={() => void list.fetchNextPage()}
+    <Screen
+      refreshable
+      list={(scrollProps, header) => (
+        <FlatList
+          {...scrollProps}
+          testID="transactions"
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <DayRow
+              transaction={item}
+              firstOfDay={dayOf(items?.[index - 1]) !== dayOf(item)}
+              lastOfDay={dayOf(items?.[index + 1]) !== dayOf(item)}
+            />
+          )}
+          onEndReached={pages.loadMore}
+          ListHeaderComponent={header}
+          ListFooterComponent={items ? <MorePages pages={pages} /> : null}
+          ListFooterComponentStyle={styles.footer}
         />
+      )}
+    >
+      <RequestList title={t('requests.open')} requests={openRequests} />
+      <Filters filter={filter} onChange={setFilter} />
+      {!items && <Unloaded error={pages.error} onRetry={pages.refetch} />}
+      {items?.length === 0 && (
+        <NoTransactions filtered={Object.values(filter).some(Boolean)} onClear={() => setFilter({})} />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { marginTop: space.md } });

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
 import { MoneyButton } from '../../components/MoneyButton';
-import { ErrorNotice, Notice } from '../../components/Notice';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { SkeletonRows } from '../../components/Skeleton';
 import { Tappable } from '../../components/Tappable';
+import { Unloaded } from '../../components/Unloaded';
 import { useAccounts, useWording } from '../../hooks/resources';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { useTypedAmount } from '../../hooks/useTypedAmount';
+import { shortfallText } from '../../text/errorText';
 import type { ScreenProps } from '../routes';
 import { PocketCard } from './PocketCard';
 import { QuoteCard } from './QuoteCard';
@@ -24,7 +24,8 @@ function Converter({
   form: ConversionForm;
   onConverted: (id: string) => void;
 }): ReactNode {
-  const { t, money } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const { from, to, typed } = form;
   const { amountMinor, problem } = useTypedAmount(typed.text, form[typed.side].currency);
   const { live, sample } = useConversionQuote(form, amountMinor);
@@ -34,9 +35,7 @@ function Converter({
   const shown = amountMinor ? live : sample;
   const pending = amountMinor !== undefined;
   const debitMinor = typed.side === 'from' ? amountMinor : live.quote?.debitMinor;
-  const shortMinor = locked ? 0 : (debitMinor ?? 0) - from.balanceMinor;
-  const shortfall =
-    shortMinor > 0 ? t('errors.shortBy', { short: money(shortMinor, from.currency) }) : undefined;
+  const shortfall = locked ? undefined : shortfallText(wording, debitMinor, from.balanceMinor, from.currency);
 
   function confirm(): void {
     Keyboard.dismiss();
@@ -95,13 +94,7 @@ export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): Re
   if (form) return <Converter form={form} onConverted={(id) => navigation.replace('Receipt', { id })} />;
   return (
     <Screen>
-      {error ? (
-        <ErrorNotice error={error} onRetry={refetch} />
-      ) : (
-        <Card list>
-          <SkeletonRows />
-        </Card>
-      )}
+      <Unloaded error={error} onRetry={refetch} />
     </Screen>
   );
 }

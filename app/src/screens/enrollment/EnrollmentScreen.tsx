@@ -1,5 +1,5 @@
 import { MAX_LENGTH } from '@wallet/core/limits';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasCode } from '../../api/errors';
 import { AppText } from '../../components/AppText';
@@ -10,6 +10,7 @@ import { PhoneField } from '../../components/PhoneField';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { DateInput } from '../../device/DateInput';
+import { EssentialsContext } from '../../hooks/resources';
 import { useWrite } from '../../hooks/useWrite';
 import { useLanguage } from '../../state/language';
 import { useSession, useWallet } from '../../state/SessionProvider';
@@ -33,7 +34,16 @@ export function EnrollmentScreen({ navigation }: ScreenProps<'Enrollment' | 'Cha
   const language = useLanguage();
   const { signIn, signOut } = useSession();
   const { session } = useWallet();
-  const [form, setForm] = useState(BLANK);
+  // A holder who changes employer keeps their phone and residence, which only the operator can change.
+  const holder = use(EssentialsContext)?.user;
+  const [form, setForm] = useState({
+    ...BLANK,
+    ...(holder && {
+      residenceCountry: holder.residenceCountry,
+      residenceState: holder.residenceState ?? '',
+      phone: holder.phone,
+    }),
+  });
   const [submitted, setSubmitted] = useState(false);
   const { run, busy, error, clearError } = useWrite('POST /enroll', () =>
     session.enrolled ? navigation.goBack() : signIn({ ...session, enrolled: true }),
@@ -82,7 +92,7 @@ export function EnrollmentScreen({ navigation }: ScreenProps<'Enrollment' | 'Cha
         </>
       }
     >
-      <AppText tone="muted">{t('enrollment.intro')}</AppText>
+      <AppText tone="muted">{t(holder ? 'enrollment.introAgain' : 'enrollment.intro')}</AppText>
       <TextField
         label={t('enrollment.employerCode')}
         hint={t('enrollment.employerCodeHint')}
@@ -111,23 +121,27 @@ export function EnrollmentScreen({ navigation }: ScreenProps<'Enrollment' | 'Cha
           style={{ ...inputBox, ...inputBorder(problemWith('dob')) }}
         />
       </Field>
-      <ResidenceFields
-        country={form.residenceCountry}
-        state={form.residenceState}
-        stateError={problemWith('residenceState')}
-        onCountry={edit('residenceCountry')}
-        onState={edit('residenceState')}
-      />
-      <PhoneField
-        label={t('enrollment.phone')}
-        hint={t('enrollment.phoneHint')}
-        error={problemWith('phone')}
-        autoComplete="tel"
-        country={form.residenceCountry}
-        value={form.phone}
-        onChangeText={edit('phone')}
-      />
-      {!session.enrolled && <TextLink label={t('common.signOut')} onPress={() => void signOut()} />}
+      {!holder && (
+        <>
+          <ResidenceFields
+            country={form.residenceCountry}
+            state={form.residenceState}
+            stateError={problemWith('residenceState')}
+            onCountry={edit('residenceCountry')}
+            onState={edit('residenceState')}
+          />
+          <PhoneField
+            label={t('enrollment.phone')}
+            hint={t('enrollment.phoneHint')}
+            error={problemWith('phone')}
+            autoComplete="tel"
+            country={form.residenceCountry}
+            value={form.phone}
+            onChangeText={edit('phone')}
+          />
+          <TextLink label={t('common.signOut')} onPress={() => void signOut()} />
+        </>
+      )}
     </Screen>
   );
 }

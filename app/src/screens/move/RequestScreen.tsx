@@ -1,6 +1,63 @@
-import type { ReactNode } from 'react';
-import { NotOpenYet } from '../../components/NotOpenYet';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { WriteSheet } from '../../components/ConfirmSheets';
+import { MorePages } from '../../components/MorePages';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { TransferSummary } from '../../components/TransferSummary';
+import { usePages } from '../../hooks/usePages';
+import { useWrite } from '../../hooks/useWrite';
+import { RequestList } from '../requests/RequestList';
+import { ContinueButton, PersonFields } from './PersonFields';
+import { TransferGate } from './TransferGate';
+import { usePersonForm } from './usePersonForm';
+
+const REQUEST_DAYS = 14;
 
 export function RequestScreen(): ReactNode {
-  return <NotOpenYet />;
+  const { t } = useTranslation();
+  const form = usePersonForm();
+  const { review } = form;
+  const history = usePages('GET /requests', {});
+  const [sentTo, setSentTo] = useState<string>();
+  const ask = useWrite('POST /requests', ({ toName }) => {
+    setSentTo(toName);
+    form.reset();
+  });
+
+  return (
+    <TransferGate>
+      <Screen
+        refreshable
+        footer={
+          <>
+            {sentTo !== undefined && form.typed.to === '' && (
+              <Notice tone="positive" icon="check-circle" title={t('requests.sent', { name: sentTo })} />
+            )}
+            <ContinueButton form={form} />
+          </>
+        }
+      >
+        <PersonFields form={form} />
+        <RequestList title={t('requests.history')} requests={history.items ?? []} />
+        <MorePages pages={history} />
+        {review && (
+          <WriteSheet
+            open
+            onClose={form.closeReview}
+            title={t('requests.askTitle', { name: review.maskedName })}
+            subtitle={review.body.to}
+            write={ask}
+            confirm={{ label: t('requests.send'), onPress: () => ask.run({ body: review.body }) }}
+          >
+            <TransferSummary {...review.body} />
+            <AppText variant="meta" tone="muted">
+              {t('requests.askDetail', { days: REQUEST_DAYS })}
+            </AppText>
+          </WriteSheet>
+        )}
+      </Screen>
+    </TransferGate>
+  );
 }

@@ -1,6 +1,67 @@
 import type { ReactNode } from 'react';
-import { NotOpenYet } from '../../components/NotOpenYet';
+import { Available } from '../../components/Available';
+import { MoneySheet } from '../../components/ConfirmSheets';
+import { PaymentNotice } from '../../components/PaymentNotice';
+import { Screen } from '../../components/Screen';
+import { TransferSummary } from '../../components/TransferSummary';
+import { useAccounts, useBalanceMinor, useWording } from '../../hooks/resources';
+import { useMoneyAction } from '../../hooks/useMoneyAction';
+import { shortfallText } from '../../text/errorText';
+import type { ScreenProps } from '../routes';
+import { ContinueButton, PersonFields } from './PersonFields';
+import { TransferGate } from './TransferGate';
+import { usePersonForm } from './usePersonForm';
 
-export function SendScreen(): ReactNode {
-  return <NotOpenYet />;
+export function SendScreen({ navigation }: ScreenProps<'Send'>): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const form = usePersonForm();
+  const { review } = form;
+  const { currency } = form.typed;
+  const balances = useAccounts().data?.items.filter(({ kind }) => kind === 'main');
+  const balanceMinor = useBalanceMinor(currency);
+  const action = useMoneyAction('POST /transfers', {
+    open: review !== undefined,
+    onDone: ({ id }) => navigation.replace('Receipt', { id }),
+  });
+  const shortfall = action.locked
+    ? undefined
+    : shortfallText(wording, form.amountMinor, balanceMinor, currency);
+
+  return (
+    <TransferGate>
+      <Screen
+        footer={
+          <>
+            {!review && <PaymentNotice />}
+            <ContinueButton form={form} disabled={action.locked || shortfall !== undefined} />
+          </>
+        }
+      >
+        <PersonFields
+          form={form}
+          codes={balances?.map((balance) => balance.currency) ?? [currency]}
+          shortfall={shortfall}
+          locked={action.locked}
+        >
+          <Available minor={balanceMinor} currency={currency} />
+        </PersonFields>
+        {review && (
+          <MoneySheet
+            open
+            onClose={form.closeReview}
+            title={t('move.sendTo', { name: review.maskedName })}
+            subtitle={review.body.to}
+            action={action}
+            confirm={{
+              label: t('move.send'),
+              onPress: () => action.submit({ body: review.body }, review.body),
+            }}
+          >
+            <TransferSummary {...review.body} />
+          </MoneySheet>
+        )}
+      </Screen>
+    </TransferGate>
+  );
 }

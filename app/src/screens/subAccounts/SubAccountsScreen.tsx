@@ -1,6 +1,72 @@
-import type { ReactNode } from 'react';
-import { NotOpenYet } from '../../components/NotOpenYet';
+import { MAX_SUB_ACCOUNTS } from '@wallet/core/limits';
+import { type ReactNode, useState } from 'react';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card, EmptyNote } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Unloaded } from '../../components/Unloaded';
+import { useAccounts, useWording } from '../../hooks/resources';
+import { useOnline } from '../../state/connectivity';
+import type { ScreenProps } from '../routes';
+import { DetailsSheet } from './DetailsSheet';
+import { goalText } from './GoalProgress';
 
-export function SubAccountsScreen(): ReactNode {
-  return <NotOpenYet />;
+export function SubAccountsScreen({ navigation }: ScreenProps<'SubAccounts'>): ReactNode {
+  const wording = useWording();
+  const { t, money, currencyName } = wording;
+  const online = useOnline();
+  const { data, error, refetch } = useAccounts();
+  const [creating, setCreating] = useState(false);
+  const subAccounts = data?.items.filter(({ kind }) => kind === 'sub');
+  const full = (subAccounts?.length ?? 0) >= MAX_SUB_ACCOUNTS;
+
+  return (
+    <Screen
+      refreshable
+      footer={
+        <>
+          {full && (
+            <AppText variant="meta" tone="muted" align="center">
+              {t('errors.reasons.subAccounts')}
+            </AppText>
+          )}
+          <Button
+            label={t('subAccounts.create')}
+            disabled={!online || full}
+            onPress={() => setCreating(true)}
+          />
+        </>
+      }
+    >
+      {subAccounts ? (
+        <Card list>
+          {subAccounts.length === 0 && (
+            <EmptyNote icon="layers" title={t('subAccounts.none')} hint={t('subAccounts.noneHint')} />
+          )}
+          {subAccounts.map((account, index) => {
+            const balance = money(account.balanceMinor, account.currency);
+            return (
+              <Row
+                key={account.id}
+                first={index === 0}
+                icon={account.goalMinor ? 'target' : 'layers'}
+                title={account.name}
+                subtitle={goalText(wording, account) ?? currencyName(account.currency)}
+                spoken={balance}
+                onPress={() => navigation.navigate('SubAccount', { id: account.id })}
+              >
+                <AppText variant="strong" align="right" tabular>
+                  {balance}
+                </AppText>
+              </Row>
+            );
+          })}
+        </Card>
+      ) : (
+        <Unloaded error={error} onRetry={refetch} />
+      )}
+      <DetailsSheet open={creating} onClose={() => setCreating(false)} />
+    </Screen>
+  );
 }

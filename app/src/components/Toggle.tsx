@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
+import { colors, space } from '../theme';
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
+
+interface ToggleProps {
+  label: string;
+  hint: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** Props that only react-native-web has. `inert` keeps its checkbox from being a second control. */
+const WEB_SWITCH = Platform.select({
+  web: { inert: true, activeThumbColor: colors.text, style: { height: 24 } },
+});
+
+/** A setting that is on or off. The whole row is the control, and the platform's switch shows its state. */
+export function Toggle({ label, hint, value, onChange, disabled }: ToggleProps): ReactNode {
+  return (
+    <Tappable
+      role="switch"
+      label={label}
+      accessibilityHint={hint}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <View style={styles.words}>
+        <AppText variant="strong">{label}</AppText>
+        <AppText variant="meta" tone="muted">
+          {hint}
+        </AppText>
+      </View>
+      <View aria-hidden style={styles.switch}>
+        <Switch
+          value={value}
+          thumbColor={colors.text}
+          trackColor={{ false: colors.outline, true: colors.action }}
+          {...WEB_SWITCH}
+        />
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  switch: { pointerEvents: 'none' },
+});

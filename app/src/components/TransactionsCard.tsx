@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TransactionType } from '@wallet/core/contract';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRead } from '../hooks/useRead';
+import { TextLink } from './Button';
+import { Card, EmptyNote } from './Card';
+import { TransactionRow } from './TransactionRow';
+import { Unloaded } from './Unloaded';
+
+interface TransactionsCardProps {
+  title: string;
+  filter?: { accountId?: string; type?: TransactionType };
+  count?: number;
+  empty: ComponentProps<typeof EmptyNote>;
+}
+
+/** The latest transactions of one kind, with a link to all of them in Activity. */
+export function TransactionsCard({ title, filter, count = 10, empty }: TransactionsCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { data, error, refetch } = useRead('GET /transactions', { query: { ...filter, limit: count } });
+  if (!data) return <Unloaded error={error} onRetry={refetch} />;
+  const seeAll = <TextLink label={t('common.seeAll')} onPress={() => navigate('Activity', filter)} />;
+  return (
+    <Card list title={title} action={data.items.length > 0 && seeAll}>
+      {data.items.length === 0 && <EmptyNote {...empty} />}
+      {data.items.map((transaction) => (
+        <TransactionRow key={transaction.id} transaction={transaction} />
+      ))}
+    </Card>
+  );
+}

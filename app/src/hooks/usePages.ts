@@ -1,0 +1,65 @@
+import { type InfiniteData, useInfiniteQuery } from '@tanstack/react-query';
+import type { RouteInput, RouteReply } from '@wallet/core/contract';
+import { useEffect, useMemo, useState } from 'react';
+import { useWallet } from '../state/SessionProvider';
+
+const PAGE_SIZE = 30;
+
+type PagedRoute = 'GET /transactions' | 'GET /requests';
+
+export interface Pages<Item> {
+  /** Undefined until the first page is there. */
+  items: Item[] | undefined;
+  hasMore: boolean;
+  loadingMore: boolean;
+  loadMore: () => void;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+/** A list read by cursor. When rows arrive, every loaded page is read again from the top, so none is skipped or repeated. */
+export function usePages<Name extends PagedRoute>(
+  route: Name,
+  filter: RouteInput<Name>['query'],
+): Pages<RouteReply<Name>['items'][number]> {
+  const { api, queries } = useWallet();
+  const filterText = JSON.stringify(filter);
+  const queryKey = useMemo(() => [route, 'paged', filterText], [route, filterText]);
+  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey,
+    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam, signal }) =>
+      api.call(
+        route,
+        { query: { ...filter, limit: PAGE_SIZE, cursor: pageParam } } as RouteInput<Name>,
+        signal,
+      ),
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+  });
+  const loaded = data?.pages.length ?? 0;
+
+  // A next page and a refetch cancel each other, so the wish for a page is kept until the list is at rest.
+  const [wanted, setWanted] = useState({ queryKey, pages: 1 });
+  const loadingMore = hasNextPage && !error && wanted.queryKey === queryKey && wanted.pages > loaded;
+  useEffect(() => {
+    if (loadingMore && !isFetching) void fetchNextPage({ cancelRefetch: false });
+  }, [loadingMore, isFetching, fetchNextPage]);
+
+  // Only the first page outlives the screen, so a long scroll is not read again at every later visit.
+  useEffect(
+    () => () =>
+      void queries.setQueryData<InfiniteData<unknown>>(
+        queryKey,
+        (held) => held && { pages: held.pages.slice(0, 1), pageParams: held.pageParams.slice(0, 1) },
+        { updatedAt: 0 },
+      ),
+    [queries, queryKey],
+  );
+
+  const items = useMemo(
+    () => data?.pages.flatMap((page): RouteReply<Name>['items'][number][] => page.items),
+    [data],
+  );
+  const loadMore = (): void => setWanted({ queryKey, pages: loaded + 1 });
+  return { items, hasMore: hasNextPage, loadingMore, loadMore, error, refetch };
+}

@@ -1,0 +1,17 @@
+export const requests = {
+  askTitle: 'Request from {{name}}',
+  askDetail: 'They can pay or decline it for {{days}} days.',
+  send: 'Send request',
+  sent: 'Request sent to {{name}}',
+  open: 'Open requests',
+  history: 'Your requests',
+  received: '{{name}} asks you',
+  made: 'You asked {{name}}',
+  expires: 'Expires {{date}}',
+  pay: 'Pay',
+  payTitle: 'Pay {{name}}',
+  payAmount: 'Pay {{amount}}',
+  decline: 'Decline',
+  cancel: 'Cancel request',
+  status: { open: 'Open', paid: 'Paid', declined: 'Declined', cancelled: 'Cancelled', expired: 'Expired' },
+};

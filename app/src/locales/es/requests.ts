@@ -1,0 +1,23 @@
+export const requests = {
+  askTitle: 'Solicitar a {{name}}',
+  askDetail: 'Tiene {{days}} días para pagarla o rechazarla.',
+  send: 'Enviar solicitud',
+  sent: 'Solicitud enviada a {{name}}',
+  open: 'Solicitudes abiertas',
+  history: 'Tus solicitudes',
+  received: '{{name}} te pide',
+  made: 'Le pediste a {{name}}',
+  expires: 'Vence el {{date}}',
+  pay: 'Pagar',
+  payTitle: 'Pagar a {{name}}',
+  payAmount: 'Pagar {{amount}}',
+  decline: 'Rechazar',
+  cancel: 'Cancelar solicitud',
+  status: {
+    open: 'Abierta',
+    paid: 'Pagada',
+    declined: 'Rechazada',
+    cancelled: 'Cancelada',
+    expired: 'Vencida',
+  },
+};

@@ -1,0 +1,51 @@
+import type { Transaction } from '@wallet/core/contract';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { TransactionRow } from '../../components/TransactionRow';
+import { useWording } from '../../hooks/resources';
+import { dateTimeText, dayText } from '../../text/dates';
+import { summarize } from '../../text/transactionSummary';
+import { dotted } from '../../text/wording';
+import { colors, radius, space } from '../../theme';
+
+interface DayRowProps {
+  transaction: Transaction;
+  firstOfDay: boolean;
+  lastOfDay: boolean;
+}
+
+/** One slice of a day's card. Rows are drawn one by one, so that a long day is virtualized too. */
+export const DayRow = memo(function DayRow({ transaction, firstOfDay, lastOfDay }: DayRowProps): ReactNode {
+  const wording = useWording();
+  const { kind, title } = summarize(transaction, wording);
+  return (
+    <>
+      {firstOfDay && (
+        <AppText variant="label" tone="muted" role="heading" style={styles.day}>
+          {dayText(wording.t, transaction.createdAt)}
+        </AppText>
+      )}
+      <View style={[styles.slice, firstOfDay && styles.top, lastOfDay && styles.bottom]}>
+        <TransactionRow
+          transaction={transaction}
+          subtitle={dotted(kind !== title && kind, dateTimeText(wording.t, transaction.createdAt))}
+          first={firstOfDay}
+        />
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  day: { marginTop: space.md, marginBottom: space.sm },
+  slice: {
+    paddingHorizontal: space.card,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  top: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  bottom: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+});

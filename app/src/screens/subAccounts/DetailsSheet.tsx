@@ -1,0 +1,85 @@
+import type { Account } from '@wallet/core/contract';
+import { MAX_LENGTH } from '@wallet/core/limits';
+import { USD } from '@wallet/core/money';
+import { type ReactNode, useState } from 'react';
+import { AmountField } from '../../components/AmountField';
+import { WriteSheet } from '../../components/ConfirmSheets';
+import { CurrencyChips } from '../../components/CurrencyChips';
+import { Field } from '../../components/Field';
+import { TextField } from '../../components/TextField';
+import { useWording } from '../../hooks/resources';
+import { useTypedAmount } from '../../hooks/useTypedAmount';
+import { useWrite } from '../../hooks/useWrite';
+
+interface DetailsSheetProps {
+  /** The sub-account to change. Without one, a new one is made. */
+  account?: Account;
+  open: boolean;
+  onClose: () => void;
+}
+
+/** What was typed outlasts closing the sheet, until it is saved. */
+export function DetailsSheet({ account, open, onClose }: DetailsSheetProps): ReactNode {
+  const { t, amount } = useWording();
+  const [edits, setEdits] = useState<{ name?: string; goal?: string; currency?: string; tried?: boolean }>(
+    {},
+  );
+  const {
+    name = account?.name ?? '',
+    goal = account?.goalMinor ? amount(account.goalMinor, account.currency) : '',
+    currency = account?.currency ?? USD.code,
+  } = edits;
+  const edit = (change: typeof edits): void => setEdits((current) => ({ ...current, ...change }));
+  const { amountMinor, problem } = useTypedAmount(goal, currency);
+
+  function finish(): void {
+    onClose();
+    setEdits({});
+  }
+  const create = useWrite('POST /sub-accounts', finish);
+  const change = useWrite('PATCH /sub-accounts/{id}', finish);
+
+  function save(): void {
+    edit({ tried: true });
+    if (!name.trim() || problem) return;
+    const details = { name: name.trim(), goalMinor: amountMinor ?? null };
+    if (account) change.run({ params: { id: account.id }, body: details });
+    else create.run({ body: { ...details, currency } });
+  }
+
+  return (
+    <WriteSheet
+      open={open}
+      onClose={onClose}
+      title={t(account ? 'subAccounts.edit' : 'subAccounts.create')}
+      write={account ? change : create}
+      confirm={{ label: t(account ? 'common.save' : 'subAccounts.createConfirm'), onPress: save }}
+    >
+      <TextField
+        label={t('subAccounts.name')}
+        error={edits.tried && !name.trim() ? t('subAccounts.nameMissing') : undefined}
+        maxLength={MAX_LENGTH.accountName}
+        value={name}
+        onChangeText={(text) => edit({ name: text })}
+      />
+      {!account && (
+        <Field label={t('common.currency')}>
+          <CurrencyChips
+            label={t('common.currency')}
+            value={currency}
+            onChange={(code) => edit({ currency: code })}
+          />
+        </Field>
+      )}
+      <Field label={t('subAccounts.goal')}>
+        <AmountField
+          label={t('subAccounts.goal')}
+          currency={currency}
+          error={problem}
+          value={goal}
+          onChangeText={(text) => edit({ goal: text })}
+        />
+      </Field>
+    </WriteSheet>
+  );
+}

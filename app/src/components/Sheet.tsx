@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCovered } from '../state/AppLock';
 import { colors, COLUMN_WIDTH, radius, space } from '../theme';
 import { AppText } from './AppText';
 
@@ -21,7 +22,9 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ open, onClose, title, subtitle, header, footer, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
-  if (!open || !focused) return null;
+  // A native Modal would show above the app lock's cover.
+  const covered = useCovered();
+  if (!open || !focused || covered) return null;
   return (
     <Modal
       transparent

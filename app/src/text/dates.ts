@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
 
+const DAY_MS = 86_400_000;
+
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** `YYYY-MM-DD` on the phone's own calendar. */
@@ -13,13 +15,18 @@ export function noonOn(calendarDate: string): Date {
   return new Date(year, month - 1, day, 12);
 }
 
+/** Whole days from today on the phone's calendar; negative for a day that has passed. */
+export function daysFromToday(calendarDate: string): number {
+  return Math.round((noonOn(calendarDate).getTime() - noonOn(calendarDateOf(new Date())).getTime()) / DAY_MS);
+}
+
 /** `when` is an instant or a calendar date. */
 function momentOf(when: string): Date {
   return when.includes('T') ? new Date(when) : noonOn(when);
 }
 
 /** `18:02` */
-function timeText(instant: string): string {
+export function timeText(instant: string): string {
   const moment = new Date(instant);
   return `${twoDigits(moment.getHours())}:${twoDigits(moment.getMinutes())}`;
 }

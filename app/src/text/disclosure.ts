@@ -10,6 +10,7 @@ export type PaymentTerms = Pick<Quote, 'from' | 'to' | 'debitMinor' | 'creditMin
 export function disclosureLines(
   terms: PaymentTerms | undefined,
   { t, money }: Wording,
+  creditLabel: string = t('receipt.recipientGets'),
 ): { cost: Line[]; delivery: Line[] } {
   const exchange: Line[] = [
     { label: t('quote.rate'), value: terms?.clientRate && rateLine(terms.from, terms.to, terms.clientRate) },
@@ -30,7 +31,7 @@ export function disclosureLines(
     ],
     delivery: [
       ...(terms ? exchange.filter(({ value }) => value) : exchange),
-      { label: t('receipt.recipientGets'), value: terms && money(terms.creditMinor, terms.to), strong: true },
+      { label: creditLabel, value: terms && money(terms.creditMinor, terms.to), strong: true },
     ],
   };
 }

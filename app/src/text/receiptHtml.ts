@@ -2,11 +2,12 @@ import { paperColors } from '../theme';
 import type { Receipt } from './receipt';
 
 const STYLE = `
-  body { font: 14px/1.5 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${paperColors.ink}; margin: 40px; }
+  body { font: 13px/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${paperColors.ink}; margin: 32px; }
   h1 { font-size: 24px; margin: 24px 0 4px; }
+  h2 { font-size: 14px; margin: 0; }
   p { margin: 4px 0; }
-  table { width: 100%; border-collapse: collapse; margin: 24px 0; font-variant-numeric: tabular-nums; }
-  th, td { border-top: 1px solid ${paperColors.line}; padding: 8px 0; vertical-align: top; }
+  table { width: 100%; border-collapse: collapse; margin: 14px 0; font-variant-numeric: tabular-nums; }
+  th, td { border-top: 1px solid ${paperColors.line}; padding: 3px 0; vertical-align: top; }
   th { text-align: left; font-weight: 400; }
   td { text-align: right; overflow-wrap: anywhere; }
   th, header, small { color: ${paperColors.muted}; }`;
@@ -24,14 +25,16 @@ function table(rows: { label: string; value: string | undefined; strong?: boolea
 }
 
 export function receiptHtml(receipt: Receipt, title: string, language: string): string {
+  const { rights } = receipt;
   return [
     `<!doctype html><html lang="${escaped(language)}"><head><meta charset="utf-8">`,
     `<title>${escaped(title)}</title><style>${STYLE}</style></head><body>`,
     `<header>${escaped(title)}</header><h1>${escaped(receipt.headline)}</h1><p>${escaped(receipt.detail)}</p>`,
     `<p><b>${escaped(receipt.tags.map(({ label }) => label).join(' · '))}</b></p>`,
-    table(receipt.lines),
+    ...receipt.sections.map(table),
     table(receipt.steps.map(({ label, when }) => ({ label, value: when }))),
-    ...receipt.notes.map((note) => `<p><small>${escaped(note)}</small></p>`),
+    rights ? `<h2>${escaped(rights.title)}</h2>` : '',
+    ...(rights?.paragraphs ?? []).map((text) => `<p><small>${escaped(text)}</small></p>`),
     '</body></html>',
   ].join('');
 }

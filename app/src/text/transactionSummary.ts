@@ -1,6 +1,7 @@
 import type { Transaction, TransactionType } from '@wallet/core/contract';
 import type { Tone } from '../theme';
 import { BILL_ICONS, type IconName } from '../theme/icons';
+import { isCancelling } from './payouts';
 import type { Wording } from './wording';
 
 export interface StatusTag {
@@ -41,7 +42,9 @@ const STATUS_TONES = {
   reversed: 'muted',
 } as const;
 
-function statusTags({ status, failureReason, refund }: Transaction, { t }: Wording): StatusTag[] {
+function statusTags(transaction: Transaction, { t }: Wording): StatusTag[] {
+  const { status, failureReason, refund } = transaction;
+  if (isCancelling(transaction)) return [{ label: t('transaction.cancelling'), tone: 'warning' }];
   const own: StatusTag =
     failureReason === 'CANCELLED'
       ? { label: t('transaction.cancelled'), tone: 'muted' }
@@ -49,12 +52,19 @@ function statusTags({ status, failureReason, refund }: Transaction, { t }: Wordi
   return refund && status !== 'completed' ? [own, { label: t('transaction.refunded'), tone: 'link' }] : [own];
 }
 
+function kindOf({ type, debitAccountId, counterpartyId }: Transaction, { t }: Wording): string {
+  if (type === 'card' && !debitAccountId) return t('transaction.cardRefund');
+  if (type === 'internal')
+    return t(debitAccountId === counterpartyId ? 'transaction.movedOut' : 'transaction.movedIn');
+  return t(`transaction.type.${type}`);
+}
+
 export function summarize(transaction: Transaction, wording: Wording): TransactionSummary {
   const { t, money } = wording;
   const { type, status, currency, counterCurrency, counterpartyName, bill } = transaction;
   const incoming = !transaction.debitAccountId;
   const undone = status === 'failed' || status === 'reversed';
-  const kind = type === 'card' && incoming ? t('transaction.cardRefund') : t(`transaction.type.${type}`);
+  const kind = kindOf(transaction, wording);
   const total = money(BigInt(transaction.amountMinor) + BigInt(transaction.feeMinor), currency);
   const staysWithUser = type === 'fx' || type === 'internal';
 

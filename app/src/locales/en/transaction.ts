@@ -18,6 +18,9 @@ export const transaction = {
   refunded: 'Refunded',
   cancelled: 'Cancelled',
   cardRefund: 'Card refund',
+  movedIn: 'Moved in',
+  movedOut: 'Moved out',
+  cancelling: 'Cancelling',
   pair: '{{from}} to {{to}}',
   none: 'No transactions yet',
 };

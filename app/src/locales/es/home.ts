@@ -7,5 +7,11 @@ export const home = {
   convert: 'Convertir',
   payBill: 'Pagar',
   latest: 'Recientes',
+  alerts: {
+    failed: 'Tu pago a {{name}} no se realizó',
+    reversed: 'Tu pago a {{name}} fue devuelto',
+    dismiss: 'Entendido',
+    more: 'Más avisos sin ver: {{number}}',
+  },
   noneHint: 'Tu sueldo aparecerá aquí el día de pago.',
 };

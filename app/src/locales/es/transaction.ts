@@ -18,6 +18,9 @@ export const transaction = {
   refunded: 'Reembolsado',
   cancelled: 'Cancelado',
   cardRefund: 'Reembolso a tarjeta',
+  movedIn: 'Depósito',
+  movedOut: 'Retiro',
+  cancelling: 'Cancelando',
   pair: '{{from}} a {{to}}',
   none: 'Aún no hay movimientos',
 };

@@ -1,24 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Transaction } from '@wallet/core/contract';
 import type { ReactNode } from 'react';
-import { PillButton } from '../../components/Button';
+import { PillButton, TextLink } from '../../components/Button';
 import { Card, EmptyNote } from '../../components/Card';
-import { Row } from '../../components/Row';
+import { ErrorNotice } from '../../components/Notice';
+import { PaymentNotice } from '../../components/PaymentNotice';
 import { Screen } from '../../components/Screen';
+import { SkeletonRows } from '../../components/Skeleton';
 import { TransactionRow } from '../../components/TransactionRow';
 import { useWording } from '../../hooks/resources';
 import { useRead } from '../../hooks/useRead';
+import { useOnline } from '../../state/connectivity';
 import { dayText } from '../../text/dates';
 import { dotted } from '../../text/wording';
-import { BILL_ICONS } from '../../theme/icons';
-import { payeeDetail } from './billRules';
-import { Unloaded } from './Unloaded';
+import { PayeeRow } from './PayeeRow';
+import { SampleMark } from './SampleMark';
+
+const LATEST_PAYMENTS = 10;
+/** Each row asks the network again after every bill event, so a long list would use up the user's calls. */
+const ROWS_WITH_AMOUNT_DUE = 12;
 
 export function BillsScreen(): ReactNode {
   const { t, money } = useWording();
   const { navigate } = useNavigation();
-  const payees = useRead('GET /payees', {});
-  const payments = useRead('GET /transactions', { query: { type: 'bill' } });
+  const online = useOnline();
+  const saved = useRead('GET /payees', {});
+  const latest = useRead('GET /transactions', { query: { type: 'bill', limit: LATEST_PAYMENTS } });
+  const payees = saved.data?.items;
+  const payments = latest.data?.items;
 
   const paymentDetail = ({ counterAmountMinor, counterCurrency, createdAt }: Transaction): string =>
     dotted(
@@ -28,30 +37,38 @@ export function BillsScreen(): ReactNode {
 
   return (
     <Screen refreshable>
+      <PaymentNotice />
+      {(online || !payees || !payments) && (
+        <ErrorNotice
+          error={saved.error ?? latest.error}
+          onRetry={() => Promise.all([saved.refetch(), latest.refetch()])}
+        />
+      )}
       <Card
         list
         title={t('bills.payees')}
         action={<PillButton label={t('titles.Payee')} onPress={() => navigate('Payee')} />}
       >
-        <Unloaded read={payees} />
-        {payees.data?.items.length === 0 && (
+        {saved.isPending && <SkeletonRows />}
+        {payees?.length === 0 && (
           <EmptyNote icon="file-text" title={t('bills.noPayees')} hint={t('bills.noPayeesHint')} />
         )}
-        {payees.data?.items.map((payee) => (
-          <Row
-            key={payee.id}
-            chevron
-            icon={BILL_ICONS[payee.category]}
-            title={payee.biller.name}
-            subtitle={payeeDetail(t, payee)}
-            onPress={() => navigate('PayBill', { payeeId: payee.id })}
-          />
+        {payees?.map((payee, index) => (
+          <PayeeRow key={payee.id} payee={payee} looksUpDue={index < ROWS_WITH_AMOUNT_DUE} />
         ))}
       </Card>
-      <Card list title={t('bills.payments')}>
-        <Unloaded read={payments} />
-        {payments.data?.items.length === 0 && <EmptyNote icon="clock" title={t('bills.noPayments')} />}
-        {payments.data?.items.map((payment) => (
+      <Card
+        list
+        title={t('bills.payments')}
+        action={
+          payments?.[0] && (
+            <TextLink label={t('common.seeAll')} onPress={() => navigate('Activity', { type: 'bill' })} />
+          )
+        }
+      >
+        {latest.isPending && <SkeletonRows />}
+        {payments?.length === 0 && <EmptyNote icon="clock" title={t('bills.noPayments')} />}
+        {payments?.map((payment) => (
           <TransactionRow
             key={payment.id}
             badgeCompleted
@@ -60,6 +77,7 @@ export function BillsScreen(): ReactNode {
           />
         ))}
       </Card>
+      <SampleMark billers={payees?.map(({ biller }) => biller) ?? []} />
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { Sheet } from '../../components/Sheet';
 import { useWording } from '../../hooks/resources';
 import { useLiveQuote } from '../../hooks/useLiveQuote';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
+import { dateTimeText } from '../../text/dates';
 import { dotted } from '../../text/wording';
 import { payeeDetail } from './billRules';
 
@@ -47,7 +48,8 @@ export function ConfirmBillSheet({
   const live = useLiveQuote('POST /bills/quote', open && exchanges ? bill : undefined);
   const paidOn = exchanges ? live : undefined;
   const action = useMoneyAction('POST /bills/pay', { open, quote: paidOn, onDone: ({ id }) => onPaid(id) });
-  const repeated = hasCode(action.error, 'DUPLICATE_PAYMENT');
+  const earlier = hasCode(action.error, 'DUPLICATE_PAYMENT') ? action.error.details : undefined;
+  const repeated = earlier !== undefined;
 
   const { quote } = live;
   const price = exchanges
@@ -89,7 +91,7 @@ export function ConfirmBillSheet({
           {repeated && (
             <Notice
               title={t('errors.codes.DUPLICATE_PAYMENT')}
-              detail={t('bills.duplicateDetail')}
+              detail={earlier.at && t('bills.duplicateDetail', { when: dateTimeText(t, earlier.at) })}
               actions={[
                 { label: t('bills.payAgain'), disabled: action.disabled || !price, onPress: () => pay(true) },
               ]}

@@ -1,64 +1,55 @@
 import type { Account, Payee } from '@wallet/core/contract';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { AmountField } from '../../components/AmountField';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { PaymentNotice } from '../../components/PaymentNotice';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { useHeaderLink } from '../../components/useHeaderLink';
 import { useAccounts, useWording } from '../../hooks/resources';
-import { useTrackedPayment } from '../../hooks/useMoneyAction';
-import { useRead } from '../../hooks/useRead';
-import { useTypedAmount } from '../../hooks/useTypedAmount';
-import { useLanguage } from '../../state/language';
-import { countryName } from '../../text/places';
+import { useOnline } from '../../state/connectivity';
+import { delivered } from '../../text/payouts';
 import { dotted } from '../../text/wording';
-import { BILL_ICONS } from '../../theme/icons';
 import type { ScreenProps } from '../routes';
-import { payeeDetail, suggestedAccount } from './billRules';
+import { usePendingPayment } from './billReads';
 import { ConfirmBillSheet } from './ConfirmBillSheet';
+import { DueLine } from './DueLine';
+import { SampleMark } from './SampleMark';
 import { Unloaded } from './Unloaded';
+import { useBillForm } from './useBillForm';
+import { PayeeCard, WithPayee } from './WithPayee';
 
-interface BillFormProps {
-  payee: Payee;
-  accounts: Account[];
-  onPaid: (transactionId: string) => void;
-}
+type PayBillProps = ScreenProps<'PayBill'>;
 
-function BillForm({ payee, accounts, onPaid }: BillFormProps): ReactNode {
-  const { t, money, accountName } = useWording();
-  const language = useLanguage();
+function PayBillForm({
+  payee,
+  accounts,
+  navigation,
+  route,
+}: PayBillProps & { payee: Payee; accounts: Account[] }): ReactNode {
+  const { t, money, amount, accountName } = useWording();
+  const online = useOnline();
   const { biller } = payee;
-  const [text, setText] = useState('');
-  const [accountId, setAccountId] = useState<string>();
+  const form = useBillForm(payee, accounts, route.params);
+  const { account, amountMinor, due, error, locked } = form;
+  const pending = usePendingPayment(payee);
   const [reviewing, setReviewing] = useState(false);
-  const locked = useTrackedPayment() !== undefined;
-  const { amountMinor, problem } = useTypedAmount(text, biller.currency);
-  const account =
-    accounts.find(({ id }) => id === accountId) ?? suggestedAccount(accounts, biller, amountMinor);
-
-  function amountProblem(): string | undefined {
-    if (amountMinor === undefined || locked) return problem;
-    const inBillCurrency = (minor: number): string => money(minor, biller.currency);
-    if (amountMinor < biller.minMinor)
-      return t('errors.limits.minimum', { limit: inBillCurrency(biller.minMinor) });
-    if (amountMinor > biller.maxMinor)
-      return t('errors.limits.maximum', { limit: inBillCurrency(biller.maxMinor) });
-    if (account?.currency === biller.currency && amountMinor > account.balanceMinor)
-      return t('errors.shortBy', { short: inBillCurrency(amountMinor - account.balanceMinor) });
-    return undefined;
-  }
-  const error = amountProblem();
+  const exchanges = account?.currency !== biller.currency;
+  const ready = amountMinor !== undefined && error === undefined && !locked;
+  useHeaderLink({
+    label: t('bills.edit'),
+    disabled: locked,
+    onPress: () => navigation.navigate('Payee', { payeeId: payee.id }),
+  });
 
   function review(): void {
     Keyboard.dismiss();
-    // From here a change of balance must not switch the account under the user.
-    setAccountId(account?.id);
+    form.pin();
     setReviewing(true);
   }
 
@@ -67,50 +58,72 @@ function BillForm({ payee, accounts, onPaid }: BillFormProps): ReactNode {
       footer={
         <>
           {!reviewing && <PaymentNotice />}
-          <Button
-            label={t('bills.review')}
-            disabled={!amountMinor || error !== undefined || locked}
-            onPress={review}
-          />
+          <Button label={t('bills.review')} disabled={!ready || !online} onPress={review} />
         </>
       }
     >
-      <Card list>
-        <Row
-          first
-          icon={BILL_ICONS[payee.category]}
-          title={biller.name}
-          subtitle={dotted(countryName(payee.country, language), payeeDetail(t, payee))}
+      <PayeeCard payee={payee} />
+      {pending && !reviewing && (
+        <Notice
+          icon="clock"
+          title={t('bills.alreadyOnItsWay', {
+            amount: money(delivered(pending).amountMinor, biller.currency),
+          })}
+          actions={[
+            {
+              label: t('payment.viewReceipt'),
+              onPress: () => navigation.navigate('Receipt', { id: pending.id }),
+            },
+          ]}
         />
-      </Card>
+      )}
       <Card>
-        <Field label={t('receipt.amount')} hint={biller.partial ? undefined : t('bills.fullAmountOnly')}>
+        <Field
+          label={t('receipt.amount')}
+          hint={biller.partial || error ? undefined : t('bills.fullAmountOnly')}
+        >
           <AmountField
             label={t('receipt.amount')}
             currency={biller.currency}
-            value={text}
-            onChangeText={setText}
+            value={form.text}
+            onChangeText={form.setText}
             error={error}
             disabled={locked}
           />
-        </Field>
-      </Card>
-      <Card>
-        <Field label={t('bills.payFrom')}>
-          <Chips
-            label={t('bills.payFrom')}
-            choices={accounts.map((each) => ({ value: each.id, label: accountName(each) }))}
-            value={account?.id}
-            onChange={setAccountId}
-            disabled={locked}
+          <DueLine
+            due={due}
+            looking={form.lookingUpDue}
+            onUse={locked || amountMinor === due?.amountMinor ? undefined : () => form.setText(undefined)}
           />
         </Field>
-        {account && (
-          <AppText variant="meta" tone="muted">
-            {t('common.available', { amount: money(account.balanceMinor, account.currency) })}
-          </AppText>
-        )}
       </Card>
+      {account && (
+        <Card>
+          <Field
+            label={t('bills.payFrom')}
+            hint={
+              exchanges ? t('bills.willConvert', { from: account.currency, to: biller.currency }) : undefined
+            }
+          >
+            <Chips
+              label={t('bills.payFrom')}
+              choices={accounts.map((each) => ({ value: each.id, label: accountName(each) }))}
+              value={account.id}
+              onChange={form.setAccountId}
+              disabled={locked}
+            />
+            <AppText variant="meta" tone="muted">
+              {dotted(
+                t('common.available', { amount: money(account.balanceMinor, account.currency) }),
+                ready &&
+                  !exchanges &&
+                  t('bills.after', { amount: amount(account.balanceMinor - amountMinor, account.currency) }),
+              )}
+            </AppText>
+          </Field>
+        </Card>
+      )}
+      <SampleMark billers={[biller]} />
       {account && amountMinor !== undefined && (
         <ConfirmBillSheet
           open={reviewing}
@@ -118,34 +131,25 @@ function BillForm({ payee, accounts, onPaid }: BillFormProps): ReactNode {
           account={account}
           amountMinor={amountMinor}
           onClose={() => setReviewing(false)}
-          onPaid={onPaid}
+          onPaid={(id) => navigation.replace('Receipt', { id })}
         />
       )}
     </Screen>
   );
 }
 
-export function PayBillScreen({ navigation, route }: ScreenProps<'PayBill'>): ReactNode {
-  const { t } = useWording();
-  const payees = useRead('GET /payees', {});
+export function PayBillScreen(props: PayBillProps): ReactNode {
   const accounts = useAccounts();
-  const payee = payees.data?.items.find(({ id }) => id === route.params.payeeId);
-  if (payee && accounts.data) {
+  if (!accounts.data) {
     return (
-      <BillForm
-        payee={payee}
-        accounts={accounts.data.items}
-        onPaid={(id) => navigation.replace('Receipt', { id })}
-      />
+      <Screen>
+        <Unloaded read={accounts} />
+      </Screen>
     );
   }
   return (
-    <Screen>
-      {payees.data && !payee ? (
-        <Notice title={t('bills.payeeGone')} />
-      ) : (
-        <Unloaded read={payee ? accounts : payees} />
-      )}
-    </Screen>
+    <WithPayee id={props.route.params.payeeId}>
+      {(payee) => <PayBillForm key={payee.id} {...props} payee={payee} accounts={accounts.data.items} />}
+    </WithPayee>
   );
 }

@@ -12,6 +12,7 @@ import { useAccounts } from '../../hooks/resources';
 import { useRead } from '../../hooks/useRead';
 import { useOnline } from '../../state/connectivity';
 import { Balances } from './Balances';
+import { FailureAlerts } from './FailureAlerts';
 import { Overview } from './Overview';
 
 const LATEST_COUNT = 5;
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen refreshable>
       <PaymentNotice />
+      <FailureAlerts />
       {online && (
         <ErrorNotice
           error={accounts.error ?? latest.error}

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon, IconDisc } from '../../components/Icon';
-import { Lines } from '../../components/Lines';
+import { Divider, Lines } from '../../components/Lines';
 import type { Receipt } from '../../text/receipt';
 import { space } from '../../theme';
 
@@ -34,22 +34,33 @@ export function ReceiptBody({ receipt }: { receipt: Receipt }): ReactNode {
               <Icon name={icon} tone={tone} size={20} />
               <View style={styles.stepWords}>
                 <AppText variant="strong">{label}</AppText>
-                <AppText variant="meta" tone="muted">
-                  {when}
-                </AppText>
+                {when !== undefined && (
+                  <AppText variant="meta" tone="muted">
+                    {when}
+                  </AppText>
+                )}
               </View>
             </View>
           ))}
         </Card>
       )}
       <Card>
-        <Lines lines={receipt.lines} />
+        {receipt.sections.map((lines, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            <Lines lines={lines} />
+          </Fragment>
+        ))}
       </Card>
-      {receipt.notes.map((note) => (
-        <AppText key={note} variant="meta" tone="muted">
-          {note}
-        </AppText>
-      ))}
+      {receipt.rights && (
+        <Card title={receipt.rights.title}>
+          {receipt.rights.paragraphs.map((paragraph) => (
+            <AppText key={paragraph} selectable variant="meta" tone="muted">
+              {paragraph}
+            </AppText>
+          ))}
+        </Card>
+      )}
     </>
   );
 }

@@ -1,66 +1,74 @@
-import { type ReactNode, useEffectEvent, useLayoutEffect } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { Button, TextLink } from '../../components/Button';
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
+import { useHeaderLink } from '../../components/useHeaderLink';
 import { sharePdf } from '../../device/sharePdf';
-import { useAccounts, useConfig, useTransaction, useWording } from '../../hooks/resources';
+import { useTransaction } from '../../hooks/resources';
+import { useReceiptContext } from '../../hooks/useReceiptContext';
 import { useSubmit } from '../../hooks/useSubmit';
+import { useOnline } from '../../state/connectivity';
 import { useLanguage } from '../../state/language';
+import { isCancelling, isPayout } from '../../text/payouts';
 import { describeReceipt } from '../../text/receipt';
 import { receiptHtml } from '../../text/receiptHtml';
 import { dotted } from '../../text/wording';
-import { space } from '../../theme';
 import type { ScreenProps } from '../routes';
+import { CancelSheet } from './CancelSheet';
 import { ReceiptBody } from './ReceiptBody';
+import { useMarkSeen } from './useMarkSeen';
+import { useNextSteps } from './useNextSteps';
 
 export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): ReactNode {
-  const wording = useWording();
-  const { t } = wording;
+  const context = useReceiptContext();
+  const { t, config } = context;
   const language = useLanguage();
-  const config = useConfig();
-  const accounts = useAccounts().data?.items;
+  const online = useOnline();
   const { data: transaction, error, refetch } = useTransaction(route.params.id);
-  const receipt = transaction && describeReceipt(transaction, { ...wording, accounts, config });
+  const receipt = transaction && describeReceipt(transaction, context);
+  const payout = transaction && isPayout(transaction) ? transaction : undefined;
+  const [askingToCancel, setAskingToCancel] = useState(false);
+  const [firstStep, secondStep] = useNextSteps(transaction, navigation);
+  useMarkSeen(transaction);
 
   const share = useSubmit(async () => {
     const title = dotted(config.operator.name, `${t('titles.Receipt')} ${transaction?.reference}`);
     if (receipt) await sharePdf(receiptHtml(receipt, title, language), title);
   });
-  const onShare = useEffectEvent(share.run);
-  const canShare = receipt !== undefined && !share.busy;
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <View style={styles.headerLink}>
-          <TextLink label={t('receipt.share')} disabled={!canShare} onPress={() => onShare()} />
-        </View>
-      ),
-    });
-  }, [navigation, t, canShare]);
+  useHeaderLink({ label: t('receipt.share'), disabled: !receipt || share.busy, onPress: share.run });
 
   return (
     <Screen
-      refreshable={transaction?.status !== 'completed'}
-      footer={<Button variant="secondary" label={t('common.done')} onPress={navigation.goBack} />}
+      refreshable={payout !== undefined || transaction?.status !== 'completed'}
+      footer={
+        <>
+          {payout?.status === 'pending' && !isCancelling(payout) && (
+            <Button
+              variant="danger"
+              label={t('receipt.cancel.action')}
+              disabled={!online}
+              onPress={() => setAskingToCancel(true)}
+            />
+          )}
+          {firstStep && <Button {...firstStep} />}
+          <Button
+            variant="secondary"
+            {...(secondStep ?? { label: t('common.done'), onPress: navigation.goBack })}
+          />
+        </>
+      }
     >
       {share.error !== undefined && <Notice tone="negative" title={t('receipt.shareFailed')} />}
-      {receipt ? (
-        <ReceiptBody receipt={receipt} />
-      ) : error ? (
-        <ErrorNotice error={error} onRetry={refetch} />
-      ) : (
+      {online || !receipt ? <ErrorNotice error={error} onRetry={refetch} /> : null}
+      {receipt && <ReceiptBody receipt={receipt} />}
+      {!receipt && !error && (
         <Card list>
           <SkeletonRows />
         </Card>
       )}
+      {payout && askingToCancel && <CancelSheet payout={payout} onClose={() => setAskingToCancel(false)} />}
     </Screen>
   );
 }
-
-// A phone's own header brings its margins.
-const styles = StyleSheet.create({
-  headerLink: { marginRight: Platform.select({ web: space.gutter, default: 0 }) },
-});

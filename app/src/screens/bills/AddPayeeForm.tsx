@@ -1,0 +1,104 @@
+import type { BillCategory, Biller, Payee } from '@wallet/core/contract';
+import { cleanAccountNumber } from '@wallet/core/identifiers';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Chips } from '../../components/Chips';
+import { Field } from '../../components/Field';
+import { ErrorNotice } from '../../components/Notice';
+import { PickerField } from '../../components/PickerField';
+import { Screen } from '../../components/Screen';
+import { useUser } from '../../hooks/resources';
+import { useWrite } from '../../hooks/useWrite';
+import { useOnline } from '../../state/connectivity';
+import { useLanguage } from '../../state/language';
+import { countryName } from '../../text/places';
+import { space } from '../../theme';
+import { BILL_ICONS } from '../../theme/icons';
+import type { ScreenProps } from '../routes';
+import { AlreadySaved } from './AlreadySaved';
+import { PayeeFieldsCard } from './PayeeFieldsCard';
+import { SampleMark } from './SampleMark';
+import { useLeaveQuestion } from './useLeaveQuestion';
+import { usePayeeFields } from './usePayeeFields';
+
+const CATEGORIES = Object.keys(BILL_ICONS) as BillCategory[];
+
+export function AddPayeeForm({
+  billers,
+  navigation,
+  route,
+}: ScreenProps<'Payee'> & { billers: Biller[] }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const online = useOnline();
+  const { residenceCountry } = useUser();
+  const given = billers.find(({ id }) => id === route.params?.billerId);
+  const [country, setCountry] = useState(given?.country ?? residenceCountry);
+  const [category, setCategory] = useState(given?.category ?? 'gas');
+  const [billerId, setBillerId] = useState(given?.id);
+  const [twin, setTwin] = useState<Payee>();
+
+  const countries = [...new Set(billers.map((each) => each.country))];
+  const offered = billers.filter((each) => each.country === country && each.category === category);
+  const biller = offered.find(({ id }) => id === billerId);
+  const fields = usePayeeFields(biller);
+  const { sheet, leave } = useLeaveQuestion(fields.edited);
+  const goPay = ({ id }: Payee): void => leave(() => navigation.replace('PayBill', { payeeId: id }));
+  const save = useWrite('POST /payees', (payee) => (payee.alreadySaved ? setTwin(payee) : goPay(payee)));
+  const stillTwin =
+    twin?.billerId === biller?.id && twin?.accountNumber === cleanAccountNumber(fields.typed.number);
+
+  function submit(): void {
+    const account = fields.check();
+    if (biller && account) save.run({ body: { country, category, billerId: biller.id, ...account } });
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorNotice error={save.error} />
+          {twin && stillTwin && <AlreadySaved payee={twin} onOpen={() => goPay(twin)} />}
+          <Button
+            label={t('bills.savePayee')}
+            busy={save.busy}
+            disabled={!biller || !online || stillTwin}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Card style={styles.form}>
+        <PickerField
+          label={t('bills.country')}
+          choices={countries.map((value) => ({ value, label: countryName(value, language) }))}
+          value={country}
+          onChange={setCountry}
+        />
+        <Field label={t('bills.category')}>
+          <Chips
+            label={t('bills.category')}
+            choices={CATEGORIES.map((value) => ({ value, label: t(`bills.categories.${value}`) }))}
+            value={category}
+            onChange={setCategory}
+          />
+        </Field>
+        <PickerField
+          label={t('bills.biller')}
+          hint={offered.length === 0 ? t('bills.noBillers') : undefined}
+          choices={offered.map((each) => ({ value: each.id, label: each.name }))}
+          value={billerId}
+          onChange={setBillerId}
+        />
+      </Card>
+      {biller && <PayeeFieldsCard biller={biller} fields={fields} />}
+      <SampleMark billers={offered} />
+      {sheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: space.md } });

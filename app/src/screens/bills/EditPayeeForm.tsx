@@ -1,0 +1,89 @@
+import type { Payee } from '@wallet/core/contract';
+import { cleanAccountNumber } from '@wallet/core/identifiers';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasCode } from '../../api/errors';
+import { Button, TextLink } from '../../components/Button';
+import { ErrorNotice } from '../../components/Notice';
+import { QuestionSheet } from '../../components/QuestionSheet';
+import { Screen } from '../../components/Screen';
+import { useRead } from '../../hooks/useRead';
+import { useWrite } from '../../hooks/useWrite';
+import { useOnline } from '../../state/connectivity';
+import type { ScreenProps } from '../routes';
+import { AlreadySaved } from './AlreadySaved';
+import { payeeDetail } from './billRules';
+import { PayeeFieldsCard } from './PayeeFieldsCard';
+import { useLeaveQuestion } from './useLeaveQuestion';
+import { usePayeeFields } from './usePayeeFields';
+import { PayeeCard } from './WithPayee';
+
+export function EditPayeeForm({ payee, navigation }: ScreenProps<'Payee'> & { payee: Payee }): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const fields = usePayeeFields(payee.biller, payee);
+  const { sheet, leave } = useLeaveQuestion(fields.edited);
+  const [askingToRemove, setAskingToRemove] = useState(false);
+  const params = { id: payee.id };
+  const save = useWrite('PATCH /payees/{id}', () => leave(navigation.goBack));
+  const remove = useWrite('DELETE /payees/{id}', () =>
+    leave(() => navigation.popTo('Tabs', { screen: 'Bills' })),
+  );
+  const twinId = hasCode(save.error, 'DUPLICATE_PAYEE') ? save.error.details.existingId : undefined;
+  const twin = useRead('GET /payees', {}).data?.items.find(({ id }) => id === twinId);
+  const stillTwin = twin?.accountNumber === cleanAccountNumber(fields.typed.number);
+
+  function submit(): void {
+    const body = fields.check();
+    if (body) save.run({ params, body });
+  }
+
+  function openTwin({ id }: Payee): void {
+    leave(() => navigation.popTo('PayBill', { payeeId: id }));
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          {twin ? (
+            stillTwin && <AlreadySaved payee={twin} onOpen={() => openTwin(twin)} />
+          ) : (
+            <ErrorNotice error={save.error} />
+          )}
+          <Button
+            label={t('bills.savePayee')}
+            busy={save.busy}
+            disabled={!online || stillTwin}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <PayeeCard payee={payee} />
+      <PayeeFieldsCard biller={payee.biller} fields={fields} />
+      <TextLink
+        tone="negative"
+        label={t('bills.remove.action')}
+        disabled={!online}
+        onPress={() => setAskingToRemove(true)}
+      />
+      <QuestionSheet
+        open={askingToRemove}
+        title={t('bills.remove.title', { biller: payee.biller.name })}
+        subtitle={payeeDetail(t, payee)}
+        detail={t('bills.remove.detail')}
+        confirm={{
+          label: t('bills.remove.confirm'),
+          disabled: !online,
+          onPress: () => remove.run({ params }),
+        }}
+        keep={t('bills.remove.keep')}
+        busy={remove.busy}
+        error={remove.error}
+        onClose={() => setAskingToRemove(false)}
+      />
+      {sheet}
+    </Screen>
+  );
+}

@@ -28,6 +28,8 @@ export interface Resolution {
   /** What the operator has learnt from the network: `complete` that it was paid, `refund` that it was not. */
   outcome: 'complete' | 'refund';
   reason: string;
+  /** Writes whatever else must commit with the resolution. */
+  onResolved?: (books: Books, resolved: Resolved) => void;
 }
 
 /**
@@ -48,17 +50,16 @@ interface Standing {
   writtenOff: boolean;
 }
 
-const resolutions = defineTable<Resolution & { id: string; effect: Effect; resolvedAt: Date }>(
-  'payout_resolutions',
-  {
-    id: 'uuid',
-    payoutId: 'uuid',
-    outcome: 'text',
-    effect: 'text',
-    reason: 'text',
-    resolvedAt: 'timestamptz',
-  },
-);
+const resolutions = defineTable<
+  Omit<Resolution, 'onResolved'> & { id: string; effect: Effect; resolvedAt: Date }
+>('payout_resolutions', {
+  id: 'uuid',
+  payoutId: 'uuid',
+  outcome: 'text',
+  effect: 'text',
+  reason: 'text',
+  resolvedAt: 'timestamptz',
+});
 
 const closeConflicts = defineTable<{ payoutId: string; resolved: boolean }>('payout_conflicts', {
   payoutId: 'uuid',
@@ -147,17 +148,18 @@ export function defineResolvePayout(
         reason,
         resolvedAt: books.now,
       });
+      command.onResolved?.(books, { payoutId, effect });
       return { payoutId, effect };
     },
   });
 
-  return async ({ payoutId, outcome, reason }) => {
+  return async ({ payoutId, reason, ...rest }) => {
     if (!reason.trim()) throw Refusal.ofField('reason', 'Is needed');
     const [payout] = idField.safeParse(payoutId).success ? await payoutsById(context.db, [payoutId]) : [];
     if (!payout) throw new Refusal('NOT_FOUND', 'No bill or transfer to Mexico has that id.');
     await context.currencies.reload();
     return (
-      await resolve({ actorId: payout.userId, payoutId: payout.id, outcome, reason: reason.trim() })
+      await resolve({ ...rest, actorId: payout.userId, payoutId: payout.id, reason: reason.trim() })
     ).unwrap();
   };
 }

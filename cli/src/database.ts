@@ -1,40 +1,49 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
+import { movableClock } from '../../sandbox/src/standin/movableClock';
+import { Store } from '../../sandbox/src/standin/store';
+import type { Clock } from '../../server/src/clock';
 import type { Database } from '../../server/src/db/database';
 import { requireMigrated } from '../../server/src/db/migrate';
 import { createLog } from '../../server/src/log';
 import { dataDir, postgresUrl, readEnvironment } from './environment';
 
+type Work<Result> = (db: Database, clock: Clock) => Promise<Result>;
+
 const environment = z.object({ DATABASE_URL: postgresUrl.optional(), DATA_DIR: dataDir });
 
-async function openDatabase(): Promise<Database> {
-  const { DATABASE_URL, DATA_DIR } = readEnvironment(environment);
-  if (DATABASE_URL) {
-    const { openPostgres } = await import('../../server/src/db/postgres');
-    return openPostgres(DATABASE_URL, createLog('silent'));
-  }
-  const folder = path.resolve(DATA_DIR, 'database');
+async function openSandbox(sandboxFolder: string): Promise<[Database, Clock]> {
+  const folder = path.join(sandboxFolder, 'database');
   // A forgotten DATABASE_URL must not make an empty database, whose audit would pass.
   if (!existsSync(folder))
     throw new Error(
       `Set DATABASE_URL, or DATA_DIR to a sandbox's folder. There is no database in ${folder}.`,
     );
-  console.error(`DATABASE_URL is not set, so this works on the sandbox in ${path.dirname(folder)}.`);
-  const { openEmbedded } = await import('../../server/src/db/embedded');
-  return openEmbedded(folder);
+  console.error(`DATABASE_URL is not set, so this works on the sandbox in ${sandboxFolder}.`);
+  const db = await (await import('../../server/src/db/embedded')).openEmbedded(folder);
+  const standInState = new Store(sandboxFolder);
+  standInState.close();
+  return [db, movableClock(standInState)];
+}
+
+async function open(): Promise<[Database, Clock]> {
+  const { DATABASE_URL, DATA_DIR } = readEnvironment(environment);
+  if (!DATABASE_URL) return openSandbox(path.resolve(DATA_DIR));
+  const { openPostgres } = await import('../../server/src/db/postgres');
+  return [openPostgres(DATABASE_URL, createLog('silent')), { now: () => new Date() }];
 }
 
 /** Works on DATABASE_URL, or else on the embedded database of a sandbox that is not running. */
-export async function withAnyDatabase<Result>(work: (db: Database) => Promise<Result>): Promise<Result> {
-  const db = await openDatabase();
+export async function withAnyDatabase<Result>(work: Work<Result>): Promise<Result> {
+  const [db, clock] = await open();
   try {
-    return await work(db);
+    return await work(db, clock);
   } finally {
     await db.close();
   }
 }
 
-export function withDatabase<Result>(work: (db: Database) => Promise<Result>): Promise<Result> {
-  return withAnyDatabase((db) => requireMigrated(db).then(() => work(db)));
+export function withDatabase<Result>(work: Work<Result>): Promise<Result> {
+  return withAnyDatabase((db, clock) => requireMigrated(db).then(() => work(db, clock)));
 }

@@ -1,9 +1,16 @@
 import { z } from 'zod';
 
-export const port = z
-  .string()
-  .refine((text) => /^\d+$/.test(text) && Number(text) <= 65_535, 'must be a port, from 0 to 65535')
-  .transform(Number);
+export function wholeNumber(least: number, most: number): z.ZodType<number, string> {
+  return z
+    .string()
+    .refine(
+      (text) => /^\d+$/.test(text) && Number(text) >= least && Number(text) <= most,
+      `must be a whole number from ${least} to ${most}`,
+    )
+    .transform(Number);
+}
+
+export const port = wholeNumber(0, 65_535);
 
 export const postgresUrl = z.url({
   protocol: /^postgres(ql)?$/,
@@ -11,6 +18,8 @@ export const postgresUrl = z.url({
 });
 
 export const dataDir = z.string().default('.data');
+
+export const operatorSignature = { OPERATOR_NAME: z.string(), OPERATOR_CONTACT: z.string() };
 
 export function unlessMissing(problem: string): (issue: { input?: unknown }) => string {
   return ({ input }) => (input === undefined ? 'is missing' : problem);

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import manifest from '../../package.json';
+import { addOperatorCommands } from './operatorCommands';
 
 // Each command is loaded when it is run, so that help and small commands start quickly.
 const program = new Command('payroll-wallet')
@@ -36,6 +37,12 @@ program
   .command('audit')
   .description('Recompute the books from the postings. Exits with 2 on any difference.')
   .action(async () => (await import('./commands/books')).audit());
+
+addOperatorCommands(program);
+program.addHelpText(
+  'after',
+  '\nAll but sandbox and serve work on DATABASE_URL, or else on the stopped sandbox in DATA_DIR (.data).',
+);
 
 await program.parseAsync().catch((error: unknown) => {
   console.error(`error: ${error instanceof Error ? error.message : String(error)}`);

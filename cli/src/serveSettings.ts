@@ -7,7 +7,14 @@ import { SANDBOX_SECRETS } from '../../sandbox/src/standin/secrets';
 import { packagePath } from '../../server/src/packagePath';
 import type { NotifyingProviderAccess } from '../../server/src/providers/types';
 import { DEFAULT_RULES, type ServerSettings } from '../../server/src/settings';
-import { port, postgresUrl, readEnvironment, unlessMissing } from './environment';
+import {
+  operatorSignature,
+  port,
+  postgresUrl,
+  readEnvironment,
+  unlessMissing,
+  wholeNumber,
+} from './environment';
 
 export interface ServeSettings {
   server: ServerSettings;
@@ -51,16 +58,6 @@ const signingSecret = secret.refine(
   'must be whsec_ and at least 24 bytes in base64',
 );
 
-function wholeNumber(least: number, most: number): z.ZodType<number, string> {
-  return z
-    .string()
-    .refine(
-      (text) => /^\d+$/.test(text) && Number(text) >= least && Number(text) <= most,
-      `must be a whole number from ${least} to ${most}`,
-    )
-    .transform(Number);
-}
-
 function codes(what: string, isKnown: (code: string) => boolean): z.ZodType<string[], string> {
   return z
     .string()
@@ -86,8 +83,7 @@ const serveEnvironment = z.object({
   MAIL_FROM: z
     .string()
     .refine((text) => readEmail(text.replace(/^.*<(.*)>$/, '$1')), 'must be an address, or Name <address>'),
-  OPERATOR_NAME: z.string(),
-  OPERATOR_CONTACT: z.string(),
+  ...operatorSignature,
   RATES_URL: providerUrl,
   RATES_API_KEY: apiKey,
   BILLERS_URL: providerUrl,

@@ -2,6 +2,7 @@ import { USD } from '@wallet/core/money';
 import type { Queryable } from '../../db/database';
 import { newId } from '../../db/ids';
 import { defineTable, indexBy } from '../../db/table';
+import type { Books } from '../../ledger/books';
 import type { Command, Execute, MoneyPath } from '../../ledger/moneyPath';
 
 export interface EmployerRow {
@@ -60,6 +61,13 @@ export async function addAdministrator(
   return administrator;
 }
 
+export function postFunding(books: Books, employerId: string, amountMinor: bigint): void {
+  books.post([
+    { house: 'bank', currency: USD.code, amountMinor: -amountMinor },
+    { house: 'employer_funding', employerId, currency: USD.code, amountMinor },
+  ]);
+}
+
 export interface Funding extends Required<Command> {
   /** The employer. */
   actorId: string;
@@ -70,11 +78,6 @@ export interface Funding extends Required<Command> {
 export function defineFunding(money: MoneyPath): Execute<Funding, void> {
   return money.define({
     wallets: () => [],
-    decide({ actorId, amountMinor }: Funding, books) {
-      books.post([
-        { house: 'bank', currency: USD.code, amountMinor: -amountMinor },
-        { house: 'employer_funding', employerId: actorId, currency: USD.code, amountMinor },
-      ]);
-    },
+    decide: ({ actorId, amountMinor }: Funding, books) => postFunding(books, actorId, amountMinor),
   });
 }

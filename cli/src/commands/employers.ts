@@ -1,0 +1,90 @@
+import { email, text } from '@wallet/core/contract';
+import { MAX_LENGTH } from '@wallet/core/limits';
+import { moneyText, USD } from '@wallet/core/money';
+import { type AmountProblem, readTypedAmount } from '@wallet/core/typedAmount';
+import {
+  appointAdministrator,
+  dismissAdministrator,
+  listEmployers,
+  setContract,
+  signEmployer,
+} from '../../../server/src/features/operator/contracts';
+import { recordFunding, reverseFunding } from '../../../server/src/features/operator/funding';
+import { withDatabase } from '../database';
+import { type ChangeOptions, makeChange, printRecords, typed } from '../desk';
+
+type FundingOptions = ChangeOptions & { reference: string };
+
+const AMOUNT_PROBLEMS: Record<AmountProblem, string> = {
+  empty: 'Is needed',
+  notANumber: 'Must be US dollars, such as 25,000.00',
+  negative: 'Must be more than zero',
+  ambiguous: 'Could mean two amounts. Write it with cents, such as 25,000.00',
+  tooManyDecimals: 'Has more than two decimals',
+  tooLarge: 'Is too large',
+};
+
+const employerCode = text(MAX_LENGTH.employerCode)
+  .toUpperCase()
+  .regex(/^[A-Z\d][A-Z\d-]*$/, 'Must be letters, digits and dashes');
+const codeOf = (given: string): string => typed('code', employerCode, given);
+
+/** Compared without case or spaces, so that a second copying of it is still the same. */
+function referenceOf({ reference }: FundingOptions): string {
+  return typed('--reference', text(200), reference.replace(/\s/g, '').toUpperCase());
+}
+
+function dollarsOf(given: string): bigint {
+  // The reader drops any currency sign, and pesos or euros must not be booked as dollars.
+  if (!/^\s*(US)?\$?[^a-z$€£]*$/i.test(given)) throw new Error(`amount: ${AMOUNT_PROBLEMS.notANumber}`);
+  const amount = readTypedAmount(given, USD.decimals, '.');
+  if ('problem' in amount) throw new Error(`amount: ${AMOUNT_PROBLEMS[amount.problem]}`);
+  if (amount.amountMinor === 0n) throw new Error(`amount: ${AMOUNT_PROBLEMS.negative}`);
+  return amount.amountMinor;
+}
+
+export async function list(): Promise<void> {
+  const records = (await withDatabase(listEmployers)).map((employer) => ({
+    Employer: `${employer.code} (${employer.name})`,
+    Contract: employer.contractActive ? 'active' : 'ended',
+    Funding: moneyText(employer.fundingMinor, USD),
+    Administrators: employer.administrators.join(', ') || 'none',
+  }));
+  printRecords(records, 'No employers yet. Add one with `payroll-wallet employer add`.');
+}
+
+export function add(
+  code: string,
+  name: string,
+  options: ChangeOptions & { admin?: string[] },
+): Promise<void> {
+  const emails = typed('--admin', email.array(), options.admin ?? []);
+  return makeChange(options, (desk) =>
+    signEmployer(desk, codeOf(code), typed('name', text(120), name), emails),
+  );
+}
+
+export function addAdmin(code: string, address: string, options: ChangeOptions): Promise<void> {
+  return makeChange(options, (desk) =>
+    appointAdministrator(desk, codeOf(code), typed('email', email, address)),
+  );
+}
+
+export function removeAdmin(code: string, address: string, options: ChangeOptions): Promise<void> {
+  return makeChange(options, (desk) =>
+    dismissAdministrator(desk, codeOf(code), typed('email', email, address)),
+  );
+}
+
+export function fund(code: string, amount: string, options: FundingOptions): Promise<void> {
+  const amountMinor = dollarsOf(amount);
+  return makeChange(options, (desk) => recordFunding(desk, codeOf(code), referenceOf(options), amountMinor));
+}
+
+export function unfund(code: string, options: FundingOptions): Promise<void> {
+  return makeChange(options, (desk) => reverseFunding(desk, codeOf(code), referenceOf(options)));
+}
+
+export function contract(code: string, active: boolean, options: ChangeOptions): Promise<void> {
+  return makeChange(options, (desk) => setContract(desk, codeOf(code), active));
+}

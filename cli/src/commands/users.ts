@@ -1,0 +1,66 @@
+import { email, type KycStatus, regionCode } from '@wallet/core/contract';
+import {
+  changeEmail,
+  changeKycStatus,
+  changePhone,
+  changeResidence,
+  closeCard,
+  describeHolder,
+  endSessions,
+  residenceText,
+} from '../../../server/src/features/operator/holders';
+import { withDatabase } from '../database';
+import { type ChangeOptions, makeChange, printRecords, typed } from '../desk';
+
+export async function show(who: string): Promise<void> {
+  const holder = await withDatabase((db, clock) => describeHolder(db, who, clock.now()));
+  printRecords([
+    {
+      Id: holder.id,
+      Name: holder.name ?? '',
+      'E-mail': holder.email,
+      Phone: holder.phone,
+      Residence: residenceText(holder),
+      KYC: holder.kycStatus,
+      Employee: `${holder.employeeId} at ${holder.employerCode}`,
+      Card: holder.card,
+      Sessions: String(holder.sessions),
+    },
+  ]);
+}
+
+export function setEmail(who: string, address: string, options: ChangeOptions): Promise<void> {
+  return makeChange(options, (desk) => changeEmail(desk, who, typed('email', email, address)));
+}
+
+export function setPhone(who: string, phone: string, options: ChangeOptions): Promise<void> {
+  return makeChange(options, (desk) => changePhone(desk, who, phone));
+}
+
+export function setResidence(
+  who: string,
+  country: string,
+  state: string | undefined,
+  options: ChangeOptions,
+): Promise<void> {
+  return makeChange(options, (desk) =>
+    changeResidence(
+      desk,
+      who,
+      typed('country', regionCode, country),
+      typed('state', regionCode.optional(), state),
+    ),
+  );
+}
+
+export function setKyc(who: string, status: KycStatus, options: ChangeOptions): Promise<void> {
+  return makeChange(options, (desk) => changeKycStatus(desk, who, status));
+}
+
+export function signOut(who: string, options: ChangeOptions): Promise<void> {
+  return makeChange(options, (desk) => endSessions(desk, who));
+}
+
+export function closeTheirCard(who: string, options: ChangeOptions): Promise<void> {
+  return makeChange(options, (desk) => closeCard(desk, who));
+}

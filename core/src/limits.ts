@@ -1,5 +1,9 @@
 export const MAX_SUB_ACCOUNTS = 10;
 export const MAX_PAYEES = 100;
+export const MAX_OPEN_REQUESTS = 50;
+export const REQUEST_LIFETIME_DAYS = 14;
+export const DAILY_CAP_USD_MINOR = { p2p: 2500_00, xborder: 2999_00 } as const;
+export const XBORDER_FEE_MINOR = 2_99;
 export const SIGN_IN_CODE_DIGITS = 8;
 export const SIGN_IN_CODE_MINUTES = 10;
 export const MAX_UPLOAD_BYTES = 50 * 1024 * 1024;

@@ -140,7 +140,8 @@ create table postings (
   account_id uuid,
   transaction_id uuid references transactions,
   house text check (house in (
-    'bank', 'employer_funding', 'exchange', 'spread', 'fees', 'in_flight', 'paid_out', 'card_holds', 'card_settled'
+    'bank', 'employer_funding', 'exchange', 'spread', 'fees', 'in_flight', 'paid_out', 'write_offs',
+    'card_holds', 'card_settled'
   )),
   employer_id uuid references employers,
   currency text not null,
@@ -272,13 +273,11 @@ create table outgoing_mail (
 
 -- Sending and requesting
 
--- What each user has sent on their latest day of sending, in USD.
+-- What each user has sent to other users on their latest day of sending, in USD.
 create table daily_usage (
-  user_id uuid not null references users,
-  cap text not null check (cap in ('p2p', 'xborder')),
+  user_id uuid primary key references users,
   day date not null,
-  used_minor bigint not null check (used_minor >= 0),
-  primary key (user_id, cap)
+  used_minor bigint not null check (used_minor >= 0)
 ) with (fillfactor = 70);
 
 create table money_requests (
@@ -313,9 +312,10 @@ create table cards (
   issuer_ref text not null unique
 );
 
--- One row for each purchase that the issuer asked about. Without a transaction, it was declined.
+-- One row for each purchase that the issuer named. Without a transaction, it was declined or voided unseen.
 create table card_purchases (
   reference text primary key,
+  user_id uuid references users,
   transaction_id uuid references transactions,
   decline_reason text,
   hold_ends_at timestamptz

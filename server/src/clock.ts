@@ -10,3 +10,14 @@ export const DAY_MS = 24 * HOUR_MS;
 export function later(time: Date, milliseconds: number): Date {
   return new Date(time.getTime() + milliseconds);
 }
+
+const chicagoDate = new Intl.DateTimeFormat('en-CA', { timeZone: 'America/Chicago' });
+let lastAsked = { hour: NaN, day: '' };
+
+/** The calendar day in Chicago, as `YYYY-MM-DD`. */
+export function operatorDay(time: Date): string {
+  // Formatting is slow, and the day there changes only on the hour.
+  const hour = Math.floor(time.getTime() / HOUR_MS);
+  if (hour !== lastAsked.hour) lastAsked = { hour, day: chicagoDate.format(time) };
+  return lastAsked.day;
+}

@@ -73,3 +73,16 @@ export function found<Value>(value: Value | undefined | null): Value {
 export function ownedBy<Row extends { userId: string }>(userId: string, row: Row | undefined): Row {
   return found(row?.userId === userId ? row : undefined);
 }
+
+/** Holds a refusal back for the money path, so that a repeat of the key is answered first and the refusal is stored. */
+export function deferRefusal<Value>(work: Promise<Value>): Promise<Value | Refusal> {
+  return work.catch((error: unknown) => {
+    if (error instanceof Refusal) return error;
+    throw error;
+  });
+}
+
+export function unlessRefused<Value>(outcome: Value | Refusal): Value {
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}

@@ -104,6 +104,7 @@ export const transaction = z.object({
   midRate: field.rate.optional(),
   spreadMinor: field.minor.optional().describe('In the counter currency'),
   feeMinor: field.minor,
+  heldMinor: field.minor.optional().describe('What was first held for a purchase that settled for less'),
   note: z.string().optional(),
   counterpartyId: field.id.optional().describe('The other user, the employer, the payee or the recipient'),
   counterpartyName: z
@@ -220,6 +221,7 @@ export type Biller = z.infer<typeof biller>;
 export type Payee = z.infer<typeof payee>;
 export type AmountDue = z.infer<typeof amountDue>;
 export type MoneyRequest = z.infer<typeof moneyRequest>;
+export type XBorderRecipient = z.infer<typeof xborderRecipient>;
 
 /** What the server sends over Socket.IO, to the owner alone. */
 export interface WalletEvents {

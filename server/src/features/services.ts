@@ -9,6 +9,8 @@ import { SignIn } from './auth/signIn';
 import { billRoutes } from './bills/billRoutes';
 import { copyCatalog } from './bills/catalog';
 import { payeeRoutes } from './bills/payeeRoutes';
+import { Purchases } from './cards/purchases';
+import { cardRoutes } from './cards/routes';
 import type { Context } from './context';
 import { enrollmentRoutes } from './enrollment/routes';
 import { LiveRates } from './fx/liveRates';
@@ -19,12 +21,18 @@ import type { Handlers } from './handler';
 import { PayoutLifecycle } from './payouts/lifecycle';
 import { createPayroll, type Payroll } from './payroll/payroll';
 import { payrollRoutes } from './payroll/routes';
+import { requestRoutes } from './requests/routes';
+import { Recipients } from './transfers/recipients';
+import { transferRoutes } from './transfers/routes';
+import { Transfers } from './transfers/transfers';
 import { userRoutes } from './users/routes';
+import { xborderRoutes } from './xborder/routes';
 
 export interface Services {
   context: Context;
-  handlers: Partial<Handlers>;
+  handlers: Handlers;
   payouts: PayoutLifecycle;
+  purchases: Purchases;
   payroll: Payroll;
   sessions: Sessions;
   signIn: SignIn;
@@ -42,6 +50,9 @@ export async function createServices(context: Context): Promise<Services> {
   const quoter = new Quoter(context, rates);
 
   const payouts = new PayoutLifecycle(context);
+  const recipients = new Recipients(context);
+  const transfers = new Transfers(context, rates);
+  const purchases = new Purchases(context);
   const payroll = createPayroll(context);
 
   const lastRates = await newestSnapshot(db);
@@ -67,7 +78,11 @@ export async function createServices(context: Context): Promise<Services> {
     ...fxRoutes(context, quoter, accounts),
     ...payeeRoutes(context),
     ...billRoutes(context, quoter, accounts, payouts),
+    ...transferRoutes(context, recipients, transfers),
+    ...requestRoutes(context, recipients, transfers),
+    ...xborderRoutes(context, quoter, accounts, payouts),
+    ...cardRoutes(context),
     ...payrollRoutes(payroll),
   };
-  return { context, handlers, sessions, signIn, payouts, payroll };
+  return { context, handlers, sessions, signIn, payouts, purchases, payroll };
 }

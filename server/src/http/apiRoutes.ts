@@ -27,7 +27,7 @@ async function identify(
   return caller;
 }
 
-function routeOf(name: RouteName, handlers: Partial<Handlers>, sessions: Sessions): RouteOptions {
+function routeOf(name: RouteName, handlers: Handlers, sessions: Sessions): RouteOptions {
   const spec: RouteSpec = routes[name];
   const handle = handlers[name] as (call: object) => Promise<unknown>;
   const [method, path = ''] = name.split(' ');
@@ -59,13 +59,13 @@ function routeOf(name: RouteName, handlers: Partial<Handlers>, sessions: Session
   };
 }
 
-/** Serves the routes of the contract that have a handler. */
+/** Serves every route of the contract. */
 export async function registerApi(
   app: FastifyInstance,
-  handlers: Partial<Handlers>,
+  handlers: Handlers,
   sessions: Sessions,
 ): Promise<void> {
-  const names = Object.keys(handlers) as RouteName[];
+  const names = Object.keys(routes) as RouteName[];
   const isUpload = (name: RouteName): boolean => 'upload' in routes[name];
   app.decorateRequest('caller', null);
 

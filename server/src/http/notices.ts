@@ -1,33 +1,42 @@
 import type { FastifyInstance } from 'fastify';
+import type { z } from 'zod';
 import type { Services } from '../features/services';
-import { HOOK_PATHS, payoutState } from '../providers/protocol';
+import { HOOK_PATHS, payoutState, purchaseEvent, purchaseQuestion } from '../providers/protocol';
 import { hasValidSignature } from '../providers/signatures';
+import type { NotifyingProviderAccess } from '../providers/types';
 import { Refusal } from '../refusal';
 import { checked } from './checkInput';
 
-/** Takes the payout networks' signed notices. A notice is acknowledged only once it is committed. */
+/** Takes the providers' signed calls. Each is answered only once what it did is committed. */
 export function notices(
   scope: FastifyInstance,
   { services }: { services: Services },
   done: () => void,
 ): void {
+  const { payouts, purchases } = services;
+  const { billers, partner, issuer } = services.context.settings.providers;
   const parseJson = scope.getDefaultJsonParser('error', 'error');
-  const { providers } = services.context.settings;
 
-  for (const network of ['billers', 'partner'] as const) {
+  function hook<Schema extends z.ZodType>(
+    path: string,
+    { signingSecret }: NotifyingProviderAccess,
+    schema: Schema,
+    take: (body: z.output<Schema>) => Promise<object | void>,
+  ): void {
     void scope.register((route, _options, registered) => {
       route.removeAllContentTypeParsers();
       route.addContentTypeParser('*', { parseAs: 'string' }, (request, text: string, parsed) => {
-        if (hasValidSignature(providers[network].signingSecret, text, request.headers))
-          void parseJson(request, text, parsed);
+        if (hasValidSignature(signingSecret, text, request.headers)) void parseJson(request, text, parsed);
         else parsed(new Refusal('UNAUTHORIZED', 'The signature is missing, wrong or stale.'));
       });
-      route.post(HOOK_PATHS[network], async (request) => {
-        await services.payouts.takeNotice(network, checked(payoutState, request.body, 'body'));
-        return {};
-      });
+      route.post(path, async (request) => (await take(checked(schema, request.body, 'body'))) ?? {});
       registered();
     });
   }
+
+  hook(HOOK_PATHS.billers, billers, payoutState, (report) => payouts.takeNotice('billers', report));
+  hook(HOOK_PATHS.partner, partner, payoutState, (report) => payouts.takeNotice('partner', report));
+  hook(HOOK_PATHS.purchaseQuestion, issuer, purchaseQuestion, (question) => purchases.answer(question));
+  hook(HOOK_PATHS.purchaseEvent, issuer, purchaseEvent, (event) => purchases.takeEvent(event));
   done();
 }

@@ -4,7 +4,7 @@ import { Scene } from '../testing/scene';
 
 const scene = new Scene('embedded');
 
-test('/openapi.json lists every route of the contract that the server serves, and no other', async () => {
+test('/openapi.json lists every route of the contract, and the server serves each', async () => {
   const { paths } = await (await fetch(`${scene.sandbox.url}/openapi.json`)).json();
   const listed = Object.keys(paths).flatMap((path) =>
     Object.keys(paths[path]).map((method) => `${method.toUpperCase()} ${path}`),
@@ -13,6 +13,6 @@ test('/openapi.json lists every route of the contract that the server serves, an
     const [method, path] = name.split(' ');
     return scene.sandbox.server.http.hasRoute({ method, url: path.replace(/\{(\w+)\}/g, ':$1') });
   });
-  expect(served).toContain('POST /fx/confirm');
+  expect(served).toEqual(Object.keys(routes));
   expect(listed.sort()).toEqual(served.sort());
 });

@@ -40,10 +40,9 @@ function operationOf(spec: RouteSpec): object {
   };
 }
 
-export function openApiDocument(served: string[]): object {
+export function openApiDocument(): object {
   const paths: Record<string, Record<string, object>> = {};
   for (const [name, spec] of Object.entries<RouteSpec>(routes)) {
-    if (!served.includes(name)) continue;
     const [method = '', path = ''] = name.split(' ');
     (paths[path] ??= {})[method.toLowerCase()] = operationOf(spec);
   }

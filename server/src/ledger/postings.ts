@@ -12,6 +12,7 @@ export type House =
   | 'fees'
   | 'in_flight'
   | 'paid_out'
+  | 'write_offs'
   | 'card_holds'
   | 'card_settled';
 

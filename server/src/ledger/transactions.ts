@@ -9,6 +9,7 @@ export type TransactionDetails = Partial<
     Transaction,
     | 'midRate'
     | 'spreadMinor'
+    | 'heldMinor'
     | 'counterpartyName'
     | 'bill'
     | 'recipientPhone'

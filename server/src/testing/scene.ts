@@ -60,8 +60,9 @@ export class Scene {
     route: RouteName,
     body: object,
     key: string = randomUUID(),
+    params?: Record<string, string>,
   ): Promise<Answer> {
-    const { method, url } = routeTarget(route, {});
+    const { method, url } = routeTarget(route, { params });
     const response = await fetch(this.sandbox.url + url, {
       method,
       headers: {

@@ -22,7 +22,7 @@ export interface Application extends Whereabouts {
 
 export type OfferedEntry = RosterEntryRow & { employerCode: string; employerName: string };
 
-function readWhereabouts(givenCountry: string, givenState: string | null | undefined): Whereabouts {
+export function readWhereabouts(givenCountry: string, givenState: string | null | undefined): Whereabouts {
   const { country, state } = canonicalResidence({ country: givenCountry, state: givenState ?? undefined });
   // An invented country would pass the gate, since it is on no list.
   if (!isKnownCountry(country)) throw Refusal.ofField('residenceCountry', 'Must be an ISO 3166 country code');

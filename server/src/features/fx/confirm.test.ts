@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { ENGINES } from '../../testing/engines';
+import { atOnce, tally } from '../../testing/races';
 import { Scene } from '../../testing/scene';
-
-const atOnce = (times, call) => Promise.all(Array.from({ length: times }, call));
-const outcomesOf = (answers) => answers.map(({ outcome }) => outcome).sort();
 
 describe.each(ENGINES)('confirming a conversion on %s', (engine) => {
   const scene = new Scene(engine);
@@ -46,7 +44,7 @@ describe.each(ENGINES)('confirming a conversion on %s', (engine) => {
     const user = await userWith(5000_00);
     const quote = await scene.quote(user, 100_00);
     const answers = await atOnce(20, () => scene.confirm(user, quote));
-    expect(outcomesOf(answers)).toEqual(['OK', ...Array(19).fill('QUOTE_USED')]);
+    expect(tally(answers)).toEqual({ OK: 1, QUOTE_USED: 19 });
     expect(await user.balances()).toEqual({ USD: 4900_00, MXN: 1782_00 });
   });
 
@@ -54,7 +52,7 @@ describe.each(ENGINES)('confirming a conversion on %s', (engine) => {
     const user = await userWith(350_00);
     const quotes = await atOnce(20, () => scene.quote(user, 100_00));
     const answers = await Promise.all(quotes.map((quote) => scene.confirm(user, quote)));
-    expect(outcomesOf(answers)).toEqual([...Array(17).fill('INSUFFICIENT_FUNDS'), 'OK', 'OK', 'OK']);
+    expect(tally(answers)).toEqual({ OK: 3, INSUFFICIENT_FUNDS: 17 });
     expect(await user.balances()).toEqual({ USD: 50_00, MXN: 5346_00 });
   });
 

@@ -1,4 +1,5 @@
-import type { MoneyRequest } from '@wallet/core/contract';
+import type { CheckedInput, MoneyRequest } from '@wallet/core/contract';
+import { MAX_OPEN_REQUESTS } from '@wallet/core/limits';
 import type { Queryable } from '../../db/database';
 import { defineTable, indexBy } from '../../db/table';
 
@@ -17,7 +18,7 @@ export interface RequestRow {
   createdAt: Date;
 }
 
-const requests = defineTable<RequestRow>('money_requests', {
+export const requests = defineTable<RequestRow>('money_requests', {
   id: 'uuid',
   fromUserId: 'uuid',
   toUserId: 'uuid',
@@ -40,7 +41,7 @@ export async function requestsById(db: Queryable, ids: readonly string[]): Promi
 }
 
 /** Expiry is read from the clock, so no job has to run on time for it. */
-function statusAt(request: RequestRow, now: Date): MoneyRequest['status'] {
+export function statusAt(request: RequestRow, now: Date): MoneyRequest['status'] {
   return request.status === 'open' && now >= request.expiresAt ? 'expired' : request.status;
 }
 
@@ -54,4 +55,36 @@ export function toMoneyRequest(request: RequestRow, now: Date): MoneyRequest {
     expiresAt: request.expiresAt.toISOString(),
     createdAt: request.createdAt.toISOString(),
   };
+}
+
+const pageOfOneSide = (side: string): string => `(
+  select id, seq from money_requests
+  where ${side} = $1
+    and ($2::text is null or $2 = case when status = 'open' and expires_at <= $3 then 'expired' else status end)
+    and seq < coalesce((select seq from money_requests where id = $4), 9223372036854775807)
+  order by seq desc limit $5)`;
+
+/** Those made and those received, newest first, with one row more than `limit` if there is another page. */
+export function listRequests(
+  db: Queryable,
+  userId: string,
+  { status, cursor, limit }: CheckedInput<'GET /requests'>['query'],
+  now: Date,
+): Promise<RequestRow[]> {
+  return db.query(
+    `${requests.select} join (${pageOfOneSide('from_user_id')} union all ${pageOfOneSide('to_user_id')}) as page
+     using (id) order by page.seq desc limit $5`,
+    [userId, status ?? null, now, cursor ?? null, limit + 1],
+  );
+}
+
+/** The users among these who have as many open requests as one may have. */
+export async function usersAtRequestLimit(db: Queryable, userIds: string[], now: Date): Promise<Set<string>> {
+  const rows = await db.query<{ id: string }>(
+    `select from_user_id as id from money_requests
+     where from_user_id = any ($1::uuid[]) and status = 'open' and expires_at > $2
+     group by from_user_id having count(*) >= ${MAX_OPEN_REQUESTS}`,
+    [userIds, now],
+  );
+  return new Set(rows.map(({ id }) => id));
 }

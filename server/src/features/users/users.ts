@@ -1,7 +1,9 @@
 import type { KycStatus, Language, User } from '@wallet/core/contract';
 import { type GateRules, residenceAllowsTransfers } from '@wallet/core/gate';
+import { maskEmail, maskName } from '@wallet/core/identifiers';
 import type { Queryable } from '../../db/database';
 import { defineTable, indexBy } from '../../db/table';
+import { Refusal } from '../../refusal';
 
 export interface UserRow {
   id: string;
@@ -53,6 +55,15 @@ export async function usersById(db: Queryable, ids: readonly string[]): Promise<
 function mayTransfer(user: Holder, rules: GateRules): boolean {
   const residence = { country: user.residenceCountry, state: user.residenceState ?? undefined };
   return user.kycStatus === 'verified' && residenceAllowsTransfers(residence, rules);
+}
+
+export function requireOpenGate(user: Holder, rules: GateRules): void {
+  if (!mayTransfer(user, rules)) throw new Refusal('P2P_BLOCKED');
+}
+
+/** What other users may see of a person. */
+export function maskedNameOf({ name, email }: Pick<UserRow, 'name' | 'email'>): string {
+  return name ? maskName(name) : maskEmail(email);
 }
 
 export function toUser(user: Holder, employerName: string, rules: GateRules): User {

@@ -1,0 +1,165 @@
+import type { MoneyRequest } from '@wallet/core/contract';
+import { MAX_OPEN_REQUESTS, REQUEST_LIFETIME_DAYS } from '@wallet/core/limits';
+import { DAY_MS, later } from '../../clock';
+import { batchedLookup } from '../../db/batcher';
+import type { Queryable } from '../../db/database';
+import { newId } from '../../db/ids';
+import type { Books } from '../../ledger/books';
+import { deferRefusal, found, Refusal, unlessRefused } from '../../refusal';
+import type { Context } from '../context';
+import type { Call, HandlersUnder } from '../handler';
+import { pageOf } from '../paging';
+import { type Party, type Recipients } from '../transfers/recipients';
+import { requireMinimum } from '../transfers/sendingLimits';
+import type { Transfers } from '../transfers/transfers';
+import { maskedNameOf, requireOpenGate } from '../users/users';
+import {
+  listRequests,
+  type RequestRow,
+  requests,
+  requestsById,
+  statusAt,
+  toMoneyRequest,
+  usersAtRequestLimit,
+} from './requests';
+
+type Role = 'fromUserId' | 'toUserId';
+/** `seen` is the request as read before the lock, if it is the actor's to answer. */
+type Answering = Call<'POST /requests/{id}/pay'> & { seen: RequestRow | undefined };
+type Ending = Answering & { status: 'declined' | 'cancelled' };
+
+const saveAnswer = requests.update('id', ['status', 'transactionId']);
+
+function bothWallets({ actorId, seen }: Answering): string[] {
+  return seen ? [seen.fromUserId, seen.toUserId] : [actorId];
+}
+
+function loadRequests(tx: Queryable, commands: Answering[]): Promise<Map<string, RequestRow>> {
+  return requestsById(
+    tx,
+    commands.map(({ params }) => params.id),
+  );
+}
+
+function stillOpen({ seen }: Answering, latest: Map<string, RequestRow>, now: Date): RequestRow {
+  const request = found(seen && latest.get(seen.id));
+  if (statusAt(request, now) !== 'open') throw new Refusal('REQUEST_CLOSED');
+  return request;
+}
+
+/** Changes the loaded row too, since the other party's answer may be next in the same list. */
+function close(
+  books: Books,
+  request: RequestRow,
+  status: RequestRow['status'],
+  transactionId: string | null = null,
+): MoneyRequest {
+  books.write(saveAnswer, Object.assign(request, { status, transactionId }));
+  for (const userId of [request.fromUserId, request.toUserId])
+    books.announce([userId, 'request.updated', request.id]);
+  return toMoneyRequest(request, books.now);
+}
+
+export function requestRoutes(
+  { db, clock, money, currencies, settings }: Context,
+  recipients: Recipients,
+  transfers: Transfers,
+): HandlersUnder<'/requests'> {
+  const find = batchedLookup(
+    async (ids) => [...(await requestsById(db, ids)).values()],
+    ({ id }) => id,
+  );
+
+  async function answering(call: Call<'POST /requests/{id}/pay'>, role: Role): Promise<Answering> {
+    const request = await find(call.params.id);
+    return { ...call, seen: request?.[role] === call.actorId ? request : undefined };
+  }
+
+  const ask = money.define({
+    load: (tx, calls: (Call<'POST /requests'> & { payer: Party | Refusal })[]) =>
+      usersAtRequestLimit(
+        tx,
+        calls.map(({ actorId }) => actorId),
+        clock.now(),
+      ),
+    decide({ user, body, payer }, books, atLimit) {
+      const { id: toUserId, maskedName: toName } = unlessRefused(payer);
+      requireMinimum(body.amountMinor, currencies.get(body.currency));
+      if (atLimit.has(user.id)) {
+        throw new Refusal('LIMIT', `You can have up to ${MAX_OPEN_REQUESTS} open requests.`, {
+          reason: 'openRequests',
+        });
+      }
+      const request: RequestRow = {
+        id: newId(),
+        fromUserId: user.id,
+        toUserId,
+        fromName: maskedNameOf(user),
+        toName,
+        amountMinor: BigInt(body.amountMinor),
+        currency: body.currency,
+        note: body.note || null,
+        status: 'open',
+        transactionId: null,
+        expiresAt: later(books.now, REQUEST_LIFETIME_DAYS * DAY_MS),
+        createdAt: books.now,
+      };
+      books.write(requests.insert, request);
+      books.announce([toUserId, 'request.created', request.id]);
+      return toMoneyRequest(request, books.now);
+    },
+  });
+
+  const pay = money.define({
+    wallets: (command: Answering & { worthUsdMinor: bigint | Refusal | undefined }) => bothWallets(command),
+    load: (tx, commands) => Promise.all([loadRequests(tx, commands), transfers.loadUsage(tx, commands)]),
+    decide(command, books, [latest, usage]) {
+      const request = stillOpen(command, latest, books.now);
+      requireOpenGate(command.user, settings.gate);
+      const sent = transfers.post(books, usage, {
+        from: { id: request.toUserId, maskedName: request.toName },
+        to: { id: request.fromUserId, maskedName: request.fromName },
+        amountMinor: request.amountMinor,
+        currency: request.currency,
+        worthUsdMinor: found(unlessRefused(command.worthUsdMinor)),
+        note: request.note,
+        idempotencyKey: command.idempotency.key,
+      });
+      return close(books, request, 'paid', sent.id);
+    },
+  });
+
+  const end = money.define({
+    wallets: (command: Ending) => bothWallets(command),
+    load: (tx, commands: Ending[]) => loadRequests(tx, commands),
+    decide: (command, books, latest) => close(books, stillOpen(command, latest, books.now), command.status),
+  });
+
+  return {
+    'GET /requests': async ({ actorId, query }) => {
+      const now = clock.now();
+      const rows = await listRequests(db, actorId, query, now);
+      return pageOf(
+        rows.map((row) => toMoneyRequest(row, now)),
+        query.limit,
+      );
+    },
+
+    'POST /requests': async (call) =>
+      ask({ ...call, payer: await deferRefusal(recipients.find(call.user, call.body.to)) }),
+
+    'POST /requests/{id}/pay': async (call) => {
+      const command = await answering(call, 'toUserId');
+      const { seen } = command;
+      const worthUsdMinor =
+        seen && (await deferRefusal(transfers.worthInUsd(seen.amountMinor, seen.currency)));
+      return pay({ ...command, worthUsdMinor });
+    },
+
+    'POST /requests/{id}/decline': async (call) =>
+      end({ ...(await answering(call, 'toUserId')), status: 'declined' }),
+
+    'POST /requests/{id}/cancel': async (call) =>
+      end({ ...(await answering(call, 'fromUserId')), status: 'cancelled' }),
+  };
+}

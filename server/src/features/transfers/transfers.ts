@@ -1,0 +1,100 @@
+import { USD } from '@wallet/core/money';
+import { worthAtMid } from '@wallet/core/rates';
+import { operatorDay } from '../../clock';
+import type { Queryable } from '../../db/database';
+import { defineTable, indexBy } from '../../db/table';
+import type { Books } from '../../ledger/books';
+import type { TransactionRow } from '../../ledger/transactions';
+import type { Context } from '../context';
+import type { LiveRates } from '../fx/liveRates';
+import type { Party } from './recipients';
+import { requireWithinCap } from './sendingLimits';
+
+export interface Transfer {
+  from: Party;
+  to: Party;
+  amountMinor: bigint;
+  currency: string;
+  /** What it counts for toward the daily cap. */
+  worthUsdMinor: bigint;
+  note: string | null;
+  idempotencyKey: string;
+}
+
+interface UsageRow {
+  userId: string;
+  day: string;
+  usedMinor: bigint;
+}
+
+export type DailyUsage = Map<string, UsageRow>;
+
+const dailyUsage = defineTable<UsageRow>('daily_usage', { userId: 'uuid', day: 'date', usedMinor: 'bigint' });
+const saveUsage = dailyUsage.upsert(
+  'on conflict (user_id) do update set day = excluded.day, used_minor = excluded.used_minor',
+);
+
+/** Moves money between two users, for Send and for paying a request. */
+export class Transfers {
+  constructor(
+    private readonly context: Context,
+    private readonly rates: LiveRates,
+  ) {}
+
+  async worthInUsd(amountMinor: bigint, code: string): Promise<bigint> {
+    if (code === USD.code) return amountMinor;
+    const currency = this.context.currencies.get(code);
+    return worthAtMid(amountMinor, (await this.rates.current()).pair(currency, USD), 'up');
+  }
+
+  async loadUsage(tx: Queryable, senders: { actorId: string }[]): Promise<DailyUsage> {
+    const rows = await tx.query<UsageRow>(`${dailyUsage.select} where user_id = any ($1::uuid[])`, [
+      senders.map(({ actorId }) => actorId),
+    ]);
+    return indexBy(rows, ({ userId }) => userId);
+  }
+
+  /** Gives the sender's transaction. Both wallets must be locked. */
+  post(books: Books, usage: DailyUsage, transfer: Transfer): TransactionRow {
+    const { from, to, amountMinor, currency, worthUsdMinor, note } = transfer;
+    const today = operatorDay(books.now);
+    const latest = usage.get(from.id);
+    // A server whose clock is behind must not reopen a day that another has left.
+    const used = latest && latest.day >= today ? latest : { userId: from.id, day: today, usedMinor: 0n };
+    requireWithinCap('p2p', used.usedMinor, worthUsdMinor);
+
+    const [debited, credited] = [books.balanceIn(from.id, currency), books.balanceIn(to.id, currency)];
+    const sent = books.draft({
+      userId: from.id,
+      type: 'p2p_out',
+      debitAccountId: debited.id,
+      amountMinor,
+      currency,
+      note,
+      counterpartyId: to.id,
+      idempotencyKey: transfer.idempotencyKey,
+      details: { counterpartyName: to.maskedName },
+    });
+    const received = books.draft({
+      userId: to.id,
+      type: 'p2p_in',
+      creditAccountId: credited.id,
+      amountMinor,
+      currency,
+      note,
+      counterpartyId: from.id,
+      // The sender's key is their own.
+      idempotencyKey: sent.id,
+      details: { counterpartyName: from.maskedName },
+    });
+    books.post(
+      [
+        { account: debited, transactionId: sent.id, amountMinor: -amountMinor },
+        { account: credited, transactionId: received.id, amountMinor },
+      ],
+      [sent, received],
+    );
+    books.write(saveUsage, { ...used, usedMinor: used.usedMinor + worthUsdMinor });
+    return sent;
+  }
+}

@@ -16,6 +16,11 @@ interface Expected {
 
 export const EXPECTED = JSON.parse(sampleFile('expected.json').toString()) as Expected;
 
+/** Each employee's balance after `payroll-clean.csv`. */
+export const PAID_ONCE: Record<string, number> = Object.fromEntries(
+  EXPECTED.roster.map(({ employeeId, netPayMinor }) => [employeeId, netPayMinor]),
+);
+
 export const ROSTER_SAMPLES = [
   'roster-clean.csv',
   'roster-1904-dates.xlsx',
@@ -39,8 +44,11 @@ function sheetXml(rows: WorkbookCell[][]): string {
     .join('');
 }
 
-/** An .xlsx file with these sheets, each given as rows or as the XML of its rows. */
-export function workbook(sheets: Record<string, WorkbookCell[][] | string>): Buffer {
+/** An .xlsx file with these sheets, each given as rows or as the XML of its rows. `edit` changes each part's XML. */
+export function workbook(
+  sheets: Record<string, WorkbookCell[][] | string>,
+  edit = (xml: string): string => xml,
+): Buffer {
   const relations = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const entries = Object.entries(sheets);
   const list = (item: (name: string, index: number) => string): string =>
@@ -48,6 +56,7 @@ export function workbook(sheets: Record<string, WorkbookCell[][] | string>): Buf
   const parts = {
     'xl/workbook.xml': `<workbook xmlns:r="${relations}"><sheets>${list((name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="r${index}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${list((_, index) => `<Relationship Id="r${index}" Type="${relations}/worksheet" Target="worksheets/${index}.xml"/>`)}</Relationships>`,
+    'xl/styles.xml': '<styleSheet><numFmts></numFmts></styleSheet>',
     ...Object.fromEntries(
       entries.map(([, rows], index) => [
         `xl/worksheets/${index}.xml`,
@@ -55,6 +64,6 @@ export function workbook(sheets: Record<string, WorkbookCell[][] | string>): Buf
       ]),
     ),
   };
-  const files = Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)] as const);
+  const files = Object.entries(parts).map(([path, xml]) => [path, strToU8(edit(xml))] as const);
   return Buffer.from(zipSync(Object.fromEntries(files), { level: 1 }));
 }

@@ -13,7 +13,7 @@ export interface AmountStyle {
 export type AmountReading = { amountMinor: bigint } | { problem: string };
 
 const DOLLAR_SIGN = /US ?\$|\$ ?US\b|USD|\$|d[oó]ll?ar(?:e?s)?|dlls?\.?/gi;
-const OTHER_CURRENCY = /[€£¥]|(?:MX|CA?)\$|MXN|EUR|CAD|GBP|pesos|M\.N\./i;
+export const OTHER_CURRENCY = /[€£¥]|(?:MX|CA?)\$|MXN|EUR|CAD|GBP|pesos|M\.N\./i;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const NUMBER_WITH = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[, '’]\d{3})+)(?:\.(\d*))?(?:e([+-]?\d{1,2}))?$/i,
@@ -75,7 +75,6 @@ function wholeCents(digits: string, mark: DecimalSeparator): bigint | undefined 
 export function readAmount(cell: Cell, columnStyle: AmountStyle): AmountReading {
   const text = cellText(cell);
   const refuse = (cause: string): AmountReading => ({ problem: `The net pay ${quoted(text)} ${cause}.` });
-  if (!text) return { problem: 'The net pay is empty or a spreadsheet error. Enter 0 to pay nothing.' };
   if (OTHER_CURRENCY.test(text)) return refuse('is not in US dollars');
 
   const style: AmountStyle = typeof cell === 'object' ? { mark: '.', threeDecimals: true } : columnStyle;
@@ -90,6 +89,8 @@ export function readAmount(cell: Cell, columnStyle: AmountStyle): AmountReading 
   ) {
     return refuse('could be thousands or decimals. Write it with two decimals, or choose the decimal mark');
   }
+  // Files for banks pad with zeros and leave out the decimal mark.
+  if (/^0+[1-9]\d*$/.test(digits)) return refuse('could be dollars or cents. Write it with two decimals');
   const amountMinor = wholeCents(digits, mark);
   if (amountMinor === undefined) return refuse('has a fraction of a cent. Round it to two decimals');
   if (amountMinor > MAX_AMOUNT_MINOR) return refuse('is too large');

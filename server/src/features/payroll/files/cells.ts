@@ -1,5 +1,5 @@
 /** Text, or a workbook's number as it is stored: with a decimal point, whatever the sheet shows. */
-export type Cell = string | { stored: string };
+export type Cell = string | { stored: string; countsFrom1904?: true };
 
 export interface Sheet {
   /** Only a workbook's sheets have names. */
@@ -8,17 +8,21 @@ export interface Sheet {
   head: Cell[][];
   /** Every row from the first, blank ones included, a batch at a time. */
   batches(): AsyncIterable<Cell[][]>;
+  /** What a workbook shows, or hides, that its cells do not hold. */
+  looks?: { hasHiddenRows: boolean; numberFormats: string[] };
 }
 
 export const HEAD_ROWS = 100;
+
+/** Most cells: Latin words and figures with single spaces between them, which need no cleaning. */
+const PLAIN = /^[\w$(À-ÿ](?: ?[\w.,$@()/À-ÿ-])*$/;
 
 /** What a person sees in the cell, without the marks that keep a spreadsheet from changing or running it. */
 export function cellText(cell: Cell | undefined): string {
   if (typeof cell === 'object') return cell.stored;
   if (!cell) return '';
-  if (/^[\w$][\w.,$/-]*$/.test(cell)) return cell;
+  if (PLAIN.test(cell)) return cell;
   return cell
-
     .normalize('NFC')
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\p{Surrogate}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../clock';
 import { type Cell, cellText, plainWords, quoted } from './cells';
 import { visitInSlices } from './slices';
 
@@ -18,11 +19,11 @@ const MONTHS = [
   'december diciembre',
 ].map((names) => names.split(' '));
 
-const TIME_OF_DAY = /(?:T|,? )\d{1,2}:\d\d.*$/;
+const TIME_OR_ZONE = /(?:T|,? )\d{1,2}:\d\d.*$|(?<=\d)(?:Z|[+-]\d\d:\d\d)$/;
 const FILLER =
   /\b(?:del?|of|st|nd|rd|th|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?|lunes|martes|miercoles|jueves|viernes|sabado|domingo)\b/g;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
-const DAY_MS = 86_400_000;
+const MAC_EPOCH_MS = Date.UTC(1904, 0, 1);
 
 /** A date's three numbers. Where `ordered` is false, the month and the day may be the other way round. */
 interface DateParts {
@@ -32,17 +33,20 @@ interface DateParts {
   ordered: boolean;
 }
 
-function dateWords(text: string): string[] {
+function dateWords(cell: Cell): string[] {
+  const text = cellText(cell).replace(TIME_OR_ZONE, '');
+  const numeric = /^(\d+)[-/](\d+)[-/](\d+)$/.exec(text);
+  if (numeric) return numeric.slice(1);
+  const epochMs = typeof cell === 'object' && cell.countsFrom1904 ? MAC_EPOCH_MS : SPREADSHEET_EPOCH_MS;
   const serialDay = /^(\d{5})(?:[.,]\d+)?$/.exec(text)?.[1];
-  if (serialDay)
-    return new Date(SPREADSHEET_EPOCH_MS + Number(serialDay) * DAY_MS).toISOString().split(/[-T]/, 3);
+  if (serialDay) return new Date(epochMs + Number(serialDay) * DAY_MS).toISOString().split(/[-T]/, 3);
   const packed = /^((?:19|20)\d\d)(0\d|1[0-2])(\d\d)$/.exec(text) ?? /^(\d\d?)(\d\d)(\d{4})$/.exec(text);
   if (packed) return packed.slice(1);
   return plainWords(text).replace(/\d+/g, ' $& ').replace(FILLER, '').trim().split(/ +/);
 }
 
 function dateParts(cell: Cell): DateParts | undefined {
-  const words = dateWords(cellText(cell).replace(TIME_OF_DAY, ''));
+  const words = dateWords(cell);
   if (words.length !== 3) return undefined;
   const monthName = words.find((word) => /^[a-z]{3,}$/.test(word));
   const numbers = words.filter((word) => word !== monthName);
@@ -65,8 +69,8 @@ export interface DateStyle {
   assumed: boolean;
 }
 
-/** The order that most of a column's dates can only be read in; month first where none says. */
-export async function dateStyleOf(cells: Cell[]): Promise<DateStyle> {
+/** The order that most of a column's dates can only be read in; else the one in its heading; else month first. */
+export async function dateStyleOf(cells: Cell[], heading = ''): Promise<DateStyle> {
   const votes = { monthFirst: 0, dayFirst: 0, either: 0 };
   await visitInSlices(cells, (cell) => {
     const parts = dateParts(cell);
@@ -74,6 +78,10 @@ export async function dateStyleOf(cells: Cell[]): Promise<DateStyle> {
     if (parts.month <= 12) votes[parts.day > 12 ? 'monthFirst' : 'either'] += 1;
     else if (parts.day <= 12) votes.dayFirst += 1;
   });
+  if (votes.dayFirst + votes.monthFirst === 0) {
+    if (/\bdd\W?mm\W?[ya]/i.test(heading)) votes.dayFirst += 1;
+    if (/\bmm\W?dd\W?[ya]/i.test(heading)) votes.monthFirst += 1;
+  }
   return {
     order: votes.dayFirst > votes.monthFirst ? 'dayFirst' : 'monthFirst',
     assumed: votes.either > 0 && votes.dayFirst + votes.monthFirst === 0,

@@ -38,7 +38,7 @@ export const ROLES: Record<FileKind, { value: Role; optional: Role[] }> = {
       'status',
     ],
   },
-  payroll: { value: 'netPay', optional: ['name', 'payDate', 'currency', 'status'] },
+  payroll: { value: 'netPay', optional: ['name', 'lastName', 'payDate', 'currency', 'status'] },
 };
 
 export function rolesOf(kind: FileKind): Role[] {
@@ -47,7 +47,7 @@ export function rolesOf(kind: FileKind): Role[] {
 
 /** Spanish words and abbreviations, as the English word that the headings below use. */
 const SAME_WORDS: Record<string, string> = {
-  employee: 'emp empl ee employees empleado empleada empleados trabajador colaborador',
+  employee: 'emp empl ee empleado empleada trabajador trab colaborador',
   number: 'no num nbr nr nro numero n',
   id: 'identifier identificador identificacion',
   code: 'codigo cod clave cve',
@@ -56,6 +56,7 @@ const SAME_WORDS: Record<string, string> = {
   pay: 'pago pagar paid pagado payment payable',
   amount: 'amt importe monto cantidad',
   date: 'fecha dt fec',
+  apellido: 'ap',
   birth: 'nacimiento nac',
   check: 'cheque chk',
   deposit: 'deposito depositar',
@@ -76,6 +77,7 @@ const FILLER =
 /** A heading's words in one order and one language: "Núm. de empleado" and "EmployeeNo" give the same key. */
 function headingKey(heading: string): string {
   const spaced = heading
+    .replace(/\((?:pay statements?|last\b[^)]*\bfirst\b[^)]*)\)/i, '')
     .replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')
     .replace(/#|\bn[º°]/gi, ' number ')
     .replace(/\be-mail/gi, 'email')
@@ -96,7 +98,8 @@ const HEADINGS: Record<Role, string[]> = {
   netPay: [
     `net pay, net, netpay, net amount, net pay amount, total net, total net pay, net wages, net salary, net earnings,
      net check, net check amount, take home, take home pay, take home amount, sueldo neto, salario neto,
-     neto a recibir, liquido a percibir, liquido a recibir, neto del recibo, percepcion neta, employee net pay`,
+     neto a recibir, liquido a percibir, liquido a recibir, neto del recibo, percepcion neta, employee net pay,
+     sum of net pay`,
     `check amount, deposit, deposit amount, direct deposit, direct deposit amount, net deposit, total a pagar,
      total a depositar`,
     'amount, pay amount',
@@ -119,13 +122,13 @@ const HEADINGS: Record<Role, string[]> = {
   ],
   secondLastName: ['apellido materno, segundo apellido, materno, second last name'],
   email: [
-    'personal email, personal email address, personal contact personal email',
-    'email, email address, employee email, primary email',
+    'personal email, personal email address, personal contact personal email, email primary home',
+    'email, email address, employee email, primary email, main email',
     'work email, work email address, work contact work email',
   ],
   phone: [
     'mobile, mobile phone, mobile number, mobile phone number, cellphone, personal mobile, personal contact personal mobile',
-    'phone, phone number, employee phone, primary phone, home phone',
+    'phone, phone number, employee phone, primary phone, main phone, home phone',
   ],
   state: [
     'home state, home address state, lived in state, primary address state territory code, estado de residencia',
@@ -136,7 +139,7 @@ const HEADINGS: Record<Role, string[]> = {
   currency: ['currency, currency code, pay currency, moneda, divisa'],
   status: [
     `status, employee status, employment status, position status, worker status, check status, pay status, estatus,
-     estatus empleado`,
+     estatus empleado, estado empleado`,
   ],
 };
 
@@ -152,10 +155,12 @@ const MEANINGS = new Map(
 export const BARE_AMOUNT_RANK = HEADINGS.netPay.length - 1;
 
 export function meaningOf(heading: string): { role: Role; rank: number } | undefined {
-  return MEANINGS.get(headingKey(heading));
+  // "Total a pagar" is net pay, but English reports use the same words for gross.
+  return /^total[\W_]*pa(?:y|id)\b/i.test(heading) ? undefined : MEANINGS.get(headingKey(heading));
 }
 
 const TO_DATE = /\b(?:[yqm] ?t ?d|(?:year|quarter|month) to date|acum|acumulados?|cumulative|annual|anual)\b/;
+const EARLIER = /\b(?:prior|previous|anterior)\b/;
 const GROSS = /\b(?:gross|brut[oa]|percepciones)\b/;
 const OTHER_CURRENCY = /\b(?:mxn|pesos|eur|euros|cad|gbp|cents|centavos)\b/;
 
@@ -163,6 +168,7 @@ const OTHER_CURRENCY = /\b(?:mxn|pesos|eur|euros|cad|gbp|cents|centavos)\b/;
 export function whyNotNetPay(heading: string): string | undefined {
   const words = plainWords(heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'));
   if (TO_DATE.test(words)) return 'a running total';
+  if (EARLIER.test(words)) return "an earlier period's pay";
   if (GROSS.test(words)) return 'gross pay';
   return OTHER_CURRENCY.test(words) || /[€£]/.test(heading) ? 'not in US dollars' : undefined;
 }
@@ -170,7 +176,11 @@ export function whyNotNetPay(heading: string): string | undefined {
 /** Whether a heading only says which period its columns cover. */
 export function isPeriodHeading(heading: string): boolean {
   const words = plainWords(heading);
-  return /^(?:current|this|actual|periodo)\b/.test(words) || TO_DATE.test(words);
+  return /^(?:current|this|actual|periodo)\b/.test(words) || TO_DATE.test(words) || EARLIER.test(words);
+}
+
+export function isToDateHeading(heading: string): boolean {
+  return TO_DATE.test(plainWords(heading));
 }
 
 /** Whether a heading belongs to a list of earnings or deductions, where an "Amount" is not net pay. */

@@ -14,6 +14,8 @@ import { unreadable } from './limits';
 
 const MAX_COLUMNS = 1000;
 const MAX_HEADING_LENGTH = 120;
+/** Columns that can only stop a payment. Of two that fit, reading one is safer than reading none. */
+const SAFEGUARDS: Role[] = ['currency', 'payDate'];
 
 export interface LayoutChoices {
   sheet?: string | undefined;
@@ -186,7 +188,11 @@ export function findLayout(
     const choice = choices.columns?.[role];
     const [match, rival] = header.matches.get(role) ?? [];
     if (choice) layout.columnOf[role] = chosenColumn(choice, layout.columns);
-    else if (choice === undefined && match !== undefined && rival === undefined)
+    else if (
+      choice === undefined &&
+      match !== undefined &&
+      (rival === undefined || SAFEGUARDS.includes(role))
+    )
       layout.columnOf[role] = match;
   }
   const rivalSheets = complete.flatMap((candidate) => candidate.sheet.name ?? []);

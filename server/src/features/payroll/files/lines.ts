@@ -1,5 +1,6 @@
 import { MAX_LENGTH } from '@wallet/core/limits';
 import { type Cell, cellText, plainWords, quoted, type Sheet } from './cells';
+import { looksLikeDate } from './dates';
 import { type FileKind, type Role, ROLES } from './headings';
 import type { Layout } from './layout';
 import { MAX_ROWS, tooLarge } from './limits';
@@ -21,27 +22,38 @@ export interface Line {
   texts: Partial<Record<Role, string>>;
   /** The words that mark it as a totals row. */
   totalsLabel?: string | undefined;
+  /** The words that mark its payment as void. */
+  voidMark?: string | undefined;
   /** Why its cells cannot be trusted. */
   fault?: string | undefined;
   /** Whether the fault also casts doubt on the rows after it, so that it counts even in a heading. */
   breaksTable?: boolean;
 }
 
+export function noteOn({ row, employeeId }: Line, message: string): RowNote {
+  return { row, employeeId: employeeId || undefined, message };
+}
+
+/** Is shown each row under the header that is not blank, with all of its cells. */
+export type RowWatcher = (cells: Cell[], row: number) => void;
+
 /** A spreadsheet's own limit, which a file of mostly blank rows can reach. */
 const MAX_ROWS_WITH_BLANKS = 1_048_576;
-const ID_WITH_DIGITS = /^(?=.*\d)(?!\d+\/\d+\/\d+$)(?:\w{1,3} )?[^\s:]+$/;
+const ID_WITH_DIGITS = /^(?!\d+\/\d+\/\d+$)(?:\w{1,3} )?(?=\S*\d)[^\s:]+$/;
 const ID_OF_LETTERS = /^\p{L}[^\s:]*$/u;
-const TOTALS_WORD = /\b(?:(?:sub ?)?total(?:s|es)?|^sum(?: of .*)?$|^sumas?)\b/;
+/** Sum and Suma are also people's names. */
+const TOTALS_WORD =
+  /\b(?:sub ?)?total(?:s|es)?\b|\bsummary$|^sum(?:as?)?(?:$| (?:of|del?|general|iguales)\b)/;
 const TOTALS_ONLY = /^(?:(?:grand|gran|sub|employee|company|report) ?)?total(?:s|es)?(?: general)?:?$/i;
 
 function readEmployeeId(cell: Cell | undefined): string {
   if (typeof cell === 'object' && /^\d(?:\.\d+)?e\+?\d+$/i.test(cell.stored)) {
     return Number.isSafeInteger(Number(cell.stored)) ? String(Number(cell.stored)) : cell.stored;
   }
-  // Tools that take IDs for numbers write 101 as 101.0.
+  // Tools that take IDs for numbers write 1101 as 1101.0 or 1,101.
   return cellText(cell)
     .normalize('NFKC')
-    .replace(/^(\d+)\.0+$/, '$1');
+    .replace(/^(\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.0+)?$/, (_, whole: string) => whole.replaceAll(',', ''));
 }
 
 function totalsLabelOf(cells: Cell[], { employeeId, texts }: Line): string | undefined {
@@ -53,6 +65,13 @@ function totalsLabelOf(cells: Cell[], { employeeId, texts }: Line): string | und
     return namesRow ? TOTALS_WORD.test(plainWords(text)) : TOTALS_ONLY.test(text);
   });
   return label && plainWords(cellText(label));
+}
+
+/** Systems put "Void" in a column of check types, in a memo, or as a heading over yes and no. */
+function voidMarkOf(cells: Cell[], voidColumn: number, name: string | undefined): string | undefined {
+  if (/^(?:y|yes|true|1|x|v)$/i.test(cellText(cells[voidColumn]))) return 'Void';
+  const mark = cells.find((cell) => typeof cell === 'string' && /^\W*void(?:ed)?\b/i.test(cell));
+  return cellText(mark) === name ? undefined : mark && cellText(mark);
 }
 
 function tableFault(cells: Cell[], idHeading: string): string | undefined {
@@ -76,7 +95,12 @@ function shiftFault(cells: Cell[], header: Cell[], valueColumn: number): string 
     : undefined;
 }
 
-async function collectLines(sheet: Sheet, layout: Layout, kind: FileKind): Promise<Line[]> {
+async function collectLines(
+  sheet: Sheet,
+  layout: Layout,
+  kind: FileKind,
+  watch?: RowWatcher,
+): Promise<Line[]> {
   const { employeeId: idColumn = 0, [ROLES[kind].value]: valueColumn = 0 } = layout.columnOf;
   const otherColumns = ROLES[kind].optional.flatMap((role) => {
     const column = layout.columnOf[role];
@@ -84,6 +108,7 @@ async function collectLines(sheet: Sheet, layout: Layout, kind: FileKind): Promi
   });
   const header = sheet.head[layout.headerRow - 1] ?? [];
   const idHeading = cellText(header[idColumn]);
+  const voidColumn = layout.columns.findIndex(({ heading }) => /^(?:is ?)?void/i.test(heading));
   const signature = (cells: Cell[]): string =>
     `${cellText(cells[idColumn])}\n${cellText(cells[valueColumn])}`;
   const repeatedOnEachPage = new Set(sheet.head.slice(0, layout.headerRow).map(signature));
@@ -95,6 +120,7 @@ async function collectLines(sheet: Sheet, layout: Layout, kind: FileKind): Promi
     for (const cells of batch) {
       row += 1;
       if (row <= layout.headerRow || !cells.some((cell) => cellText(cell))) continue;
+      watch?.(cells, row);
       const line: Line = {
         row,
         employeeId: readEmployeeId(cells[idColumn]),
@@ -106,6 +132,11 @@ async function collectLines(sheet: Sheet, layout: Layout, kind: FileKind): Promi
       const mayBeRepeat = !line.totalsLabel || line.employeeId === idHeading;
       if (mayBeRepeat && !ID_WITH_DIGITS.test(line.employeeId) && repeatedOnEachPage.has(signature(cells)))
         continue;
+      // A label can stand on the ruled line above its figures.
+      const above = lines.at(-1);
+      const isUnderRule = above?.row === row - 1 && /^[-=_]{2,}$/.test(cellText(above.value));
+      if (isUnderRule && !line.employeeId && !line.texts.name) line.totalsLabel ??= above.totalsLabel;
+      if (kind === 'payroll') line.voidMark = voidMarkOf(cells, voidColumn, line.texts.name);
       line.fault = tableFault(cells, idHeading);
       if (line.fault) line.breaksTable = true;
       else if (sheet.name === undefined) line.fault = shiftFault(cells, header, valueColumn);
@@ -136,8 +167,9 @@ export async function readLines(
   layout: Layout,
   kind: FileKind,
   isValue: (cell: Cell) => boolean,
+  watch?: RowWatcher,
 ): Promise<{ lines: Line[]; leftOut: RowNote[] }> {
-  const all = await collectLines(sheet, layout, kind);
+  const all = await collectLines(sheet, layout, kind, watch);
   const idsHaveDigits = all.some(({ employeeId }) => ID_WITH_DIGITS.test(employeeId));
 
   const lines: Line[] = [];
@@ -149,7 +181,9 @@ export async function readLines(
     const hasId =
       ID_WITH_DIGITS.test(line.employeeId) || (mayBeLetters && ID_OF_LETTERS.test(line.employeeId));
     const mayBeOwed = !line.employeeId && /\d/.test(cellText(line.value)) && Boolean(line.texts.name);
-    if (hasId || mayBeOwed || line.breaksTable || isValue(line.value)) {
+    // A page's footer puts its date and its number wherever they fall.
+    const isPageFooter = !cellText(line.value) && looksLikeDate(line.texts.name ?? '');
+    if ((hasId && !isPageFooter) || mayBeOwed || line.breaksTable || isValue(line.value)) {
       if (!line.totalsLabel) people += 1;
       line.fault ??= employeeIdFault(line.employeeId);
       lines.push(line);

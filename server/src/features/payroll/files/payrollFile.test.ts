@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
-import { workbook } from '../sampleFiles.testSupport';
+import { sampleFile, workbook } from '../sampleFiles.testSupport';
 import { type ReadingChoices, readPayrollFile } from './readFile';
 
 const read = (file: string | Buffer, choices?: ReadingChoices) =>
@@ -20,6 +20,12 @@ const problems = async (file: string | Buffer) =>
   (await read(file)).content?.problems.map(({ row, message }) => `${row}: ${message}`);
 const column = (...amounts: string[]) =>
   `ID\tNet Pay\n${amounts.map((amount, index) => `${index + 1}\t${amount}`).join('\n')}`;
+const ONE_DOLLAR = {
+  Pay: [
+    ['ID', 'Net'],
+    [101, 1],
+  ],
+};
 const BOTH = '101=91240 102=123456';
 
 describe('exports of payroll systems', () => {
@@ -39,6 +45,19 @@ describe('exports of payroll systems', () => {
         'CONTPAQ i,Lista de Raya\nCódigo,Empleado,*TOTAL* *PERCEPCIONES*,*NETO*\nDepartamento 1 Cocina\n101,A,1,912.40\nTotal Depto,,1,912.40\nDepartamento 2 Bar\n102,B,1,1234.56\n,,-----,-----\nTotal Depto,,1,1234.56\n,,=====,=====\nTotal Gral.,,2,2146.96',
       'Aspel NOI':
         'Clave;Nombre del trabajador;Neto acumulado;Neto a pagar\n101;A;9.000,00;912,40\n102;B;9.000,00;1.234,56',
+      'CONTPAQi, with labels on the ruled lines':
+        'Código,Empleado,*NETO*\n101,A,912.40\nTotal Depto,,-----\n,,912.40\n102,B,1234.56\nTotal Depto,,-----\n,,1234.56\nTotal Gral.,,2146.96',
+      'Aspel NOI, abbreviated': 'Cve. Trab.,Nombre,Neto pagado\n  101,A,912.40\n  102,B,1234.56',
+      'ADP custom reports': 'File Number (Pay Statements),Net Pay (Pay Statements)\n101,912.40\n102,1234.56',
+      'Paychex, by numbered department':
+        'ID,Employee Name,Net Pay\n100 Kitchen,,\n101,A,912.40\n,100 Kitchen TOTALS,912.40\n200 Bar,,\n102,B,1234.56\n,200 Bar TOTALS,1234.56\n2 Person(s),,',
+      UKG: 'Employee Name (Last Suffix, First MI)\tEmployee Number\tNet Amount\nA\t101\t912.4\nB\t102\t1234.56\n\tOverall - Summary\t2146.96\nJan 8, 2027\t1\t',
+      'a line for each earning':
+        'ID,Earning,Net Pay\n101,Regular,912.40\n101,Overtime,\n102,Tips,\n102,Regular,1234.56',
+      'the previous period beside this one':
+        ',Previous,,Current,\nID,Gross,Net,Gross,Net\n101,9,8,7,912.40\n102,9,8,7,1234.56',
+      'a pivot table': 'Employee ID,Sum of Net Pay\n101,912.40\n102,1234.56\n(blank),\nGrand Total,2146.96',
+      'people called Sum and Suma': 'ID,Name,Net\n101,"Sum, Li",912.40\n102,Suma Patel,1234.56',
       'periods above the headings':
         ',YTD,,Current,\nID,Gross,Net Pay,Gross,Net Pay\n101,9,8,7,912.40\n102,9,8,7,1234.56',
       'periods below the headings': 'ID,Net Pay,\n,YTD,Current\n101,5000,912.40\n102,6000,1234.56',
@@ -119,6 +138,7 @@ describe('amounts', () => {
     [['', '1'], /^2: .*empty/],
     [['MX$ 900.00'], /^2: .*not in US dollars/],
     [['900,00 €'], /^2: .*not in US dollars/],
+    [['0000091240'], /^2: .*dollars or cents/],
     [['1e30'], /^2: .*too large/],
     ...['-5.00', '5.00-', '($5.00)', '$(5.00)', '−5.00', '-$5.00', '5.00 CR'].map(
       (text): [string[], RegExp] => [[text], /^2: .*negative/],
@@ -154,6 +174,10 @@ describe('rows that must not be paid as they stand', () => {
     ['ID,Net\n101,1.00\nJSMITH,n/a', /^3: .*not an amount/],
     ['ID,Net\n1.23457E+11,1.00', /^2: .*shortened/],
     ['ID,Net,Moneda\n101,1.00,MXN', /^2: .*paid in USD/],
+    ['ID,Net,Currency,Pay Currency\n101,1.00,MXN,MXN', /^2: .*paid in USD/],
+    ['ID,Net,Check Type\n101,1.00,Regular\n102,1.00,Void', /^3: .*Void/],
+    ['ID,Net,Memo\n101,1.00,VOID: lost', /^2: .*VOID/],
+    ['ID,Net,Voided\n101,1.00,N\n102,1.00,Y', /^3: .*Void/],
     ['ID,Net,Status\n101,1.00,Voided', /^2: .*Voided/],
     ['ID,Net\n101,1.00\nSubtotal,1.00\n102,2.00\nTotal,2.00', /^5: .*disagrees by USD 1.00/],
     ['ID,Net\n101,1.00\nSubtotal,1.50\n102,2.00\nTotal,3.00', /^3: .*disagrees by USD 0.50/],
@@ -161,17 +185,46 @@ describe('rows that must not be paid as they stand', () => {
   ])('reports %j', async (file, message) => {
     expect(await problems(file)).toEqual([expect.stringMatching(message)]);
   });
+});
 
-  it('warns of other pay dates in the file', async () => {
-    const { content } = await read('ID,Net,Check Date\n101,1.00,12/24/2026\n101,1.00,1/8/27');
-    expect(content?.warnings).toEqual([expect.stringContaining('rows dated December 24, 2026, but')]);
+describe('files that may not be what they are taken for', () => {
+  const edited = (from: string, to: string) => workbook(ONE_DOLLAR, (xml) => xml.replace(from, to));
+
+  it.each([
+    ['rows dated December 24, 2026, but', 'ID,Net,Check Date\n101,1.00,12/24/2026\n101,1.00,1/8/27'],
+    ['rows dated January 1, 2027, but', 'Check date: 1/1/2027 - Payroll 1\nID,Net\n101,1.00'],
+    [
+      'rows dated January 15, 2027, but',
+      'Pay day,1/8/27\nID,Net\n101,1.00\nPay day,1/15/27\nID,Net\n101,2.00',
+    ],
+    [
+      '"Check Amount" differs from column B "Net Pay", first in row 3',
+      'ID,Net Pay,Check Amount\n1,1.00,0.00\n2,1.00,1.50',
+    ],
+    ['"Direct Deposit" differs', 'ID,Net Pay,Direct Deposit\n101,0.00,912.40'],
+    ['The title says "Year to Date Summary"', 'Year to Date Summary\nID,Net\n101,1.00'],
+    ['hidden or filtered out', edited('<row r="2"', '<row r="2" hidden="1"')],
+    ['another currency', edited('<numFmts>', '<numFmts><numFmt numFmtId="164" formatCode="[$MXN] 0.00"/>')],
+  ])('warns: %s', async (warning, file) => {
+    expect((await read(file)).content?.warnings).toEqual([expect.stringContaining(warning)]);
   });
+
+  it.each(['payroll-register.csv', 'payroll-zeros-dropped-floats.xlsx'])(
+    'has no warning for %s',
+    async (name) => {
+      expect((await read(sampleFile(name))).content?.warnings).toEqual([]);
+    },
+  );
 });
 
 describe('choosing columns', () => {
   it.each([
     ['ID,Net Pay,Net Amount\n101,1,2', /B "Net Pay" and C "Net Amount" could each be/],
     ['Associate ID,File Number,Net\nG3X,101,2', /could each be the employee ID/],
+    ['ID,Total Pay\n101,1', /no net pay column/],
+    ['ID,Total Paid\n101,1', /no net pay column/],
+    ['ID,Previous Net Pay\n101,1', /no net pay column/],
+    ['Department,Number of Employees,Net Pay\nBar,101,1', /no employee ID column/],
     ['ID,Net Pay YTD\n101,1', /no net pay column/],
     ['ID,Net Pay (MXN)\n101,1', /no net pay column/],
     ['ID,Earnings Code,Hours,Amount\n101,REG,40,800', /no net pay column/],
@@ -192,6 +245,16 @@ describe('choosing columns', () => {
   it('never pays a gross column, even if chosen', async () => {
     const { layout } = await read('ID,GrossPay\n101,1', { columns: { netPay: 'B' } });
     expect(layout.question).toContain('is gross pay');
+  });
+
+  it('passes over a sheet that is only a chart', async () => {
+    const withChart = (xml: string) =>
+      xml.replace('</sheets>', '<sheet name="Chart" sheetId="9" r:id="c"/></sheets>');
+    expect(await paid(workbook(ONE_DOLLAR, withChart))).toBe('101=100');
+  });
+
+  it('reads an ID that was formatted with thousands', async () => {
+    expect(await paid('ID,Net\n"1,101",1.00')).toBe('1101=100');
   });
 
   it('passes over a sheet of notes, and asks when two sheets fit', async () => {

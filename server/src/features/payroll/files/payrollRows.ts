@@ -2,13 +2,13 @@ import { moneyText, USD } from '@wallet/core/money';
 import type { DecimalSeparator } from '@wallet/core/typedAmount';
 import { amountStyleOf, readAmount } from './amounts';
 import { cellText, plainWords, quoted } from './cells';
-import { dateStyleOf, readDate, spellDate } from './dates';
-import type { Line, RowNote } from './lines';
+import { type Line, noteOn, type RowNote } from './lines';
 import { visitInSlices } from './slices';
 
 export interface PayrollRow {
   row: number;
   employeeId: string;
+  name: string | undefined;
   amountMinor: bigint;
 }
 
@@ -16,7 +16,6 @@ export interface PayrollRows {
   rows: PayrollRow[];
   problems: RowNote[];
   skipped: RowNote[];
-  warnings: string[];
 }
 
 interface TotalsRow {
@@ -27,7 +26,8 @@ interface TotalsRow {
   aboveMinor: bigint;
 }
 
-const GRAND_TOTAL = /^(?:(?:grand|gran|company|report|payroll) )?total(?:s|es)?(?: general| gral)?$/;
+const GRAND_TOTAL =
+  /^(?:(?:grand|gran|company|report|payroll|overall) )?(?:total(?:s|es)?|summary)(?: general| gral)?$/;
 const HEAD_COUNT = /\b(?:employees|empleados|records|registros|rows|checks|count)\b/;
 const VOID = /\b(?:void|voided|reversed|cancell?ed|cancelad[oa]|anulad[oa])\b/;
 const DOLLARS = /^(?:usd?|us dollars?|dollars?|dolar(?:es)?|)$/;
@@ -57,7 +57,7 @@ function totalsProblems(totals: TotalsRow[], sumMinor: bigint, people: number): 
 }
 
 function whyNotPayable(
-  { employeeId, texts: { status, currency } }: Line,
+  { employeeId, voidMark, texts: { status, currency } }: Line,
   amountMinor: bigint,
 ): string | undefined {
   if (!employeeId) return 'The employee ID is empty.';
@@ -66,29 +66,11 @@ function whyNotPayable(
   }
   if (currency && !DOLLARS.test(plainWords(currency)))
     return `The currency is ${quoted(currency)}. Wages are paid in USD.`;
-  return status && VOID.test(plainWords(status))
-    ? `The payment is marked ${quoted(status)}. Remove the row.`
-    : undefined;
+  const mark = status && VOID.test(plainWords(status)) ? status : voidMark;
+  return mark && `The payment is marked ${quoted(mark)}. Remove the row.`;
 }
 
-/** A report over several pay dates, or last week's file, is an easy mistake to make. */
-async function payDateWarnings(lines: Line[], payDate: string): Promise<string[]> {
-  const texts = [...new Set(lines.map((line) => line.texts.payDate ?? ''))].slice(0, 1000);
-  const { order, assumed } = await dateStyleOf(texts);
-  const others = texts
-    .filter((text) => !(assumed && readDate(text, 'dayFirst', '2099') === payDate))
-    .flatMap((text) => readDate(text, order, '2099') ?? [])
-    .filter((date) => date !== payDate);
-  if (others.length === 0) return [];
-  const listed = others.slice(0, 3).map(spellDate).join('; ') + (others.length > 3 ? ' and more' : '');
-  return [`The file has rows dated ${listed}, but every row will be paid as wages of ${spellDate(payDate)}.`];
-}
-
-export async function readPayrollRows(
-  lines: Line[],
-  payDate: string,
-  chosenMark?: DecimalSeparator,
-): Promise<PayrollRows> {
+export async function readPayrollRows(lines: Line[], chosenMark?: DecimalSeparator): Promise<PayrollRows> {
   const style = chosenMark
     ? { mark: chosenMark, threeDecimals: true }
     : await amountStyleOf(lines.map(({ value }) => value));
@@ -96,17 +78,20 @@ export async function readPayrollRows(
     rows: [],
     problems: [],
     skipped: [],
-    warnings: await payDateWarnings(lines, payDate),
   };
   const totals: TotalsRow[] = [];
   let sumMinor = 0n;
   let people = 0;
   let isSumKnown = true;
+  const withoutAmount: Line[] = [];
 
   await visitInSlices(lines, (line) => {
     const { row, employeeId, totalsLabel } = line;
-    const note = (message: string): RowNote => ({ row, employeeId: employeeId || undefined, message });
-    if (totalsLabel && !cellText(line.value) && !line.breaksTable) return;
+    const note = (message: string): RowNote => noteOn(line, message);
+    if (!cellText(line.value) && (totalsLabel ? !line.breaksTable : !line.fault)) {
+      if (!totalsLabel) withoutAmount.push(line);
+      return;
+    }
     const amount = line.fault ? { problem: line.fault } : readAmount(line.value, style);
     if ('problem' in amount) {
       isSumKnown = false;
@@ -123,9 +108,21 @@ export async function readPayrollRows(
     const objection = whyNotPayable(line, amountMinor);
     if (amountMinor === 0n) result.skipped.push(note('The net pay is zero.'));
     else if (objection) result.problems.push(note(objection));
-    else result.rows.push({ row, employeeId, amountMinor });
+    else result.rows.push({ row, employeeId, name: line.texts.name || line.texts.lastName, amountMinor });
   });
 
+  // Registers give a check one line for each earning, and its net pay on only one of them.
+  const paidIds = new Set(withoutAmount.length > 0 ? result.rows.map(({ employeeId }) => employeeId) : []);
+  for (const line of withoutAmount) {
+    if (paidIds.has(line.employeeId)) {
+      result.skipped.push(noteOn(line, "The net pay is empty. Another row has this employee's."));
+    } else {
+      isSumKnown = false;
+      result.problems.push(
+        noteOn(line, 'The net pay is empty or a spreadsheet error. Enter 0 to pay nothing.'),
+      );
+    }
+  }
   if (isSumKnown) result.problems = result.problems.concat(totalsProblems(totals, sumMinor, people));
   return result;
 }

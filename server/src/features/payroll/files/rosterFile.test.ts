@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { EXPECTED, ROSTER_SAMPLES, sampleFile } from '../sampleFiles.testSupport';
+import { EXPECTED, ROSTER_SAMPLES, sampleFile, workbook } from '../sampleFiles.testSupport';
 import { type ReadingChoices, readRosterFile } from './readFile';
 
 const read = async (file: string | Buffer, choices?: ReadingChoices) =>
@@ -57,6 +57,23 @@ describe('roster files', () => {
     ]);
   });
 
+  it.each(['T - Terminated', 'Terminated - Voluntary', 'B', 'Baja'])(
+    'skips the status %s',
+    async (status) => {
+      expect(await read(`ID,DOB,Status\n1,1988-04-19,${status}\n2,1988-04-19,A - Active`)).toMatchObject({
+        skipped: [{ row: 2 }],
+        rows: [{ row: 3 }],
+      });
+    },
+  );
+
+  it('reads abbreviated headings, and a phone of zeros as none', async () => {
+    const content = await read(
+      'No. Trab,Nombre(s),Ap. Paterno,Fecha Nac.,Tel\n1,José,Peña,19/04/1988,000-000-0000',
+    );
+    expect(content?.rows).toEqual([{ row: 2, employeeId: '1', dob: '1988-04-19', name: 'Peña, José' }]);
+  });
+
   it('skips a repeated person, a former employee and a head count', async () => {
     const content = await read(
       'ID,DOB,Status\n1,1988-04-19,Active\n01,1988-04-19,Active\n2,1990-01-01,Terminated\nTotal,3,',
@@ -85,6 +102,7 @@ describe('roster files', () => {
 describe('dates of birth', () => {
   it.each([
     '1988-04-19T00:00:00Z',
+    '1988-04-19-08:00',
     '1988/4/19',
     '19880419',
     '04191988',
@@ -99,6 +117,27 @@ describe('dates of birth', () => {
     '32252',
   ])('reads %s', async (text) => {
     expect((await read(births(text)))?.rows).toMatchObject([{ dob: '1988-04-19' }]);
+  });
+
+  it.each(['1', 'true'])('counts days from 1904 in a workbook marked date1904="%s"', async (mark) => {
+    const file = workbook(
+      {
+        People: [
+          ['ID', 'DOB'],
+          [1, 30790],
+        ],
+      },
+      (xml) => xml.replace('<sheets>', `<workbookPr date1904="${mark}"/><sheets>`),
+    );
+    expect((await read(file))?.rows).toMatchObject([{ dob: '1988-04-19' }]);
+  });
+
+  it.each([
+    ['DOB (DD/MM/YYYY)', '1988-04-03'],
+    ['Fecha de nacimiento (dd/mm/aaaa)', '1988-04-03'],
+    ['DOB (mm/dd/yyyy)', '1988-03-04'],
+  ])('takes the order from the heading %s', async (heading, dob) => {
+    expect(await read(`ID,${heading}\n1,03/04/1988`)).toMatchObject({ warnings: [], rows: [{ dob }] });
   });
 
   it('puts a two-digit year in the past', async () => {

@@ -3,7 +3,7 @@ import { MAX_LENGTH } from '@wallet/core/limits';
 import { readPhone } from '@wallet/core/phone';
 import { plainWords, quoted } from './cells';
 import { type DateOrder, dateStyleOf, readBirthDate } from './dates';
-import type { Line, RowNote } from './lines';
+import { type Line, noteOn, type RowNote } from './lines';
 import { readResidence } from './places';
 import { visitInSlices } from './slices';
 
@@ -27,8 +27,9 @@ export interface RosterRows {
   dateOrder?: DateOrder | undefined;
 }
 
-const NO_LONGER_EMPLOYED = /^(?:t|terminated|inactive|dismissed|deceased|retired|baja|inactivo)$/;
-const NOTHING = /^(?:n\/?a|none|null|-+)$/i;
+const NO_LONGER_EMPLOYED =
+  /^[tb]$|^(?:\w )?(?:terminated|inactive|dismissed|deceased|retired|baja|inactiv[oa])\b/;
+const NOTHING = /^(?:n\/?a|none|null|[-0() ]+)$/i;
 
 function fullName({ name, firstName, lastName, secondLastName }: Line['texts']): string {
   const family = [lastName, secondLastName].filter(Boolean).join(' ');
@@ -80,9 +81,13 @@ function isSamePerson(one: RosterRow, other: RosterRow): boolean {
 export async function readRosterRows(
   lines: Line[],
   today: string,
+  dobHeading: string | undefined,
   chosenOrder?: DateOrder,
 ): Promise<RosterRows> {
-  const style = await dateStyleOf(lines.map(({ value }) => value));
+  const style = await dateStyleOf(
+    lines.map(({ value }) => value),
+    dobHeading,
+  );
   const order = chosenOrder ?? style.order;
   const result: RosterRows = { rows: [], problems: [], skipped: [], warnings: [] };
   if (style.assumed || chosenOrder) result.dateOrder = order;
@@ -94,11 +99,7 @@ export async function readRosterRows(
 
   const firstWithKey = new Map<string, RosterRow>();
   await visitInSlices(lines, (line) => {
-    const note = (message: string): RowNote => ({
-      row: line.row,
-      employeeId: line.employeeId || undefined,
-      message,
-    });
+    const note = (message: string): RowNote => noteOn(line, message);
     const person = readPerson(line, order, today);
     const { status = '' } = line.texts;
     if (line.totalsLabel && 'problem' in person) return;

@@ -12,6 +12,7 @@ const WORKER_TIMEOUT_MS = 60_000;
  * The library reads a workbook in one blocking call, so it gets a thread with its own memory limit. The source is
  * text so that it is the same in the bundle. The archive is unpacked to its declared sizes and packed again, so
  * the library never sees more than was counted. Rows come back as JSON, to be parsed a batch at a time.
+ * The library knows the 1904 calendar only as Excel marks it, with "1"; LibreOffice writes "true".
  */
 const WORKER_SOURCE = `
 const { parentPort, workerData } = require('node:worker_threads');
@@ -30,10 +31,20 @@ async function read() {
       (unzippedBytes += Math.max(size, originalSize)) <= workerData.maxBytes && /\\.(xml|rels)$/.test(name),
   });
   if (unzippedBytes > workerData.maxBytes) return null;
+  const xmlOf = (name) => Buffer.from(parts[name] ?? []).toString();
+  const workbook = xmlOf('xl/workbook.xml').replace('date1904="true"', 'date1904="1"');
+  parts['xl/workbook.xml'] = Buffer.from(workbook);
+  const countsFrom1904 = workbook.includes('date1904="1"') || undefined;
+  const looks = {
+    hasHiddenRows: Object.keys(parts).some((name) => /<(?:\\w+:)?row [^<>]*hidden="[1t]/.test(xmlOf(name))),
+    numberFormats: xmlOf('xl/styles.xml').match(/(?<= formatCode=")[^"]*/g) ?? [],
+  };
   const archive = Buffer.from(zipSync(parts, { level: 0 }).buffer);
-  const sheets = await readWorkbook(archive, { parseNumber: (stored) => ({ stored }) });
-  return sheets.map(({ sheet, data }) => ({
+  const sheets = await readWorkbook(archive, { parseNumber: (stored) => ({ stored, countsFrom1904 }) });
+  // A sheet that is only a chart has no data.
+  return sheets.map(({ sheet, data = [] }) => ({
     name: sheet,
+    looks,
     batches: Array.from({ length: Math.ceil(data.length / 1000) }, (_, batch) =>
       JSON.stringify(data.slice(batch * 1000, (batch + 1) * 1000).map((row) => row.map(plainCell))),
     ),
@@ -45,6 +56,7 @@ read().then((sheets) => parentPort.postMessage(sheets));
 
 interface PackedSheet {
   name: string;
+  looks: Sheet['looks'];
   batches: string[];
 }
 
@@ -78,8 +90,9 @@ export async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {
   const sheets = await readInWorker(bytes);
   if (!sheets) throw tooLarge('The workbook is larger than 50 MB once unzipped');
   const unpack = (batch = '[]'): Cell[][] => JSON.parse(batch) as Cell[][];
-  return sheets.map(({ name, batches }) => ({
+  return sheets.map(({ name, looks, batches }) => ({
     name,
+    looks,
     head: unpack(batches[0]).slice(0, HEAD_ROWS),
     async *batches(): AsyncGenerator<Cell[][]> {
       for (const batch of batches) yield await setImmediate(unpack(batch));

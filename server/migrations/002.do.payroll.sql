@@ -1,3 +1,8 @@
+-- Lower case without Spanish accents, whatever the database's locale, so that "pena" finds "Peña".
+create function searchable(text) returns text language sql immutable
+  return lower(translate($1, 'ÁÉÍÓÚÜÑáéíóúüñ', 'aeiouunaeiouun'));
+alter table roster_entries add column search_name text generated always as (searchable(name)) stored;
+
 -- A file sent through the pages, kept for a day so that it can be read again with other choices.
 create table uploads (
   id uuid primary key,

@@ -1,8 +1,9 @@
 import Fastify from 'fastify';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { ENGINES, PayrollOffice } from '../features/payroll/payroll.testSupport';
+import { PayrollOffice } from '../features/payroll/payroll.testSupport';
 import { EXPECTED, ROSTER_SAMPLES, sampleFile } from '../features/payroll/sampleFiles.testSupport';
 import type { Actor } from '../features/payroll/tables';
+import { ENGINES } from '../testing/engines';
 import { adminPages } from './adminPages';
 import { dollars } from './parts';
 
@@ -95,6 +96,16 @@ describe.each(ENGINES)("the employer's pages on %s", (engine) => {
     expect((await visit('/admin/log')).text).toContain('Posted USD 1,200.00');
   });
 
+  it('offers templates that it reads once they are filled in', async () => {
+    const { visit, upload } = await signedIn();
+    const filled = async (kind: string, row: string) =>
+      (await upload(kind, `${(await visit(`/admin/${kind}/template.csv`)).text}\n${row}`)).text;
+    expect(await filled('roster', '7,1990-01-02,Ana,a@b.example,3125550142,IL,US')).toContain(
+      'a@b.example · +13125550142 · IL',
+    );
+    expect(await filled('payroll', '101,José,12.50')).toContain('Post USD 12.50');
+  });
+
   it('guards its cookies, needs the form token, and ends at sign-out', async () => {
     const { jar, send, upload } = await signedIn();
     expect([...jar.values()]).toMatchObject(
@@ -121,8 +132,9 @@ describe.each(ENGINES)("the employer's pages on %s", (engine) => {
     ]) {
       expect((await other.send(url)).status).toBe(404);
     }
-    for (const url of ['/admin', '/admin/payroll', '/admin/log'])
-      expect((await other.visit(url)).text).not.toContain('77.77');
+    await owner.send('/admin/roster/add', { employeeId: 'ONLY-1', dob: '1990-01-02', name: 'Only Ours' });
+    for (const url of ['/admin', '/admin/payroll', '/admin/log', '/admin/roster', '/admin/roster?q=only'])
+      expect((await other.visit(url)).text).not.toMatch(/77\.77|Only Ours/);
     expect(
       (await office.payroll.commit({ actor: other.actor, importId: unposted.url.slice(-36) })).status,
     ).toBe(404);

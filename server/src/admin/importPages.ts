@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Reports } from '../features/payroll/reports';
 import { type Import, OUTCOMES } from '../features/payroll/tables';
 import { goTo, idIn, orRetry, pageIn, type Pages, readInput, type Visit } from './context';
-import { sendCsv } from './downloads';
+import { type CsvRow, sendCsv } from './downloads';
 import type { Html } from './html';
 import { readChoices } from './readingCard';
 import { outcomeName, reviewPage } from './reviewPage';
@@ -46,26 +46,14 @@ function act(
   );
 }
 
-async function* csvRows(
-  reports: Reports,
-  summary: Import,
-): AsyncGenerator<(string | number | null | undefined)[]> {
-  const isPayroll = summary.kind === 'payroll';
-  yield [
-    'Row',
-    'Employee ID',
-    'Name',
-    ...(isPayroll ? ['Pay date', 'Net pay'] : ['Date of birth']),
-    'Result',
-    'Note',
-  ];
-  for await (const { rowNumber, employeeId, name, amountMinor, dob, outcome, message } of reports.allRows(
-    summary,
-  )) {
-    const figures = isPayroll
-      ? [summary.payDate, amountMinor ? decimalText(amountMinor, USD.decimals) : '']
-      : [dob];
-    yield [rowNumber, employeeId, name, ...figures, outcomeName(outcome, summary), message];
+async function* csvBatches(reports: Reports, summary: Import): AsyncGenerator<CsvRow[]> {
+  for await (const rows of reports.rowBatches(summary)) {
+    yield rows.map(({ rowNumber, employeeId, name, amountMinor, dob, outcome, message }) => {
+      const figures = summary.payDate
+        ? [summary.payDate, amountMinor ? decimalText(amountMinor, USD.decimals) : '']
+        : [dob];
+      return [rowNumber, employeeId, name, ...figures, outcomeName(outcome, summary), message];
+    });
   }
 }
 
@@ -75,7 +63,9 @@ export const importPages: Pages = {
   async 'GET /imports/:id/rows.csv'(visit) {
     const summary = await findImport(visit);
     const fileName = `${summary.kind}-${summary.payDate ?? summary.createdAt.toISOString().slice(0, 10)}.csv`;
-    return sendCsv(visit.reply, fileName, csvRows(visit.payroll.reports, summary));
+    const figures = summary.payDate ? ['Pay date', 'Net pay'] : ['Date of birth'];
+    const headings = ['Row', 'Employee ID', 'Name', ...figures, 'Result', 'Note'];
+    return sendCsv(visit.reply, fileName, headings, csvBatches(visit.payroll.reports, summary));
   },
 
   'POST /imports/:id/choices': (visit) =>
@@ -103,7 +93,7 @@ export const importPages: Pages = {
       const outcome = await visit.payroll.commit({
         actor: visit.actor,
         importId: id,
-        allowDuplicate: allowDuplicate === 'on',
+        allowDuplicate: allowDuplicate === 'on' && 'asReviewed',
       });
       // The second click of a double click finds the run posted, which is what was asked for.
       return outcome.status !== 200 && (await findImport(visit)).committedAt ? { id } : outcome.unwrap();

@@ -22,7 +22,7 @@ import {
   table,
   timeText,
 } from './parts';
-import { FILE_FIELD, payDateInput, reviewByHand, uploadedFile } from './uploads';
+import { payDateField, payDateInput, reviewByHand, reviewUpload, uploadCard } from './uploads';
 
 const depositForm = z.object({
   employeeId: contractField.text(MAX_LENGTH.employeeId),
@@ -54,29 +54,17 @@ export function runsTable(runs: RunSummary[]): Html {
 
 async function payrollPage({ payroll, actor, viewer, request }: Visit, retry?: Retry): Promise<Html> {
   const runs = await payroll.reports.runs(actor, pageIn(request));
-  const [upload, deposit] = [retryOf(retry, 'upload'), retryOf(retry, 'deposit')];
-  const payDate = (value: string | undefined): Html =>
-    field('Pay date', 'payDate', value, html`type="date" required`);
-  const uploadFields = html`${notice('bad', upload.message)}
-    <p class="dim">It needs a column of employee IDs and one of net pay, in USD.</p>
-    ${FILE_FIELD}${payDate(upload.values.payDate)}${submit('Review file', 'Uploading and reading the file')}`;
+  const deposit = retryOf(retry, 'deposit');
   const depositFields = html`${notice('bad', deposit.message)}
   ${field('Employee ID', 'employeeId', deposit.values.employeeId, html`required maxlength="${MAX_LENGTH.employeeId}"`)}
   ${field('Net pay (USD)', 'amount', deposit.values.amount, html`inputmode="decimal" required`)}
-  ${payDate(deposit.values.payDate)}${submit('Review deposit', 'Checking', 'quiet')}`;
+  ${payDateField(deposit.values.payDate)}${submit('Review deposit', 'Checking', 'quiet')}`;
   return sectionPage(
     viewer,
     'Payroll',
     'Payroll',
     html`<div class="columns">
-        ${card(
-          'Upload a payroll file',
-          postForm(viewer.csrfToken, '/admin/payroll/upload', uploadFields, { hasFile: true }),
-          {
-            label: 'Template',
-            href: '/admin/payroll/template.csv',
-          },
-        )}
+        ${uploadCard(viewer, 'payroll', 'It needs a column of employee IDs and one of net pay, in USD.', retry)}
         ${card('One deposit', postForm(viewer.csrfToken, '/admin/payroll/deposit', depositFields))}
       </div>
       ${card('Runs', html`${runsTable(runs.items)}${pager(runs)}`)}`,
@@ -87,23 +75,9 @@ export const payrollPages: Pages = {
   'GET /payroll': (visit) => payrollPage(visit),
 
   'GET /payroll/template.csv': async ({ reply }) =>
-    sendCsv(reply, 'payroll-template.csv', [['Employee ID', 'Name', 'Net Pay']]),
+    sendCsv(reply, 'payroll-template.csv', ['Employee ID', 'Name', 'Net Pay']),
 
-  'POST /payroll/upload': (visit) =>
-    orRetry(
-      visit,
-      'upload',
-      (retry) => payrollPage(visit, retry),
-      async () => {
-        const { payDate } = readInput(z.object({ payDate: payDateInput }), visit.request.body);
-        const { summary } = await visit.payroll.reviews.reviewAndKeep(visit.actor, {
-          kind: 'payroll',
-          payDate,
-          ...uploadedFile(visit),
-        });
-        return goTo(visit.reply, `/imports/${summary.id}`);
-      },
-    ),
+  'POST /payroll/upload': (visit) => reviewUpload(visit, 'payroll', (retry) => payrollPage(visit, retry)),
 
   'POST /payroll/deposit': (visit) =>
     orRetry(

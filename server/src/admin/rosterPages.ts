@@ -28,7 +28,7 @@ import {
   submit,
   table,
 } from './parts';
-import { FILE_FIELD, reviewByHand, uploadedFile } from './uploads';
+import { reviewByHand, reviewUpload, uploadCard } from './uploads';
 
 /** The form's fields, under the headings that the template gives them. */
 const PERSON_FIELDS = [
@@ -80,13 +80,9 @@ const WALLET_COLUMN: Column<ListedEntry> = {
 };
 
 function addPage({ viewer }: Visit, retry?: Retry): Html {
-  const [upload, person] = [retryOf(retry, 'upload'), retryOf(retry, 'person')];
-  const uploadFields = html`${notice('bad', upload.message)}
-    <p class="dim">
-      It needs a column of employee IDs and one of dates of birth. It adds and updates, and never removes
-      anyone.
-    </p>
-    ${FILE_FIELD}${submit('Review file', 'Uploading and reading the file')}`;
+  const person = retryOf(retry, 'person');
+  const hint =
+    'It needs a column of employee IDs and one of dates of birth. It adds and updates, and never removes anyone.';
   const personFields = html`${notice('bad', person.message)}
     <div class="fields">
       ${PERSON_FIELDS.map(({ heading, name, attributes }) => field(heading, name, person.values[name], attributes))}
@@ -100,14 +96,7 @@ function addPage({ viewer }: Visit, retry?: Retry): Html {
     'Roster',
     'Add employees',
     html`<div class="columns">
-      ${card(
-        'Upload a roster file',
-        postForm(viewer.csrfToken, '/admin/roster/upload', uploadFields, { hasFile: true }),
-        {
-          label: 'Template',
-          href: '/admin/roster/template.csv',
-        },
-      )}
+      ${uploadCard(viewer, 'roster', hint, retry)}
       ${card('One employee', postForm(viewer.csrfToken, '/admin/roster/add', personFields))}
     </div>`,
   );
@@ -159,23 +148,15 @@ export const rosterPages: Pages = {
   },
 
   'GET /roster/template.csv': async ({ reply }) =>
-    sendCsv(reply, 'roster-template.csv', [PERSON_FIELDS.map(({ heading }) => heading)]),
+    sendCsv(
+      reply,
+      'roster-template.csv',
+      PERSON_FIELDS.map(({ heading }) => heading),
+    ),
 
   'GET /roster/add': async (visit) => addPage(visit),
 
-  'POST /roster/upload': (visit) =>
-    orRetry(
-      visit,
-      'upload',
-      (retry) => addPage(visit, retry),
-      async () => {
-        const { summary } = await visit.payroll.reviews.reviewAndKeep(visit.actor, {
-          kind: 'roster',
-          ...uploadedFile(visit),
-        });
-        return goTo(visit.reply, `/imports/${summary.id}`);
-      },
-    ),
+  'POST /roster/upload': (visit) => reviewUpload(visit, 'roster', (retry) => addPage(visit, retry)),
 
   'POST /roster/add': (visit) =>
     orRetry(

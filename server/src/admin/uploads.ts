@@ -1,33 +1,61 @@
-import * as field from '@wallet/core/contract/fields';
+import * as contractField from '@wallet/core/contract/fields';
 import { stringify } from 'csv-stringify/sync';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { cellText } from '../features/payroll/files/cells';
 import type { FileKind } from '../features/payroll/files/headings';
 import { LIMITS_TEXT } from '../features/payroll/files/limits';
 import type { FileToReview, Review } from '../features/payroll/reviews';
 import { Refusal } from '../refusal';
-import { readInput, type Visit } from './context';
+import { goTo, orRetry, readInput, type Retry, retryOf, type Visit } from './context';
 import { type Html, html } from './html';
+import { card, field, notice, postForm, submit, type Viewer } from './parts';
 
 const NO_FILE = 'Choose a file to upload.';
 
 export const payDateInput = z
   .string()
-  .refine((text) => field.calendarDate.safeParse(text).success, 'Enter the pay date.');
+  .refine((text) => contractField.calendarDate.safeParse(text).success, 'Enter the pay date.');
 
-export const FILE_FIELD: Html = html`<label>File<input type="file" name="file" required /></label>
-  <p class="meta">
-    CSV, tab-separated text or an Excel workbook (.xlsx), up to ${LIMITS_TEXT}. You review it before anything
-    changes.
-  </p>`;
+export function payDateField(value: string | undefined): Html {
+  return field('Pay date', 'payDate', value, html`type="date" required`);
+}
 
-export function uploadedFile({ request }: Visit): Pick<FileToReview, 'bytes' | 'fileName'> {
+export function uploadCard({ csrfToken }: Viewer, kind: FileKind, hint: string, retry?: Retry): Html {
+  const { message, values } = retryOf(retry, 'upload');
+  const fields = html`${notice('bad', message)}
+    <p class="dim">${hint}</p>
+    <label>File<input type="file" name="file" required /></label>
+    <p class="meta">
+      CSV, tab-separated text or an Excel workbook (.xlsx), up to ${LIMITS_TEXT}. You review it before
+      anything changes.
+    </p>
+    ${kind === 'payroll' && payDateField(values.payDate)}${submit('Review file', 'Uploading and reading the file')}`;
+  const form = postForm(csrfToken, `/admin/${kind}/upload`, fields, { hasFile: true });
+  return card(`Upload a ${kind} file`, form, { label: 'Template', href: `/admin/${kind}/template.csv` });
+}
+
+function uploadedFile({ request }: Visit): Pick<FileToReview, 'bytes' | 'fileName'> {
   const file = z.object(
     { fileName: z.string(NO_FILE).min(1, NO_FILE), bytes: z.instanceof(Buffer) },
     NO_FILE,
   );
   const { fileName, bytes } = readInput(z.object({ file }), request.body).file;
   return { bytes, fileName: cellText(fileName.slice(0, 120)) };
+}
+
+/** Takes the form of `uploadCard`, and goes on to the file's review. */
+export function reviewUpload(
+  visit: Visit,
+  kind: FileKind,
+  showAgain: (retry: Retry) => Html | Promise<Html>,
+): Promise<Html | FastifyReply> {
+  const { payroll, actor, request, reply } = visit;
+  return orRetry(visit, 'upload', showAgain, async () => {
+    const run = kind === 'payroll' && readInput(z.object({ payDate: payDateInput }), request.body);
+    const { summary } = await payroll.reviews.reviewAndKeep(actor, { kind, ...run, ...uploadedFile(visit) });
+    return goTo(reply, `/imports/${summary.id}`);
+  });
 }
 
 /** A form is reviewed as a file of one row, so that both follow the same rules. Its problem is thrown. */

@@ -2,9 +2,12 @@ import { createHash } from 'node:crypto';
 import { DAY_MS, later } from '../../clock';
 import type { Queryable } from '../../db/database';
 import { spellDate } from './files/dates';
+import { visitInSlices } from './files/slices';
 import type { Import } from './tables';
 
 const LOOKALIKE_DAYS = 3;
+/** Up to here, asking for the file's own employees is cheaper than reading a whole earlier run. */
+const FEW_ROWS = 50;
 
 export const ALREADY_PAID = 'An earlier run paid this amount for this pay date.';
 
@@ -18,22 +21,33 @@ export function fingerprintOf(paymentKeys: string[]): string {
 
 /** What earlier runs paid for one pay date. Each payment excuses one row, since two equal checks can both be real. */
 export class EarlierPayments {
-  private constructor(private readonly unmatched: Map<string, number>) {}
+  private readonly unmatched = new Map<string, number>();
 
-  static async load(
+  private constructor(readonly runCount: number) {}
+
+  /** Holds at least the payments to the employees of `rows`. */
+  static async load<Row>(
     db: Queryable,
     { employerId, payDate }: Pick<Import, 'employerId' | 'payDate'>,
+    rows: Row[],
+    employeeKeyOf: (row: Row) => string,
   ): Promise<EarlierPayments> {
-    const paid = await db.query<{ key: string; amountMinor: bigint; times: number }>(
-      `select employee_key as key, amount_minor as "amountMinor", count(*)::integer as times
-       from imports, lateral (select * from import_rows where import_id = imports.id and outcome = 'pay' offset 0) as paid
-       where employer_id = $1 and pay_date = $2 and committed_at is not null
-       group by employee_key, amount_minor`,
+    const runs = await db.query<{ id: string }>(
+      'select id from imports where employer_id = $1 and pay_date = $2 and committed_at is not null',
       [employerId, payDate],
     );
-    return new EarlierPayments(
-      new Map(paid.map(({ key, amountMinor, times }) => [paymentKey(key, amountMinor), times])),
+    const earlier = new EarlierPayments(runs.length);
+    if (runs.length === 0) return earlier;
+    const paid = await db.query<{ key: string; amountMinor: bigint }>(
+      `select employee_key as key, amount_minor as "amountMinor" from import_rows
+       where import_id = any ($1::uuid[]) and outcome = 'pay' and ($2::text[] is null or employee_key = any ($2))`,
+      [runs.map(({ id }) => id), rows.length <= FEW_ROWS ? rows.map(employeeKeyOf) : null],
     );
+    await visitInSlices(paid, ({ key, amountMinor }) => {
+      const payment = paymentKey(key, amountMinor);
+      earlier.unmatched.set(payment, (earlier.unmatched.get(payment) ?? 0) + 1);
+    });
+    return earlier;
   }
 
   /** Whether an earlier payment, not yet matched to a row, equals this one. */

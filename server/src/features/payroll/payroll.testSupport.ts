@@ -1,7 +1,6 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { pino } from 'pino';
 import { later } from '../../clock';
 import type { Database } from '../../db/database';
 import { openEmbedded } from '../../db/embedded';
@@ -10,22 +9,13 @@ import { migrate } from '../../db/migrate';
 import { openPostgres } from '../../db/postgres';
 import { Jobs } from '../../jobs';
 import { MoneyPath } from '../../ledger/moneyPath';
+import { createLog } from '../../log';
+import { emptyDatabaseUrl } from '../../testing/engines';
 import { createPayroll, type Payroll } from './payroll';
 import { sampleFile } from './sampleFiles.testSupport';
 import type { Actor } from './tables';
 
-const log = pino({ level: 'silent' });
-const POSTGRES_URL = process.env.TEST_DATABASE_URL;
-
-export const ENGINES = POSTGRES_URL ? ['embedded', 'postgres'] : ['embedded'];
-
-async function emptyPostgres(serverUrl: string): Promise<Database> {
-  const server = openPostgres(serverUrl, log);
-  const name = `payroll_${newId().replaceAll('-', '')}`;
-  await server.query(`create database ${name}`);
-  await server.close();
-  return openPostgres(Object.assign(new URL(serverUrl), { pathname: name }).href, log);
-}
+const log = createLog('silent');
 
 /** The payroll services on an empty database, with the rows that the operator and enrollment would write. */
 export class PayrollOffice {
@@ -41,21 +31,28 @@ export class PayrollOffice {
 
   static async open(engine: string): Promise<PayrollOffice> {
     const folder = mkdtempSync(join(tmpdir(), 'payroll-'));
-    const db = await (engine === 'postgres' && POSTGRES_URL
-      ? emptyPostgres(POSTGRES_URL)
-      : openEmbedded(folder));
+    const url = await emptyDatabaseUrl(engine);
+    const db = url ? openPostgres(url, log) : await openEmbedded(folder);
     await migrate(db);
     return new PayrollOffice(db, folder);
   }
 
-  anotherServer(db = this.db): Payroll {
+  anotherServer(db = this.db, jobs = new Jobs(log)): Payroll {
     const clock = { now: () => later(new Date(), this.aheadMs) };
     return createPayroll({
       db,
       clock,
       money: new MoneyPath(db, clock, () => undefined),
-      jobs: new Jobs(log),
+      jobs,
     });
+  }
+
+  /** Starts a server's jobs, and waits for one run of each. */
+  async runJobs(): Promise<void> {
+    const jobs = new Jobs(log);
+    this.anotherServer(this.db, jobs);
+    jobs.start();
+    await jobs.stop();
   }
 
   wait(milliseconds: number): void {

@@ -33,6 +33,11 @@ export interface Applied {
   description: string;
 }
 
+/** `asReviewed` is a choice made on seeing the review, so it does not cover a run that was posted after it. */
+export type AllowDuplicate = boolean | 'asReviewed';
+
+/** An entry's postings are written by one statement, so a long run is many entries in one transaction. */
+const WAGES_PER_ENTRY = 1000;
 const PAYABLE = `import_id = $1 and outcome in ('pay', 'alreadyPaid', 'noWallet')`;
 
 export async function reviewedWallets(
@@ -49,7 +54,7 @@ export async function reviewedWallets(
 }
 
 export async function loadRun(tx: Queryable, run: Import, now: Date): Promise<RunState> {
-  const [rows, changedClaims, earlier, lookalike, fundingMinor] = await Promise.all([
+  const [rows, changedClaims, lookalike, fundingMinor] = await Promise.all([
     tx.query<RunRow>(
       `select row_number as "rowNumber", outcome, employee_key as "employeeKey", amount_minor as "amountMinor", user_id as "userId"
        from import_rows where ${PAYABLE} order by row_number`,
@@ -62,10 +67,10 @@ export async function loadRun(tx: Queryable, run: Import, now: Date): Promise<Ru
        ) is not true limit 1`,
       [run.id, run.employerId],
     ),
-    EarlierPayments.load(tx, run),
     lookalikeWarning(tx, run, now),
     fundingLeft(tx, run.employerId),
   ]);
+  const earlier = await EarlierPayments.load(tx, run, rows, ({ employeeKey }) => employeeKey);
   return { rows, claimsChanged: changedClaims.length > 0, earlier, lookalike, fundingMinor };
 }
 
@@ -94,35 +99,19 @@ function requireFunding(fundingMinor: bigint, totalMinor: bigint): void {
   );
 }
 
-/** Pays a reviewed run as one ledger entry, or refuses it whole. */
-export function postRun(
-  books: Books,
-  run: Import,
-  employer: EmployerTerms,
-  state: RunState,
-  allowDuplicate: boolean,
-): Applied {
-  requireContract(employer);
-  if (state.claimsChanged) throw new Refusal('REVIEW_OUTDATED');
-  if (state.lookalike && !allowDuplicate) throw new Refusal('DUPLICATE_RUN', state.lookalike);
+const sumOf = (payments: Payment[]): bigint =>
+  payments.reduce((sum, { amountMinor }) => sum + amountMinor, 0n);
 
-  const repeats = new Set(
-    state.rows.filter((row) => state.earlier.match(paymentKey(row.employeeKey, row.amountMinor))),
-  );
-  const isPaidNow = (row: RunRow): row is Payment =>
-    row.userId !== null && (allowDuplicate || !repeats.has(row));
-  const payments = state.rows.filter(isPaidNow);
-  if (payments.length === 0) {
-    throw repeats.size > 0
-      ? new Refusal('DUPLICATE_RUN')
-      : new Refusal('FILE_HAS_PROBLEMS', 'There is nobody to pay: no row has both an amount and a wallet.');
-  }
-  const totalMinor = payments.reduce((sum, { amountMinor }) => sum + amountMinor, 0n);
-  requireFunding(state.fundingMinor, totalMinor);
-
+function postWages(books: Books, run: Import, employer: EmployerTerms, payments: Payment[]): void {
   const lines: Line[] = [
-    { house: 'employer_funding', employerId: run.employerId, currency: USD.code, amountMinor: -totalMinor },
+    {
+      house: 'employer_funding',
+      employerId: run.employerId,
+      currency: USD.code,
+      amountMinor: -sumOf(payments),
+    },
   ];
+  const details = { counterpartyName: employer.name };
   const wages = payments.map(({ userId, amountMinor, rowNumber }) => {
     const account = books.balanceIn(userId, USD.code);
     const transaction = books.draft({
@@ -133,12 +122,50 @@ export function postRun(
       currency: USD.code,
       counterpartyId: run.employerId,
       idempotencyKey: `${run.id}:${rowNumber}`,
-      details: { counterpartyName: employer.name },
+      details,
     });
     lines.push({ account, transactionId: transaction.id, amountMinor });
     return transaction;
   });
   books.post(lines, wages);
+}
+
+/** Pays a reviewed run, or refuses it whole. */
+export function postRun(
+  books: Books,
+  run: Import,
+  employer: EmployerTerms,
+  state: RunState,
+  allowDuplicate: AllowDuplicate,
+): Applied {
+  requireContract(employer);
+  if (state.claimsChanged) throw new Refusal('REVIEW_OUTDATED');
+  if (state.lookalike && !allowDuplicate) throw new Refusal('DUPLICATE_RUN', state.lookalike);
+
+  const repeats = new Set(
+    state.rows.filter((row) => state.earlier.match(paymentKey(row.employeeKey, row.amountMinor))),
+  );
+  const isOvertaken = repeats.size > 0 && state.earlier.runCount !== run.reading.earlierRunCount;
+  if (allowDuplicate === 'asReviewed' && isOvertaken) {
+    throw new Refusal(
+      'REVIEW_OUTDATED',
+      'Another run for this pay date was posted after this review. Review the file again.',
+    );
+  }
+  const isPaidNow = (row: RunRow): row is Payment =>
+    row.userId !== null && (allowDuplicate !== false || !repeats.has(row));
+  const payments = state.rows.filter(isPaidNow);
+  if (payments.length === 0) {
+    throw repeats.size > 0
+      ? new Refusal('DUPLICATE_RUN')
+      : new Refusal('FILE_HAS_PROBLEMS', 'There is nobody to pay: no row has both an amount and a wallet.');
+  }
+  const totalMinor = sumOf(payments);
+  requireFunding(state.fundingMinor, totalMinor);
+
+  for (let start = 0; start < payments.length; start += WAGES_PER_ENTRY) {
+    postWages(books, run, employer, payments.slice(start, start + WAGES_PER_ENTRY));
+  }
 
   for (const row of state.rows) {
     const outcome = isPaidNow(row) ? 'pay' : repeats.has(row) ? 'alreadyPaid' : row.outcome;

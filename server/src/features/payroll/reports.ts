@@ -22,7 +22,7 @@ export interface Tally {
   totalMinor: bigint;
 }
 
-const DOWNLOAD_BATCH = 5000;
+const DOWNLOAD_BATCH = 2000;
 
 /** What an employer can read. An `Import` comes from `Reviews.find`, which checks whose it is. */
 export class Reports {
@@ -74,13 +74,13 @@ export class Reports {
     );
   }
 
-  async *allRows({ id }: Import): AsyncGenerator<ReviewedRow> {
+  async *rowBatches({ id }: Import): AsyncGenerator<ReviewedRow[]> {
     for (let after: number | undefined = 0; after !== undefined;) {
       const rows: ReviewedRow[] = await this.db.query(
         `${importRows.select} where import_id = $1 and row_number > $2 order by row_number limit ${DOWNLOAD_BATCH}`,
         [id, after],
       );
-      yield* rows;
+      yield rows;
       after = rows[DOWNLOAD_BATCH - 1]?.rowNumber;
     }
   }

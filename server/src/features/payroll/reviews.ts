@@ -40,7 +40,7 @@ export interface Review {
   rows: ReviewedRow[];
 }
 
-type Findings = Pick<Reading, 'layout' | 'warnings' | 'dateOrder'> & {
+type Findings = Pick<Reading, 'layout' | 'warnings' | 'dateOrder' | 'earlierRunCount'> & {
   rows: ReviewedRow[];
   fingerprint?: string;
 };
@@ -175,10 +175,11 @@ export class Reviews {
     requireContract(await employerTerms(this.db, run.employerId));
     const { layout, content } = await readPayrollFile(file.bytes, run.payDate, file.choices);
     if (!content) return { layout, warnings: [], rows: [] };
-    const { rows, warnings, fingerprint } = await reviewPayroll(this.db, run, content.rows);
+    const { rows, warnings, fingerprint, earlierRunCount } = await reviewPayroll(this.db, run, content.rows);
     return {
       layout,
       fingerprint,
+      earlierRunCount,
       warnings: [...content.warnings, ...warnings],
       rows: rows.concat(notedRows(run.id, content)),
     };

@@ -2,22 +2,13 @@ import { employeeKey, maskEmail } from '@wallet/core/identifiers';
 import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import { found, Refusal } from '../../refusal';
+import type { RosterEntryRow } from '../employers/rosterEntries';
 import { lockEmployer } from './employer';
 import { type Paged, pageOf } from './paging';
 import { actionBy, type Actor, employerActions } from './tables';
 
-export interface RosterEntry {
-  id: string;
-  employeeId: string;
-  employeeKey: string;
-  name: string | null;
-  dob: string;
-  email: string | null;
-  phone: string | null;
-  country: string | null;
-  state: string | null;
-  claimedBy: string | null;
-}
+export type RosterEntry = Omit<RosterEntryRow, 'employerId' | 'residenceCountry' | 'residenceState'> &
+  Record<'country' | 'state', string | null>;
 
 /** An entry as its employer may see it: of the wallet, only a masked address. */
 export type ListedEntry = RosterEntry & { maskedWalletEmail: string | undefined };
@@ -26,10 +17,6 @@ export const SELECT_ENTRIES = `
   select id, employee_id as "employeeId", employee_key as "employeeKey", name, dob, email, phone,
     residence_country as country, residence_state as state, claimed_by as "claimedBy"
   from roster_entries`;
-
-/** Lower case without Spanish accents, whatever the database's locale, so that "pena" finds "Peña". */
-const searchable = (column: string): string =>
-  `lower(translate(${column}, 'ÁÉÍÓÚÜÑáéíóúüñ', 'aeiouunaeiouun'))`;
 
 export class Roster {
   constructor(
@@ -47,8 +34,8 @@ export class Roster {
 
   /** Entries whose ID starts with the text, or whose name has each of its words. */
   async search({ employerId }: Actor, text: string, page: number): Promise<Paged<ListedEntry>> {
-    const matches = `and (starts_with(employee_key, $2) or ${searchable('name')} like all (
-      (select array_agg('%' || ${searchable('word')} || '%') from unnest($3::text[]) as word)::text[]))`;
+    const matches = `and (starts_with(employee_key, $2) or search_name like all (
+      (select array_agg('%' || searchable(word) || '%') from unnest($3::text[]) as word)::text[]))`;
     const words = text.replace(/[\\%_]/g, '\\$&').split(/[\s,]+/);
     const paged = await pageOf<RosterEntry>(
       this.db,

@@ -17,6 +17,8 @@ export interface Reading {
   choices: ReadingChoices;
   warnings: string[];
   dateOrder?: DateOrder | undefined;
+  /** How many runs its pay date had at the review. */
+  earlierRunCount?: number;
 }
 
 export interface Import {

@@ -1,0 +1,30 @@
+import { startSandbox } from '../../../../../sandbox/src/sandbox';
+
+// Tells its parent the server's address, then dies by SIGKILL at the named moment of the first post.
+const [dataDir = '', moment, databaseUrl] = process.argv.slice(2);
+const { url, db } = await startSandbox({ port: 0, standInPort: 0, dataDir, databaseUrl });
+const { transaction } = db;
+
+db.transaction = async (work) => {
+  let isPosting = false;
+  const dieIf = (now: string): void => {
+    if (isPosting && moment === now) process.kill(process.pid, 'SIGKILL');
+  };
+  const result = await transaction(async (tx) => {
+    const outcome = await work({
+      ...tx,
+      async query<Row>(sql: string, params?: unknown[]) {
+        const rows = await tx.query<Row>(sql, params);
+        isPosting ||= sql.includes('insert into transactions');
+        dieIf('amid its writes');
+        return rows;
+      },
+    });
+    dieIf('before its commit');
+    return outcome;
+  });
+  dieIf('before its reply');
+  return result;
+};
+process.once('disconnect', () => process.exit());
+process.send?.(url);

@@ -33,7 +33,7 @@ export async function buildHttpServer(
   app.setNotFoundHandler((_request, reply) => sendRefusal(reply, new Refusal('NOT_FOUND')));
   controlTraffic(app, services.context, metrics, leaving);
 
-  const openApi = JSON.stringify(openApiDocument(Object.keys(services.handlers)));
+  const openApi = JSON.stringify(openApiDocument());
   app.get('/openapi.json', (_request, reply) => reply.type('application/json').send(openApi));
 
   await registerApi(app, services.handlers, services.sessions);

@@ -28,9 +28,10 @@ function houseHolds(house: string, expected: string): string {
 const payoutsThatAre = (status: string): string =>
   `select payouts.currency, payouts.amount_minor from payouts join transactions using (id) where status = '${status}'`;
 
-/** A settled purchase no longer records what was first held, so only its net can be checked. */
-const sideOf = (amount: string): string =>
-  `case when type = 'card' and status = 'completed' then 'net' when ${amount} < 0 then 'debit' else 'credit' end`;
+const sideOf = (amount: string): string => `case when ${amount} < 0 then 'debit' else 'credit' end`;
+/** What went back to the wallet when a purchase settled for less than was held. */
+const RELEASED_MINOR = `
+  coalesce(case when type = 'card' then (details ->> 'heldMinor')::bigint - amount_minor end, 0)`;
 
 const WALLET_LINES = compare({
   keys: 'id, account, owner, currency, side',
@@ -42,10 +43,11 @@ const WALLET_LINES = compare({
   expected: `
     select id, line.account, user_id, line.currency, ${sideOf('line.minor')}, line.minor
     from transactions, lateral (values
-      (debit_account_id, currency, -(amount_minor + fee_minor),
+      (debit_account_id, currency, -(amount_minor + fee_minor + ${RELEASED_MINOR}),
        type not in ('payroll', 'p2p_in') and (type <> 'card' or debit_account_id is not null)),
       (credit_account_id, ${DELIVERED_CURRENCY}, ${DELIVERED_MINOR},
        type in ('payroll', 'p2p_in', 'fx', 'internal') or (type = 'card' and debit_account_id is null)),
+      (debit_account_id, currency, ${RELEASED_MINOR}, type = 'card' and status = 'completed'),
       (credit_account_id, currency, amount_minor + fee_minor, ${IS_REFUNDED})
     ) as line (account, currency, minor, applies) where applies`,
 });
@@ -59,9 +61,6 @@ const HOUSE_LINES = compare({
     select entry_id, case
         when house in ('bank', 'employer_funding') then 'funding'
         when house in ('in_flight', 'paid_out', 'write_offs') then 'payouts'
-        when house = 'fees' and not exists (
-          select from postings as other where other.entry_id = postings.entry_id and other.account_id is not null
-        ) then 'payouts'
         when house in ('card_holds', 'card_settled') then 'cards'
         else house end,
       currency, amount_minor

@@ -4,7 +4,7 @@ import { readPhone } from '@wallet/core/phone';
 import type { Database, Queryable } from '../../db/database';
 import { announcer } from '../../ledger/announcements';
 import { Refusal } from '../../refusal';
-import { type Application, readApplication } from '../enrollment/application';
+import { readWhereabouts } from '../enrollment/application';
 import { type Holder, isHolder, type UserRow, users } from '../users/users';
 import { act, type Desk } from './actions';
 
@@ -45,18 +45,6 @@ async function signOutEverywhere(tx: Queryable, userId: string): Promise<number>
   return ended.length;
 }
 
-function checkedAsAtEnrollment(
-  holder: Holder,
-  changes: { phone: string } | { residenceCountry: string; residenceState: string | undefined },
-): Application {
-  return readApplication({
-    ...holder,
-    employerCode: '',
-    residenceState: holder.residenceState ?? undefined,
-    ...changes,
-  });
-}
-
 /** The address is the only key to a wallet, so whoever was signed in with the old one is signed out. */
 export function changeEmail(desk: Desk, who: string, email: string): Promise<string> {
   return changeHolder(desk, who, async (tx, holder) => {
@@ -78,7 +66,8 @@ export function changeEmail(desk: Desk, who: string, email: string): Promise<str
 
 export function changePhone(desk: Desk, who: string, typedPhone: string): Promise<string> {
   return changeHolder(desk, who, async (tx, holder) => {
-    const { phone } = checkedAsAtEnrollment(holder, { phone: typedPhone });
+    const phone = readPhone(typedPhone, holder.residenceCountry);
+    if (!phone) throw Refusal.ofField('phone', 'Must be a phone number');
     const others = await tx.query('select id from users where phone = $1 and id <> $2', [phone, holder.id]);
     if (others.length > 0) throw new Refusal('PHONE_TAKEN');
     await saveDetails(tx, [{ ...holder, phone }]);
@@ -97,7 +86,7 @@ export function changeResidence(
   state: string | undefined,
 ): Promise<string> {
   return changeHolder(desk, who, async (tx, holder) => {
-    const place = checkedAsAtEnrollment(holder, { residenceCountry: country, residenceState: state });
+    const place = readWhereabouts(country, state);
     await saveDetails(tx, [{ ...holder, ...place }]);
     return `Changed the residence of ${holder.email} from ${residenceText(holder)} to ${residenceText(place)}`;
   });

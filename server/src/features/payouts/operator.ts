@@ -5,7 +5,6 @@ import type { Queryable } from '../../db/database';
 import { newId } from '../../db/ids';
 import { defineTable, indexBy } from '../../db/table';
 import type { Books } from '../../ledger/books';
-import type { House } from '../../ledger/postings';
 import type { PayoutState } from '../../providers/protocol';
 import { found, Refusal } from '../../refusal';
 import type { Context } from '../context';
@@ -13,9 +12,6 @@ import type { MailContext } from './failureMail';
 import { loadCases, type PayoutCase, type PayoutCommand } from './payoutCases';
 import { moveToStage, type PayoutRow, payouts, payoutsById } from './payouts';
 import { complete, giveBack, moveDelivered } from './settlement';
-
-/** Bears a payment that the network made although its owner had been refunded. */
-const LOSSES: House = 'fees';
 
 export interface PayoutForOperator extends PayoutRow {
   status: TransactionStatus;
@@ -108,7 +104,7 @@ function settleAsPaid(books: Books, { payout, payment }: PayoutCase, standing: S
       'The payment has been refunded, and the network has not reported it as paid.',
     );
   }
-  moveDelivered(books, payment, LOSSES, 'paid_out');
+  moveDelivered(books, payment, 'write_offs', 'paid_out');
   return 'written_off';
 }
 
@@ -121,7 +117,7 @@ function settleAsUnpaid(context: MailContext, books: Books, stored: PayoutCase, 
     return 'refunded';
   }
   if (!standing.writtenOff) return 'unchanged';
-  moveDelivered(books, payment, 'paid_out', LOSSES);
+  moveDelivered(books, payment, 'paid_out', 'write_offs');
   return 'recovered';
 }
 

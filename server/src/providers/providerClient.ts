@@ -61,7 +61,10 @@ export class ProviderClient {
 
   private async exchange(call: Call<unknown>): Promise<RawReply> {
     const { pathname, search } = this.address;
-    const signal = AbortSignal.timeout(call.timeoutMs ?? USUAL_TIMEOUT_MS);
+    // AbortSignal.timeout would keep its timer for the full time after every call.
+    const deadline = new AbortController();
+    const { signal } = deadline;
+    const timer = setTimeout(() => deadline.abort(), call.timeoutMs ?? USUAL_TIMEOUT_MS);
     try {
       const { statusCode, body } = await this.pool.request({
         method: call.method,
@@ -78,6 +81,8 @@ export class ProviderClient {
     } catch (error) {
       const { code = 'unknown cause' } = error as { code?: string };
       throw this.failure(call, signal.aborted ? 'timed out' : `got no whole reply (${code})`);
+    } finally {
+      clearTimeout(timer);
     }
   }
 

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Transaction } from '@wallet/core/contract';
 import { id as idField } from '@wallet/core/contract';
 import { batchedLookup } from '../../db/batcher';
@@ -15,14 +16,20 @@ import { type NetworkName, type PayoutRow, payoutsById, UNFINISHED_PAYOUTS } fro
 import { applyReport, askToCancel } from './settlement';
 
 const CHECK_EVERY_MS = 1000;
-const MAX_CALLS_AT_ONCE = 256;
+const MAX_CALLS_AT_ONCE = 512;
+/** Lets payouts gather after a claim, so that under load they share their database round trips. */
+const PAUSE_AFTER_CLAIM_MS = 50;
 
 /** Drives each payout to its end. A timeout or an error is never an outcome: the payout is simply tried again. */
 export class PayoutLifecycle {
   readonly worker: Job;
   private callsUnderWay = 0;
-  private readonly find = batchedLookup(
-    (ids) => payoutsById(this.context.db, ids),
+  private readonly findOwner = batchedLookup(
+    (ids) =>
+      this.context.db.query<Pick<PayoutRow, 'id' | 'userId' | 'network'>>(
+        'select id, user_id as "userId", network from payouts where id = any ($1::uuid[])',
+        [ids],
+      ),
     ({ id }) => id,
   );
   private readonly record: Execute<PayoutCommand & { report: PayoutState }, void>;
@@ -54,7 +61,7 @@ export class PayoutLifecycle {
 
   async takeNotice(network: NetworkName, report: PayoutState): Promise<void> {
     const { data: payoutId } = idField.safeParse(report.reference);
-    const payout = payoutId === undefined ? undefined : await this.find(payoutId);
+    const payout = payoutId === undefined ? undefined : await this.findOwner(payoutId);
     await this.apply(found(payout?.network === network ? payout : undefined), report);
   }
 
@@ -64,7 +71,7 @@ export class PayoutLifecycle {
     if (repeat) return repeat;
     const { actorId, payoutId } = command;
     await this.markCancelling({ actorId, payoutId });
-    const payout = await this.find(payoutId);
+    const [payout] = await payoutsById(this.context.db, [payoutId]);
     if (payout?.userId === actorId && payout.stage === 'cancelling') {
       await this.attempt(payout).catch((err: unknown) =>
         this.context.log.warn({ err, payoutId }, 'cancel not confirmed yet'),
@@ -85,6 +92,7 @@ export class PayoutLifecycle {
       });
       this.context.jobs.inBackground('payout', attempt);
     }
+    if (due.length > 1) await sleep(PAUSE_AFTER_CLAIM_MS);
   }
 
   private async attempt(payout: PayoutRow): Promise<void> {
@@ -99,7 +107,7 @@ export class PayoutLifecycle {
     );
   }
 
-  private async apply({ id, userId }: PayoutRow, report: PayoutState): Promise<void> {
+  private async apply({ id, userId }: Pick<PayoutRow, 'id' | 'userId'>, report: PayoutState): Promise<void> {
     (await this.record({ actorId: userId, payoutId: id, report })).unwrap();
   }
 }

@@ -1,8 +1,6 @@
 import type { AmountDue, Biller } from '@wallet/core/contract';
-import { DAY_MS, later } from '../../clock';
+import { DAY_MS, later, operatorDay } from '../../clock';
 import { Refusal } from '../../refusal';
-
-const operatorDate = new Intl.DateTimeFormat('en-CA', { timeZone: 'America/Chicago' });
 
 export function requireBillerTakes(biller: Biller, amountMinor: number, due: AmountDue | null): void {
   const { name, currency, minMinor, maxMinor, partial } = biller;
@@ -31,7 +29,7 @@ export function requireBillerTakes(biller: Biller, amountMinor: number, due: Amo
 
 /** Counts weekdays on from today in Chicago. Public holidays are not known. */
 export function arrivalDate(now: Date, businessDays: number): string {
-  let day = new Date(operatorDate.format(now));
+  let day = new Date(operatorDay(now));
   for (let left = businessDays; left > 0;) {
     day = later(day, DAY_MS);
     if (day.getUTCDay() % 6 !== 0) left -= 1;

@@ -75,8 +75,8 @@ describe.each(ENGINES)('how a bill ends on %s', (engine) => {
     const { id, payer } = await pendingBill();
     await control(`POST /control/payments/${id}/${step}`);
     const receipt = await payer.once(id, status);
-    for (const _repeat of [1, 2])
-      expect(await sendNotice(scene, { reference: id, status: reported })).toBe(200);
+    const report = () => sendNotice(scene, { reference: id, status: reported });
+    expect([await report(), await report()]).toEqual([200, 200]);
 
     expect(await payer.receipt(id)).toEqual(receipt);
     expect(await payer.balances()).toEqual({ USD });
@@ -213,6 +213,22 @@ describe.each(ENGINES)('how a bill ends on %s', (engine) => {
     expect(mails).toMatchObject([{ subject }]);
     for (const part of [why, moneyBack, reference]) expect(mails[0].text).toContain(part);
     expect(mails[0].text).not.toContain(payer.payee.accountNumber);
+  });
+
+  test('a failed transfer to Mexico is mailed with its fee', async () => {
+    const user = await scene.backstage.newUser({ usdMinor: 200_00 });
+    await control('PUT /control/partner', { outcome: 'reject', reason: 'WALLET_FULL' });
+    const recipient = await user.call('POST /xborder/lookup', { body: { phone: '+525512345678' } });
+    const quote = await user.call('POST /xborder/quote', {
+      body: { recipientId: recipient.id, amountMinor: 100_00, currency: 'USD' },
+    });
+    await user.call('POST /xborder/send', { body: { quoteId: quote.id } });
+    await expect.poll(() => user.transactions('xborder'), PATIENTLY).toMatchObject([{ status: 'failed' }]);
+
+    const [{ subject, text }] = await mailsTo(scene, user.email);
+    expect(subject).toBe(`Your transfer to ${recipient.maskedName} did not go through`);
+    expect(text).toContain('The payment was not accepted.');
+    expect(text).toContain('USD 102.99 is back in your main account.');
   });
 
   test('a mail that cannot be sent is sent later, once', async () => {

@@ -107,7 +107,8 @@ describe.each(ENGINES)('notices, polls and a cancel in any order on %s', (engine
       if (mayBePaid) expect((await standing()).moved).toEqual([-AMOUNT_MINOR]);
     }
 
-    for (const _round of ['submit', 'poll']) {
+    // One round to submit, and one to poll.
+    for (let round = 0; round < 2; round += 1) {
       await take(['work']);
       for (let index = 0; index < network.exchanges.length; index += 1) await take(['answer', index]);
       await take(['settle', 'completed']);

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
 import type { ReadRoute } from './queryCache';
 import { CACHE_KEY_PREFIX } from './savedSession';
 
 /** Change this when a cached reply's shape changes. */
 const CACHE_VERSION = '1';
+const SAVE_EVERY_MS = 250;
 
 /** What is shown offline after a restart. Rates are never stored. */
 const KEPT_ROUTES: unknown[] = [
@@ -25,7 +25,14 @@ export function persistCache(
   queryClient: QueryClient,
   userId: string,
 ): { restored: Promise<void>; stop: () => void } {
-  let stopped = false;
+  const key = CACHE_KEY_PREFIX + userId;
+  let latest: PersistedClient;
+  let nextSave: ReturnType<typeof setTimeout> | undefined;
+  function save(): void {
+    nextSave = undefined;
+    AsyncStorage.setItem(key, JSON.stringify(latest)).catch(() => undefined);
+  }
+
   const [unsubscribe, restored] = persistQueryClient({
     queryClient,
     buster: CACHE_VERSION,
@@ -35,22 +42,25 @@ export function persistCache(
       shouldDehydrateQuery: ({ queryKey, state }) =>
         state.data !== undefined && KEPT_ROUTES.includes(queryKey[0]),
     },
-    persister: createAsyncStoragePersister({
-      key: CACHE_KEY_PREFIX + userId,
-      throttleTime: 250,
-      storage: {
-        getItem: (key) => AsyncStorage.getItem(key),
-        removeItem: (key) => AsyncStorage.removeItem(key),
-        // Saves are throttled, and a late one must not bring the cache back after Sign out.
-        setItem: (key, value) => (stopped ? undefined : AsyncStorage.setItem(key, value)),
+    // The library's own persister paces itself by the wall clock, and stops saving when that is set back.
+    persister: {
+      persistClient(client) {
+        latest = client;
+        nextSave ??= setTimeout(save, SAVE_EVERY_MS);
       },
-    }),
+      async restoreClient() {
+        const saved = await AsyncStorage.getItem(key);
+        return saved ? (JSON.parse(saved) as PersistedClient) : undefined;
+      },
+      removeClient: () => AsyncStorage.removeItem(key),
+    },
   });
   return {
     restored,
     stop: () => {
-      stopped = true;
       unsubscribe();
+      // A late save must not bring the cache back after Sign out.
+      clearTimeout(nextSave);
     },
   };
 }

@@ -12,8 +12,8 @@ import {
 
 const POOL_SIZE = 20;
 const RELISTEN_MS = 500;
-/** Connection faults, exhausted resources, shutdowns, lock timeouts, and a primary that became a standby. */
-const UNAVAILABLE_STATES = /^(08|53|57|55P03|25006|25P03)/;
+/** Lost or refused connections, exhausted resources, shutdowns, lock timeouts, and a primary that became a standby. */
+const UNAVAILABLE_STATES = /^(08|28|3D|53|57|55000|55P03|25006|25P03)/;
 
 const SESSION_SETTINGS = {
   synchronous_commit: 'on',

@@ -1,6 +1,7 @@
 import { USD } from '@wallet/core/money';
 import type { DbTransaction } from '../db/database';
 import { newId } from '../db/ids';
+import { SlicedWriter } from '../db/slicedWriter';
 import { groupBy, type RowWriter } from '../db/table';
 import { found, Refusal } from '../refusal';
 import { type AccountRow, accounts } from './accounts';
@@ -179,16 +180,14 @@ export class Books {
   }
 
   async save(tx: DbTransaction): Promise<void> {
-    const writes: [RowWriter<never>, unknown[]][] = [
-      [accounts.insert, [...this.opened]],
-      [changeAccounts, [...this.changed]],
-      [transactions.insert, this.recorded],
-      [changeTransactions, [...this.amended.values()]],
-      [postings.insert, this.posted],
-      ...this.otherRows,
-    ];
-    await Promise.all(
-      writes.filter(([, rows]) => rows.length > 0).map(([write, rows]) => write(tx, rows as never[])),
-    );
+    const writer = new SlicedWriter(tx);
+    await writer.write(accounts.insert, [...this.opened]);
+    await writer.write(changeAccounts, [...this.changed]);
+    await writer.write(transactions.insert, this.recorded);
+    await writer.write(changeTransactions, [...this.amended.values()]);
+    // The database checks that each statement's entries sum to zero, so no entry may be cut.
+    await writer.write(postings.insert, this.posted, ({ line }) => line === 0);
+    for (const [write, rows] of this.otherRows) await writer.write(write, rows as never[]);
+    await writer.finish();
   }
 }

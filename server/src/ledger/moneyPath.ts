@@ -21,8 +21,11 @@ export interface Operation<Input extends Command, State, Result> {
   wallets?(command: Input): readonly string[];
   /** Reads what the whole list needs, after the wallets are locked. */
   load?(tx: Queryable, commands: Input[]): Promise<State>;
-  /** Decides one command without I/O. It throws a Refusal, or writes to the books and returns the result. */
-  decide(command: Input, books: Books, state: State): Result;
+  /**
+   * Decides one command without I/O. It throws a Refusal, or writes to the books and returns the result.
+   * A long one may be async, to let other requests be served meanwhile.
+   */
+  decide(command: Input, books: Books, state: State): Result | Promise<Result>;
 }
 
 export type Execute<Input, Result> = (command: Input) => Promise<Reply<Result>>;
@@ -31,10 +34,13 @@ const LANES = 3;
 const RACE_RETRIES = 3;
 const LOCK_WALLETS = 'select id from users where id = any ($1::uuid[]) order by id for no key update';
 
-function decideOrRefuse<Result>(books: Books, decide: () => Result): Reply<Result> {
+async function decideOrRefuse<Result>(
+  books: Books,
+  decide: () => Result | Promise<Result>,
+): Promise<Reply<Result>> {
   const writesBefore = books.writeCount;
   try {
-    return Reply.of(decide());
+    return Reply.of<Result>(await decide());
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     if (books.writeCount !== writesBefore)
@@ -105,13 +111,13 @@ export class MoneyPath {
       const storedByActor = indexBy(stored, ({ actorId }) => actorId);
       const books = new Books(this.clock.now(), locked, openAccounts);
 
-      const replies = commands.map((command) => {
+      const answer = async (command: Input): Promise<Reply<Result> | undefined> => {
         const { actorId, idempotency } = command;
         const earlier = storedByActor.get(actorId);
         if (earlier && idempotency) return replayOf<Result>(earlier, idempotency);
         if (!walletsOf(command).every((wallet) => locked.has(wallet))) return undefined;
 
-        const reply = decideOrRefuse(books, () => operation.decide(command, books, state as State));
+        const reply = await decideOrRefuse(books, () => operation.decide(command, books, state as State));
         if (idempotency && isStoredStatus(reply.status)) {
           books.write(operations.insert, {
             actorId,
@@ -122,7 +128,9 @@ export class MoneyPath {
           });
         }
         return reply;
-      });
+      };
+      const replies = [];
+      for (const command of commands) replies.push(await answer(command));
       await books.save(tx);
       return { books, replies };
     };

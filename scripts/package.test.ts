@@ -1,6 +1,6 @@
 // Installs the packed tarball, or the git URL in PACKAGE_SOURCE, outside the checkout and does the main job with it.
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
@@ -12,6 +12,7 @@ import { Backstage } from '../e2e/support/backstage';
 import { runNpm } from './run.js';
 
 const folder = mkdtempSync(join(tmpdir(), 'payroll-wallet-package-'));
+const command = join(folder, 'node_modules', '.bin', 'payroll-wallet');
 let backstage: Backstage;
 let stopSandbox: (() => Promise<unknown>) | undefined;
 
@@ -38,7 +39,7 @@ async function waitUntil(what: string, check: () => Promise<boolean>) {
 
 async function startSandbox() {
   const [PORT, STANDIN_PORT] = await twoFreePorts();
-  const sandbox = spawn(join(folder, 'node_modules', '.bin', 'payroll-wallet'), ['sandbox'], {
+  const sandbox = spawn(command, ['sandbox'], {
     cwd: folder,
     env: { PATH: process.env.PATH, PORT, STANDIN_PORT },
     stdio: ['ignore', 'ignore', 'inherit'],
@@ -62,7 +63,9 @@ async function textAt(url: string, type: RegExp) {
 before(async () => {
   const source = process.env.PACKAGE_SOURCE ?? pack();
   writeFileSync(join(folder, 'package.json'), '{}');
-  runNpm(['install', '--prefix', folder, '--no-audit', '--no-fund', source], { cwd: folder });
+  runNpm(['install', '--prefix', folder, '--engine-strict', '--no-audit', '--no-fund', source], {
+    cwd: folder,
+  });
   await startSandbox();
 });
 
@@ -118,4 +121,18 @@ test('takes wages, converts them, pays a bill in Mexico, and keeps it all over a
       ['MXN', 146_200],
     ],
   );
+});
+
+test("runs the operator's commands on the stopped sandbox, and loads the real server", async () => {
+  await stopSandbox?.();
+  const run = (...args: string[]) =>
+    execFileSync(command, args, {
+      cwd: folder,
+      env: { PATH: process.env.PATH },
+      encoding: 'utf8',
+      stdio: 'pipe',
+    });
+  assert.match(run('employer', 'fund', 'OTHER', '1.50', '--reference', 'wire-1'), /USD 100,000,001\.50/);
+  assert.match(run('audit'), /The books balance/);
+  assert.throws(() => run('serve'), /DATABASE_URL is missing/);
 });

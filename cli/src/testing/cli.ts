@@ -5,9 +5,10 @@ import { packagePath } from '../../../server/src/packagePath';
 
 export type Environment = Record<string, string | undefined>;
 
-/** Starts `payroll-wallet` from source, as one process, with no settings but these. */
-export function spawnCli(args: string[], env: Environment): ChildProcessWithoutNullStreams {
-  return spawn(process.execPath, ['--import', 'tsx', 'cli/src/main.ts', ...args], {
+/** Starts `payroll-wallet` as one process with no settings but these, from source unless `built`. */
+export function spawnCli(args: string[], env: Environment, built = false): ChildProcessWithoutNullStreams {
+  const program = built ? ['dist/cli.js'] : ['--import', 'tsx', 'cli/src/main.ts'];
+  return spawn(process.execPath, [...program, ...args], {
     cwd: packagePath('.'),
     env: { PATH: process.env.PATH, ...env },
   });

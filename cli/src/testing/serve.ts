@@ -13,6 +13,8 @@ export interface ServeOptions {
   smtpUrl: string;
   /** Further settings, such as PORT. */
   env?: Environment;
+  /** Runs what `npm run build` made, in place of the source. */
+  built?: boolean;
 }
 
 export interface ServeProcess {
@@ -65,7 +67,7 @@ export function serveEnvironment({
 
 /** Runs `payroll-wallet serve` until it listens. If it ends first, the error holds its output. */
 export function startServe(options: ServeOptions): Promise<ServeProcess> {
-  const child = spawnCli(['serve'], serveEnvironment(options));
+  const child = spawnCli(['serve'], serveEnvironment(options), options.built);
   const output: string[] = [];
   const ended = once(child, 'close').then(() => child.exitCode);
   const end = (signal: NodeJS.Signals) => (): Promise<number | null> => (child.kill(signal), ended);

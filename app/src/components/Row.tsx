@@ -1,11 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { dotted } from '../text/wording';
 import { colors, space } from '../theme';
 import type { IconName } from '../theme/icons';
 import { AppText } from './AppText';
 import { Icon, IconDisc } from './Icon';
 import { Tappable } from './Tappable';
+
+/** In points at normal text size: what an icon, a name and an amount need side by side, and what a chevron adds. */
+const ROOM_NEEDED = { plain: 300, withChevron: 350 };
 
 interface RowProps extends PropsWithChildren {
   title: string;
@@ -20,7 +23,7 @@ interface RowProps extends PropsWithChildren {
   disabled?: boolean;
 }
 
-/** A list row. Its children are stacked on the right. */
+/** A list row. Its children are stacked on the right, or go under the words when a narrow phone or large text leaves no room. */
 export function Row({
   title,
   subtitle,
@@ -32,6 +35,8 @@ export function Row({
   disabled,
   children,
 }: RowProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const cramped = width / fontScale < ROOM_NEEDED[chevron ? 'withChevron' : 'plain'];
   const style = [styles.row, !first && styles.hairline];
   const content = (
     <>
@@ -45,8 +50,9 @@ export function Row({
             {subtitle}
           </AppText>
         )}
+        {children !== undefined && cramped && <View style={styles.under}>{children}</View>}
       </View>
-      {children !== undefined && <View style={styles.end}>{children}</View>}
+      {children !== undefined && !cramped && <View style={styles.end}>{children}</View>}
       {chevron && <Icon name="chevron-right" />}
     </>
   );
@@ -67,5 +73,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 9 },
   hairline: { borderTopWidth: 1, borderTopColor: colors.line },
   words: { flex: 1 },
+  under: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   end: { maxWidth: '55%', alignItems: 'flex-end', gap: space.xs / 2 },
 });

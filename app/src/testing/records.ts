@@ -79,3 +79,73 @@ export const aQuote = (changes = {}) => ({
   feeMinor: 0,
   ...changes,
 });
+
+export const aBiller = (changes = {}) => ({
+  id: 'mx-cfe',
+  name: 'CFE',
+  country: 'MX',
+  category: 'electric',
+  currency: 'MXN',
+  accountPattern: '^\\d{12}$',
+  accountMask: '#### #### ####',
+  accountExample: '123456789012',
+  minMinor: 100,
+  maxMinor: 2_000_000,
+  partial: true,
+  deliveryBusinessDays: 1,
+  sample: false,
+  ...changes,
+});
+
+export const aPayee = (changes = {}) => ({
+  id: 'payee-cfe',
+  userId: 'user-ana',
+  country: 'MX',
+  category: 'electric',
+  billerId: 'mx-cfe',
+  accountNumber: '003456789012',
+  beneficiaryName: 'Mamá',
+  biller: aBiller(),
+  ...changes,
+});
+
+export const steps = (...names) => names.map((step) => ({ step, at: NOW }));
+
+/** A pending MXN 500.00 to `aPayee`, for USD 28.06. */
+export const aBill = (changes = {}) =>
+  aTransaction({
+    id: 'bill-1',
+    type: 'bill',
+    status: 'pending',
+    creditAccountId: undefined,
+    amountMinor: 2806,
+    counterAmountMinor: 50000,
+    spreadMinor: 508,
+    counterpartyId: 'payee-cfe',
+    counterpartyName: 'CFE',
+    bill: {
+      billerId: 'mx-cfe',
+      country: 'MX',
+      category: 'electric',
+      accountLast4: '9012',
+      beneficiaryName: 'Mamá',
+    },
+    dateAvailable: '2099-01-07',
+    timeline: steps('created', 'submitted'),
+    ...changes,
+  });
+
+/** The same transaction once it has failed, or been reversed, and is refunded. */
+export const refunded = (paid, failureReason, status = 'failed') => ({
+  ...paid,
+  status,
+  failureReason,
+  creditAccountId: paid.debitAccountId,
+  refund: {
+    accountId: paid.debitAccountId,
+    amountMinor: paid.amountMinor + paid.feeMinor,
+    currency: paid.currency,
+    at: NOW,
+  },
+  timeline: [...paid.timeline, ...steps(status, 'refunded')],
+});

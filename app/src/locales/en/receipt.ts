@@ -59,7 +59,8 @@ export const receipt = {
     REJECTED: 'This payment to {{name}} was not accepted.',
     RETURNED: 'This payment reached {{name}} and was later sent back.',
     CANCELLED: 'You cancelled this payment.',
-    OPERATOR: 'We stopped this payment because we could not confirm that it arrived.',
+    OPERATOR:
+      'We stopped this payment because we could not confirm that it arrived. Ask {{name}} before you pay again.',
     VOIDED: '{{name}} cancelled this purchase.',
     EXPIRED: '{{name}} never completed this purchase.',
   },
@@ -76,7 +77,6 @@ export const receipt = {
   cardSteps: {
     created: 'Approved and held',
     completed: 'Completed by the merchant',
-    restReleased: 'The rest was given back',
   },
   endings: {
     ACCOUNT_NOT_FOUND: 'Rejected: account not found',
@@ -112,7 +112,7 @@ export const receipt = {
     confirm: 'Yes, cancel it',
     keep: 'Keep the payment',
     tooLate: 'Too late to cancel',
-    arrived: 'This payment has already reached {{name}}. If it was a mistake, contact us at {{contact}}.',
+    arrived: '{{name}} already has this payment. If it was a mistake, contact us at {{contact}}.',
     alreadyEnded: 'Nothing left to cancel',
   },
   next: {

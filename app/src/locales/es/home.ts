@@ -10,7 +10,7 @@ export const home = {
   alerts: {
     failed: 'Tu pago a {{name}} no se realizó',
     reversed: 'Tu pago a {{name}} fue devuelto',
-    dismiss: 'Entendido',
+    dismiss: 'Cerrar',
     more: 'Más avisos sin ver: {{number}}',
   },
   noneHint: 'Tu sueldo aparecerá aquí el día de pago.',

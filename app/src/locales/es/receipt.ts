@@ -59,7 +59,8 @@ export const receipt = {
     REJECTED: 'Este pago a {{name}} no fue aceptado.',
     RETURNED: 'Este pago le llegó a {{name}} y después fue devuelto.',
     CANCELLED: 'Cancelaste este pago.',
-    OPERATOR: 'Detuvimos este pago porque no pudimos confirmar que llegó.',
+    OPERATOR:
+      'Detuvimos este pago porque no pudimos confirmar que llegó. Pregúntale a {{name}} antes de pagar de nuevo.',
     VOIDED: '{{name}} canceló esta compra.',
     EXPIRED: '{{name}} nunca completó esta compra.',
   },
@@ -76,7 +77,6 @@ export const receipt = {
   cardSteps: {
     created: 'Aprobada y retenida',
     completed: 'Completada por el comercio',
-    restReleased: 'Te devolvimos el resto',
   },
   endings: {
     ACCOUNT_NOT_FOUND: 'Rechazado: cuenta no encontrada',
@@ -112,7 +112,7 @@ export const receipt = {
     confirm: 'Sí, cancelarlo',
     keep: 'Mantener el pago',
     tooLate: 'Ya no se puede cancelar',
-    arrived: 'Este pago ya le llegó a {{name}}. Si fue un error, comunícate a {{contact}}.',
+    arrived: '{{name}} ya recibió este pago. Si fue un error, comunícate a {{contact}}.',
     alreadyEnded: 'No queda nada por cancelar',
   },
   next: {

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
-import { Field } from '../../components/Field';
+import { Field, FieldError } from '../../components/Field';
 import { ErrorNotice } from '../../components/Notice';
 import { PickerField } from '../../components/PickerField';
 import { Screen } from '../../components/Screen';
@@ -60,6 +60,9 @@ export function AddPayeeForm({
     <Screen
       footer={
         <>
+          {biller && (fields.wrongNumber || fields.nameMissing) && (
+            <FieldError message={t('errors.checkFields')} />
+          )}
           <ErrorNotice error={save.error} />
           {twin && stillTwin && <AlreadySaved payee={twin} onOpen={() => goPay(twin)} />}
           <Button

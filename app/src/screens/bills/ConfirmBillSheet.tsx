@@ -115,7 +115,7 @@ export function ConfirmBillSheet({
       }
     >
       {exchanges && <QuoteProblem live={live} />}
-      <Disclosure quote={price} />
+      {(price || live.status === 'loading') && <Disclosure quote={price} />}
       {exchanges ? (
         <QuoteCountdown live={live} locked={action.locked}>
           {delivery}

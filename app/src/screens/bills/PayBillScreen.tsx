@@ -63,7 +63,7 @@ function PayBillForm({
       }
     >
       <PayeeCard payee={payee} />
-      {pending && !reviewing && (
+      {pending && (
         <Notice
           icon="clock"
           title={t('bills.alreadyOnItsWay', {

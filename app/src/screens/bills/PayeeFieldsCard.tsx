@@ -12,12 +12,14 @@ import { space } from '../../theme';
 import { accountNumberMask } from './billRules';
 import type { PayeeFields } from './usePayeeFields';
 
+const NO_BREAK_SPACE = '\u00a0';
 const OWNERS = ['mine', 'someoneElse'] as const;
 
 export function PayeeFieldsCard({ biller, fields }: { biller: Biller; fields: PayeeFields }): ReactNode {
   const { t } = useTranslation();
   const { typed, change } = fields;
-  const example = formatWithMask({ text: biller.accountExample, mask: accountNumberMask(biller) }).masked;
+  const { masked } = formatWithMask({ text: biller.accountExample, mask: accountNumberMask(biller) });
+  const example = masked.replaceAll(' ', NO_BREAK_SPACE);
   return (
     <Card style={styles.form}>
       <TextField

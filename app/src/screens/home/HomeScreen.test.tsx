@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fakeServer } from '../../testing/fakeServer';
-import { accountList, anAccount, aTransaction, CONFIG } from '../../testing/records';
+import { aBill, accountList, anAccount, aTransaction, CONFIG, refunded } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 
 const plain = { counterAmountMinor: undefined, counterCurrency: undefined, creditAccountId: undefined };
@@ -42,7 +42,11 @@ it.each([
     { ...plain, type: 'bill', status: 'failed', refund, counterpartyName: 'CFE' },
     'CFE · Bill · Today · USD 100.00 · Failed · Refunded',
   ],
-  [{ type: 'internal', counterpartyName: 'Rent' }, 'Rent · Sub-account · Today · USD 100.00 · Completed'],
+  [{ type: 'internal', counterpartyName: 'Rent' }, 'Rent · Moved in · Today · USD 100.00 · Completed'],
+  [
+    { type: 'internal', counterpartyName: 'Rent', debitAccountId: 'rent', counterpartyId: 'rent' },
+    'Rent · Moved out · Today · USD 100.00 · Completed',
+  ],
 ])('describes transaction %#', async (changes, label) => {
   fakeServer({ 'GET /transactions': { items: [aTransaction(changes)] } });
   await renderApp();
@@ -70,4 +74,26 @@ it('learns the decimals of a currency added while it runs', async () => {
   ]);
   await server.emit('transaction.updated', aTransaction());
   expect(await screen.findByText('JPY 14,850')).toBeOnTheScreen();
+});
+
+it('points out unseen failures two at a time, until each is dismissed', async () => {
+  let items = [
+    refunded(aBill({ id: 'a', counterpartyName: 'CFE' }), 'REJECTED'),
+    refunded(aBill({ id: 'b', counterpartyName: 'izzi' }), 'RETURNED', 'reversed'),
+    refunded(aBill({ id: 'c', counterpartyName: 'SACMEX' }), 'REJECTED'),
+  ];
+  fakeServer({
+    'GET /alerts': () => ({ items }),
+    'DELETE /alerts/{id}': ({ params }) => {
+      items = items.filter(({ id }) => id !== params.id);
+      return {};
+    },
+  });
+  await renderApp();
+  expect(await screen.findByText('Your payment to izzi was sent back')).toBeOnTheScreen();
+  expect(screen.getByText('More unseen notices: 1')).toBeOnTheScreen();
+
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Dismiss' })[0]));
+  expect(await screen.findByText('Your payment to SACMEX did not go through')).toBeOnTheScreen();
+  expect(screen.queryByText(/CFE/)).not.toBeOnTheScreen();
 });

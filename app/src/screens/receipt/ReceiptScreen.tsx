@@ -44,6 +44,12 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
       refreshable={payout !== undefined || transaction?.status !== 'completed'}
       footer={
         <>
+          {firstStep && <Button {...firstStep} />}
+          <Button
+            variant="secondary"
+            {...(secondStep ?? { label: t('common.done'), onPress: navigation.goBack })}
+          />
+          {/* Last, so that a stray second tap lands on the sheet's Keep button. */}
           {payout?.status === 'pending' && !isCancelling(payout) && (
             <Button
               variant="danger"
@@ -52,11 +58,6 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
               onPress={() => setAskingToCancel(true)}
             />
           )}
-          {firstStep && <Button {...firstStep} />}
-          <Button
-            variant="secondary"
-            {...(secondStep ?? { label: t('common.done'), onPress: navigation.goBack })}
-          />
         </>
       }
     >

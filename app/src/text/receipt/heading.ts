@@ -13,27 +13,20 @@ export interface ReceiptHeading {
 
 type Refund = NonNullable<Transaction['refund']>;
 
-function refundBlanks(
-  transaction: Transaction,
-  { amountMinor, currency, accountId }: Refund,
-  context: ReceiptContext,
-): { amount: string; account: string } {
-  return {
-    amount: context.money(amountMinor, currency),
-    account: nameOfAccount(accountId, transaction, context),
-  };
-}
-
 function refundHeading(transaction: Transaction, refund: Refund, context: ReceiptContext): ReceiptHeading {
-  const { t } = context;
+  const { t, money } = context;
   const { type, failureReason = 'REJECTED' } = transaction;
   const reason =
     type === 'xborder' && failureReason === 'ACCOUNT_NOT_FOUND' ? 'WALLET_NOT_FOUND' : failureReason;
   const why = t(`receipt.reasons.${reason}`, blanksOf(transaction, context));
   return {
     icon: 'rotate-ccw',
-    headline: t('receipt.moneyBack', refundBlanks(transaction, refund, context)),
-    detail: type === 'bill' ? `${why} ${t('receipt.billUnpaid')}` : why,
+    headline: t('receipt.moneyBack', {
+      amount: money(refund.amountMinor, refund.currency),
+      account: nameOfAccount(refund.accountId, transaction, context),
+    }),
+    // The operator stops a payment whose outcome is unknown, so the biller may have it after all.
+    detail: type === 'bill' && reason !== 'OPERATOR' ? `${why} ${t('receipt.billUnpaid')}` : why,
   };
 }
 
@@ -64,16 +57,16 @@ function payoutHeading(payout: Payout, context: ReceiptContext): ReceiptHeading 
 }
 
 function cardWords(purchase: Transaction, context: ReceiptContext): [headline: string, detail: string] {
-  const { t } = context;
+  const { t, money } = context;
   const blanks = blanksOf(purchase, context);
-  const { debitAccountId, status, refund } = purchase;
+  const { debitAccountId, status, amountMinor, heldMinor, currency } = purchase;
   if (!debitAccountId)
     return [t('receipt.headlines.gotBack', blanks), t('receipt.details.refundFrom', blanks)];
   if (status === 'pending') return [t('receipt.headlines.held', blanks), t('receipt.details.held', blanks)];
   return [
     t('receipt.headlines.spent', blanks),
-    refund
-      ? t('receipt.details.settledForLess', { ...blanks, ...refundBlanks(purchase, refund, context) })
+    heldMinor
+      ? t('receipt.details.settledForLess', { ...blanks, amount: money(heldMinor - amountMinor, currency) })
       : t('receipt.details.at', blanks),
   ];
 }

@@ -38,18 +38,10 @@ function conversionFigures(conversion: Transaction, { t, money }: ReceiptContext
 }
 
 function plainFigures(transaction: Transaction, { t, money }: ReceiptContext): Line[] {
-  const { type, status, amountMinor, feeMinor, currency, refund } = transaction;
-  const releasedMinor = status === 'completed' ? refund?.amountMinor : undefined;
+  const { type, amountMinor, feeMinor, heldMinor, currency } = transaction;
   return [
-    ...(releasedMinor === undefined
-      ? []
-      : [
-          {
-            label: t('receipt.firstHeld'),
-            value: money(BigInt(amountMinor) + BigInt(releasedMinor), currency),
-          },
-          { label: t('receipt.givenBack'), value: money(releasedMinor, currency) },
-        ]),
+    ...line(t('receipt.firstHeld'), heldMinor !== undefined && money(heldMinor, currency)),
+    ...line(t('receipt.givenBack'), heldMinor !== undefined && money(heldMinor - amountMinor, currency)),
     ...line(t('receipt.amount'), money(amountMinor, currency), { strong: true }),
     ...line(t('receipt.fee'), type === 'p2p_out' && money(feeMinor, currency)),
   ];

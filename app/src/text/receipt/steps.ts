@@ -26,11 +26,11 @@ const MARKS: Record<StepName, Pick<ReceiptStep, 'icon' | 'tone'>> = {
 
 function labelOf(step: StepName, transaction: Transaction, context: ReceiptContext): string {
   const { t } = context;
-  const { type, status, failureReason } = transaction;
+  const { type, failureReason } = transaction;
   if ((step === 'failed' || step === 'reversed') && failureReason)
     return t(`receipt.endings.${failureReason}`);
   if (type === 'card' && (step === 'created' || step === 'completed')) return t(`receipt.cardSteps.${step}`);
-  if (step === 'refunded' && status === 'completed') return t('receipt.cardSteps.restReleased');
+
   return t(`receipt.steps.${step}`, blanksOf(transaction, context));
 }
 

@@ -1,0 +1,102 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { printToFileAsync } from 'expo-print';
+import { AppState } from 'react-native';
+import { fakeServer, noReply, refusal } from '../../testing/fakeServer';
+import { phone } from '../../testing/phone';
+import { aBill, aPayee, refunded, steps } from '../../testing/records';
+import { press, renderApp } from '../../testing/renderApp';
+
+const CANCEL = 'POST /bills/{id}/cancel';
+const transfer = aBill({ type: 'xborder', bill: undefined, feeMinor: 299, counterpartyName: 'Rosa M.' });
+const cancelling = (paid) => ({ ...paid, timeline: [...paid.timeline, ...steps('cancel_requested')] });
+
+async function openReceipt(payout, replies?) {
+  const server = fakeServer({
+    'GET /transactions/{id}': payout,
+    'GET /payees': { items: [aPayee()] },
+    ...replies,
+  });
+  await renderApp('Receipt', { id: payout.id });
+  await screen.findByTestId('receipt-status');
+  return server;
+}
+
+it.each([
+  ['a bill abroad', aBill(), 'CFE'],
+  ['a transfer to Mexico', transfer, 'Rosa M.'],
+])('puts the remittance notices of %s on screen and in the PDF', async (_, payout, recipient) => {
+  await openReceipt(payout);
+  await press('Share');
+  const { html } = printToFileAsync.mock.calls.at(-1)[0];
+  expect(screen.getByTestId('line:Recipient')).toHaveTextContent(`Recipient${recipient}`);
+  expect(screen.getByTestId('line:Date Available')).toHaveTextContent(/Jan 7, 2099$/);
+  for (const words of ['30 minutes', '180 days at help@wallet.test', 'State regulator: regulator.test']) {
+    expect(screen.getByText(new RegExp(words))).toBeOnTheScreen();
+    expect(html).toContain(words);
+  }
+  expect(html).toMatch(/Date Available.*Transfer Amount.*Transfer Fees.*Exchange Rate.*Total to Recipient/);
+});
+
+it('cancels a transfer to Mexico, under the same key after a lost reply, and refunds its fee', async () => {
+  const server = await openReceipt(transfer, { [CANCEL]: noReply });
+  await press('Cancel payment');
+  await press('Yes, cancel it');
+  await screen.findByText(/could not reach the server/);
+  server.replies[CANCEL] = refunded(cancelling(transfer), 'CANCELLED');
+  await server.emit('connect');
+  await press('Yes, cancel it');
+  expect(await screen.findByText('USD 31.05 is back in Main')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send again' })).toBeOnTheScreen();
+  expect(new Set(server.sent(CANCEL).map(({ key }) => key)).size).toBe(1);
+});
+
+it('claims no refund while a cancel is unconfirmed', async () => {
+  await openReceipt(aBill(), { [CANCEL]: cancelling(aBill()) });
+  await press('Cancel payment');
+  await press('Yes, cancel it');
+  expect(await screen.findByText('Cancelling this payment')).toBeOnTheScreen();
+  expect(screen.queryByText(/Refunded|is back in|^Cancel payment$/)).not.toBeOnTheScreen();
+});
+
+it.each([
+  [
+    aBill({ status: 'completed', timeline: steps('created', 'submitted', 'completed') }),
+    'Too late to cancel',
+  ],
+  [refunded(aBill(), 'REJECTED'), 'Nothing left to cancel'],
+])('says how a payment ended that could not be cancelled: %#', async (ended, title) => {
+  const server = await openReceipt(aBill(), { [CANCEL]: refusal('NOT_CANCELLABLE') });
+  await press('Cancel payment');
+  server.replies['GET /transactions/{id}'] = ended;
+  await press('Yes, cancel it');
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+it.each([
+  ['ACCOUNT_NOT_FOUND', 'Check the account number', 'Account number', '0034 5678 9012'],
+  ['AMOUNT_REFUSED', 'Check the amount', 'Amount', '612.00'],
+  ['REJECTED', 'Pay again', 'Amount', '500.00'],
+])('after %s offers "%s"', async (reason, step, field, value) => {
+  await openReceipt(refunded(aBill(), reason), {
+    'GET /payees/{id}/due': { due: { amountMinor: 61200, currency: 'MXN' } },
+  });
+  expect(screen.queryByText(/Total to Recipient|^Date Available$/)).not.toBeOnTheScreen();
+  await press(step);
+  expect(await screen.findByDisplayValue(value)).toBe(screen.getByLabelText(field));
+});
+
+it('marks a failure as seen only once the app is in front', async () => {
+  const server = await openReceipt(aBill(), { 'DELETE /alerts/{id}': {} });
+  const failed = refunded(aBill(), 'REJECTED');
+  AppState.currentState = 'background';
+  server.replies['GET /alerts'] = { items: [failed] };
+  await server.emit('transaction.updated', failed);
+  await screen.findByText('Dismiss', { includeHiddenElements: true });
+  expect(server.sent('DELETE /alerts/{id}')).toEqual([]);
+
+  AppState.currentState = 'active';
+  await phone.setAppState('active');
+  await waitFor(() =>
+    expect(server.sent('DELETE /alerts/{id}')).toMatchObject([{ params: { id: 'bill-1' } }]),
+  );
+});

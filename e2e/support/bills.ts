@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import type { Transaction } from '@wallet/core/contract';
 import type { AppPage } from './app';
 import type { Backstage } from './backstage';
 
@@ -11,7 +12,9 @@ export async function userWithPayee(
 ) {
   const user = await backstage.newUser({ usdMinor });
   const { items } = await user.call('GET /billers');
-  const { country, category, accountExample } = items.find(({ id }) => id === billerId);
+  const biller = items.find(({ id }) => id === billerId);
+  if (!biller) throw new Error(`No biller is called ${billerId}`);
+  const { country, category, accountExample } = biller;
   accountsMade += 1;
   const accountNumber = `${accountsMade}4471`.padStart(accountExample.length, '0');
   await backstage.control('PUT /control/due', { billerId, accountNumber, amountMinor: dueMinor });
@@ -23,7 +26,7 @@ export async function userWithPayee(
   async function submittedBill() {
     const newest = async () => (await user.transactions('bill'))[0];
     await expect.poll(async () => (await newest())?.timeline.map(({ step }) => step)).toContain('submitted');
-    return newest();
+    return (await newest()) as Transaction;
   }
 
   return {

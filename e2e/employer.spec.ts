@@ -1,17 +1,21 @@
+import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './support';
+
+const ADMINISTRATOR = 'payroll@demo.example';
+
+async function signIn(page, backstage) {
+  await page.goto(`${backstage.url}/admin`);
+  await page.getByLabel('E-mail').fill(ADMINISTRATOR);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByLabel('Code').fill(await backstage.codeFor(ADMINISTRATOR));
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
 
 test('an administrator signs in, chooses columns and posts a payroll once', async ({ page, backstage }) => {
   const ana = await backstage.newUser();
   const withoutWallet = await backstage.hire();
   const button = (name: string) => page.getByRole('button', { name });
-
-  await page.goto(`${backstage.url}/admin`);
-  const earlierCode = await backstage.codeFor('payroll@demo.example');
-  await page.getByLabel('E-mail').fill('payroll@demo.example');
-  await button('Send code').click();
-  await expect.poll(() => backstage.codeFor('payroll@demo.example')).not.toBe(earlierCode);
-  await page.getByLabel('Code').fill(await backstage.codeFor('payroll@demo.example'));
-  await button('Sign in').click();
+  await signIn(page, backstage);
 
   await page.getByRole('link', { name: 'Run payroll' }).click();
   const buffer = Buffer.from(`Who;Owed\n${ana.employeeId};1.234,56\n${withoutWallet.employeeId};9,70\n`);
@@ -28,4 +32,41 @@ test('an administrator signs in, chooses columns and posts a payroll once', asyn
   await button('Post USD 1,234.56').dblclick();
   await expect(page.getByText('Posted on')).toBeVisible();
   expect(await ana.balances()).toEqual({ USD: 123456 });
+});
+
+test('an administrator finds an entry, releases its claim and removes it, all within a phone', async ({
+  page,
+  backstage,
+}) => {
+  const ana = await backstage.newUser({ name: 'Inés Muñoz de la Cruz Hernández', usdMinor: 5_00 });
+  async function follow(role: 'link' | 'button', name: string | RegExp, heading: string | RegExp) {
+    await page.getByRole(role, { name }).first().click();
+    await expect(page.getByRole('heading', { name: heading, level: 1 })).toBeVisible();
+    const cutOff = await page
+      .locator('html, .scroll')
+      .evaluateAll((boxes) => boxes.filter((box) => box.scrollWidth > box.clientWidth).length);
+    expect(cutOff).toBe(0);
+    expect((await new AxeBuilder({ page }).setLegacyMode().analyze()).violations).toEqual([]);
+  }
+  async function openEntry() {
+    await page.getByLabel('Name or employee ID').fill('munoz hernandez ines');
+    await page.getByRole('button', { name: 'Search' }).click();
+    await page.waitForURL(/q=munoz/);
+    await follow('link', ana.employeeId, /Inés/);
+  }
+  await signIn(page, backstage);
+
+  await follow('link', 'Roster', 'Roster');
+  await openEntry();
+  await follow('button', 'Release claim', 'Roster');
+  await openEntry();
+  await expect(page.getByText('Not enrolled')).toBeVisible();
+  await follow('button', 'Remove from roster', 'Roster');
+
+  await follow('link', /^Log$/, 'Log');
+  await expect(page.getByText(`Released the claim on ${ana.employeeId}`)).toBeVisible();
+  await expect(page.getByText(`Removed ${ana.employeeId}`)).toBeVisible();
+  await follow('link', /^Posted USD 5.00/, /^Posted payroll/);
+  await follow('link', /^Payroll$/, 'Payroll');
+  expect(await ana.balances()).toEqual({ USD: 5_00 });
 });

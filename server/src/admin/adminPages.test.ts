@@ -1,7 +1,8 @@
 import Fastify from 'fastify';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { PayrollOffice } from '../features/payroll/payroll.testSupport';
-import { EXPECTED, ROSTER_SAMPLES, sampleFile } from '../features/payroll/sampleFiles.testSupport';
+import { MAX_FILE_BYTES } from '../features/payroll/files/limits';
+import { PayrollOffice } from '../features/payroll/testing/payrollOffice';
+import { EXPECTED, ROSTER_SAMPLES, sampleFile } from '../features/payroll/testing/sampleFiles';
 import type { Actor } from '../features/payroll/tables';
 import { ENGINES } from '../testing/engines';
 import { adminPages } from './adminPages';
@@ -46,10 +47,10 @@ describe.each(ENGINES)("the employer's pages on %s", (engine) => {
         : { url, status: reply.statusCode, text: reply.body.replace(/\s+/g, ' ') };
     }
     const send = (url: string, fields = {}) => visit(url, { _csrf: token, ...fields });
-    function upload(kind: string, file: Buffer | string) {
+    function upload(kind: string, file: Buffer | string, payDate = '2027-01-08') {
       const form = new FormData();
       form.set('_csrf', token);
-      form.set('payDate', '2027-01-08');
+      form.set('payDate', payDate);
       form.set('file', new Blob([file]), 'file.csv');
       return visit(`/admin/${kind}/upload`, form);
     }
@@ -66,7 +67,7 @@ describe.each(ENGINES)("the employer's pages on %s", (engine) => {
     if (expected.count) expect(posted.text).toContain(dollars(BigInt(expected.totalMinor)));
     else
       expect(review.text).toContain(
-        expected.refused ? expected.cause : `<td class="dim">${expected.problemRow}</td>`,
+        expected.refused ? expected.cause : `data-label="Row"><div>${expected.problemRow}</div>`,
       );
   });
 
@@ -94,6 +95,32 @@ describe.each(ENGINES)("the employer's pages on %s", (engine) => {
     await send(`${url}/post`);
     expect((await visit(`${url}/rows.csv`)).text).toContain("N-1,'=1+1<b>,2027-01-08,1200.00,Paid");
     expect((await visit('/admin/log')).text).toContain('Posted USD 1,200.00');
+  });
+
+  it('says at the top what stops a run, and when its pay date is far off', async () => {
+    const { upload, send } = await signedIn();
+    const { url, text } = await upload('payroll', 'ID,Net\n101,1000000.01');
+    expect(text).toMatch(/USD 0\.01 short.*Rows/);
+    expect(text).not.toContain('/post');
+    const mistyped = await send(`${url}/choices`, { employeeId: 'A', netPay: 'B', runDate: '1927-01-08' });
+    expect(mistyped.text).toContain('more than a month from today');
+  });
+
+  it('lists first payments before the rest, and downloads every row in order', async () => {
+    const { upload, send, visit } = await signedIn();
+    await send(`${(await upload('payroll', 'ID,Net\n101,0.50', '2027-01-01')).url}/post`);
+    const checks = Array.from({ length: 2500 }, (_, index) => `101,${index + 1}.00`);
+    const { url, text } = await upload('payroll', ['ID,Net', ...checks, '102,5.00'].join('\n'));
+    expect(text).toMatch(/First payment to the wallet of w•••@example\.com.*00101/);
+    const download = (await visit(`${url}/rows.csv`)).text;
+    expect(download.match(/\d+(?=,0010\d)/g)?.map(Number)).toEqual(
+      Array.from({ length: 2501 }, (_, index) => index + 2),
+    );
+  });
+
+  it('refuses a file past the limit', async () => {
+    const { status, text } = await (await signedIn()).upload('payroll', Buffer.alloc(MAX_FILE_BYTES + 1));
+    expect([status, text]).toEqual([413, expect.stringContaining('200,000 rows and 50 MB')]);
   });
 
   it('offers templates that it reads once they are filled in', async () => {

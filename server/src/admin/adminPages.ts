@@ -76,7 +76,9 @@ export async function adminPages(
   });
   await app.register(formBody);
   app.setErrorHandler(showError);
-  app.setNotFoundHandler((request, reply) => showError(new Refusal('NOT_FOUND'), request, reply));
+  app.setNotFoundHandler((request, reply) =>
+    showError(new Refusal('NOT_FOUND', 'There is no such page.'), request, reply),
+  );
   app.addHook('onRequest', async (_, reply) => void reply.header('cache-control', 'no-store'));
   app.addHook('preHandler', (request, reply, done) =>
     request.method === 'POST' ? app.csrfProtection(request, reply, done) : done(),

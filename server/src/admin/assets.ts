@@ -7,10 +7,12 @@ main.narrow { max-width: 420px; padding-top: 12vh; }
 .pill { display: inline-flex; align-items: center; min-height: 44px; padding: 0 14px; border-radius: 999px; color: var(--pill); }
 .pill:hover { background: var(--raised); text-decoration: none; }
 .pill[aria-current] { background: var(--action); color: var(--text); }
-.figure { font-size: 24px; font-weight: 800; font-variant-numeric: tabular-nums; }
+.figure { font-size: min(24px, 8.5cqi); font-weight: 800; font-variant-numeric: tabular-nums; }
 .columns.figures { grid-template-columns: repeat(auto-fit, minmax(min(100%, 220px), 1fr)); }
-.figures .card { gap: 2px; }
+.figures .card { gap: 2px; container-type: inline-size; }
 .fields { display: grid; gap: 12px; align-items: end; grid-template-columns: repeat(auto-fill, minmax(min(100%, 200px), 1fr)); }
+.account { display: flex; gap: 8px; align-items: center; justify-content: space-between; overflow-wrap: anywhere; }
+.account button { white-space: nowrap; }
 .search { display: flex; gap: 8px; align-items: end; }
 .search label { flex: 1; }
 .whole { white-space: nowrap; }
@@ -22,6 +24,20 @@ button.danger { color: var(--bad); background: var(--raised); border-color: var(
 input::file-selector-button { font: inherit; font-weight: 600; color: var(--pill); background: none; border: 0; padding: 3px 12px 3px 0; }
 progress { width: 100%; height: 6px; accent-color: var(--link); }
 summary { cursor: pointer; color: var(--link); font-weight: 600; padding: 12px 0; }
+#rows { scroll-margin-top: 64px; }
+details > :not(summary) { margin-bottom: 12px; }
+
+/* On a phone each row is a block of labelled lines, so that no amount or cause is out of sight. */
+@media (max-width: 720px) {
+  .account { flex: 1 0 100%; }
+  header .pill { padding: 0 12px; }
+  thead { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }
+  table, tbody, tbody tr { display: block; }
+  tbody tr { padding: 10px 0; border-top: 1px solid var(--line); }
+  tbody td[data-label] { display: grid; grid-template-columns: 96px minmax(0, 1fr); gap: 8px; align-items: baseline; padding: 2px 0; border: 0; text-align: left; white-space: normal; }
+  tbody td::before { content: attr(data-label); color: var(--dim); font-size: 12px; }
+  tbody td.blank[data-label] { display: none; }
+}
 `;
 
 /** Shows that a sent form is being worked on. The pages work without it. */

@@ -28,8 +28,8 @@ export const overviewPages: Pages = {
           { label: 'Employer code', value: employer.code, hint: 'Employees enter it in the app to enroll.' },
         ])}
         <div class="row">
-          <a class="button" href="/admin/payroll">Run payroll</a>
-          <a class="button quiet" href="/admin/roster/add">Add employees</a>
+          <a class="button ${eligible === 0 && 'quiet'}" href="/admin/payroll">Run payroll</a>
+          <a class="button ${eligible > 0 && 'quiet'}" href="/admin/roster/add">Add employees</a>
         </div>
         ${card('Latest runs', runsTable(runs.items.slice(0, LATEST_RUNS)), { label: 'See all', href: '/admin/payroll' })}`,
     );

@@ -77,7 +77,7 @@ export function sectionPage(
           <nav class="row" aria-label="Sections">
             ${Object.entries(SECTIONS).map(([label, href]) => pill(label, href, label === section))}
           </nav>
-          <div class="row">
+          <div class="account">
             <span class="meta">${viewer.employerName} · ${viewer.email}</span>
             ${postForm(viewer.csrfToken, '/admin/sign-out', html`<button class="quiet">Sign out</button>`)}
           </div>
@@ -126,9 +126,10 @@ export function choice(
   name: string,
   options: [value: string, label: string][],
   selected: string | undefined,
+  isRequired = false,
 ): Html {
   return html`<label
-    >${label}<select name="${name}">
+    >${label}<select name="${name}" ${isRequired && 'required'}>
       ${options.map(([value, text]) => html`<option value="${value}" ${value === selected && 'selected'}>${text}</option>`)}
     </select></label
   >`;
@@ -149,8 +150,15 @@ export interface Column<Item> {
   style?: 'amount' | 'whole' | 'dim';
 }
 
-export function table<Item>(items: Item[], columns: Column<Item>[], whenEmpty: string): Html {
+function tableCell<Item>({ heading, cell, style }: Column<Item>, item: Item): Html {
+  const content = cell(item);
+  return html`<td class="${content ? style : 'blank'}" data-label="${heading}"><div>${content}</div></td>`;
+}
+
+/** Columns that are empty in every row are left out. */
+export function table<Item>(items: Item[], allColumns: Column<Item>[], whenEmpty = ''): Html {
   if (items.length === 0) return html`<p class="dim">${whenEmpty}</p>`;
+  const columns = allColumns.filter(({ cell }) => items.some(cell));
   return html`<div class="scroll" tabindex="0">
     <table>
       <thead>
@@ -162,7 +170,7 @@ export function table<Item>(items: Item[], columns: Column<Item>[], whenEmpty: s
         ${items.map(
           (item) =>
             html`<tr>
-              ${columns.map(({ cell, style }) => html`<td class="${style}">${cell(item)}</td>`)}
+              ${columns.map((column) => tableCell(column, item))}
             </tr>`,
         )}
       </tbody>
@@ -170,9 +178,15 @@ export function table<Item>(items: Item[], columns: Column<Item>[], whenEmpty: s
   </div>`;
 }
 
-export function pager({ page, hasMore }: Paged<unknown>, query: Record<string, string> = {}): Html {
+export function pager(
+  { page, hasMore }: Paged<unknown>,
+  query: Record<string, string> = {},
+  anchor = '',
+): Html {
   const link = (label: string, to: number): Html =>
-    html`<a class="button quiet" href="?${String(new URLSearchParams({ ...query, page: String(to) }))}"
+    html`<a
+      class="button quiet"
+      href="?${String(new URLSearchParams({ ...query, page: String(to) }))}${anchor}"
       >${label}</a
     >`;
   if (page === 1 && !hasMore) return html``;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { columnLetter } from '../features/payroll/files/cells';
-import { ROLE_NAMES, rolesOf } from '../features/payroll/files/headings';
+import { type Role, ROLE_NAMES, ROLES, rolesOf } from '../features/payroll/files/headings';
+import type { Layout } from '../features/payroll/files/layout';
 import type { FileToReview } from '../features/payroll/reviews';
 import type { Import } from '../features/payroll/tables';
 import { readInput } from './context';
@@ -30,24 +31,52 @@ export function readChoices(
   return { payDate: runDate, choices: { sheet, dateOrder, decimalMark, columns } };
 }
 
-function choicesFields({ kind, payDate, reading: { layout, choices } }: Import): Html {
+function styleChoice({ kind, reading: { choices } }: Import): Html {
+  const asTheFile: [string, string] = ['', 'As the column shows'];
+  return kind === 'roster'
+    ? choice(
+        'Order of dates',
+        'dateOrder',
+        [
+          asTheFile,
+          ['monthFirst', 'Month first: 03/04 is March 4'],
+          ['dayFirst', 'Day first: 03/04 is April 3'],
+        ],
+        choices.dateOrder,
+      )
+    : choice(
+        'Decimal mark',
+        'decimalMark',
+        [asTheFile, ['.', 'Point: 1,234.56'], [',', 'Comma: 1.234,56']],
+        choices.decimalMark,
+      );
+}
+
+function choicesFields(summary: Import): Html {
+  const {
+    kind,
+    payDate,
+    reading: { layout },
+  } = summary;
   const columns = layout.columns.map(({ heading, sample }, index): [string, string] => [
     columnLetter(index),
     `${columnLetter(index)}: ${heading || 'no heading'}${sample && ` (${sample.slice(0, 24)})`}`,
   ]);
-  const columnChoices = rolesOf(kind).map((role) => {
+  const hasSheets = layout.sheetNames.length > 1;
+  const columnChoice = (role: Role, isNeeded: boolean): Html => {
     const column = layout.columnOf[role];
     return choice(
       ROLE_NAMES[role],
       role,
-      [['', 'Not read'], ...columns],
+      [['', isNeeded ? 'Choose a column' : 'Not read'], ...columns],
       column === undefined ? '' : columnLetter(column),
+      // The needed columns may be on another sheet.
+      isNeeded && !hasSheets,
     );
-  });
-  const asTheFile: [string, string] = ['', 'As the column shows'];
+  };
   return html`<div class="fields">
       ${
-        layout.sheetNames.length > 1 &&
+        hasSheets &&
         choice(
           'Sheet',
           'sheet',
@@ -55,43 +84,40 @@ function choicesFields({ kind, payDate, reading: { layout, choices } }: Import):
           layout.sheet,
         )
       }
-      ${columnChoices}
-      ${
-        kind === 'roster'
-          ? choice(
-              'Order of dates',
-              'dateOrder',
-              [
-                asTheFile,
-                ['monthFirst', 'Month first: 03/04 is March 4'],
-                ['dayFirst', 'Day first: 03/04 is April 3'],
-              ],
-              choices.dateOrder,
-            )
-          : [
-              choice(
-                'Decimal mark',
-                'decimalMark',
-                [asTheFile, ['.', 'Point: 1,234.56'], [',', 'Comma: 1.234,56']],
-                choices.decimalMark,
-              ),
-              field('Pay this run for', 'runDate', payDate ?? '', html`type="date" required`),
-            ]
-      }
+      ${columnChoice('employeeId', true)}${columnChoice(ROLES[kind].value, true)}${styleChoice(summary)}
+      ${payDate && field('Pay this run for', 'runDate', payDate, html`type="date" required`)}
     </div>
+    <details>
+      <summary>Optional columns</summary>
+      <div class="fields">${ROLES[kind].optional.map((role) => columnChoice(role, false))}</div>
+    </details>
     ${submit('Read the file this way', 'Reading the file', layout.question ? '' : 'quiet')}`;
+}
+
+function columnsTable({ columns, columnOf }: Layout, roles: Role[], indexes: number[]): Html {
+  const roleNames = (index: number): string =>
+    roles.flatMap((role) => (columnOf[role] === index ? ROLE_NAMES[role] : [])).join(', ');
+  return table(indexes, [
+    {
+      heading: 'Column',
+      cell: (index) => `${columnLetter(index)}: ${columns[index]?.heading || 'no heading'}`,
+    },
+    { heading: 'Read as', cell: roleNames },
+    { heading: 'First value', cell: (index) => columns[index]?.sample, style: 'dim' },
+  ]);
 }
 
 /** Which column was read as what, and the form that changes it. */
 export function readingCard(viewer: Viewer, summary: Import): Html {
   const { layout, dateOrder } = summary.reading;
+  const roles = rolesOf(summary.kind);
   const form = postForm(viewer.csrfToken, `/admin/imports/${summary.id}/choices`, choicesFields(summary));
-  if (layout.question) return card('Choose the columns', form);
+  if (layout.question) {
+    const found = columnsTable(layout, roles, [...layout.columns.keys()]);
+    return html`${card('Choose the columns', form)}${card('Columns in the file', found)}`;
+  }
 
-  const read = rolesOf(summary.kind).flatMap((role) => {
-    const index = layout.columnOf[role];
-    return index === undefined ? [] : [{ role, letter: columnLetter(index), ...layout.columns[index] }];
-  });
+  const read = [...new Set(roles.flatMap((role) => layout.columnOf[role] ?? []))];
   const place = [
     layout.sheet && `Sheet "${layout.sheet}"`,
     layout.headerRow > 0 ? `Header in row ${layout.headerRow}` : 'No header',
@@ -99,15 +125,7 @@ export function readingCard(viewer: Viewer, summary: Import): Html {
   return card(
     'How the file was read',
     html`<p class="meta">${place.filter(Boolean).join(' · ')}</p>
-      ${table(
-        read,
-        [
-          { heading: 'Column', cell: ({ letter, heading }) => `${letter}: ${heading || 'no heading'}` },
-          { heading: 'Read as', cell: ({ role }) => ROLE_NAMES[role] },
-          { heading: 'First value', cell: ({ sample }) => sample, style: 'dim' },
-        ],
-        '',
-      )}
+      ${columnsTable(layout, roles, read)}
       ${
         summary.uploadId &&
         !summary.committedAt &&

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../clock';
 import { spellDate } from '../features/payroll/files/dates';
 import type { Paged } from '../features/payroll/paging';
 import type { Tally } from '../features/payroll/reports';
@@ -22,6 +23,7 @@ import {
 } from './parts';
 import { readingCard } from './readingCard';
 import { DETAIL_COLUMNS } from './rosterPages';
+import { BY_HAND } from './uploads';
 
 export interface ReviewView {
   summary: Import;
@@ -33,6 +35,8 @@ export interface ReviewView {
   lookalike: string | undefined;
   error: string | undefined;
 }
+
+const NEAR_PAY_DATE_MS = 32 * DAY_MS;
 
 const OUTCOME_NAMES: Record<Outcome, string | [planned: string, done: string]> = {
   problem: 'Problems',
@@ -104,13 +108,13 @@ function rowsCard({ summary, tallies, shown, rows }: ReviewView): Html {
       ? { heading: 'Cause', cell: ({ message }) => message && html`<span class="bad">${message}</span>` }
       : { heading: 'Note', cell: ({ message }) => message, style: 'dim' },
   ];
-  const filled = columns.filter((column) => rows.items.some((row) => column.cell(row)));
   return card(
     'Rows',
-    html`<nav class="row" aria-label="Rows">
-        ${tallies.map(({ outcome, count }) => pill(`${outcomeName(outcome, summary)} · ${countText(count)}`, `?show=${outcome}`, outcome === shown))}
+    html`<nav class="row" aria-label="Rows" id="rows">
+        ${tallies.map(({ outcome, count }) => pill(`${outcomeName(outcome, summary)} · ${countText(count)}`, `?show=${outcome}#rows`, outcome === shown))}
       </nav>
-      ${table(rows.items, filled, 'No rows here.')}${pager(rows, { show: shown })}`,
+      ${shown === 'pay' && rows.page === 1 && rows.items[0]?.message && html`<p class="meta">Rows with a note, such as first payments, come first.</p>`}
+      ${table(rows.items, columns, 'No rows here.')}${pager(rows, { show: shown }, '#rows')}`,
     { label: 'Download CSV', href: `/admin/imports/${summary.id}/rows.csv` },
   );
 }
@@ -134,10 +138,7 @@ function postCard(viewer: Viewer, view: ReviewView): Html {
     paidEarlier.count > 0 &&
       `Also pay the ${countOf(paidEarlier.count, 'row')} paid earlier again, up to ${dollars(paidEarlier.totalMinor)} more.`,
   ].filter(Boolean);
-  const shortMinor = summary.totalMinor - fundingMinor;
-  if (shortMinor > 0n) {
-    return html`${notice('bad', !view.error && `Your funding is ${dollars(shortMinor)} short. Nothing can be posted until more is recorded.`)}${view.error && again}`;
-  }
+  if (summary.totalMinor > fundingMinor) return html`${view.error && again}`;
   if (summary.rowCount + paidEarlier.count === 0) {
     return html`${notice('warn', 'There is nobody to pay: no row has both an amount and a wallet.')}${again}`;
   }
@@ -158,38 +159,48 @@ function postCard(viewer: Viewer, view: ReviewView): Html {
   return html`<section class="card">${form('post', content)}${view.error && again}</section>`;
 }
 
-/** A file's review, and after posting the record of what was done. */
-export function reviewPage(viewer: Viewer, view: ReviewView): Html {
-  const { summary, error, lookalike } = view;
-  const { kind, committedAt, problemCount, reading } = summary;
-  const subject = summary.payDate ? `payroll for ${spellDate(summary.payDate)}` : 'roster changes';
-  const blocked =
-    problemCount > 0 && `${countOf(problemCount, 'problem')} must be fixed before this file can be posted.`;
-  const repeated =
-    summary.rowCount === 0 &&
-    tallyOf(view, 'alreadyPaid').count > 0 &&
-    'Every wallet in this file was already paid for this pay date.';
+/** What stops the post, then what to look at before it. */
+function reviewNotices(view: ReviewView): Html {
+  const { summary, error, lookalike, fundingMinor } = view;
+  const { payDate, createdAt, problemCount, reading } = summary;
+  const shortMinor = summary.totalMinor - fundingMinor;
   const leftOut = tallyOf(view, 'leftOut').count;
+  const isFarOff = payDate && Math.abs(Date.parse(payDate) - createdAt.getTime()) > NEAR_PAY_DATE_MS;
+  const blocks = [
+    problemCount > 0 && `${countOf(problemCount, 'problem')} must be fixed before this file can be posted.`,
+    !error &&
+      shortMinor > 0n &&
+      `Your funding is ${dollars(shortMinor)} short. Nothing can be posted until more is recorded.`,
+  ];
   const warnings = [
     lookalike,
-    repeated,
+    summary.rowCount === 0 &&
+      tallyOf(view, 'alreadyPaid').count > 0 &&
+      'Every wallet in this file was already paid for this pay date.',
+    isFarOff ? 'The pay date is more than a month from today. Check it: the wages are paid now.' : undefined,
     ...reading.warnings,
     leftOut > 0 && `${countOf(leftOut, 'row')} left out, as headings or footers.`,
   ];
+  return html`${blocks.map((block) => notice('bad', block))}${warnings.map((warning) => notice('warn', warning))}`;
+}
 
+/** A file's review, and after posting the record of what was done. */
+export function reviewPage(viewer: Viewer, view: ReviewView): Html {
+  const { summary, error } = view;
+  const { kind, committedAt, fileName, reading } = summary;
+  const subject = summary.payDate ? `payroll for ${spellDate(summary.payDate)}` : 'roster changes';
+  const isFile = fileName !== BY_HAND;
   const body = reading.layout.question
     ? html`${notice('warn', reading.layout.question)}${readingCard(viewer, summary)}`
-    : html`${
-        committedAt
-          ? notice('good', `Posted on ${timeText(committedAt)} by ${summary.committedBy}.`)
-          : [notice('bad', blocked), warnings.map((warning) => notice('warn', warning))]
-      }
-      ${headlineFigures(view)}${rowsCard(view)}${readingCard(viewer, summary)}${!committedAt && postCard(viewer, view)}`;
+    : html`${committedAt ? notice('good', `Posted on ${timeText(committedAt)} by ${summary.committedBy}.`) : reviewNotices(view)}
+      ${headlineFigures(view)}${rowsCard(view)}${isFile && readingCard(viewer, summary)}${!committedAt && postCard(viewer, view)}`;
   return sectionPage(
     viewer,
     kind === 'roster' ? 'Roster' : 'Payroll',
     `${committedAt ? 'Posted' : 'Review'} ${subject}`,
-    html`<p class="dim">From: ${summary.fileName}${!committedAt && ' · Nothing changes until you post.'}</p>
+    html`<p class="dim">
+        ${isFile ? fileName : 'Entered by hand'}${!committedAt && ' · Nothing changes until you post.'}
+      </p>
       ${notice('bad', error)}${body}`,
   );
 }

@@ -195,7 +195,7 @@ export const rosterPages: Pages = {
       viewer,
       'Roster',
       entry.name ?? entry.employeeId,
-      html`${card(`Employee ${entry.employeeId}`, table([entry], [...DETAIL_COLUMNS, WALLET_COLUMN], ''))}
+      html`${card(`Employee ${entry.employeeId}`, table([entry], [...DETAIL_COLUMNS, WALLET_COLUMN]))}
         <div class="columns">
           ${entry.claimedBy && action('Release claim', 'release', 'If the wrong person enrolled, this stops wages going to their wallet and lets the right person enroll. Wages already paid are not taken back.')}
           ${action('Remove from roster', 'remove', 'They can no longer enroll or be paid here, so post any last wages first. Any wallet and its money stay theirs.')}

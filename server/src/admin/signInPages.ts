@@ -37,7 +37,7 @@ function signInPage(reply: FastifyReply, action: string, content: Html, error?: 
 }
 
 function emailPage(reply: FastifyReply, retry?: Retry): Html {
-  const content = html`<p class="dim">Sign in to keep your roster and post payroll. We e-mail you a code.</p>
+  const content = html`<p class="dim">Sign in to keep your roster and post payroll. We send you a code.</p>
     ${field('E-mail', 'email', retry?.values.email, html`type="email" autocomplete="email" required autofocus`)}
     ${submit('Send code', 'Sending')}`;
   return signInPage(reply, '/admin/sign-in', content, retry?.message);

@@ -11,6 +11,8 @@ import { goTo, orRetry, readInput, type Retry, retryOf, type Visit } from './con
 import { type Html, html } from './html';
 import { card, field, notice, postForm, submit, type Viewer } from './parts';
 
+/** Stands for the file's name where there was no file. */
+export const BY_HAND = 'entered by hand';
 const NO_FILE = 'Choose a file to upload.';
 
 export const payDateInput = z
@@ -69,7 +71,7 @@ export async function reviewByHand(
   const review = await payroll.reviews.reviewAndKeep(actor, {
     kind,
     bytes,
-    fileName: 'entered by hand',
+    fileName: BY_HAND,
     payDate,
   });
   const problem = review.rows.find(({ outcome }) => outcome === 'problem')?.message;

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { ENGINES } from '../../testing/engines';
 import { Scene } from '../../testing/scene';
-import { ApiEmployer } from './api.testSupport';
+import { ApiEmployer } from './testing/apiEmployer';
 import { MAX_FILE_BYTES } from './files/limits';
-import { EXPECTED, PAID_ONCE, ROSTER_SAMPLES, sampleFile } from './sampleFiles.testSupport';
+import { EXPECTED, PAID_ONCE, ROSTER_SAMPLES, sampleFile } from './testing/sampleFiles';
 
 const CLEAN = sampleFile('payroll-clean.csv');
 const sum = (balances) => Object.values(balances).reduce((total, minor) => total + minor, 0);

@@ -22,6 +22,7 @@ export function fingerprintOf(paymentKeys: string[]): string {
 /** What earlier runs paid for one pay date. Each payment excuses one row, since two equal checks can both be real. */
 export class EarlierPayments {
   private readonly unmatched = new Map<string, number>();
+  private readonly totals = new Map<string, bigint>();
 
   private constructor(readonly runCount: number) {}
 
@@ -46,8 +47,13 @@ export class EarlierPayments {
     await visitInSlices(paid, ({ key, amountMinor }) => {
       const payment = paymentKey(key, amountMinor);
       earlier.unmatched.set(payment, (earlier.unmatched.get(payment) ?? 0) + 1);
+      earlier.totals.set(key, earlier.paidTo(key) + amountMinor);
     });
     return earlier;
+  }
+
+  paidTo(employeeKey: string): bigint {
+    return this.totals.get(employeeKey) ?? 0n;
   }
 
   /** Whether an earlier payment, not yet matched to a row, equals this one. */

@@ -7,8 +7,8 @@ import { expect, it, onTestFinished } from 'vitest';
 import { type Sandbox, startSandbox } from '../../../../sandbox/src/sandbox';
 import { emptyDatabaseUrl, ENGINES } from '../../testing/engines';
 import { ledgerFaults } from '../../testing/ledgerFaults';
-import { ApiEmployer } from './api.testSupport';
-import { PAID_ONCE, sampleFile } from './sampleFiles.testSupport';
+import { ApiEmployer } from './testing/apiEmployer';
+import { PAID_ONCE, sampleFile } from './testing/sampleFiles';
 
 it.each(ENGINES)(
   'a run on %s is posted once or not at all when its server is killed',

@@ -4,8 +4,8 @@ import { type Database, DatabaseUnavailable } from '../../db/database';
 import { newId } from '../../db/ids';
 import { ENGINES } from '../../testing/engines';
 import { reviewOverApi } from './importCalls';
-import { PayrollOffice } from './payroll.testSupport';
-import { PAID_ONCE, sampleFile } from './sampleFiles.testSupport';
+import { PayrollOffice } from './testing/payrollOffice';
+import { PAID_ONCE, sampleFile } from './testing/sampleFiles';
 import type { Actor } from './tables';
 
 const CLEAN = sampleFile('payroll-clean.csv');
@@ -133,10 +133,22 @@ describe.each(ENGINES)('payroll on %s', (engine) => {
     expect(await office.payroll.reports.funding(actor)).toBe(100_000_000n - 250400n);
   });
 
+  it('points out equal rows, and a corrected amount that would come on top of the first', async () => {
+    const actor = await office.newEmployer();
+    expect((await review(actor, sampleFile('payroll-two-equal-checks.csv'))).warnings).toEqual([
+      expect.stringContaining('same amount again (row 7)'),
+    ]);
+    await post(actor, CLEAN);
+    expect(await review(actor, CLEAN.toString().replace('912.40', '921.40'))).toMatchObject({
+      count: 1,
+      warnings: [expect.stringContaining('already paid for this pay date (row 2)')],
+    });
+  });
+
   it('points out a row that names someone else than the roster does', async () => {
     const file = 'ID,Name,Net\n101,JOSE A PENA,1.00\n102,Sam Lee,2.00\n103,,3.00';
     expect((await review(await office.newEmployer(), file)).warnings).toEqual([
-      expect.stringMatching(/another person .*\(rows 3\)/),
+      expect.stringMatching(/not the roster's .*\(row 3\)/),
     ]);
   });
 

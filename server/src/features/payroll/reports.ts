@@ -65,10 +65,11 @@ export class Reports {
     );
   }
 
+  /** Rows with a note come first, so that a new wallet among thousands is seen. */
   rows({ id }: Import, outcome: Outcome, page: number): Promise<Paged<ReviewedRow>> {
     return pageOf(
       this.db,
-      `${importRows.select} where import_id = $1 and outcome = $2 order by row_number`,
+      `${importRows.select} where import_id = $1 and outcome = $2 order by message is null, row_number`,
       [id, outcome],
       page,
     );

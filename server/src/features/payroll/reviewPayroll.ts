@@ -1,10 +1,12 @@
 import { employeeKey, maskEmail } from '@wallet/core/identifiers';
 import { MAX_LENGTH } from '@wallet/core/limits';
+import { moneyText, USD } from '@wallet/core/money';
 import type { Queryable } from '../../db/database';
+import { indexBy } from '../../db/table';
 import { ALREADY_PAID, EarlierPayments, fingerprintOf, paymentKey } from './earlierRuns';
 import { plainWords, quoted } from './files/cells';
 import type { PayrollRow } from './files/payrollRows';
-import { inSlices } from './files/slices';
+import { queryInSlices } from './files/slices';
 import type { Import, ReviewedRow } from './tables';
 
 interface Claim {
@@ -25,7 +27,7 @@ const SELECT_CLAIMS = `
     lateral (select * from roster_entries where employer_id = $1 and employee_key = key limit 1) as entry`;
 
 /** Two names with no word in common: the ID is mistyped, or its column is not the employee's. */
-function areStrangers(one: string | null | undefined, other: string | null | undefined): boolean {
+function areStrangers(one: string, other: string | null): boolean {
   if (!one || !other || one === other) return false;
   const words = new Set(plainWords(one).split(' '));
   return !plainWords(other)
@@ -33,29 +35,37 @@ function areStrangers(one: string | null | undefined, other: string | null | und
     .some((word) => word.length > 1 && words.has(word));
 }
 
-function firstFew(items: (string | number)[]): string {
-  return items.slice(0, 5).join('; ') + (items.length > 5 ? `; ${items.length - 5} more` : '');
+/** What an administrator should look at in a row that will be paid, and how the review sums those rows up. */
+const CAUTIONS = {
+  otherName: (rows: string) =>
+    `The name in the file is not the roster's for that ID (${rows}). The person on the roster is paid.`,
+  paidBefore: (rows: string) =>
+    `Some employees were already paid for this pay date (${rows}). These amounts come on top; they do not correct the earlier ones.`,
+  equal: (rows: string) => `Some rows give one employee the same amount again (${rows}). Each is paid.`,
+};
+
+type Caution = keyof typeof CAUTIONS;
+
+function warningsOf(cautioned: Map<Caution, number[]>): string[] {
+  return [...cautioned].map(([caution, rows]) => {
+    const more = rows.length > 5 ? ` and ${rows.length - 5} more` : '';
+    return CAUTIONS[caution](`${rows.length > 1 ? 'rows' : 'row'} ${rows.slice(0, 5).join(', ')}${more}`);
+  });
 }
 
-function verdict(
+function whyNotPaid(
   claim: Claim | undefined,
-  otherName: string | undefined,
   wasPaid: boolean,
-  equalRow: number | undefined,
-): Pick<ReviewedRow, 'outcome' | 'message'> {
+): Pick<ReviewedRow, 'outcome' | 'message'> | undefined {
   if (!claim)
     return {
       outcome: 'problem',
       message: 'This employee is not on the roster. Add them, or remove the row.',
     };
   if (wasPaid) return { outcome: 'alreadyPaid', message: ALREADY_PAID };
-  if (!claim.userId) return { outcome: 'noWallet', message: 'No wallet yet. Pay this employee another way.' };
-  const marks = [
-    otherName && `The file names ${quoted(otherName)}.`,
-    equalRow && `Equal to row ${equalRow}; each is a payment of its own.`,
-    claim.newWalletEmail && `First payment to the wallet of ${maskEmail(claim.newWalletEmail)}.`,
-  ];
-  return { outcome: 'pay', message: marks.filter(Boolean).join(' ') || undefined };
+  return claim.userId
+    ? undefined
+    : { outcome: 'noWallet', message: 'No wallet yet. Pay this employee another way.' };
 }
 
 /** Holds a file's rows against the roster and earlier runs. */
@@ -68,24 +78,37 @@ export async function reviewPayroll(
   const rows: ReviewedRow[] = [];
   const paymentKeys: string[] = [];
   const firstRowOf = new Map<string, number>();
-  const equalRows: string[] = [];
-  const misnamedRows: number[] = [];
+  const cautioned = new Map<Caution, number[]>();
 
-  for await (const slice of inSlices(fileRows)) {
-    const keys = slice.map(({ employeeId }) => employeeKey(employeeId));
-    const claims = new Map(
-      (await db.query<Claim>(SELECT_CLAIMS, [run.employerId, keys])).map((claim) => [claim.key, claim]),
-    );
-    for (const { row, employeeId, name, amountMinor } of slice) {
+  function notesOn({ row, name = '' }: PayrollRow, claim: Claim, payment: string): string | undefined {
+    const notes: string[] = [];
+    const caution = (kind: Caution, note: string): void => {
+      notes.push(note);
+      if (!cautioned.has(kind)) cautioned.set(kind, []);
+      cautioned.get(kind)?.push(row);
+    };
+    const [equalRow, paidMinor] = [firstRowOf.get(payment), earlier.paidTo(claim.key)];
+    if (areStrangers(name, claim.name)) caution('otherName', `The file names ${quoted(name)}.`);
+    if (paidMinor > 0n)
+      caution('paidBefore', `On top of ${moneyText(paidMinor, USD)} already paid for this pay date.`);
+    if (equalRow !== row) caution('equal', `Equal to row ${equalRow}; each is a payment of its own.`);
+    if (claim.newWalletEmail)
+      notes.push(`First payment to the wallet of ${maskEmail(claim.newWalletEmail)}.`);
+    return notes.join(' ') || undefined;
+  }
+
+  const claimsOf = (slice: PayrollRow[]): Promise<Claim[]> =>
+    db.query(SELECT_CLAIMS, [run.employerId, slice.map(({ employeeId }) => employeeKey(employeeId))]);
+  await queryInSlices(fileRows, claimsOf, (slice, found) => {
+    const claims = indexBy(found, ({ key }) => key);
+    for (const fileRow of slice) {
+      const { row, employeeId, name, amountMinor } = fileRow;
       const key = employeeKey(employeeId);
       const claim = claims.get(key);
       const payment = paymentKey(key, amountMinor);
-      const equalRow = firstRowOf.get(payment);
-      if (equalRow) equalRows.push(`${equalRow} and ${row}`);
-      else firstRowOf.set(payment, row);
+      if (!firstRowOf.has(payment)) firstRowOf.set(payment, row);
       paymentKeys.push(payment);
-      const otherName = areStrangers(name, claim?.name) ? name : undefined;
-      if (otherName) misnamedRows.push(row);
+      const unpaid = whyNotPaid(claim, earlier.match(payment));
       rows.push({
         importId: run.id,
         rowNumber: row,
@@ -94,16 +117,15 @@ export async function reviewPayroll(
         name: claim ? claim.name : name && [...name].slice(0, MAX_LENGTH.personName).join(''),
         amountMinor,
         userId: claim?.userId,
-        ...verdict(claim, otherName, earlier.match(payment), equalRow),
+        outcome: unpaid?.outcome ?? 'pay',
+        message: unpaid?.message ?? (claim && notesOn(fileRow, claim, payment)),
       });
     }
-  }
-
-  const warnings = [
-    misnamedRows.length > 0 &&
-      `Some rows name another person than the roster has under that ID (rows ${firstFew(misnamedRows)}). The roster's person is paid.`,
-    equalRows.length > 0 &&
-      `Some rows give one employee the same amount twice (rows ${firstFew(equalRows)}). Each is paid.`,
-  ].filter((warning) => warning !== false);
-  return { rows, warnings, fingerprint: fingerprintOf(paymentKeys), earlierRunCount: earlier.runCount };
+  });
+  return {
+    rows,
+    warnings: warningsOf(cautioned),
+    fingerprint: fingerprintOf(paymentKeys),
+    earlierRunCount: earlier.runCount,
+  };
 }

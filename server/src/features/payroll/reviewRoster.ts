@@ -3,7 +3,7 @@ import type { Queryable } from '../../db/database';
 import { indexBy } from '../../db/table';
 import { spellDate } from './files/dates';
 import type { RosterRow } from './files/rosterRows';
-import { inSlices } from './files/slices';
+import { queryInSlices } from './files/slices';
 import { type RosterEntry, SELECT_ENTRIES } from './roster';
 import type { Import, ReviewedRow } from './tables';
 
@@ -41,12 +41,13 @@ export async function reviewRoster(
   people: RosterRow[],
 ): Promise<ReviewedRow[]> {
   const rows: ReviewedRow[] = [];
-  for await (const slice of inSlices(people)) {
-    const entries = await db.query<RosterEntry>(
+  const entriesOf = (slice: RosterRow[]): Promise<RosterEntry[]> =>
+    db.query(
       `select entry.* from unnest($2::text[]) as asked,
        lateral (${SELECT_ENTRIES} where employer_id = $1 and employee_key = asked limit 1) as entry`,
       [employerId, slice.map(({ employeeId }) => employeeKey(employeeId))],
     );
+  await queryInSlices(people, entriesOf, (slice, entries) => {
     const entryByKey = indexBy(entries, (entry) => entry.employeeKey);
     for (const person of slice) {
       const key = employeeKey(person.employeeId);
@@ -58,6 +59,6 @@ export async function reviewRoster(
         ...verdict(person, entryByKey.get(key)),
       });
     }
-  }
+  });
   return rows;
 }

@@ -6,7 +6,7 @@ import { employerTerms, requireContract } from './employer';
 import type { FileKind } from './files/headings';
 import type { RowNote } from './files/lines';
 import { type ReadingChoices, readPayrollFile, readRosterFile } from './files/readFile';
-import { inSlices } from './files/slices';
+import { queryInSlices } from './files/slices';
 import { reviewPayroll } from './reviewPayroll';
 import { reviewRoster } from './reviewRoster';
 import {
@@ -215,7 +215,7 @@ export class Reviews {
   private save({ summary, rows }: Review): Promise<void> {
     return this.db.transaction(async (tx) => {
       await imports.insert(tx, [summary]);
-      for await (const slice of inSlices(rows)) await importRows.insert(tx, slice);
+      await queryInSlices(rows, (slice) => importRows.insert(tx, slice));
     });
   }
 }

@@ -1,19 +1,19 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { later } from '../../clock';
-import type { Database } from '../../db/database';
-import { openEmbedded } from '../../db/embedded';
-import { newId } from '../../db/ids';
-import { migrate } from '../../db/migrate';
-import { openPostgres } from '../../db/postgres';
-import { Jobs } from '../../jobs';
-import { MoneyPath } from '../../ledger/moneyPath';
-import { createLog } from '../../log';
-import { emptyDatabaseUrl } from '../../testing/engines';
-import { createPayroll, type Payroll } from './payroll';
-import { sampleFile } from './sampleFiles.testSupport';
-import type { Actor } from './tables';
+import { later } from '../../../clock';
+import type { Database } from '../../../db/database';
+import { openEmbedded } from '../../../db/embedded';
+import { newId } from '../../../db/ids';
+import { migrate } from '../../../db/migrate';
+import { openPostgres } from '../../../db/postgres';
+import { Jobs } from '../../../jobs';
+import { MoneyPath } from '../../../ledger/moneyPath';
+import { createLog } from '../../../log';
+import { emptyDatabaseUrl } from '../../../testing/engines';
+import { createPayroll, type Payroll } from '../payroll';
+import { sampleFile } from './sampleFiles';
+import type { Actor } from '../tables';
 
 const log = createLog('silent');
 

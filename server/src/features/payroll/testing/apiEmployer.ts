@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { Backstage } from '../../../../e2e/support/backstage';
-import type { Sandbox } from '../../../../sandbox/src/sandbox';
-import { addAdministrator, addEmployer, defineFunding } from '../employers/employers';
-import { EXPECTED, sampleFile } from './sampleFiles.testSupport';
+import { Backstage } from '../../../../../e2e/support/backstage';
+import type { Sandbox } from '../../../../../sandbox/src/sandbox';
+import { addAdministrator, addEmployer, defineFunding } from '../../employers/employers';
+import { EXPECTED, sampleFile } from './sampleFiles';
 
 /** A reply's status beside the fields of its body. */
 interface Answer {

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { strToU8, zipSync } from 'fflate';
-import { columnLetter } from './files/cells';
+import { columnLetter } from '../files/cells';
 
 export function sampleFile(name: string): Buffer {
-  return readFileSync(new URL(`../../../test-data/payroll/${name}`, import.meta.url));
+  return readFileSync(new URL(`../../../../test-data/payroll/${name}`, import.meta.url));
 }
 
 interface Expected {

@@ -29,7 +29,7 @@ function wall(files, top, layersAbove = []) {
     { regex: into(closed.map((folder) => `${folder}/src`)), message: `${top} may not import it.` },
     { regex: '^@wallet/app', message: 'Nothing imports the app.' },
     { regex: into(['core/src']), message: 'Import it as @wallet/core.' },
-    { regex: into(['testing', 'e2e', 'bench']), message: 'Test support is for tests only.' },
+    { regex: into(['testing', 'e2e', 'bench', 'proofs']), message: 'Test support is for tests only.' },
   ];
   if (layersAbove.length > 0) patterns.push({ regex: into(layersAbove), message: 'It is in a layer above.' });
   if (top === 'core' || top === 'app') patterns.push({ regex: '^node:', message: 'This runs on phones.' });
@@ -66,7 +66,11 @@ export default defineConfig(
     },
   },
   {
-    files: ['{core,server,sandbox,cli,app}/src/**/*.{ts,tsx}', 'app/App.tsx', '{scripts,bench}/**/*.ts'],
+    files: [
+      '{core,server,sandbox,cli,app}/src/**/*.{ts,tsx}',
+      'app/App.tsx',
+      '{scripts,bench,proofs}/**/*.ts',
+    ],
     ignores: TESTS,
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {

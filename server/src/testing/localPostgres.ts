@@ -28,6 +28,12 @@ export function findPostgres(): string | undefined {
   return found && path.dirname(fs.realpathSync(path.join(found, 'initdb')));
 }
 
+export function requirePostgres(): string {
+  const programs = findPostgres();
+  if (!programs) throw new Error("This needs PostgreSQL's server programs (initdb, postgres) on the PATH.");
+  return programs;
+}
+
 async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');

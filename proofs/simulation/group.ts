@@ -1,0 +1,101 @@
+import { addAdministrator, addEmployer, defineFunding } from '../../server/src/features/employers/employers';
+import type { Random } from '../support/random';
+import { assertHas, Caller } from './caller';
+import { type Account, type Actor, type Payout, type Purchase, type Request, Wallet } from './model/wallet';
+import type { Weather } from './model/weather';
+import type { Stage } from './stage';
+
+const BORN = '1990-06-15';
+const FUNDING_MINOR = 1_000_000_000_000n;
+const HOMES = [
+  { residenceCountry: 'US', residenceState: 'IL', gated: false },
+  { residenceCountry: 'US', residenceState: 'IL', gated: false },
+  { residenceCountry: 'MX', gated: false },
+];
+const GATED_HOMES = [
+  { residenceCountry: 'US', residenceState: 'TX', gated: true },
+  { residenceCountry: 'PR', gated: true },
+  { residenceCountry: 'CU', gated: true },
+] as const;
+
+export interface Run {
+  payDate: string;
+  rows: { wallet: Wallet; amountMinor: number }[];
+}
+
+/** One employer and its staff. They deal only with each other, so groups run side by side and each stays repeatable. */
+export class Group {
+  readonly caller: Caller;
+  readonly weather: Weather;
+  readonly administrator: Actor;
+  readonly wallets: Wallet[] = [];
+  readonly pendingPayouts = new Set<Payout>();
+  /** Each confirms a quote that was given earlier. */
+  readonly offers: (() => Promise<void>)[] = [];
+  requests: Request[] = [];
+  purchases: Purchase[] = [];
+  /** Older ones are dropped, since no later file repeats them. */
+  lastRun: Run | undefined;
+
+  constructor(
+    readonly stage: Stage,
+    readonly random: Random,
+    readonly index: number,
+  ) {
+    this.caller = new Caller(stage, random);
+    this.weather = stage.weather;
+    this.administrator = { email: `payroll@group${index}.example`, prefix: '/admin/api', sessionEndsAt: 0 };
+  }
+
+  async hire(): Promise<void> {
+    const { caller, administrator, index, stage } = this;
+    const employerCode = `GROUP${index}`;
+    const { id } = await addEmployer(stage.db, `Employer ${index}`, employerCode);
+    await addAdministrator(stage.db, id, administrator.email);
+    const fund = defineFunding(stage.server.services.context.money);
+    const idempotency = { key: 'first', fingerprint: 'first' };
+    (await fund({ actorId: id, amountMinor: FUNDING_MINOR, idempotency })).unwrap();
+
+    const homes = [...HOMES, this.random.oneOf(GATED_HOMES)];
+    await caller.keepSignedIn(administrator);
+    const review = await caller.read(administrator, 'POST /admin/api/imports', {
+      query: { kind: 'roster' },
+      body: `Employee ID,Date of Birth\n${homes.map((_, seat) => `E${seat},${BORN}\n`).join('')}`,
+    });
+    await caller.write(administrator, 'POST /admin/api/imports/{id}/commit', { params: { id: review.id } });
+
+    for (const [seat, { gated, ...home }] of homes.entries()) {
+      const phone = `+1312${7_000_000 + index * 10 + seat}`;
+      const wallet = new Wallet(`e${seat}@group${index}.example`, phone, `E${seat}`, gated);
+      await caller.keepSignedIn(wallet);
+      const body = { employerCode, employeeId: wallet.employeeId, dob: BORN, phone, ...home };
+      await caller.write(wallet, 'POST /enroll', { body });
+      assertHas(await caller.read(wallet, 'GET /me'), { p2pAllowed: !gated });
+      wallet.issuerRef = (await caller.read(wallet, 'GET /card')).issuerRef;
+      this.wallets.push(wallet);
+    }
+  }
+
+  anyWallet(): Wallet {
+    return this.random.oneOf(this.wallets) as Wallet;
+  }
+
+  /** Mostly one with money in it, and now and then one that has been deleted. */
+  anyAccount(wallet: Wallet): Account {
+    const known = wallet.accounts.filter(({ id }) => id);
+    const choice = this.random.percent(80) ? known.filter(({ balanceMinor }) => balanceMinor > 0) : known;
+    return this.random.oneOf(choice) ?? wallet.main;
+  }
+
+  /** Mostly a part of `limit`, and often its very edge. */
+  amountUpTo(limit: number): number {
+    const { random } = this;
+    const amount = random.weighted([
+      [76, random.between(1, Math.ceil(limit / 3))],
+      [8, limit],
+      [8, limit + 1],
+      [8, random.between(1, 150)],
+    ]);
+    return Math.max(amount, 1);
+  }
+}

@@ -1,0 +1,48 @@
+import { parseArgs } from 'node:util';
+import { z } from 'zod';
+import { openPostgres } from '../../server/src/db/postgres';
+import { createLog } from '../../server/src/log';
+import { requirePostgres, startPostgres } from '../../server/src/testing/localPostgres';
+import { simulate } from './simulate';
+
+const REPORT_EVERY = 50_000;
+
+const { values } = parseArgs({
+  options: { operations: { type: 'string' }, seed: { type: 'string' }, groups: { type: 'string' } },
+});
+const count = z.coerce.number().int().positive();
+const plan = z
+  .object({
+    operations: count.default(50_000),
+    seed: z.string().default(String(Date.now())),
+    // More would pass the limit on sign-ins from one network address.
+    groups: count.max(200).default(160),
+  })
+  .parse(values);
+
+const postgres = await startPostgres(requirePostgres(), [
+  'fsync = off',
+  'shared_buffers = 1GB',
+  'max_wal_size = 4GB',
+]);
+const db = openPostgres(postgres.url, createLog('error'));
+const seconds = (): number => Math.round(performance.now() / 1000);
+process.once('SIGINT', () => void postgres.stop().finally(() => process.exit(130)));
+console.log(`Seed ${plan.seed}, ${plan.groups} groups`);
+let reported = 0;
+try {
+  const { counts, ...totals } = await simulate(db, {
+    ...plan,
+    roundLength: 16,
+    onRound(done) {
+      if (done < reported + REPORT_EVERY) return;
+      reported += REPORT_EVERY;
+      console.log(`${done} operations after ${seconds()} s`);
+    },
+  });
+  console.table(counts);
+  console.log('The server agreed with the model throughout.', { ...totals, seconds: seconds() });
+} finally {
+  await db.close();
+  await postgres.stop();
+}

@@ -1,0 +1,69 @@
+import type { Quote } from '@wallet/core/contract';
+import type { Input } from '../../support/http';
+import { assertHas, type Refusals } from '../caller';
+import type { Group } from '../group';
+import { type Code, type Price, priceOf, type Typed } from '../model/prices';
+import { DAY, type Wallet } from '../model/wallet';
+
+const QUOTE_LASTS_MS = 30_000;
+const KEPT_OFFERS = 4;
+
+export interface Offer extends Price {
+  id: string;
+  used: boolean;
+  refusalsNow(): Refusals;
+}
+
+interface Order {
+  route: 'POST /fx/quote' | 'POST /bills/quote' | 'POST /xborder/quote';
+  body: Input['body'];
+  from: Code;
+  to: Code;
+  amountMinor: number;
+  typed: Typed;
+  feeMinor?: number;
+  refusals: Refusals;
+}
+
+/** Gets a quote and checks its figures. `confirm` is run at once, or in a later round, or twice, or never. */
+export async function quoteThen(
+  { caller, weather, random, offers }: Group,
+  wallet: Wallet,
+  { route, body, from, to, amountMinor, typed, feeMinor = 0, refusals }: Order,
+  confirm: (offer: Offer) => Promise<void>,
+): Promise<void> {
+  const price = priceOf(weather.feed, from, to, amountMinor, typed);
+  const quote: Quote | undefined = await caller.ask(
+    wallet,
+    route,
+    { body },
+    {
+      ...refusals,
+      VALIDATION: from === to,
+      RATES_UNAVAILABLE: !price,
+      'LIMIT creditsNothing': price?.creditMinor === 0,
+    },
+  );
+  if (!quote || !price) return;
+  const endsAt = weather.now + QUOTE_LASTS_MS;
+  assertHas(quote, { ...price, from, to, feeMinor, expiresAt: new Date(endsAt).toISOString() });
+
+  const offer: Offer = {
+    ...price,
+    id: quote.id,
+    used: false,
+    refusalsNow: () => ({
+      QUOTE_USED: offer.used,
+      QUOTE_EXPIRED: weather.now >= endsAt,
+      // Clean-up may have taken it.
+      ...(weather.now > endsAt + DAY && { NOT_FOUND: true }),
+    }),
+  };
+  const atOnce = random.percent(80);
+  if ((!atOnce || random.percent(15)) && offers.push(() => confirm(offer)) > KEPT_OFFERS) offers.shift();
+  if (atOnce) await confirm(offer);
+}
+
+export async function confirmEarlierQuote({ offers }: Group): Promise<void> {
+  await offers.pop()?.();
+}

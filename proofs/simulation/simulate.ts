@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import type { Database } from '../../server/src/db/database';
+import { ledgerFaults } from '../../server/src/testing/ledgerFaults';
+import { Random } from '../support/random';
+import { compareBalances, compareHistories, compareWithNetworks } from './compare';
+import { Group } from './group';
+import { Weather } from './model/weather';
+import { managePayees, payBill } from './operations/bills';
+import { purchase, releaseOldHolds, stepPurchase, toggleFreeze } from './operations/card';
+import { convert } from './operations/convert';
+import { sendToMexico } from './operations/mexico';
+import { cancelPayout, catchUp, hearFromNetwork } from './operations/payouts';
+import { runPayroll } from './operations/payroll';
+import { answerRequest, requestMoney, sendMoney } from './operations/people';
+import { confirmEarlierQuote } from './operations/quotes';
+import { manageSubAccounts } from './operations/subAccounts';
+import { Stage } from './stage';
+
+export interface Plan {
+  seed: string;
+  operations: number;
+  groups: number;
+  /** How many operations each group makes between two changes of the weather. */
+  roundLength: number;
+  onRound?(operationsDone: number): void;
+}
+
+export interface Report {
+  operations: number;
+  rounds: number;
+  simulatedDays: number;
+  counts: Record<string, number>;
+}
+
+const MIX: [weight: number, operate: (group: Group) => Promise<void>][] = [
+  [3, runPayroll],
+  [12, convert],
+  [12, payBill],
+  [5, sendToMexico],
+  [5, confirmEarlierQuote],
+  [3, cancelPayout],
+  [8, hearFromNetwork],
+  [3, managePayees],
+  [12, sendMoney],
+  [4, requestMoney],
+  [5, answerRequest],
+  [6, purchase],
+  [7, stepPurchase],
+  [2, toggleFreeze],
+  [9, manageSubAccounts],
+  [4, ({ caller }) => caller.reuseOldKey()],
+];
+
+/** Lets every group finish, and then reports the first failure with the steps that led to it. */
+async function inEach(groups: Group[], work: (group: Group) => Promise<void>): Promise<void> {
+  const results = await Promise.allSettled(groups.map(work));
+  for (const [index, result] of results.entries()) {
+    if (result.status === 'fulfilled') continue;
+    const steps = groups[index]?.caller.lastSteps.join('\n');
+    throw new Error(`Group ${index} left the model after:\n${steps}\n\n${String(result.reason)}`, {
+      cause: result.reason,
+    });
+  }
+}
+
+/** Has the server fetch this round's rates, which it then keeps while the clock stands. */
+async function fetchedRates({ caller, wallets: [wallet], weather }: Group): Promise<boolean> {
+  const body = { fromAccountId: wallet?.main.id, toCurrency: 'EUR', amountMinor: 100 };
+  const { status } = await caller.deliver({ route: 'POST /fx/quote', token: wallet?.token, body });
+  return status === 200 || weather.source !== 'up';
+}
+
+async function beginRound(stage: Stage, groups: Group[], jumpMs: number): Promise<void> {
+  stage.weather.advance(jumpMs);
+  await inEach(groups, async (group) => {
+    releaseOldHolds(group);
+    for (const actor of [group.administrator, ...group.wallets]) await group.caller.keepSignedIn(actor);
+  });
+  await stage.holdsExpired();
+  // On a starved machine the fetch can time out. A second later the server asks again.
+  if (!(await fetchedRates(groups[0] as Group))) return beginRound(stage, groups, 1000);
+  stage.weather.judgeRates();
+}
+
+async function endOutages(stage: Stage, groups: Group[]): Promise<void> {
+  for (const network of ['billers', 'partner'] as const) {
+    if (stage.weather.networks[network].outcome !== 'down') continue;
+    await stage.setNetwork(network, { outcome: 'hold', delayMs: 0 });
+    await inEach(groups, (group) => catchUp(group, network));
+  }
+}
+
+async function play(stage: Stage, plan: Plan): Promise<Report> {
+  const { weather } = stage;
+  const startedAt = weather.now;
+  const groups = Array.from(
+    { length: plan.groups },
+    (_, index) => new Group(stage, new Random(`${plan.seed} group ${index}`), index),
+  );
+  const done = (): number => groups.reduce((total, { caller }) => total + caller.operations, 0);
+  weather.advance(0);
+  await inEach(groups, (group) =>
+    group
+      .hire()
+      .then(() => runPayroll(group))
+      .then(() => compareBalances(group)),
+  );
+  await beginRound(stage, groups, 1000);
+
+  let rounds = 0;
+  for (; done() < plan.operations; rounds += 1) {
+    weather.changeProviders();
+    await stage.applyWeather();
+    await beginRound(stage, groups, weather.anyJump());
+    await inEach(groups, async (group) => {
+      const goal = group.caller.operations + plan.roundLength;
+      while (group.caller.operations < goal) await group.random.weighted(MIX)(group);
+      await compareBalances(group);
+    });
+    await endOutages(stage, groups);
+    plan.onRound?.(done());
+  }
+
+  await inEach(groups, (group) => compareBalances(group).then(() => compareHistories(group)));
+  await compareWithNetworks(stage, groups);
+  assert.deepEqual(await ledgerFaults(stage.db), []);
+  const simulatedDays = Math.round((weather.now - startedAt) / 86_400_000);
+  return { operations: done(), rounds, simulatedDays, counts: stage.tally.sorted() };
+}
+
+/** Runs the plan on an empty database, and throws at the first difference from the model. */
+export async function simulate(db: Database, plan: Plan): Promise<Report> {
+  const stage = await Stage.open(db, new Weather(new Random(`${plan.seed} weather`)));
+  try {
+    return await play(stage, plan);
+  } finally {
+    await stage.close();
+  }
+}

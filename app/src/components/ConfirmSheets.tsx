@@ -62,7 +62,7 @@ export function MoneySheet({
 
 interface WriteSheetProps extends ConfirmProps {
   write: Omit<Submission<never>, 'run'>;
-  confirm: Action & { variant?: 'danger' };
+  confirm: Action;
 }
 
 /** A sheet whose button saves something. */

@@ -17,8 +17,9 @@ import { useOnline } from '../state/connectivity';
 import { refetch } from '../state/queryCache';
 import { useSession } from '../state/SessionProvider';
 import { colors, space } from '../theme';
-import { TextLink } from './Button';
+import { type Action, TextLink } from './Button';
 import { OfflineBanner } from './OfflineBanner';
+import { useHeaderLink } from './useHeaderLink';
 
 interface ScreenProps extends PropsWithChildren {
   /** The main action. It stays above the keyboard and the home bar. */
@@ -27,6 +28,12 @@ interface ScreenProps extends PropsWithChildren {
   refreshable?: boolean;
   /** For a long list: return a FlatList or SectionList with these props spread on it. Children go in its header. */
   list?: (scrollProps: ScrollViewProps, header: ReactElement) => ReactNode;
+}
+
+/** A long list has no foot to put a link at. */
+function LinkInHeader(link: Action): ReactNode {
+  useHeaderLink(link);
+  return null;
 }
 
 export function Screen({ footer, refreshable, list, children }: ScreenProps): ReactNode {
@@ -38,6 +45,7 @@ export function Screen({ footer, refreshable, list, children }: ScreenProps): Re
   const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   const refresh = useSubmit(async () => state.status === 'signedIn' && refetch(state.wallet.queries));
   const canPull = Platform.OS !== 'web';
+  const RefreshLink = list ? LinkInHeader : TextLink;
 
   const scrollProps: ScrollViewProps = {
     keyboardShouldPersistTaps: 'handled',
@@ -57,7 +65,7 @@ export function Screen({ footer, refreshable, list, children }: ScreenProps): Re
     <View style={[styles.stack, !list && styles.grow]}>
       {children}
       {refreshable && !canPull && (
-        <TextLink label={t('common.refresh')} disabled={refresh.busy} onPress={refresh.run} />
+        <RefreshLink label={t('common.refresh')} disabled={refresh.busy} onPress={refresh.run} />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Switch, View } from 'react-native';
-import { colors, space } from '../theme';
+import { colors, opacity, space } from '../theme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
@@ -27,7 +27,7 @@ export function Toggle({ label, hint, value, onChange, disabled }: ToggleProps):
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={[styles.row, disabled && styles.readable]}
     >
       <View style={styles.words}>
         <AppText variant="strong">{label}</AppText>
@@ -35,7 +35,7 @@ export function Toggle({ label, hint, value, onChange, disabled }: ToggleProps):
           {hint}
         </AppText>
       </View>
-      <View aria-hidden style={styles.switch}>
+      <View aria-hidden style={[styles.switch, disabled && styles.disabled]}>
         <Switch
           value={value}
           thumbColor={colors.text}
@@ -49,6 +49,9 @@ export function Toggle({ label, hint, value, onChange, disabled }: ToggleProps):
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  // The hint says why a setting is disabled, so only the switch fades.
+  readable: { opacity: 1 },
+  disabled: { opacity: opacity.disabled },
   words: { flex: 1 },
   switch: { pointerEvents: 'none' },
 });

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TextLink } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { useOpenRequests, useUser } from '../hooks/resources';
+import { usePages } from '../hooks/usePages';
+import { useRead } from '../hooks/useRead';
 import { BillsScreen } from '../screens/bills/BillsScreen';
 import { CardScreen } from '../screens/card/CardScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -24,6 +26,13 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Move: 'repeat',
   Bills: 'file-text',
 };
+
+/** Reads what Activity and Card open on, so that offline they are as recent as the balances, visited or not. */
+function ReadAhead(): ReactNode {
+  usePages('GET /transactions', {});
+  useRead('GET /card', {});
+  return null;
+}
 
 export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   const { t } = useTranslation();
@@ -47,23 +56,26 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   });
 
   return (
-    <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
-      <Tab.Screen
-        name="Home"
-        component={HomeScreen}
-        options={{
-          headerLeft: () => (
-            <TextLink label={t('titles.Profile')} onPress={() => navigation.navigate('Profile')} />
-          ),
-          headerRight: () => (
-            <TextLink label={activityLabel} onPress={() => navigation.navigate('Activity')} />
-          ),
-        }}
-      />
-      <Tab.Screen name="Card" component={CardScreen} />
-      <Tab.Screen name="Move" component={MoveScreen} />
-      <Tab.Screen name="Bills" component={BillsScreen} />
-    </Tab.Navigator>
+    <>
+      <ReadAhead />
+      <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
+        <Tab.Screen
+          name="Home"
+          component={HomeScreen}
+          options={{
+            headerLeft: () => (
+              <TextLink label={t('titles.Profile')} onPress={() => navigation.navigate('Profile')} />
+            ),
+            headerRight: () => (
+              <TextLink label={activityLabel} onPress={() => navigation.navigate('Activity')} />
+            ),
+          }}
+        />
+        <Tab.Screen name="Card" component={CardScreen} />
+        <Tab.Screen name="Move" component={MoveScreen} />
+        <Tab.Screen name="Bills" component={BillsScreen} />
+      </Tab.Navigator>
+    </>
   );
 }
 

@@ -28,6 +28,7 @@ export const move = {
     amountIn: 'Currency of the amount',
     USD: 'You send USD',
     MXN: 'They get MXN',
+    theyGet: 'They get {{amount}}',
     enterAmount: 'Enter an amount to see the rate, the fee and what they get.',
     arrives: 'Usually arrives at once',
   },

@@ -1,5 +1,5 @@
 export const requests = {
-  askTitle: 'Request from {{name}}',
+  askTitle: 'Ask {{name}} to pay',
   askDetail: 'They can pay or decline it for {{days}} days.',
   send: 'Send request',
   sent: 'Request sent to {{name}}',

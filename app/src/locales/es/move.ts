@@ -28,6 +28,7 @@ export const move = {
     amountIn: 'Moneda del monto',
     USD: 'Envías USD',
     MXN: 'Recibe MXN',
+    theyGet: 'Recibe {{amount}}',
     enterAmount: 'Escribe un monto para ver el tipo de cambio, la comisión y cuánto recibe.',
     arrives: 'Suele llegar al instante',
   },

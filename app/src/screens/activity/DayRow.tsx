@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TransactionRow } from '../../components/TransactionRow';
 import { useWording } from '../../hooks/resources';
-import { dateTimeText, dayText } from '../../text/dates';
+import { dayText, timeText } from '../../text/dates';
 import { summarize } from '../../text/transactionSummary';
 import { dotted } from '../../text/wording';
 import { colors, radius, space } from '../../theme';
@@ -29,7 +29,7 @@ export const DayRow = memo(function DayRow({ transaction, firstOfDay, lastOfDay 
       <View style={[styles.slice, firstOfDay && styles.top, lastOfDay && styles.bottom]}>
         <TransactionRow
           transaction={transaction}
-          subtitle={dotted(kind !== title && kind, dateTimeText(wording.t, transaction.createdAt))}
+          subtitle={dotted(kind !== title && kind, timeText(transaction.createdAt))}
           first={firstOfDay}
         />
       </View>

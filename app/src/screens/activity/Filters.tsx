@@ -1,8 +1,9 @@
 import type { TransactionStatus, TransactionType } from '@wallet/core/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chips, type Choice } from '../../components/Chips';
 import { useAccounts, useWording } from '../../hooks/resources';
+import { space } from '../../theme';
 
 export interface ActivityFilter {
   accountId?: string;
@@ -57,7 +58,7 @@ export function Filters({
   const { t, accountName } = useWording();
   const accounts = useAccounts().data?.items ?? [];
   return (
-    <View>
+    <View style={styles.rows}>
       <FilterRow
         label={t('activity.account')}
         allLabel={t('activity.allAccounts')}
@@ -82,3 +83,6 @@ export function Filters({
     </View>
   );
 }
+
+// The chips run off the screen's edge, which shows that they scroll.
+const styles = StyleSheet.create({ rows: { marginRight: -space.gutter } });

@@ -30,7 +30,7 @@ interface MexicoAmountStepProps {
 
 export function MexicoAmountStep({ recipient, onChangeRecipient, onSent }: MexicoAmountStepProps): ReactNode {
   const wording = useWording();
-  const { t } = wording;
+  const { t, money } = wording;
   const [text, setText] = useState('');
   const [currency, setCurrency] = useState<(typeof SIDES)[number]>('USD');
   const { amountMinor, problem } = useTypedAmount(text, currency);
@@ -93,6 +93,12 @@ export function MexicoAmountStep({ recipient, onChangeRecipient, onSent }: Mexic
               action.clearError();
             }}
           />
+          {/* On a small phone the disclosure's last line is out of view. */}
+          {live.quote && currency === 'USD' && (
+            <AppText variant="label">
+              {t('move.mexico.theyGet', { amount: money(live.quote.creditMinor, live.quote.to) })}
+            </AppText>
+          )}
           <Available minor={balanceMinor} currency={USD.code} />
         </Field>
       </Card>

@@ -1,3 +1,4 @@
+import { REQUEST_LIFETIME_DAYS } from '@wallet/core/limits';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -12,8 +13,6 @@ import { RequestList } from '../requests/RequestList';
 import { ContinueButton, PersonFields } from './PersonFields';
 import { TransferGate } from './TransferGate';
 import { usePersonForm } from './usePersonForm';
-
-const REQUEST_DAYS = 14;
 
 export function RequestScreen(): ReactNode {
   const { t } = useTranslation();
@@ -53,7 +52,7 @@ export function RequestScreen(): ReactNode {
           >
             <TransferSummary {...review.body} />
             <AppText variant="meta" tone="muted">
-              {t('requests.askDetail', { days: REQUEST_DAYS })}
+              {t('requests.askDetail', { days: REQUEST_LIFETIME_DAYS })}
             </AppText>
           </WriteSheet>
         )}

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card, EmptyNote } from '../../components/Card';
-import { WriteSheet } from '../../components/ConfirmSheets';
 import { Notice } from '../../components/Notice';
 import { PaymentNotice } from '../../components/PaymentNotice';
+import { QuestionSheet } from '../../components/QuestionSheet';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { TransactionsCard } from '../../components/TransactionsCard';
@@ -106,15 +106,20 @@ function SubAccount({ account, onDeleted }: { account: Account; onDeleted: () =>
         />
       ))}
       <DetailsSheet account={account} open={step === 'edit'} onClose={close} />
-      <WriteSheet
+      <QuestionSheet
         open={step === 'delete'}
-        onClose={close}
+        onClose={() => {
+          remove.clearError();
+          close();
+        }}
         title={t('subAccounts.deleteTitle', { name: account.name })}
-        subtitle={t('subAccounts.deleteDetail')}
-        write={remove}
+        detail={t('subAccounts.deleteDetail')}
+        keep={t('common.cancel')}
+        busy={remove.busy}
+        error={remove.error}
         confirm={{
-          variant: 'danger',
           label: t('subAccounts.deleteConfirm'),
+          disabled: !online,
           onPress: () => remove.run({ params: { id: account.id } }),
         }}
       />

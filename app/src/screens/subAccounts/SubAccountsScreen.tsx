@@ -1,5 +1,6 @@
 import { MAX_SUB_ACCOUNTS } from '@wallet/core/limits';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card, EmptyNote } from '../../components/Card';
@@ -8,9 +9,10 @@ import { Screen } from '../../components/Screen';
 import { Unloaded } from '../../components/Unloaded';
 import { useAccounts, useWording } from '../../hooks/resources';
 import { useOnline } from '../../state/connectivity';
+import { space } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { DetailsSheet } from './DetailsSheet';
-import { goalText } from './GoalProgress';
+import { GoalBar, goalText } from './GoalProgress';
 
 export function SubAccountsScreen({ navigation }: ScreenProps<'SubAccounts'>): ReactNode {
   const wording = useWording();
@@ -47,19 +49,25 @@ export function SubAccountsScreen({ navigation }: ScreenProps<'SubAccounts'>): R
           {subAccounts.map((account, index) => {
             const balance = money(account.balanceMinor, account.currency);
             return (
-              <Row
-                key={account.id}
-                first={index === 0}
-                icon={account.goalMinor ? 'target' : 'layers'}
-                title={account.name}
-                subtitle={goalText(wording, account) ?? currencyName(account.currency)}
-                spoken={balance}
-                onPress={() => navigation.navigate('SubAccount', { id: account.id })}
-              >
-                <AppText variant="strong" align="right" tabular>
-                  {balance}
-                </AppText>
-              </Row>
+              <View key={account.id}>
+                <Row
+                  first={index === 0}
+                  icon={account.goalMinor ? 'target' : 'layers'}
+                  title={account.name}
+                  subtitle={goalText(wording, account) ?? currencyName(account.currency)}
+                  spoken={balance}
+                  onPress={() => navigation.navigate('SubAccount', { id: account.id })}
+                >
+                  <AppText variant="strong" align="right" tabular>
+                    {balance}
+                  </AppText>
+                </Row>
+                {account.goalMinor !== undefined && (
+                  <View style={styles.goal}>
+                    <GoalBar account={account} />
+                  </View>
+                )}
+              </View>
             );
           })}
         </Card>
@@ -70,3 +78,5 @@ export function SubAccountsScreen({ navigation }: ScreenProps<'SubAccounts'>): R
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ goal: { marginBottom: space.md } });

@@ -1,0 +1,99 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { fakeServer } from '../../testing/fakeServer';
+import { aRequest, aTransfer } from '../../testing/people';
+import { goTo, press, renderApp } from '../../testing/renderApp';
+
+const numbered = (number) => aTransfer({ id: `t${number}`, counterpartyName: `Person ${number}` });
+const newestFirst = (count) => Array.from({ length: count }, (_, index) => numbered(count - index));
+const idsOf = (rows) => rows.map(({ id }) => id);
+const list = () => screen.getByTestId('transactions').props;
+
+function pageOf(rows, { cursor, limit }) {
+  const start = rows.findIndex(({ id }) => id === cursor) + 1;
+  const items = rows.slice(start, start + Number(limit));
+  return { items, nextCursor: start + items.length < rows.length ? items.at(-1).id : undefined };
+}
+
+describe('paging while a row arrives', () => {
+  let rows, server, held, holds;
+
+  beforeEach(async () => {
+    rows = newestFirst(50);
+    held = [];
+    holds = () => false;
+    server = fakeServer({
+      'GET /transactions': ({ query }) => {
+        const page = pageOf(rows, query);
+        return holds(query) ? new Promise((resolve) => held.push(() => resolve(page))) : page;
+      },
+    });
+    await renderApp('Activity');
+    await waitFor(() => expect(list().data).toHaveLength(30));
+  });
+
+  const reachEnd = () => act(async () => list().onEndReached());
+  async function arrive() {
+    rows = newestFirst(51);
+    await server.emit('transaction.updated', rows[0]);
+  }
+  async function expectEveryRowOnce() {
+    holds = () => false;
+    held.forEach((release) => release());
+    await waitFor(() => expect(idsOf(list().data)).toEqual(idsOf(rows)));
+  }
+
+  it('skips and repeats nothing when it comes during the read of the next page', async () => {
+    holds = ({ cursor }) => cursor !== undefined;
+    await reachEnd();
+    await waitFor(() => expect(held).not.toEqual([]));
+    await arrive();
+    await expectEveryRowOnce();
+  });
+
+  it('skips and repeats nothing when the end is reached while it is being read', async () => {
+    holds = ({ limit }) => limit === '30';
+    await arrive();
+    await waitFor(() => expect(held).not.toEqual([]));
+    await reachEnd();
+    await expectEveryRowOnce();
+  });
+
+  it('draws only the rows near the window, and keeps one page for the next visit', async () => {
+    await reachEnd();
+    await expectEveryRowOnce();
+    expect(screen.getAllByText(/^Person \d+$/).length).toBeLessThan(50);
+
+    await goTo('Home');
+    await goTo('Activity');
+    expect(list().data).toHaveLength(30);
+  });
+});
+
+it('puts each local day under its own heading', async () => {
+  const on = (id, ...time) => aTransfer({ id, createdAt: new Date(2020, 2, ...time).toISOString() });
+  fakeServer({ 'GET /transactions': { items: [on('a', 5, 23, 59), on('b', 5, 0, 1), on('c', 4, 23, 59)] } });
+  await renderApp('Activity');
+  const headings = await screen.findAllByRole('heading', { name: /2020$/ });
+  expect(headings.map(({ props }) => props.children)).toEqual(['Mar 5, 2020', 'Mar 4, 2020']);
+});
+
+it('opens the receipt of a request that leaves the list before its reply comes', async () => {
+  let answer;
+  const server = fakeServer({
+    'GET /requests': { items: [aRequest()] },
+    'POST /requests/{id}/pay': () => new Promise((resolve) => (answer = resolve)),
+    'GET /transactions/{id}': aTransfer(),
+  });
+  await renderApp('Activity');
+  await press('Pay');
+  await press('Pay USD 25.00');
+  server.replies['GET /requests'] = { items: [] };
+  await server.emit('request.updated');
+  await waitFor(() =>
+    expect(screen.queryByText('Open requests', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
+
+  answer(aRequest({ status: 'paid', transactionId: 'transaction-1' }));
+  expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  expect(server.sent('POST /requests/{id}/pay').map(({ params }) => params.id)).toEqual(['request-1']);
+});

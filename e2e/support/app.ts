@@ -43,6 +43,10 @@ export class AppPage {
       .getByRole('radio', { name, exact: true });
   }
 
+  toggle(name: string) {
+    return this.page.getByRole('switch', { name, exact: true });
+  }
+
   tab(name: string) {
     return this.page.getByRole('tab', { name, exact: true });
   }

@@ -1,7 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
+import permissions from './src/locales/en/permissions.json';
 
 const PAGE_COLOR = '#050816';
 const APP_ID = 'com.payrollwallet.app';
+/** Raise it for each upload to a store. */
+const BUILD_NUMBER = 1;
 
 // Expo applies the base URL to native asset paths too, so only a web export gets it.
 const exportsWeb = process.argv.some((argument) => /^(--platform=)?web$/.test(argument));
@@ -14,9 +17,10 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE_COLOR,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID },
+  ios: { bundleIdentifier: APP_ID, buildNumber: String(BUILD_NUMBER) },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: PAGE_COLOR },
     blockedPermissions: [
@@ -28,7 +32,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: PAGE_COLOR },
-  locales: { es: './src/locales/es/permissions.json' },
+  locales: { en: './src/locales/en/permissions.json', es: './src/locales/es/permissions.json' },
   experiments: exportsWeb ? { baseUrl: '/app' } : {},
   extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
   plugins: [
@@ -38,8 +42,8 @@ const config: ExpoConfig = {
     'expo-status-bar',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: PAGE_COLOR }],
-    ['expo-contacts', { contactsPermission: 'Pick a person to pay. Your contacts stay on this phone.' }],
-    ['expo-local-authentication', { faceIDPermission: 'Unlock your wallet with Face ID.' }],
+    ['expo-contacts', { contactsPermission: permissions.ios.NSContactsUsageDescription }],
+    ['expo-local-authentication', { faceIDPermission: permissions.ios.NSFaceIDUsageDescription }],
   ],
 };
 

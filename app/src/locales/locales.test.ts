@@ -1,7 +1,9 @@
 import { ERROR_REASONS, ERROR_STATUS } from '@wallet/core/errors';
 import { US_STATES } from '@wallet/core/gate';
 import { en } from './en';
+import enPermissions from './en/permissions.json';
 import { es } from './es';
+import esPermissions from './es/permissions.json';
 
 const flatten = (node, path = '') =>
   typeof node === 'string'
@@ -14,6 +16,7 @@ const blanksByKey = (language) =>
 
 it('has the same keys and blanks in both languages', () => {
   expect(blanksByKey(es)).toEqual(blanksByKey(en));
+  expect(blanksByKey(esPermissions)).toEqual(blanksByKey(enPermissions));
 });
 
 it.each([

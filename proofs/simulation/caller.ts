@@ -23,6 +23,8 @@ export class Caller {
   constructor(
     private readonly stage: Stage,
     private readonly random: Random,
+    /** Sign-ins are limited per network address, so each group has its own. */
+    private readonly networkAddress: string,
   ) {}
 
   /** Counts an operation. */
@@ -40,9 +42,14 @@ export class Caller {
       assert.equal(outcomeOf(await this.deliver({ route, token })), 'UNAUTHORIZED');
       this.stage.tally.add('session ended');
     }
-    bodyOf(await this.deliver({ route: `POST ${prefix}/auth/request`, body: { email } }));
+    const headers = { 'x-forwarded-for': this.networkAddress };
+    bodyOf(await this.deliver({ route: `POST ${prefix}/auth/request`, body: { email }, headers }));
     const code = /\b\d{8}\b/.exec(this.stage.newestMail.get(email) ?? '')?.[0];
-    const verified = await this.deliver({ route: `POST ${prefix}/auth/verify`, body: { email, code } });
+    const verified = await this.deliver({
+      route: `POST ${prefix}/auth/verify`,
+      body: { email, code },
+      headers,
+    });
     actor.token = bodyOf<{ token: string }>(verified).token;
     actor.sessionEndsAt = this.stage.weather.now + 30 * DAY;
   }

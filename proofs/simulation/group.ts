@@ -42,7 +42,7 @@ export class Group {
     readonly random: Random,
     readonly index: number,
   ) {
-    this.caller = new Caller(stage, random);
+    this.caller = new Caller(stage, random, `2001:db8:${index}::1`);
     this.weather = stage.weather;
     this.administrator = { email: `payroll@group${index}.example`, prefix: '/admin/api', sessionEndsAt: 0 };
   }

@@ -5,8 +5,6 @@ import { createLog } from '../../server/src/log';
 import { requirePostgres, startPostgres } from '../../server/src/testing/localPostgres';
 import { simulate } from './simulate';
 
-const REPORT_EVERY = 50_000;
-
 const { values } = parseArgs({
   options: { operations: { type: 'string' }, seed: { type: 'string' }, groups: { type: 'string' } },
 });
@@ -15,8 +13,8 @@ const plan = z
   .object({
     operations: count.default(50_000),
     seed: z.string().default(String(Date.now())),
-    // More would pass the limit on sign-ins from one network address.
-    groups: count.max(200).default(160),
+    // The server works on lists of commands, so many groups at once are quicker than a few.
+    groups: count.max(2000).default(600),
   })
   .parse(values);
 
@@ -29,16 +27,11 @@ const db = openPostgres(postgres.url, createLog('error'));
 const seconds = (): number => Math.round(performance.now() / 1000);
 process.once('SIGINT', () => void postgres.stop().finally(() => process.exit(130)));
 console.log(`Seed ${plan.seed}, ${plan.groups} groups`);
-let reported = 0;
 try {
   const { counts, ...totals } = await simulate(db, {
     ...plan,
-    roundLength: 16,
-    onRound(done) {
-      if (done < reported + REPORT_EVERY) return;
-      reported += REPORT_EVERY;
-      console.log(`${done} operations after ${seconds()} s`);
-    },
+    roundLength: 20,
+    onRound: (done) => console.log(`${done} operations after ${seconds()} s`),
   });
   console.table(counts);
   console.log('The server agreed with the model throughout.', { ...totals, seconds: seconds() });

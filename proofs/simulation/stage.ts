@@ -60,7 +60,8 @@ export class Stage {
         secret: SANDBOX_SECRETS.serverSecret,
         providers: standIn.providers,
         operator: { name: 'Payroll Wallet', contact: 'help@wallet.example' },
-        proxyHops: 0,
+        proxyHops: 1,
+        maxRequestsInFlight: Infinity,
         https: false,
       },
     });

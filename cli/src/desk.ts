@@ -17,7 +17,7 @@ export function typed<Value>(name: string, schema: z.ZodType<Value>, given: unkn
 }
 
 /** Users' text must not steer the terminal. */
-export function print(line: string): void {
+function print(line: string): void {
   console.log(line.replace(/\p{Cc}/gu, '?'));
 }
 

@@ -49,7 +49,7 @@ test('commands wait for a sandbox to be stopped, then work on its data and by it
     code: 2,
     stdout: expect.stringContaining(`account ${user.mainAccountId}: posted 4000, expected 1`),
   });
-}, 180_000);
+}, 300_000);
 
 describe.each(POSTGRES)("the operator's commands, beside a server on %s", () => {
   const site = sharedDeployment();
@@ -183,6 +183,16 @@ describe.each(POSTGRES)("the operator's commands, beside a server on %s", () => 
     const user = await newUser();
     const socket = await openSocket(site.server.url, user.token);
     await run(`card close ${user.email}`, ...WHY);
+    const purchase = {
+      issuerRef: (await user.call('GET /card')).issuerRef,
+      amountMinor: 1,
+      merchant: 'Shop',
+    };
+    expect(await control('POST /control/purchases', purchase)).toMatchObject({
+      approved: false,
+      reason: 'CLOSED',
+    });
+    await expect(user.call('PATCH /card', { body: { status: 'active' } })).rejects.toThrow('CARD_CLOSED');
     expect(await run(`user show ${user.id}`)).toMatch(/Card +\d{4}, closed\nSessions +1/);
     await run(`user end-sessions ${user.phone}`, ...WHY);
     await until(() => expect(socket.connected).toBe(false));

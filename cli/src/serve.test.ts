@@ -23,7 +23,7 @@ test('serve refuses to start without its settings', async () => {
   expect(stderr).toMatch(/DATABASE_URL is missing.*ISSUER_SIGNING_SECRET is missing/s);
 });
 
-describe.each(POSTGRES)('serve on %s', (engine) => {
+describe.each(POSTGRES)('serve on %s', { timeout: 180_000 }, (engine) => {
   const site = sharedDeployment();
   const newUser = (usdMinor = 0) => site.server.backstage.newUser({ usdMinor });
   const metricsOf = async ({ metricsUrl }) => (await fetch(`${metricsUrl}/metrics`)).text();

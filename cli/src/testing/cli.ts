@@ -17,8 +17,9 @@ export function spawnCli(args: string[], env: Environment, built = false): Child
 export async function runCli(
   args: string[],
   env: Environment,
+  built = false,
 ): Promise<{ code: number | null; stdout: string; stderr: string }> {
-  const child = spawnCli(args, env);
+  const child = spawnCli(args, env, built);
   const [stdout, stderr] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'close')]);
   return { code: child.exitCode, stdout, stderr };
 }

@@ -34,6 +34,8 @@ create table users (
   phone text unique,
   residence_country text,
   residence_state text,
+  -- Set after too many searches for people that found nobody.
+  no_searches_until timestamptz,
   created_at timestamptz not null,
   check (num_nulls(employer_id, employee_id, dob, phone, residence_country) in (0, 5))
 );
@@ -94,6 +96,7 @@ create table accounts (
   archived boolean not null default false,
   created_at timestamptz not null,
   unique (id, currency),
+  unique (id, user_id),
   check (not archived or (kind = 'sub' and balance_minor = 0))
 ) with (fillfactor = 70);
 create index on accounts (user_id) where not archived;
@@ -103,12 +106,12 @@ create table transactions (
   id uuid primary key,
   -- Taken under the wallet's lock, so it orders one user's rows whatever the servers' clocks say.
   seq bigint generated always as identity,
-  user_id uuid not null references users,
+  user_id uuid not null,
   type text collate "C" not null
     check (type in ('payroll', 'card', 'p2p_out', 'p2p_in', 'xborder', 'fx', 'bill', 'internal')),
   status text collate "C" not null check (status in ('pending', 'completed', 'failed', 'reversed')),
-  debit_account_id uuid references accounts,
-  credit_account_id uuid references accounts,
+  debit_account_id uuid,
+  credit_account_id uuid,
   amount_minor bigint not null check (amount_minor > 0),
   currency text not null,
   counter_amount_minor bigint check (counter_amount_minor > 0),
@@ -123,7 +126,10 @@ create table transactions (
   unseen boolean not null,
   details json not null,
   created_at timestamptz not null,
-  check (num_nonnulls(debit_account_id, credit_account_id) > 0)
+  -- It names at least one account, and only its own user's.
+  check (num_nonnulls(debit_account_id, credit_account_id) > 0),
+  foreign key (debit_account_id, user_id) references accounts (id, user_id),
+  foreign key (credit_account_id, user_id) references accounts (id, user_id)
 );
 -- One index serves every filter of the activity list; see features/activity/listTransactions.ts.
 create index transactions_by_stream on transactions (

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Log } from '../log';
+import { encodeArray } from './arrayLiteral';
 import {
   BIGINT_TYPE_ID,
   type Database,
@@ -26,6 +27,14 @@ const SESSION_SETTINGS = {
 function classify(error: unknown): never {
   if (error instanceof pg.DatabaseError && !UNAVAILABLE_STATES.test(error.code ?? '')) throw error;
   throw new DatabaseUnavailable(`The database is unavailable: ${(error as Error).message}`, { cause: error });
+}
+
+/** Holds the socket's writes until this turn's statements are all made, so that they leave in one system call. */
+function sendTogether(client: pg.PoolClient): void {
+  const { stream } = (client as unknown as pg.Client).connection;
+  if (stream.writableCorked > 0) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
 }
 
 export function openPostgres(url: string, log: Log): Database {
@@ -56,7 +65,9 @@ export function openPostgres(url: string, log: Log): Database {
   function run<Row>(on: pg.Pool | pg.PoolClient, text: string, values: unknown[] = []): Promise<Row[]> {
     const name = statementNames.get(text) ?? `s${statementNames.size}`;
     statementNames.set(text, name);
-    return on.query({ name, text, values }).then(({ rows }) => rows as Row[], classify);
+    return on
+      .query({ name, text, values: values.map(encodeArray) })
+      .then(({ rows }) => rows as Row[], classify);
   }
 
   async function transaction<Result>(work: (tx: DbTransaction) => Promise<Result>): Promise<Result> {
@@ -65,7 +76,10 @@ export function openPostgres(url: string, log: Log): Database {
     try {
       await client.query('begin').catch(classify);
       const result = await work({
-        query: (sql, params) => run(client, sql, params),
+        query(sql, params) {
+          sendTogether(client);
+          return run(client, sql, params);
+        },
         script: async (sql) => void (await client.query(sql).catch(classify)),
       });
       const { command } = await client.query('commit').catch(classify);

@@ -1,6 +1,6 @@
 import { type Clock, later } from '../clock';
 import { Refusal } from '../refusal';
-import { batched, batchedLookup } from './batcher';
+import { batched } from './batcher';
 import type { Queryable } from './database';
 import { groupBy, indexBy } from './table';
 
@@ -11,25 +11,32 @@ export interface ThrottleRule {
   windowMs: number;
 }
 
+interface Hits {
+  key: string;
+  hits: number;
+  windowMs: number;
+}
+
 interface Count {
   key: string;
   hits: number;
   resetsAt: Date;
 }
 
-const COUNT_COLUMNS = 'key, hits, resets_at as "resetsAt"';
+const HITS_AHEAD = 20;
 const keyOf = (rule: ThrottleRule, subject: string): string => `${rule.name}:${subject}`;
+
+export function tooManyUntil(until: Date, now: Date): Refusal {
+  const retryAfterSeconds = Math.ceil((until.getTime() - now.getTime()) / 1000);
+  return Refusal.withDetails('RATE_LIMITED', { retryAfterSeconds });
+}
 
 /** Counts in the database, so that a limit holds across servers. */
 export class Throttles {
-  private readonly count = batched((hits: { key: string; windowMs: number }[]) => this.countAll(hits), {
-    lanes: 1,
-  });
-  private readonly read = batchedLookup(
-    (keys) =>
-      this.db.query<Count>(`select ${COUNT_COLUMNS} from throttles where key = any ($1::text[])`, [keys]),
-    ({ key }) => key,
-  );
+  private readonly count = batched((hits: Hits[]) => this.countAll(hits), { lanes: 1 });
+  /** Hits that this server has counted ahead and not yet used. */
+  private readonly countedAhead = new Map<string, { left: number; resetsAt: Date }>();
+  private readonly counting = new Map<string, Promise<void>>();
 
   constructor(
     private readonly db: Queryable,
@@ -38,14 +45,23 @@ export class Throttles {
 
   /** Counts a hit, and refuses it if it is one too many. */
   async take(rule: ThrottleRule, subject: string): Promise<void> {
-    const count = await this.count({ key: keyOf(rule, subject), windowMs: rule.windowMs });
-    if (count.hits > rule.limit) throw this.refusal(count);
+    const count = await this.count({ key: keyOf(rule, subject), hits: 1, windowMs: rule.windowMs });
+    if (count.hits > rule.limit) throw tooManyUntil(count.resetsAt, this.clock.now());
   }
 
-  /** Refuses once the limit is used up, without counting. */
-  async check(rule: ThrottleRule, subject: string): Promise<void> {
-    const count = await this.read(keyOf(rule, subject));
-    if (count && count.hits >= rule.limit && count.resetsAt > this.clock.now()) throw this.refusal(count);
+  /**
+   * Like `take`, for a limit that every call meets: it counts several hits at once, so most need no query.
+   * What one server has counted ahead, another cannot use.
+   */
+  async takeOften(rule: ThrottleRule, subject: string): Promise<void> {
+    const key = keyOf(rule, subject);
+    for (;;) {
+      const ahead = this.countedAhead.get(key);
+      if (ahead && ahead.left > 0 && ahead.resetsAt > this.clock.now()) return void (ahead.left -= 1);
+      const counting = this.counting.get(key) ?? this.countAhead(rule, key);
+      this.counting.set(key, counting);
+      await counting;
+    }
   }
 
   /** Undoes `take` for a try that turned out right. */
@@ -56,18 +72,24 @@ export class Throttles {
   }
 
   async forgetOld(): Promise<void> {
+    const now = this.clock.now();
+    for (const [key, { resetsAt }] of this.countedAhead) if (resetsAt <= now) this.countedAhead.delete(key);
     await this.db.query(
       'delete from throttles where key in (select key from throttles where resets_at <= $1 for update skip locked)',
-      [this.clock.now()],
+      [now],
     );
   }
 
-  private refusal({ resetsAt }: Count): Refusal {
-    const retryAfterSeconds = Math.ceil((resetsAt.getTime() - this.clock.now().getTime()) / 1000);
-    return Refusal.withDetails('RATE_LIMITED', { retryAfterSeconds });
+  private async countAhead({ limit, windowMs }: ThrottleRule, key: string): Promise<void> {
+    const count = await this.count({ key, hits: HITS_AHEAD, windowMs }).finally(() =>
+      this.counting.delete(key),
+    );
+    const left = Math.min(HITS_AHEAD, limit - (count.hits - HITS_AHEAD));
+    if (left <= 0) throw tooManyUntil(count.resetsAt, this.clock.now());
+    this.countedAhead.set(key, { left, resetsAt: count.resetsAt });
   }
 
-  private async countAll(hits: { key: string; windowMs: number }[]): Promise<Count[]> {
+  private async countAll(hits: Hits[]): Promise<Count[]> {
     const now = this.clock.now();
     const groups = [...groupBy(hits, ({ key }) => key)];
     const rows = await this.db.query<Count>(
@@ -76,10 +98,10 @@ export class Throttles {
        on conflict (key) do update set
          hits = case when throttles.resets_at > $4 then throttles.hits else 0 end + excluded.hits,
          resets_at = case when throttles.resets_at > $4 then throttles.resets_at else excluded.resets_at end
-       returning ${COUNT_COLUMNS}`,
+       returning key, hits, resets_at as "resetsAt"`,
       [
         groups.map(([key]) => key),
-        groups.map(([, group]) => group.length),
+        groups.map(([, group]) => group.reduce((sum, each) => sum + each.hits, 0)),
         groups.map(([, group]) => later(now, group[0]?.windowMs ?? 0)),
         now,
       ],
@@ -88,9 +110,10 @@ export class Throttles {
     const totals = indexBy(rows, ({ key }) => key);
     return hits
       .toReversed()
-      .map(({ key }) => {
-        const total = totals.get(key) as Count;
-        return { ...total, hits: total.hits-- };
+      .map((each) => {
+        const total = totals.get(each.key) as Count;
+        totals.set(each.key, { ...total, hits: total.hits - each.hits });
+        return total;
       })
       .reverse();
   }

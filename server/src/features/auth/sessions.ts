@@ -72,7 +72,7 @@ export class Sessions {
   ): Promise<WithSession<Row>> {
     const owner = token ? await find(hashOf(token)) : undefined;
     if (!owner) throw new Refusal('UNAUTHORIZED');
-    await this.context.throttles.take(CALLS, owner.id);
+    await this.context.throttles.takeOften(CALLS, owner.id);
     return owner;
   }
 

@@ -27,14 +27,13 @@ export class Recipients {
   constructor(private readonly context: Context) {}
 
   async find(sender: Holder, to: string): Promise<Party> {
-    const { settings, throttles } = this.context;
-    requireOpenGate(sender, settings.gate);
+    requireOpenGate(sender, this.context.settings.gate);
     const isEmail = to.includes('@');
     const address = isEmail ? readEmail(to) : readPhone(to, sender.residenceCountry);
     if (!address) throw Refusal.ofField('to', 'Must be a phone number or an e-mail address');
 
-    const search = (isEmail ? this.byEmail : this.byPhone)(address);
-    const recipient = await searchWithoutGuessing(throttles, sender.id, search);
+    const search = isEmail ? this.byEmail : this.byPhone;
+    const recipient = await searchWithoutGuessing(this.context, sender, () => search(address));
     if (recipient.id === sender.id)
       throw new Refusal('VALIDATION', 'That is your own wallet.', { field: 'to', reason: 'self' });
     return partyOf(recipient);

@@ -18,6 +18,7 @@ export interface UserRow {
   phone: string | null;
   residenceCountry: string | null;
   residenceState: string | null;
+  noSearchesUntil: Date | null;
   createdAt: Date;
 }
 
@@ -38,6 +39,7 @@ export const users = defineTable<UserRow>('users', {
   phone: 'text',
   residenceCountry: 'text',
   residenceState: 'text',
+  noSearchesUntil: 'timestamptz',
   createdAt: 'timestamptz',
 });
 

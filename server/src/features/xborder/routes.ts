@@ -91,7 +91,7 @@ export function xborderRoutes(
   return {
     'POST /xborder/lookup': async ({ user, body }) => {
       requireOpenGate(user, settings.gate);
-      return lookUpRecipient(context, user.id, body.phone);
+      return lookUpRecipient(context, user, body.phone);
     },
 
     'POST /xborder/quote': async ({ user, body }) => {

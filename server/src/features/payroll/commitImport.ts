@@ -29,7 +29,7 @@ export type CommitImport = (request: CommitRequest) => Promise<Reply<Committed>>
 type CommitCommand = Command & Omit<CommitRequest, 'idempotency'> & { wallets: string[] };
 
 /** What is left to do once a command's state is read. */
-type Decision = (books: Books) => Committed;
+type Decision = (books: Books) => Committed | Promise<Committed>;
 
 function refusing(refusal: Refusal): Decision {
   return () => {
@@ -70,7 +70,7 @@ async function loadDecision(
     return (books) => record(books, applyRoster(books, summary, changes));
   }
   const state = await loadRun(tx, summary, now);
-  return (books) => record(books, postRun(books, summary, employer, state, allowDuplicate));
+  return async (books) => record(books, await postRun(books, summary, employer, state, allowDuplicate));
 }
 
 /** Applies a review, whole or not at all, through the money path. */

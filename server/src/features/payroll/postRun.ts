@@ -7,6 +7,7 @@ import { Refusal } from '../../refusal';
 import { ALREADY_PAID, EarlierPayments, lookalikeWarning, paymentKey } from './earlierRuns';
 import { type EmployerTerms, fundingLeft, requireContract } from './employer';
 import { spellDate } from './files/dates';
+import { inSlices, visitInSlices } from './files/slices';
 import type { Import, Outcome } from './tables';
 
 interface RunRow {
@@ -36,8 +37,6 @@ export interface Applied {
 /** `asReviewed` is a choice made on seeing the review, so it does not cover a run that was posted after it. */
 export type AllowDuplicate = boolean | 'asReviewed';
 
-/** An entry's postings are written by one statement, so a long run is many entries in one transaction. */
-const WAGES_PER_ENTRY = 1000;
 const PAYABLE = `import_id = $1 and outcome in ('pay', 'alreadyPaid', 'noWallet')`;
 
 export async function reviewedWallets(
@@ -131,20 +130,21 @@ function postWages(books: Books, run: Import, employer: EmployerTerms, payments:
 }
 
 /** Pays a reviewed run, or refuses it whole. */
-export function postRun(
+export async function postRun(
   books: Books,
   run: Import,
   employer: EmployerTerms,
   state: RunState,
   allowDuplicate: AllowDuplicate,
-): Applied {
+): Promise<Applied> {
   requireContract(employer);
   if (state.claimsChanged) throw new Refusal('REVIEW_OUTDATED');
   if (state.lookalike && !allowDuplicate) throw new Refusal('DUPLICATE_RUN', state.lookalike);
 
-  const repeats = new Set(
-    state.rows.filter((row) => state.earlier.match(paymentKey(row.employeeKey, row.amountMinor))),
-  );
+  const repeats = new Set<RunRow>();
+  await visitInSlices(state.rows, (row) => {
+    if (state.earlier.match(paymentKey(row.employeeKey, row.amountMinor))) repeats.add(row);
+  });
   const isOvertaken = repeats.size > 0 && state.earlier.runCount !== run.reading.earlierRunCount;
   if (allowDuplicate === 'asReviewed' && isOvertaken) {
     throw new Refusal(
@@ -163,15 +163,14 @@ export function postRun(
   const totalMinor = sumOf(payments);
   requireFunding(state.fundingMinor, totalMinor);
 
-  for (let start = 0; start < payments.length; start += WAGES_PER_ENTRY) {
-    postWages(books, run, employer, payments.slice(start, start + WAGES_PER_ENTRY));
-  }
+  // An entry's postings are written by one statement, so a long run is many entries in one transaction.
+  for await (const slice of inSlices(payments)) postWages(books, run, employer, slice);
 
-  for (const row of state.rows) {
+  await visitInSlices(state.rows, (row) => {
     const outcome = isPaidNow(row) ? 'pay' : repeats.has(row) ? 'alreadyPaid' : row.outcome;
     if (outcome !== row.outcome)
       books.write(recordOutcomes, { importId: run.id, rowNumber: row.rowNumber, outcome });
-  }
+  });
   const repeated =
     allowDuplicate && (state.lookalike || repeats.size > 0)
       ? ', choosing to pay again what was paid before'

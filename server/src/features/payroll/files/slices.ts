@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 const SLICE_LENGTH = 2000;
 
 /** A long list in slices, between which the server answers other people. */
-async function* inSlices<Item>(items: readonly Item[]): AsyncGenerator<Item[]> {
+export async function* inSlices<Item>(items: readonly Item[]): AsyncGenerator<Item[]> {
   for (let start = 0; start < items.length; start += SLICE_LENGTH) {
     if (start > 0) await setImmediate();
     yield items.slice(start, start + SLICE_LENGTH);

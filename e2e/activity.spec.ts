@@ -31,6 +31,16 @@ test('Activity filters by account, type and status, and a row opens its detail',
   await expect(app.line('Reference')).toBeVisible();
 });
 
+test('Activity catches up after a restart from its saved copy', async ({ app, backstage, page }) => {
+  const ana = await backstage.newUser({ usdMinor: 50000 });
+  await app.open(ana);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('pageParams');
+  await page.reload();
+  await app.button('Activity').click();
+  await backstage.payWages(ana, 1200);
+  await expect(rowsOf(page)).toHaveText([/USD 12\.00/, /USD 500\.00/]);
+});
+
 test('no row is skipped or repeated when new ones arrive during paging', async ({ app, backstage, page }) => {
   const { ana, luis } = await anaAndLuis(backstage);
   let sent = 0;

@@ -1,6 +1,6 @@
 import { type InfiniteData, useInfiniteQuery } from '@tanstack/react-query';
 import type { RouteInput, RouteReply } from '@wallet/core/contract';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useWallet } from '../state/SessionProvider';
 
 const PAGE_SIZE = 30;
@@ -27,11 +27,12 @@ export function usePages<Name extends PagedRoute>(
   const queryKey = useMemo(() => [route, 'paged', filterText], [route, filterText]);
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey,
-    initialPageParam: undefined as string | undefined,
+    // Not undefined, which the saved cache would give back as null.
+    initialPageParam: '',
     queryFn: ({ pageParam, signal }) =>
       api.call(
         route,
-        { query: { ...filter, limit: PAGE_SIZE, cursor: pageParam } } as RouteInput<Name>,
+        { query: { ...filter, limit: PAGE_SIZE, cursor: pageParam || undefined } } as RouteInput<Name>,
         signal,
       ),
     getNextPageParam: ({ nextCursor }) => nextCursor,
@@ -45,16 +46,20 @@ export function usePages<Name extends PagedRoute>(
     if (loadingMore && !isFetching) void fetchNextPage({ cancelRefetch: false });
   }, [loadingMore, isFetching, fetchNextPage]);
 
-  // Only the first page outlives the screen, so a long scroll is not read again at every later visit.
-  useEffect(
-    () => () =>
+  // Only the first page outlives the screen or the app, so a long scroll is not read again at every later event.
+  useLayoutEffect(() => {
+    const keepFirstPage = (): void =>
       void queries.setQueryData<InfiniteData<unknown>>(
         queryKey,
-        (held) => held && { pages: held.pages.slice(0, 1), pageParams: held.pageParams.slice(0, 1) },
+        (held) =>
+          held && held.pages.length > 1
+            ? { pages: held.pages.slice(0, 1), pageParams: held.pageParams.slice(0, 1) }
+            : undefined,
         { updatedAt: 0 },
-      ),
-    [queries, queryKey],
-  );
+      );
+    keepFirstPage();
+    return keepFirstPage;
+  }, [queries, queryKey]);
 
   const items = useMemo(
     () => data?.pages.flatMap((page): RouteReply<Name>['items'][number][] => page.items),

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fakeServer } from '../../testing/fakeServer';
 import { aRequest, aTransfer } from '../../testing/people';
@@ -66,6 +67,19 @@ describe('paging while a row arrives', () => {
     await goTo('Home');
     await goTo('Activity');
     expect(list().data).toHaveLength(30);
+  });
+
+  it('reads one page again after the app was closed on a long scroll', async () => {
+    await reachEnd();
+    await waitFor(async () => expect(await AsyncStorage.getItem('wallet.cache.user-ana')).toContain('"t1"'));
+    const saved = await AsyncStorage.getItem('wallet.cache.user-ana');
+    screen.unmount();
+    await AsyncStorage.setItem('wallet.cache.user-ana', saved);
+    server = fakeServer({ 'GET /transactions': ({ query }) => pageOf(rows, query) });
+    await renderApp('Activity');
+    await arrive();
+    await waitFor(() => expect(list().data[0].id).toBe('t51'));
+    expect(server.sent('GET /transactions').filter(({ query }) => query.cursor)).toEqual([]);
   });
 });
 

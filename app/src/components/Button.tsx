@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, radius, space, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
@@ -57,6 +57,24 @@ export function PillButton({ label, spoken, onPress, disabled }: Action & { spok
   );
 }
 
+/** Small pills side by side, or nothing without any. */
+export function PillButtons({
+  actions,
+  style,
+}: {
+  actions: Action[];
+  style: StyleProp<ViewStyle>;
+}): ReactNode {
+  if (actions.length === 0) return null;
+  return (
+    <View style={[styles.pills, style]}>
+      {actions.map((action) => (
+        <PillButton key={action.label} {...action} />
+      ))}
+    </View>
+  );
+}
+
 /** A text link. With `inline` its touch target overlaps its neighbours and takes no more room than a line of text. */
 export function TextLink({
   label,
@@ -96,5 +114,6 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.raised,
   },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   inline: { marginVertical: -space.md, zIndex: 1 },
 });

@@ -6,7 +6,7 @@ import { useErrorText } from '../hooks/useErrorText';
 import { colors, radius, space, type Tone } from '../theme';
 import type { IconName } from '../theme/icons';
 import { AppText } from './AppText';
-import { type Action, PillButton } from './Button';
+import { type Action, PillButtons } from './Button';
 import { Icon } from './Icon';
 
 interface NoticeProps {
@@ -45,13 +45,7 @@ export function Notice({
             </AppText>
           )}
         </View>
-        {actions.length > 0 && (
-          <View style={styles.actions}>
-            {actions.map((action) => (
-              <PillButton key={action.label} {...action} />
-            ))}
-          </View>
-        )}
+        <PillButtons actions={actions} style={styles.actions} />
       </View>
     </View>
   );
@@ -83,5 +77,5 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: space.xs },
   words: { gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginBottom: -space.xs },
+  actions: { marginBottom: -space.xs },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { type Action, PillButton } from '../../components/Button';
+import { type Action, PillButtons } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { useUser, useWording } from '../../hooks/resources';
 import { dateText, dayText } from '../../text/dates';
@@ -37,25 +37,12 @@ export function RequestRow({ request, actions }: { request: MoneyRequest; action
         </AppText>
         <Badge label={t(`requests.status.${status}`)} tone={STATUS_TONES[status]} />
       </Row>
-      {actions.length > 0 && (
-        <View style={styles.actions}>
-          {actions.map((action) => (
-            <PillButton key={action.label} {...action} />
-          ))}
-        </View>
-      )}
+      <PillButtons actions={actions} style={styles.actions} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Under the row's words, past its icon.
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.sm,
-    marginLeft: 46,
-    marginTop: -space.sm,
-    marginBottom: space.xs,
-  },
+  actions: { marginLeft: 46, marginTop: -space.sm, marginBottom: space.xs },
 });

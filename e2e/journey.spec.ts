@@ -67,7 +67,7 @@ test('wages go from a payroll file to a water bill in Mexico, and survive a rest
       await expect(office.getByText('Posted on')).toBeVisible();
       await office.getByRole('link', { name: 'No wallet · 4' }).click();
       for (const employeeId of ['00102', '00103', '00104', 'A-205'])
-        await expect(office.getByRole('cell', { name: employeeId, exact: true })).toBeVisible();
+        await expect(office.getByRole('row', { name: employeeId })).toBeVisible();
       await expect(app.balance('USD')).toContainText('USD 912.40');
     });
 

@@ -1,5 +1,6 @@
 import { paperColors } from '../theme';
 import type { Receipt } from './receipt';
+import type { Line } from './wording';
 
 const STYLE = `
   body { font: 13px/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${paperColors.ink}; margin: 32px; }
@@ -8,6 +9,7 @@ const STYLE = `
   p { margin: 4px 0; }
   table { width: 100%; border-collapse: collapse; margin: 14px 0; font-variant-numeric: tabular-nums; }
   th, td { border-top: 1px solid ${paperColors.line}; padding: 3px 0; vertical-align: top; }
+  tbody + tbody tr:first-child > * { padding-top: 18px; }
   th { text-align: left; font-weight: 400; }
   td { text-align: right; overflow-wrap: anywhere; }
   th, header, small { color: ${paperColors.muted}; }`;
@@ -16,23 +18,23 @@ function escaped(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-function table(rows: { label: string; value: string | undefined; strong?: boolean }[]): string {
+function rowGroup(rows: Line[]): string {
   const cells = rows.map(
     ({ label, value = '', strong }) =>
       `<tr><th>${escaped(label)}</th><td>${strong ? `<b>${escaped(value)}</b>` : escaped(value)}</td></tr>`,
   );
-  return rows.length > 0 ? `<table>${cells.join('')}</table>` : '';
+  return rows.length > 0 ? `<tbody>${cells.join('')}</tbody>` : '';
 }
 
 export function receiptHtml(receipt: Receipt, title: string, language: string): string {
   const { rights } = receipt;
+  const steps = receipt.steps.map(({ label, when }) => ({ label, value: when }));
   return [
     `<!doctype html><html lang="${escaped(language)}"><head><meta charset="utf-8">`,
     `<title>${escaped(title)}</title><style>${STYLE}</style></head><body>`,
     `<header>${escaped(title)}</header><h1>${escaped(receipt.headline)}</h1><p>${escaped(receipt.detail)}</p>`,
     `<p><b>${escaped(receipt.tags.map(({ label }) => label).join(' · '))}</b></p>`,
-    ...receipt.sections.map(table),
-    table(receipt.steps.map(({ label, when }) => ({ label, value: when }))),
+    `<table>${[...receipt.sections, steps].map(rowGroup).join('')}</table>`,
     rights ? `<h2>${escaped(rights.title)}</h2>` : '',
     ...(rights?.paragraphs ?? []).map((text) => `<p><small>${escaped(text)}</small></p>`),
     '</body></html>',

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import type { Transaction } from '@wallet/core/contract';
 import type { ListedPayment } from '../../sandbox/src/standin/payments';
+import { wholeHistory } from '../support/history';
 import type { Group } from './group';
 import type { Account, Row } from './model/wallet';
 import type { Stage } from './stage';
@@ -30,14 +31,8 @@ function lineOf(row: Row | Transaction): string {
 /** Every line of every Activity, in order. */
 export async function compareHistories({ caller, wallets }: Group): Promise<void> {
   for (const wallet of wallets) {
-    const shown: string[] = [];
-    let cursor: string | undefined;
-    do {
-      const page = await caller.read(wallet, 'GET /transactions', { query: { limit: 200, cursor } });
-      shown.push(...page.items.map(lineOf));
-      cursor = page.nextCursor;
-    } while (cursor);
-    assert.deepEqual({ [wallet.email]: shown.reverse() }, { [wallet.email]: wallet.history.map(lineOf) });
+    const shown = await wholeHistory((query) => caller.read(wallet, 'GET /transactions', { query }));
+    assert.deepEqual({ [wallet.email]: shown.map(lineOf) }, { [wallet.email]: wallet.history.map(lineOf) });
   }
 }
 

@@ -32,6 +32,9 @@ export interface Report {
   counts: Record<string, number>;
 }
 
+/** For work that takes a database connection a call, of which a server has twenty. */
+const FEW = 20;
+
 const MIX: [weight: number, operate: (group: Group) => Promise<void>][] = [
   [3, runPayroll],
   [12, convert],
@@ -51,16 +54,26 @@ const MIX: [weight: number, operate: (group: Group) => Promise<void>][] = [
   [4, ({ caller }) => caller.reuseOldKey()],
 ];
 
-/** Lets every group finish, and then reports the first failure with the steps that led to it. */
-async function inEach(groups: Group[], work: (group: Group) => Promise<void>): Promise<void> {
-  const results = await Promise.allSettled(groups.map(work));
-  for (const [index, result] of results.entries()) {
-    if (result.status === 'fulfilled') continue;
-    const steps = groups[index]?.caller.lastSteps.join('\n');
-    throw new Error(`Group ${index} left the model after:\n${steps}\n\n${String(result.reason)}`, {
-      cause: result.reason,
-    });
-  }
+/** Reports the first failure with the steps that led to it, once the others have finished. */
+async function inEach(
+  groups: Group[],
+  work: (group: Group) => Promise<void>,
+  atOnce = groups.length,
+): Promise<void> {
+  const waiting = groups.values();
+  const failures: Error[] = [];
+  const takeGroups = async (): Promise<void> => {
+    for (const group of waiting) {
+      await work(group).catch((cause: unknown) => {
+        const steps = group.caller.lastSteps.join('\n');
+        failures.push(
+          new Error(`Group ${group.index} left the model after:\n${steps}\n${String(cause)}`, { cause }),
+        );
+      });
+    }
+  };
+  await Promise.all(Array.from({ length: atOnce }, takeGroups));
+  if (failures[0]) throw failures[0];
 }
 
 /** Has the server fetch this round's rates, which it then keeps while the clock stands. */
@@ -72,10 +85,14 @@ async function fetchedRates({ caller, wallets: [wallet], weather }: Group): Prom
 
 async function beginRound(stage: Stage, groups: Group[], jumpMs: number): Promise<void> {
   stage.weather.advance(jumpMs);
-  await inEach(groups, async (group) => {
-    releaseOldHolds(group);
-    for (const actor of [group.administrator, ...group.wallets]) await group.caller.keepSignedIn(actor);
-  });
+  await inEach(
+    groups,
+    async (group) => {
+      releaseOldHolds(group);
+      for (const actor of [group.administrator, ...group.wallets]) await group.caller.keepSignedIn(actor);
+    },
+    FEW,
+  );
   await stage.holdsExpired();
   // On a starved machine the fetch can time out. A second later the server asks again.
   if (!(await fetchedRates(groups[0] as Group))) return beginRound(stage, groups, 1000);
@@ -99,12 +116,8 @@ async function play(stage: Stage, plan: Plan): Promise<Report> {
   );
   const done = (): number => groups.reduce((total, { caller }) => total + caller.operations, 0);
   weather.advance(0);
-  await inEach(groups, (group) =>
-    group
-      .hire()
-      .then(() => runPayroll(group))
-      .then(() => compareBalances(group)),
-  );
+  await inEach(groups, (group) => group.hire().then(() => runPayroll(group)), FEW);
+  await inEach(groups, compareBalances);
   await beginRound(stage, groups, 1000);
 
   let rounds = 0;
@@ -121,7 +134,7 @@ async function play(stage: Stage, plan: Plan): Promise<Report> {
     plan.onRound?.(done());
   }
 
-  await inEach(groups, (group) => compareBalances(group).then(() => compareHistories(group)));
+  await inEach(groups, (group) => compareBalances(group).then(() => compareHistories(group)), FEW);
   await compareWithNetworks(stage, groups);
   assert.deepEqual(await ledgerFaults(stage.db), []);
   const simulatedDays = Math.round((weather.now - startedAt) / 86_400_000);

@@ -1,7 +1,7 @@
 import { SANDBOX_SECRETS } from '../../sandbox/src/standin/secrets';
 import { type StandIn, startStandIn } from '../../sandbox/src/standin/standIn';
 import { batchedLookup } from '../../server/src/db/batcher';
-import type { Database } from '../../server/src/db/database';
+import { type Database, DatabaseUnavailable } from '../../server/src/db/database';
 import { migrate } from '../../server/src/db/migrate';
 import { createLog } from '../../server/src/log';
 import { createServer, type WalletServer } from '../../server/src/server';
@@ -24,7 +24,7 @@ export class Stage {
   readonly tally = new Tally();
   private readonly readPayout = batchedLookup(
     (ids) =>
-      this.db.query<{ id: string; stage: string; status: string }>(
+      this.query<{ id: string; stage: string; status: string }>(
         'select id, stage, status from payouts join transactions using (id) where id = any ($1::uuid[])',
         [ids],
       ),
@@ -86,7 +86,7 @@ export class Stage {
 
   /** The worker's back-off runs on real time, which the simulation cannot move. */
   async skipBackOff({ id }: Payout): Promise<void> {
-    await this.db.query('update payouts set attempts = 0, next_attempt_at = now() where id = $1', [id]);
+    await this.query('update payouts set attempts = 0, next_attempt_at = now() where id = $1', [id]);
     this.server.services.payouts.worker.wake();
   }
 
@@ -107,7 +107,17 @@ export class Stage {
     const due = 'select from card_purchases where hold_ends_at <= $1 limit 1';
     await until(
       'old holds are released',
-      async () => !(await this.db.query(due, [new Date(this.weather.now)]))[0],
+      async () => !(await this.query(due, [new Date(this.weather.now)]))[0],
+    );
+  }
+
+  /** The pool is the server's too, and on a starved machine it can run dry. */
+  private query<Row>(sql: string, params: unknown[]): Promise<Row[]> {
+    return until('the database answers', () =>
+      this.db.query<Row>(sql, params).catch((error: unknown) => {
+        if (!(error instanceof DatabaseUnavailable)) throw error;
+        return undefined;
+      }),
     );
   }
 

@@ -5,7 +5,7 @@ import { Webhook } from 'standardwebhooks';
 import { Agent } from 'undici';
 
 export interface Input extends RouteParts {
-  /** A string is sent as it is, and anything else as JSON. */
+  /** Text or bytes are sent as they are, and anything else as JSON. */
   body?: unknown;
 }
 
@@ -28,19 +28,19 @@ function onTheWire(call: Call): {
   method: string;
   path: string;
   headers: Record<string, string>;
-  body?: string;
+  body?: string | Buffer;
 } {
   const { method, url: path } = routeTarget(call.route, call);
-  const isText = typeof call.body === 'string';
+  const raw = typeof call.body === 'string' || Buffer.isBuffer(call.body) ? call.body : undefined;
   const headers = {
     ...(call.body !== undefined && {
-      'content-type': isText ? 'application/octet-stream' : 'application/json',
+      'content-type': raw === undefined ? 'application/json' : 'application/octet-stream',
     }),
     ...(call.token !== undefined && { authorization: `Bearer ${call.token}` }),
     ...(call.key !== undefined && { 'idempotency-key': call.key }),
     ...call.headers,
   };
-  return { method, path, headers, body: isText ? String(call.body) : JSON.stringify(call.body) };
+  return { method, path, headers, body: raw ?? JSON.stringify(call.body) };
 }
 
 export async function send(origin: string, call: Call): Promise<Answer> {

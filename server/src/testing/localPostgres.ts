@@ -12,6 +12,9 @@ const run = promisify(execFile);
 
 export interface LocalPostgres {
   url: string;
+  folder: string;
+  /** Runs one of PostgreSQL's programs in `folder`, as a user that it accepts. */
+  run(program: string, ...args: string[]): Promise<unknown>;
   /** Stops the server and deletes its data. */
   stop(): Promise<void>;
 }
@@ -34,7 +37,7 @@ export function requirePostgres(): string {
   return programs;
 }
 
-async function freePort(): Promise<number> {
+export async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address() as AddressInfo;
@@ -49,32 +52,32 @@ async function unprivilegedOwner(): Promise<{ uid: number; gid: number } | undef
   return { uid: await idOf('-u'), gid: await idOf('-g') };
 }
 
-/** A throw-away server on loopback. `settings` are lines of postgresql.conf. */
+/** A throw-away server on loopback, with its data in `data`. `settings` are lines of postgresql.conf. */
 export async function startPostgres(programs: string, settings: string[]): Promise<LocalPostgres> {
   const owner = await unprivilegedOwner();
   const folder = fs.mkdtempSync(path.join(tmpdir(), 'wallet-postgres-'));
   const remove = (): void => fs.rmSync(folder, { recursive: true, force: true });
   const program = (name: string, ...args: string[]): Promise<unknown> =>
-    run(path.join(programs, name), ['-D', 'data', ...args], { ...owner, cwd: folder });
+    run(path.join(programs, name), args, { ...owner, cwd: folder });
   const [port, password] = [await freePort(), randomBytes(16).toString('hex')];
 
   try {
     if (owner) fs.chownSync(folder, owner.uid, owner.gid);
     fs.writeFileSync(path.join(folder, 'password'), password);
     const signIn = ['--username=postgres', '--auth=scram-sha-256', '--pwfile=password'];
-    await program('initdb', ...signIn, '--encoding=UTF8', '--no-locale', '--no-sync');
+    await program('initdb', '--pgdata=data', ...signIn, '--encoding=UTF8', '--no-locale', '--no-sync');
     const address = [`port = ${port}`, "listen_addresses = '127.0.0.1'", "unix_socket_directories = ''"];
     fs.appendFileSync(path.join(folder, 'data/postgresql.conf'), [...address, ...settings, ''].join('\n'));
-    await program('pg_ctl', '--log=server.log', '--wait', 'start');
+    await program('pg_ctl', '--pgdata=data', '--log=server.log', '--wait', 'start');
   } catch (error) {
     remove();
     throw error;
   }
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
-    async stop() {
-      await program('pg_ctl', '--mode=immediate', '--wait', 'stop');
-      remove();
-    },
+    folder,
+    run: program,
+    stop: async () =>
+      void (await program('pg_ctl', '--pgdata=data', '--mode=immediate', '--wait', 'stop').finally(remove)),
   };
 }

@@ -1,0 +1,176 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import type { Quote, RouteName, RouteReply, Transaction } from '@wallet/core/contract';
+import { decimalText } from '@wallet/core/money';
+import { HOOK_PATHS } from '../../server/src/providers/protocol';
+import { bodyOf, type Input, outcomeOf, signedCall } from '../support/http';
+import type { User } from '../support/people';
+import type { Random } from '../support/random';
+import type { Line } from './line';
+
+export const FIRST_WAGES_MINOR = 500_000_00;
+
+/** Something that a server has said is done. */
+export interface Acknowledged {
+  type: Transaction['type'];
+  /** Unknown for wages, purchases and money received. */
+  id?: string;
+  origin?: string;
+  /** By currency, or by the sub-account's name. A payout's count only if the network has paid it. */
+  changes: Record<string, number>;
+}
+
+export interface Surroundings {
+  line: Line;
+  administratorToken: string;
+  issuerSecret: string;
+}
+
+type Belongings = Record<'jarId' | 'payeeId' | 'recipientId' | 'issuerRef', string>;
+
+/** A user who keeps moving money, and notes each movement once a server has acknowledged it. */
+export class Customer {
+  readonly acknowledged: Acknowledged[] = [{ type: 'payroll', changes: { USD: FIRST_WAGES_MINOR } }];
+
+  private constructor(
+    readonly user: User,
+    private readonly has: Belongings,
+    private readonly around: Surroundings,
+    private readonly random: Random,
+  ) {}
+
+  static async of(user: User, around: Surroundings, random: Random): Promise<Customer> {
+    const gas = { country: 'MX', category: 'gas', billerId: 'mx-ecogas', accountNumber: random.digits(7) };
+    const has = {
+      jarId: (await user.call('POST /sub-accounts', { body: { name: 'Jar', currency: 'USD' } })).id,
+      payeeId: (await user.call('POST /payees', { body: gas })).id,
+      recipientId: (await user.call('POST /xborder/lookup', { body: { phone: '55 1234 5678' } })).id,
+      issuerRef: (await user.call('GET /card')).issuerRef,
+    };
+    return new Customer(user, has, around, random);
+  }
+
+  /** The amounts are small, so that no run reaches a daily cap. */
+  act(friend: Customer): Promise<void> {
+    const amountMinor = this.random.between(1_00, 2_00);
+    return this.random.weighted([
+      [4, () => this.send(friend, amountMinor)],
+      [4, () => this.convert(amountMinor)],
+      [4, () => this.payBill(amountMinor)],
+      [2, () => this.sendToMexico(amountMinor)],
+      [2, () => this.payRequest(friend, amountMinor)],
+      [2, () => this.purchase(amountMinor)],
+      [1, () => this.save(amountMinor)],
+      [1, () => this.getPaid(amountMinor)],
+    ])();
+  }
+
+  async must<Name extends RouteName>(
+    route: Name,
+    input: Input = {},
+    token = this.user.token,
+  ): Promise<RouteReply<Name>> {
+    return bodyOf(await this.around.line.call({ route, token, ...input }));
+  }
+
+  /** A long outage can outlast a quote. Any other refusal is wrong, since the money is there. */
+  private async move(
+    route: RouteName,
+    input: Input,
+    changes: Acknowledged['changes'],
+  ): Promise<string | undefined> {
+    const { line } = this.around;
+    const answer = await line.call({ route, token: this.user.token, ...input });
+    if (outcomeOf(answer) === 'QUOTE_EXPIRED') return undefined;
+    const { id, type, createdAt } = bodyOf<Transaction>(answer);
+    if (Date.parse(createdAt) < answer.askedAt)
+      line.tally.add('committed before a fault, answered on a later try');
+    this.acknowledged.push({ id, type, changes, origin: answer.origin });
+    return id;
+  }
+
+  private async send(friend: Customer, amountMinor: number): Promise<void> {
+    const body = { to: friend.user.phone, amountMinor, currency: 'USD' };
+    await this.move('POST /transfers', { body }, { USD: -amountMinor });
+    friend.acknowledged.push({ type: 'p2p_in', changes: { USD: amountMinor } });
+  }
+
+  private async payRequest(friend: Customer, amountMinor: number): Promise<void> {
+    const { id } = await friend.must('POST /requests', {
+      body: { to: this.user.email, amountMinor, currency: 'USD' },
+    });
+    const { transactionId } = await this.must('POST /requests/{id}/pay', { params: { id } });
+    this.acknowledged.push({ type: 'p2p_out', id: transactionId, changes: { USD: -amountMinor } });
+    friend.acknowledged.push({ type: 'p2p_in', changes: { USD: amountMinor } });
+  }
+
+  private async convert(amountMinor: number): Promise<void> {
+    const body = { fromAccountId: this.user.mainAccountId, toCurrency: 'MXN', amountMinor };
+    const { id: quoteId, creditMinor } = await this.must('POST /fx/quote', { body });
+    await this.move('POST /fx/confirm', { body: { quoteId } }, { USD: -amountMinor, MXN: creditMinor });
+  }
+
+  private async payBill(amountMinor: number): Promise<void> {
+    const body = { payeeId: this.has.payeeId, accountId: this.user.mainAccountId, amountMinor };
+    await this.payOut('POST /bills/pay', await this.must('POST /bills/quote', { body }), {
+      ...body,
+      allowDuplicate: true,
+    });
+  }
+
+  private async sendToMexico(amountMinor: number): Promise<void> {
+    const body = { recipientId: this.has.recipientId, amountMinor, currency: 'USD' };
+    await this.payOut('POST /xborder/send', await this.must('POST /xborder/quote', { body }));
+  }
+
+  private async payOut(route: RouteName, quote: Quote, body?: object): Promise<void> {
+    const { line } = this.around;
+    const changes = { USD: -quote.debitMinor - quote.feeMinor };
+    const id = await this.move(route, { body: { ...body, quoteId: quote.id } }, changes);
+    if (!id) return;
+    if (this.random.percent(15)) {
+      const answer = await line.call({
+        route: 'POST /bills/{id}/cancel',
+        params: { id },
+        token: this.user.token,
+      });
+      assert.match(outcomeOf(answer), /^(OK|NOT_CANCELLABLE)$/);
+    }
+    // The network refuses this for a payment that it does not have or has turned down.
+    if (this.random.percent(10)) await line.control(`POST /control/payments/${id}/return`);
+  }
+
+  private async save(amountMinor: number): Promise<void> {
+    const input = { params: { id: this.has.jarId }, body: { direction: 'in', amountMinor } };
+    await this.move('POST /sub-accounts/{id}/move', input, { USD: -amountMinor, Jar: amountMinor });
+  }
+
+  private async purchase(amountMinor: number): Promise<void> {
+    const { line, issuerSecret } = this.around;
+    const asIssuer = async (path: string, message: object): Promise<unknown> =>
+      bodyOf(await line.call(signedCall(path, issuerSecret, message)));
+    const reference = randomUUID();
+    const question = {
+      reference,
+      issuerRef: this.has.issuerRef,
+      amountMinor: amountMinor + 50,
+      merchant: 'Shop',
+    };
+    assert.deepEqual(await asIssuer(HOOK_PATHS.purchaseQuestion, question), { approved: true });
+    await asIssuer(HOOK_PATHS.purchaseEvent, { type: 'settle', reference, amountMinor });
+    this.acknowledged.push({ type: 'card', changes: { USD: -amountMinor } });
+  }
+
+  private async getPaid(amountMinor: number): Promise<void> {
+    const token = this.around.administratorToken;
+    const query = { kind: 'payroll', payDate: new Date().toISOString().slice(0, 10) };
+    const body = `Employee ID,Net Pay\n${this.user.employeeId},${decimalText(amountMinor, 2)}\n`;
+    const { id } = await this.must('POST /admin/api/imports', { query, body }, token);
+    await this.must(
+      'POST /admin/api/imports/{id}/commit',
+      { params: { id }, body: { allowDuplicate: true } },
+      token,
+    );
+    this.acknowledged.push({ type: 'payroll', changes: { USD: amountMinor } });
+  }
+}

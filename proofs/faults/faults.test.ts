@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+import { findPostgres } from '../../server/src/testing/localPostgres';
+import { scratchFolder } from '../support/databases';
+import { runSandboxFaults } from './sandboxFaults';
+import { runServerFaults } from './serverFaults';
+
+const SLOW_MACHINE = { timeout: 900_000 };
+const LOAD = { seed: 'short', customers: 10, outages: false };
+
+if (findPostgres())
+  test('two servers lose and double nothing through kills and a failover', SLOW_MACHINE, async () => {
+    const counts = await runServerFaults({ ...LOAD, serverKills: 3, databaseKills: 1 });
+    expect(counts['tried again after UNAVAILABLE']).toBeGreaterThan(0);
+    expect(counts['acknowledged fx']).toBeGreaterThan(0);
+  });
+
+test('the sandbox loses and doubles nothing when it is killed under load', SLOW_MACHINE, async () => {
+  const counts = await runSandboxFaults(scratchFolder(), 3, LOAD);
+  expect(counts['acknowledged fx']).toBeGreaterThan(0);
+});

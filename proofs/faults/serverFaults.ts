@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import type { Transaction } from '@wallet/core/contract';
+import { io } from 'socket.io-client';
+import { type Deployment, startDeployment } from '../../cli/src/testing/deployment';
+import { type ServeProcess, startServe } from '../../cli/src/testing/serve';
+import { Backstage } from '../../e2e/support/backstage';
+import { assertAuditIsClean } from '../support/audit';
+import { Random } from '../support/random';
+import { until } from '../support/until';
+import { Cluster } from './cluster';
+import type { Customer } from './customer';
+import { Line } from './line';
+import { Load, type LoadPlan } from './load';
+import { judge } from './verdict';
+
+export interface FaultPlan extends LoadPlan {
+  serverKills: number;
+  databaseKills: number;
+  onFault?(name: string): void;
+}
+
+/** The running `serve` processes. */
+class Servers {
+  private running: ServeProcess[] = [];
+
+  constructor(
+    private readonly deployment: Deployment,
+    private readonly line: Line,
+  ) {}
+
+  async add(): Promise<void> {
+    const server = await startServe(this.deployment.options);
+    this.publish([...this.running, server]);
+  }
+
+  async killOldest(count: number): Promise<void> {
+    const doomed = this.running.slice(0, count);
+    this.publish(this.running.slice(count));
+    for (const [server, exit] of doomed.map((server) => [server, server.kill()] as const))
+      assert.equal(await exit, null, `A server had ended by itself:\n${server.output.slice(-30).join('\n')}`);
+  }
+
+  private publish(running: ServeProcess[]): void {
+    this.running = running;
+    this.line.origins = running.map(({ url }) => url);
+    this.deployment.standIn.notifyAt(this.line.origins);
+  }
+}
+
+async function hearsOtherServer({ user, acknowledged }: Customer, origin: string): Promise<void> {
+  const heard = new Set<string | undefined>();
+  const socket = io(origin, { auth: { token: user.token }, transports: ['websocket'], forceNew: true });
+  socket.on('transaction.updated', ({ id }: Transaction) => heard.add(id));
+  // A payout does not count, since either server may have worked on it.
+  const crossed = (): boolean =>
+    acknowledged.some(
+      (made) =>
+        ['fx', 'p2p_out', 'internal'].includes(made.type) &&
+        made.origin &&
+        made.origin !== origin &&
+        heard.has(made.id),
+    );
+  await until('an event reaches a socket on the other server', crossed).finally(() => socket.close());
+}
+
+async function inflictFaults(cluster: Cluster, servers: Servers, load: Load, plan: FaultPlan): Promise<void> {
+  const random = new Random(`${plan.seed} faults`);
+  const fault = async (name: string, inflict: () => Promise<unknown>): Promise<void> => {
+    await load.progress(random.between(plan.customers, 3 * plan.customers));
+    plan.onFault?.(name);
+    await inflict();
+  };
+  let crashes = 0;
+  for (let kills = 0; kills < plan.serverKills;) {
+    const count = Math.min(random.percent(20) ? 2 : 1, plan.serverKills - kills);
+    kills += count;
+    await fault(`kill -9 of ${count === 1 ? 'a server' : 'both servers'}`, async () => {
+      await servers.killOldest(count);
+      await Promise.all(Array.from({ length: count }, () => servers.add()));
+    });
+    for (; (crashes + 1) * plan.serverKills <= kills * plan.databaseKills; crashes += 1)
+      await fault('kill -9 of PostgreSQL', () => cluster.crash());
+  }
+  await fault('failover to the standby', () => cluster.failOver());
+  await load.progress(plan.customers);
+}
+
+async function runOn(
+  cluster: Cluster,
+  deployment: Deployment,
+  plan: FaultPlan,
+): Promise<Record<string, number>> {
+  const line = new Line();
+  line.standInUrl = deployment.standIn.url;
+  const servers = new Servers(deployment, line);
+  try {
+    await Promise.all([servers.add(), servers.add()]);
+    const backstage = new Backstage(String(line.origins[0]), line.standInUrl);
+    const load = await Load.start(backstage, line, deployment.options.providers.issuer.signingSecret, plan);
+    await inflictFaults(cluster, servers, load, plan);
+    // Both servers have lived through the failover, so this also shows that they listen again.
+    await Promise.all(
+      line.origins.map((origin, index) => hearsOtherServer(load.customers[index] as Customer, origin)),
+    );
+    await load.finish();
+    await judge(load.customers, line);
+    await assertAuditIsClean({ DATABASE_URL: cluster.url });
+    return line.tally.sorted();
+  } finally {
+    line.hangUp();
+    await servers.killOldest(Infinity);
+  }
+}
+
+/** Two servers on one PostgreSQL, under load and faults. Throws if money or an event went astray. */
+export async function runServerFaults(plan: FaultPlan): Promise<Record<string, number>> {
+  const cluster = await Cluster.start();
+  try {
+    const deployment = await startDeployment(cluster.url);
+    return await runOn(cluster, deployment, plan).finally(() => deployment.close());
+  } finally {
+    await cluster.stop();
+  }
+}

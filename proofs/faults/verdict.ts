@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import type { Transaction } from '@wallet/core/contract';
+import type { ListedPayment } from '../../sandbox/src/standin/payments';
+import { wholeHistory } from '../support/history';
+import { bodyOf } from '../support/http';
+import { until } from '../support/until';
+import type { Acknowledged, Customer } from './customer';
+import type { Line } from './line';
+
+type AtNetwork = Map<string, ListedPayment>;
+
+const STATUS_FOR = {
+  pending: 'pending',
+  completed: 'completed',
+  rejected: 'failed',
+  cancelled: 'failed',
+  returned: 'reversed',
+} as const;
+
+const isPayout = ({ type }: Pick<Transaction, 'type'>): boolean => type === 'bill' || type === 'xborder';
+
+export async function networkPayments(line: Line): Promise<AtNetwork> {
+  const { items } = bodyOf<{ items: ListedPayment[] }>(await line.control('GET /control/payments'));
+  return new Map(items.map((payment) => [payment.reference, payment]));
+}
+
+function historyOf(customer: Customer): Promise<Transaction[]> {
+  return wholeHistory((query) => customer.must('GET /transactions', { query }));
+}
+
+/** The network lists no payment whose cancel got there first. */
+function hasEndedInAgreement(payout: Transaction, atNetwork: AtNetwork): boolean {
+  return (
+    payout.status !== 'pending' &&
+    payout.status === STATUS_FOR[atNetwork.get(payout.id)?.status ?? 'cancelled']
+  );
+}
+
+function expectedBalances(acknowledged: Acknowledged[], atNetwork: AtNetwork): Record<string, number> {
+  const balances: Record<string, number> = { Jar: 0 };
+  for (const movement of acknowledged) {
+    if (isPayout(movement) && atNetwork.get(String(movement.id))?.status !== 'completed') continue;
+    for (const [name, change] of Object.entries(movement.changes))
+      balances[name] = (balances[name] ?? 0) + change;
+  }
+  return balances;
+}
+
+function assertSameMovements(history: Transaction[], acknowledged: Acknowledged[]): void {
+  const stored = new Set(history.map(({ id }) => id));
+  assert.deepEqual(
+    acknowledged.filter(({ id }) => id && !stored.has(id)),
+    [],
+    'Acknowledged movements were lost',
+  );
+  const types = (movements: { type: string }[]): string[] => movements.map(({ type }) => type).sort();
+  assert.deepEqual(types(history), types(acknowledged));
+}
+
+/** Waits for every payout to end as the network says it did, then holds each wallet to what was acknowledged. */
+export async function judge(customers: Customer[], line: Line, earlier?: AtNetwork): Promise<void> {
+  const payouts: Transaction[] = [];
+  for (const customer of customers) {
+    const { acknowledged, user } = customer;
+    const ended = async (): Promise<[Transaction[], AtNetwork] | false> => {
+      const [history, atNetwork] = [await historyOf(customer), await networkPayments(line)];
+      return (
+        history.filter(isPayout).every((payout) => hasEndedInAgreement(payout, atNetwork)) && [
+          history,
+          atNetwork,
+        ]
+      );
+    };
+    const [history, atNetwork] = await until(
+      `the payouts of ${user.email} end as the network's did`,
+      ended,
+      1000,
+    );
+    assertSameMovements(history, acknowledged);
+    const { items } = await customer.must('GET /accounts');
+    const balances = items.map((account) => [
+      account.kind === 'sub' ? account.name : account.currency,
+      account.balanceMinor,
+    ]);
+    assert.deepEqual(Object.fromEntries(balances), expectedBalances(acknowledged, atNetwork));
+
+    payouts.push(...history.filter(isPayout));
+    for (const row of history)
+      line.tally.add(`acknowledged ${row.type}${isPayout(row) ? `, ${row.status}` : ''}`);
+  }
+
+  const atNetwork = await networkPayments(line);
+  for (const { id, counterAmountMinor } of payouts) {
+    assert.equal(atNetwork.get(id)?.amountMinor ?? counterAmountMinor, counterAmountMinor);
+    atNetwork.delete(id);
+  }
+  const unexplained = [...atNetwork.keys()].filter((reference) => !earlier?.has(reference));
+  assert.deepEqual(unexplained, [], 'The network took payments that no wallet shows');
+}

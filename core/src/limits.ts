@@ -1,3 +1,5 @@
+import { type Currency, powerOfTen } from './money';
+
 export const MAX_SUB_ACCOUNTS = 10;
 export const MAX_PAYEES = 100;
 export const MAX_OPEN_REQUESTS = 50;
@@ -19,3 +21,8 @@ export const MAX_LENGTH = {
   personName: 120,
   note: 140,
 } as const;
+
+/** The least that can be sent or requested: one whole unit of the currency. */
+export function minimumSendMinor({ decimals }: Pick<Currency, 'decimals'>): number {
+  return Number(powerOfTen(decimals));
+}

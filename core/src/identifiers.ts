@@ -26,11 +26,11 @@ export function fitsAccountPattern(accountNumber: string, accountPattern: string
 /** A short form of a transaction's id to read out or copy, such as `7K4Q-92MD`, from the id's last 40 bits. */
 export function shortReference(transactionId: string): string {
   const crockfordDigits = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-  const digits = parseInt(transactionId.slice(-10), 16)
-    .toString(32)
-    .padStart(8, '0')
-    .replace(/./g, (digit) => crockfordDigits.charAt(parseInt(digit, 32)));
-  return `${digits.slice(0, 4)}-${digits.slice(4)}`;
+  const fourDigits = (hex: string): string => {
+    const bits = parseInt(hex, 16);
+    return [15, 10, 5, 0].map((shift) => crockfordDigits.charAt((bits >> shift) & 31)).join('');
+  };
+  return `${fourDigits(transactionId.slice(-10, -5))}-${fourDigits(transactionId.slice(-5))}`;
 }
 
 /** "Peña, José" and "José Peña" both give "José P.". */

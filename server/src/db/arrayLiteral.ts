@@ -1,26 +1,20 @@
-const NEEDS_ESCAPE = /["\\]/;
+/** JSON and PostgreSQL escape quotes and backslashes alike, but not control characters. */
+const ESCAPED_DIFFERENTLY = /\\[^"\\]/;
+
+const isFigure = (element: unknown): boolean => ['number', 'bigint', 'boolean'].includes(typeof element);
 
 /**
- * Writes a flat array as PostgreSQL reads it; other values pass through. The driver can do this, but took a tenth
- * of the server's time for it, since it escapes every number and formats a list's one date again for each row.
+ * Writes a list of text, figures or times as PostgreSQL reads it, and leaves all else to the driver. The driver
+ * escapes each element and formats a list's one time again for each row, which took a tenth of the server's time.
  */
 export function encodeArray(value: unknown): unknown {
   if (!Array.isArray(value)) return value;
-  let previous: unknown = null;
-  let text = 'NULL';
-  const elements = (value as unknown[]).map((element) => {
-    if (element !== previous) [previous, text] = [element, elementText(element)];
-    return text;
-  });
-  return `{${elements.join()}}`;
-}
-
-function elementText(element: unknown): string {
-  if (typeof element === 'string')
-    return `"${NEEDS_ESCAPE.test(element) ? element.replace(/["\\]/g, '\\$&') : element}"`;
-  if (element === null || element === undefined) return 'NULL';
-  if (element instanceof Date) return element.toISOString();
-  if (typeof element === 'number' || typeof element === 'bigint' || typeof element === 'boolean')
-    return String(element);
-  throw new TypeError('An array for the database may hold only text, numbers, booleans and dates');
+  const elements = value as unknown[];
+  const [first] = elements;
+  if (first instanceof Date && elements.every((element) => element === first))
+    return `{${Array(elements.length).fill(first.toISOString()).join()}}`;
+  if (elements.every(isFigure)) return `{${elements.join()}}`;
+  if (!elements.every((element) => element === null || typeof element === 'string')) return value;
+  const json = JSON.stringify(elements);
+  return ESCAPED_DIFFERENTLY.test(json) ? value : `{${json.slice(1, -1)}}`;
 }

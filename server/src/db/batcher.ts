@@ -19,11 +19,11 @@ interface Waiting<Item, Result> {
 
 /**
  * Gathers concurrent calls into lists; a lone call goes at once. `runList` gives one result per item, in order.
- * A list that fails is split and run again, so one bad item cannot fail its neighbours.
+ * By default one list runs at a time. A list that fails is split and run again, so one bad item cannot fail its neighbours.
  */
 export function batched<Item, Result>(
   runList: (items: Item[]) => Promise<Result[]>,
-  rules: BatchRules<Item> = { lanes: 2 },
+  rules: BatchRules<Item> = { lanes: 1 },
 ): (item: Item) => Promise<Result> {
   type Entry = Waiting<Item, Result>;
   let queue: Entry[] = [];

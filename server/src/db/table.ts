@@ -35,7 +35,9 @@ export function defineTable<Row>(name: string, types: Record<Field<Row>, ColumnT
     const arrays = fields.map((field, index) => `$${index + 1}::${isJson(field) ? 'text' : types[field]}[]`);
     const sql = statement(`unnest(${arrays.join(', ')}) as given (${fields.map(columnOf).join(', ')})`);
     const valuesOf = (field: Field<Row>, rows: readonly Row[]): unknown[] =>
-      rows.map((row) => (isJson(field) && row[field] !== null ? JSON.stringify(row[field]) : row[field]));
+      isJson(field)
+        ? rows.map((row) => (row[field] === null ? null : JSON.stringify(row[field])))
+        : rows.map((row) => row[field]);
     return (db, rows) =>
       db.query(
         sql,

@@ -33,7 +33,7 @@ export function tooManyUntil(until: Date, now: Date): Refusal {
 
 /** Counts in the database, so that a limit holds across servers. */
 export class Throttles {
-  private readonly count = batched((hits: Hits[]) => this.countAll(hits), { lanes: 1 });
+  private readonly count = batched((hits: Hits[]) => this.countAll(hits));
   /** Hits that this server has counted ahead and not yet used. */
   private readonly countedAhead = new Map<string, { left: number; resetsAt: Date }>();
   private readonly counting = new Map<string, Promise<void>>();

@@ -22,6 +22,7 @@ import { PayoutLifecycle } from './payouts/lifecycle';
 import { createPayroll, type Payroll } from './payroll/payroll';
 import { payrollRoutes } from './payroll/routes';
 import { requestRoutes } from './requests/routes';
+import { GuessGuard } from './transfers/guesses';
 import { Recipients } from './transfers/recipients';
 import { transferRoutes } from './transfers/routes';
 import { Transfers } from './transfers/transfers';
@@ -50,7 +51,8 @@ export async function createServices(context: Context): Promise<Services> {
   const quoter = new Quoter(context, rates);
 
   const payouts = new PayoutLifecycle(context);
-  const recipients = new Recipients(context);
+  const guard = new GuessGuard(context);
+  const recipients = new Recipients(context, guard);
   const transfers = new Transfers(context, rates);
   const purchases = new Purchases(context);
   const payroll = createPayroll(context);
@@ -80,7 +82,7 @@ export async function createServices(context: Context): Promise<Services> {
     ...billRoutes(context, quoter, accounts, payouts),
     ...transferRoutes(context, recipients, transfers),
     ...requestRoutes(context, recipients, transfers),
-    ...xborderRoutes(context, quoter, accounts, payouts),
+    ...xborderRoutes(context, quoter, accounts, payouts, guard),
     ...cardRoutes(context),
     ...payrollRoutes(payroll),
   };

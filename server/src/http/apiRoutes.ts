@@ -43,15 +43,15 @@ function routeOf(name: RouteName, handlers: Handlers, sessions: Sessions): Route
       const params = spec.params && checked(spec.params, request.params, 'path');
       const query = spec.query && checked(spec.query, request.query, 'query');
       const body = spec.body && checked(spec.body, request.body ?? {}, 'body');
-      const result = await handle({
-        ...request.caller,
+      const input = {
         ip: request.ip,
         params,
         query,
         body,
         file: spec.upload && (request.body ?? Buffer.alloc(0)),
         idempotency: spec.keyed && idempotencyOf(request.headers['idempotency-key'], [name, params, body]),
-      });
+      };
+      const result = await handle(Object.assign(input, request.caller));
       const answer = result instanceof Reply ? result : Reply.of(result);
       reply.code(answer.status).type('application/json; charset=utf-8');
       return answer.body;

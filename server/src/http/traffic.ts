@@ -42,7 +42,7 @@ export function controlTraffic(
     next(admitted ? undefined : tryElsewhere());
   });
 
-  const askDatabase = batched<void, never>(() => db.query('select'), { lanes: 1 });
+  const askDatabase = batched<void, never>(() => db.query('select'));
   app.get(PROBES.live, () => ({ status: 'live' }));
   app.get(PROBES.ready, async () => {
     if (leaving.aborted) throw tryElsewhere();

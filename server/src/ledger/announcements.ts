@@ -10,19 +10,16 @@ const CHANNEL = 'wallet_events';
 const PER_MESSAGE = 75;
 
 export function announcer(db: Queryable): (announcements: Announcement[]) => Promise<void> {
-  return batched(
-    async (lists: Announcement[][]) => {
-      const all = lists.flat();
-      const payloads = Array.from({ length: Math.ceil(all.length / PER_MESSAGE) }, (_, index) =>
-        JSON.stringify(all.slice(index * PER_MESSAGE, (index + 1) * PER_MESSAGE)),
-      );
-      await db.query(`select count(pg_notify('${CHANNEL}', payload)) from unnest($1::text[]) as payload`, [
-        payloads,
-      ]);
-      return [];
-    },
-    { lanes: 1 },
-  );
+  return batched(async (lists: Announcement[][]) => {
+    const all = lists.flat();
+    const payloads = Array.from({ length: Math.ceil(all.length / PER_MESSAGE) }, (_, index) =>
+      JSON.stringify(all.slice(index * PER_MESSAGE, (index + 1) * PER_MESSAGE)),
+    );
+    await db.query(`select count(pg_notify('${CHANNEL}', payload)) from unnest($1::text[]) as payload`, [
+      payloads,
+    ]);
+    return [];
+  });
 }
 
 export function hearAnnouncements(

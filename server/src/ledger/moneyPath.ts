@@ -30,7 +30,8 @@ export interface Operation<Input extends Command, State, Result> {
 
 export type Execute<Input, Result> = (command: Input) => Promise<Reply<Result>>;
 
-const LANES = 3;
+/** With more, each list is shorter and costs more per command; with one, the server idles while the database works. */
+const LANES = 2;
 const RACE_RETRIES = 3;
 const LOCK_WALLETS = 'select id from users where id = any ($1::uuid[]) order by id for no key update';
 

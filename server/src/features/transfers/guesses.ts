@@ -6,27 +6,53 @@ import type { Holder } from '../users/users';
 
 const MISSES: ThrottleRule = { name: 'recipient misses', limit: 30, windowMs: HOUR_MS };
 
+interface Line {
+  last: Promise<unknown>;
+  pausedUntil: Date | null;
+}
+
 /**
- * Runs a search for a person. After too many misses it refuses hits too, or they would still tell who has a wallet.
+ * Limits searches for people. After too many misses it refuses hits too, or they would still tell who has a wallet.
  * The pause is kept on the user's row, which every call reads anyway.
  */
-export async function searchWithoutGuessing<Person>(
-  { db, clock, throttles }: Context,
-  searcher: Holder,
-  search: () => Promise<Person | undefined>,
-): Promise<Person> {
-  const now = clock.now();
-  if (searcher.noSearchesUntil && now < searcher.noSearchesUntil)
-    throw tooManyUntil(searcher.noSearchesUntil, now);
-  const person = await search();
-  if (person) return person;
+export class GuessGuard {
+  /** One user's searches take turns, so that a burst cannot outrun the count. */
+  private readonly lines = new Map<string, Line>();
 
-  await throttles.take(MISSES, searcher.id).catch(async (error: unknown) => {
-    if (error instanceof Refusal) {
-      const until = later(now, (error.details?.retryAfterSeconds ?? 0) * 1000);
-      await db.query('update users set no_searches_until = $2 where id = $1', [searcher.id, until]);
+  constructor(private readonly context: Context) {}
+
+  async search<Person>(searcher: Holder, find: () => Promise<Person | undefined>): Promise<Person> {
+    const line = this.lines.get(searcher.id) ?? { last: Promise.resolve(), pausedUntil: null };
+    line.pausedUntil ??= searcher.noSearchesUntil;
+    const takeTurn = (): Promise<Person> => this.searchInTurn(searcher.id, line, find);
+    const turn = line.last.then(takeTurn, takeTurn);
+    line.last = turn;
+    this.lines.set(searcher.id, line);
+    try {
+      return await turn;
+    } finally {
+      if (line.last === turn) this.lines.delete(searcher.id);
     }
-    throw error;
-  });
-  throw new Refusal('RECIPIENT_NOT_FOUND');
+  }
+
+  private async searchInTurn<Person>(
+    userId: string,
+    line: Line,
+    find: () => Promise<Person | undefined>,
+  ): Promise<Person> {
+    const { db, clock, throttles } = this.context;
+    const now = clock.now();
+    if (line.pausedUntil && now < line.pausedUntil) throw tooManyUntil(line.pausedUntil, now);
+    const person = await find();
+    if (person) return person;
+
+    await throttles.take(MISSES, userId).catch(async (error: unknown) => {
+      if (error instanceof Refusal) {
+        line.pausedUntil = later(now, (error.details?.retryAfterSeconds ?? 0) * 1000);
+        await db.query('update users set no_searches_until = $2 where id = $1', [userId, line.pausedUntil]);
+      }
+      throw error;
+    });
+    throw new Refusal('RECIPIENT_NOT_FOUND');
+  }
 }

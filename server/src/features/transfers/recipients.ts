@@ -4,7 +4,7 @@ import { batchedLookup } from '../../db/batcher';
 import { Refusal } from '../../refusal';
 import type { Context } from '../context';
 import { type Holder, maskedNameOf, requireOpenGate } from '../users/users';
-import { searchWithoutGuessing } from './guesses';
+import type { GuessGuard } from './guesses';
 
 /** One side of a transfer, as the other side sees it. */
 export interface Party {
@@ -12,8 +12,13 @@ export interface Party {
   maskedName: string;
 }
 
-type Listed = Pick<Holder, 'id' | 'name' | 'email' | 'phone'>;
-type FindListed = (address: string) => Promise<Listed | undefined>;
+type Listed = Pick<Holder, 'id' | 'name' | 'email'> & { address: string };
+
+const HOLDERS_BY_ADDRESS = `
+  select email as address, id, name, email from users where email = any ($1::text[]) and employer_id is not null
+  union all select phone, id, name, email from users where phone = any ($2::text[])`;
+
+const isEmail = (address: string): boolean => address.includes('@');
 
 export function partyOf(user: Pick<Holder, 'id' | 'name' | 'email'>): Party {
   return { id: user.id, maskedName: maskedNameOf(user) };
@@ -21,30 +26,28 @@ export function partyOf(user: Pick<Holder, 'id' | 'name' | 'email'>): Party {
 
 /** Finds other wallet holders by phone number or e-mail address. */
 export class Recipients {
-  private readonly byEmail = this.lookupBy('email');
-  private readonly byPhone = this.lookupBy('phone');
+  private readonly byAddress = batchedLookup(
+    (addresses) =>
+      this.context.db.query<Listed>(HOLDERS_BY_ADDRESS, [
+        addresses.filter(isEmail),
+        addresses.filter((address) => !isEmail(address)),
+      ]),
+    ({ address }) => address,
+  );
 
-  constructor(private readonly context: Context) {}
+  constructor(
+    private readonly context: Context,
+    private readonly guard: GuessGuard,
+  ) {}
 
   async find(sender: Holder, to: string): Promise<Party> {
     requireOpenGate(sender, this.context.settings.gate);
-    const isEmail = to.includes('@');
-    const address = isEmail ? readEmail(to) : readPhone(to, sender.residenceCountry);
+    const address = isEmail(to) ? readEmail(to) : readPhone(to, sender.residenceCountry);
     if (!address) throw Refusal.ofField('to', 'Must be a phone number or an e-mail address');
 
-    const search = isEmail ? this.byEmail : this.byPhone;
-    const recipient = await searchWithoutGuessing(this.context, sender, () => search(address));
+    const recipient = await this.guard.search(sender, () => this.byAddress(address));
     if (recipient.id === sender.id)
       throw new Refusal('VALIDATION', 'That is your own wallet.', { field: 'to', reason: 'self' });
     return partyOf(recipient);
-  }
-
-  private lookupBy(column: 'email' | 'phone'): FindListed {
-    const sql = `select id, name, email, phone from users
-                 where ${column} = any ($1::text[]) and employer_id is not null`;
-    return batchedLookup(
-      (addresses) => this.context.db.query<Listed>(sql, [addresses]),
-      (user) => user[column],
-    );
   }
 }

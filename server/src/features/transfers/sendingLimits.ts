@@ -1,9 +1,9 @@
-import { DAILY_CAP_USD_MINOR } from '@wallet/core/limits';
-import { type Currency, moneyText, powerOfTen, USD } from '@wallet/core/money';
+import { DAILY_CAP_USD_MINOR, minimumSendMinor } from '@wallet/core/limits';
+import { type Currency, moneyText, USD } from '@wallet/core/money';
 import { Refusal } from '../../refusal';
 
 export function requireMinimum(amountMinor: number, currency: Currency): void {
-  const limitMinor = Number(powerOfTen(currency.decimals));
+  const limitMinor = minimumSendMinor(currency);
   if (amountMinor >= limitMinor) return;
   throw new Refusal('LIMIT', `The least that you can send is ${moneyText(limitMinor, currency)}.`, {
     reason: 'minimum',

@@ -94,6 +94,16 @@ describe.each(ENGINES)('sending to a user on %s', (engine) => {
     expect([await ana.balances(), await luis.balances()]).toEqual([{ USD: 420_00 }, { USD: 580_00 }]);
   });
 
+  test('a burst of guesses cannot outrun the count of misses', async () => {
+    const [ana, luis] = [await newUser(), await newUser()];
+    const searcher = (await scene.sandbox.server.services.sessions.user(ana.token)).user;
+    const lookUp = (to) =>
+      scene.sandbox.server.services.handlers['POST /users/lookup']({ user: searcher, body: { to } });
+    const guesses = Array.from({ length: 60 }, (_, turn) => `+1773555${1000 + turn}`);
+    const answers = await Promise.allSettled([...guesses, luis.phone].map(lookUp));
+    expect(answers.at(-1).reason.code).toBe('RATE_LIMITED');
+  });
+
   test('after 30 misses even a right number is refused, but a repeated key is answered', async () => {
     const [ana, luis, key] = [await newUser(50_00), await newUser(), randomUUID()];
     const first = await send(ana, luis, 1_00, { key });

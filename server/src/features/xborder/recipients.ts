@@ -6,7 +6,7 @@ import { newId } from '../../db/ids';
 import { defineTable, indexBy } from '../../db/table';
 import { found, Refusal } from '../../refusal';
 import type { Context } from '../context';
-import { searchWithoutGuessing } from '../transfers/guesses';
+import type { GuessGuard } from '../transfers/guesses';
 import type { Holder } from '../users/users';
 
 const recipients = defineTable<XBorderRecipient>('xborder_recipients', {
@@ -19,14 +19,15 @@ const recipients = defineTable<XBorderRecipient>('xborder_recipients', {
 
 /** Asks the partner each time, since a number can pass to someone else. The full name is never stored. */
 export async function lookUpRecipient(
-  context: Context,
+  { db, providers }: Context,
+  guard: GuessGuard,
   user: Holder,
   typedPhone: string,
 ): Promise<XBorderRecipient> {
   const phone = readPhone(typedPhone, 'MX');
   if (!phone?.startsWith('+52')) throw Refusal.ofField('phone', 'Must be a Mexican phone number');
-  const person = await searchWithoutGuessing(context, user, () => context.providers.partner.findUser(phone));
-  const [recipient] = await context.db.query<XBorderRecipient>(
+  const person = await guard.search(user, () => providers.partner.findUser(phone));
+  const [recipient] = await db.query<XBorderRecipient>(
     `insert into xborder_recipients (id, user_id, phone, partner_user_ref, masked_name) values ($1, $2, $3, $4, $5)
      on conflict (user_id, phone, partner_user_ref) do update set masked_name = $5 returning ${recipients.columns}`,
     [newId(), user.id, phone, person.partnerUserRef, maskName(person.name)],

@@ -10,6 +10,7 @@ import { loadQuotes, type Quoter, termsOf, usableQuote } from '../fx/quotes';
 import type { Call, HandlersUnder } from '../handler';
 import type { PayoutLifecycle } from '../payouts/lifecycle';
 import { startPayout } from '../payouts/payouts';
+import type { GuessGuard } from '../transfers/guesses';
 import { requireMinimum, requireWithinCap } from '../transfers/sendingLimits';
 import { requireOpenGate } from '../users/users';
 import { lookUpRecipient, recipientById, recipientsOfQuotes } from './recipients';
@@ -45,6 +46,7 @@ export function xborderRoutes(
   quoter: Quoter,
   accounts: AccountReader,
   lifecycle: PayoutLifecycle,
+  guard: GuessGuard,
 ): HandlersUnder<'/xborder'> {
   const { db, clock, money, currencies, settings } = context;
 
@@ -91,7 +93,7 @@ export function xborderRoutes(
   return {
     'POST /xborder/lookup': async ({ user, body }) => {
       requireOpenGate(user, settings.gate);
-      return lookUpRecipient(context, user, body.phone);
+      return lookUpRecipient(context, guard, user, body.phone);
     },
 
     'POST /xborder/quote': async ({ user, body }) => {

@@ -1,3 +1,4 @@
+import type { AccountList } from '@wallet/core/contract';
 import type { Backstage } from '../../e2e/support/backstage';
 
 export type User = Awaited<ReturnType<Backstage['newUser']>>;
@@ -11,4 +12,11 @@ export async function signIn(
   await backstage.call(undefined, `POST ${prefix}/auth/request`, { body: { email } });
   const body = { email, code: await backstage.codeFor(email) };
   return (await backstage.call(undefined, `POST ${prefix}/auth/verify`, { body })).token;
+}
+
+/** By currency code or sub-account name. */
+export function balancesByName({ items }: AccountList): Record<string, number> {
+  return Object.fromEntries(
+    items.map(({ kind, name, currency, balanceMinor }) => [kind === 'sub' ? name : currency, balanceMinor]),
+  );
 }

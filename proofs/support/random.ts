@@ -18,7 +18,7 @@ export class Random {
     return this.between(1, 100) <= chance;
   }
 
-  oneOf<Item>(items: readonly [Item, ...Item[]]): Item;
+  oneOf<const Items extends readonly [unknown, ...unknown[]]>(items: Items): Items[number];
   oneOf<Item>(items: readonly Item[]): Item | undefined;
   oneOf<Item>(items: readonly Item[]): Item | undefined {
     return items[this.between(0, items.length - 1)];

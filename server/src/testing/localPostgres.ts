@@ -14,7 +14,7 @@ export interface LocalPostgres {
   url: string;
   folder: string;
   /** Runs one of PostgreSQL's programs in `folder`, as a user that it accepts. */
-  run(program: string, ...args: string[]): Promise<unknown>;
+  run(program: string, ...args: string[]): Promise<{ stdout: string }>;
   /** Stops the server and deletes its data. */
   stop(): Promise<void>;
 }
@@ -57,7 +57,7 @@ export async function startPostgres(programs: string, settings: string[]): Promi
   const owner = await unprivilegedOwner();
   const folder = fs.mkdtempSync(path.join(tmpdir(), 'wallet-postgres-'));
   const remove = (): void => fs.rmSync(folder, { recursive: true, force: true });
-  const program = (name: string, ...args: string[]): Promise<unknown> =>
+  const program = (name: string, ...args: string[]): Promise<{ stdout: string }> =>
     run(path.join(programs, name), args, { ...owner, cwd: folder });
   const [port, password] = [await freePort(), randomBytes(16).toString('hex')];
 

@@ -1,0 +1,70 @@
+import { execFile } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { POSTGRES, sharedDeployment } from '../../cli/src/testing/scenes';
+import { openPostgres } from '../../server/src/db/postgres';
+import { createLog } from '../../server/src/log';
+import { packagePath } from '../../server/src/packagePath';
+import { emptyDatabaseUrl } from '../../server/src/testing/engines';
+import { findPostgres } from '../../server/src/testing/localPostgres';
+import { Line } from '../faults/line';
+import { Load } from '../faults/load';
+import { scratchFolder } from '../support/databases';
+import { expectKnownWallet } from './expectKnownWallet';
+import { makeKnownWallet } from './knownWallet';
+
+const FROM_SOURCE = 'payroll-wallet() { (cd "$ROOT" && "$NODE" --import tsx cli/src/main.ts "$@"); }';
+
+/** The runbook's own block of commands that starts with this program. */
+function documented(program: string) {
+  const blocks = readFileSync(packagePath('docs/operations/runbook.md'), 'utf8').split(/^```.*\n/m);
+  const found = blocks.filter((block) => block.startsWith(`${program} `));
+  expect(found).toHaveLength(1);
+  return found[0];
+}
+
+describe.each(POSTGRES)('backup and restore on %s', (engine) => {
+  const deployment = sharedDeployment();
+
+  test(
+    "the runbook's commands, run under load, give a whole wallet and a clean audit",
+    { timeout: 300_000 },
+    async () => {
+      const { server, options, standIn } = deployment;
+      const { billers, issuer } = options.providers;
+      const restoredUrl = String(await emptyDatabaseUrl(engine));
+      const cwd = scratchFolder();
+      const env = {
+        PATH: [findPostgres(), process.env.PATH].filter(Boolean).join(path.delimiter),
+        ROOT: packagePath('.'),
+        NODE: process.execPath,
+        DATABASE_URL: options.databaseUrl,
+        NEW_DATABASE_URL: restoredUrl,
+      };
+      const follow = (program: string) =>
+        promisify(execFile)('bash', ['-euc', `${FROM_SOURCE}\n${documented(program)}`], { cwd, env });
+
+      const known = await makeKnownWallet(server.backstage);
+      const line = Object.assign(new Line(), { origins: [server.url], standInUrl: standIn.url });
+      onTestFinished(() => line.hangUp());
+      const plan = { seed: 'backup', customers: 6, outages: false };
+      const load = await Load.start(server.backstage, line, issuer.signingSecret, plan);
+      await load.progress(20);
+      await follow('pg_dump');
+      await load.finish();
+      await server.stop();
+
+      expect((await follow('pg_restore')).stdout).toContain('The books balance.');
+      const restored = await deployment.serve({ DATABASE_URL: restoredUrl });
+      await expectKnownWallet(restored.url, billers.signingSecret, known);
+
+      const db = openPostgres(restoredUrl, createLog('silent'));
+      onTestFinished(() => db.close());
+      await expect(db.query('delete from postings')).rejects.toMatchObject({
+        where: expect.stringContaining('refuse_change'),
+      });
+    },
+  );
+});

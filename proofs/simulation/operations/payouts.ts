@@ -10,7 +10,8 @@ const CONTROL_FOR = { completed: 'complete', rejected: 'reject', returned: 'retu
 /** Applies the network's verdict to the model, and holds the server's record to it once the server has heard. */
 async function end(group: Group, payout: Payout, ending: Ending): Promise<void> {
   const { wallet, row, account, id } = payout;
-  await group.stage.movedOn(payout, row.status === 'pending' ? 'pending' : 'completed');
+  await group.stage.movedOn(payout, 'pending');
+  if (ending === 'returned') await group.stage.movedOn(payout, 'completed');
   group.stage.tally.add(`${row.type}: ${payout.atNetwork}, then ${ending}`);
   payout.atNetwork = ending;
   group.pendingPayouts.delete(payout);

@@ -1,0 +1,82 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { expect, test } from 'vitest';
+import { migrate } from '../../server/src/db/migrate';
+import { ENGINES } from '../../server/src/testing/engines';
+import { emptyDatabase } from '../support/databases';
+import { simulate } from './simulate';
+
+const SLOW_MACHINE = { timeout: 900_000 };
+const FASTEST = ENGINES.at(-1)!;
+
+/** What the run must meet, or it would pass without having shown much. */
+const MUST_MEET = [
+  ...[
+    'sent twice at once',
+    'hung up on',
+    'reply looked up',
+    'two keys raced',
+    'old key repeated',
+    'session ended',
+  ],
+  ...[
+    'network paid, and its reply was lost',
+    'cancel after a lost reply',
+    'stray notice',
+    'purchase: hold expired',
+  ],
+  ...['completed', 'rejected', 'returned', 'cancelled'].flatMap((end) => [
+    `bill: pending, then ${end}`,
+    `xborder: pending, then ${end}`,
+  ]),
+  'bill: completed, then returned',
+  ...['pending, then settle', 'pending, then void', 'completed, then refund', 'declined, frozen'].map(
+    (step) => `purchase: ${step}`,
+  ),
+  ...Object.entries({
+    'POST /admin/api/imports/{id}/commit': ['OK', 'DUPLICATE_RUN'],
+    'POST /fx/quote': ['RATES_UNAVAILABLE'],
+    'POST /fx/confirm': ['OK', 'QUOTE_EXPIRED', 'QUOTE_USED', 'INSUFFICIENT_FUNDS'],
+    'POST /bills/pay': ['OK', 'DUPLICATE_PAYMENT'],
+    'POST /bills/{id}/cancel': ['OK', 'NOT_CANCELLABLE'],
+    'POST /transfers': ['OK', 'P2P_BLOCKED', 'LIMIT dailyCap'],
+    'POST /requests/{id}/pay': ['OK', 'REQUEST_CLOSED'],
+    'POST /xborder/send': ['OK', 'LIMIT dailyCap'],
+    'POST /sub-accounts/{id}/move': ['OK'],
+    'DELETE /sub-accounts/{id}': ['OK', 'BALANCE_NOT_ZERO'],
+    'PATCH /payees/{id}': ['OK'],
+  }).flatMap(([route, outcomes]) => outcomes.map((outcome) => `${route}: ${outcome}`)),
+];
+
+test(`4,000 operations on ${FASTEST} agree with the model`, SLOW_MACHINE, async () => {
+  const plan = { seed: '7', operations: 4000, groups: 12, roundLength: 10 };
+  const { counts } = await simulate(await emptyDatabase(FASTEST), plan);
+  expect(MUST_MEET.filter((event) => !counts[event])).toEqual([]);
+});
+
+if (FASTEST !== 'embedded')
+  test('300 operations on embedded agree with the model', SLOW_MACHINE, async () => {
+    const plan = { seed: 'embedded', operations: 300, groups: 3, roundLength: 10 };
+    expect((await simulate(await emptyDatabase('embedded'), plan)).operations).toBeGreaterThanOrEqual(300);
+  });
+
+test('a cent that appears in a balance is noticed', SLOW_MACHINE, async () => {
+  const db = await emptyDatabase(FASTEST);
+  await migrate(db);
+  await db.transaction((tx) =>
+    tx.script(`
+      create function add_a_cent() returns trigger language plpgsql as
+        $$ begin new.balance_minor := new.balance_minor + 1; return new; end $$;
+      create trigger fault before insert on accounts for each row when (new.kind = 'main' and new.currency <> 'USD')
+        execute function add_a_cent()`),
+  );
+  const plan = { seed: 'fault', operations: 600, groups: 4, roundLength: 10 };
+  await expect(simulate(db, plan)).rejects.toThrow('left the model');
+});
+
+test('the model imports nothing of the product', () => {
+  const folder = path.join(import.meta.dirname, 'model');
+  const sources = readdirSync(folder).map((name) => readFileSync(path.join(folder, name), 'utf8'));
+  const imports = new Set(sources.join().match(/(?<=from ')[^']+/g));
+  expect([...imports].filter((source) => !source.startsWith('./'))).toEqual(['../../support/random']);
+});

@@ -1,6 +1,7 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { findPostgres } from '../../server/src/testing/localPostgres';
 import { scratchFolder } from '../support/databases';
+import { Cluster } from './cluster';
 import { runSandboxFaults } from './sandboxFaults';
 import { runServerFaults } from './serverFaults';
 
@@ -9,7 +10,9 @@ const LOAD = { seed: 'short', customers: 10, outages: false };
 
 if (findPostgres())
   test('two servers lose and double nothing through kills and a failover', SLOW_MACHINE, async () => {
-    const counts = await runServerFaults({ ...LOAD, serverKills: 3, databaseKills: 1 });
+    const cluster = await Cluster.start();
+    onTestFinished(() => cluster.stop());
+    const counts = await runServerFaults(cluster, { ...LOAD, serverKills: 3, databaseKills: 1 });
     expect(counts['tried again after UNAVAILABLE']).toBeGreaterThan(0);
     expect(counts['acknowledged fx']).toBeGreaterThan(0);
   });

@@ -7,7 +7,7 @@ import { Backstage } from '../../e2e/support/backstage';
 import { assertAuditIsClean } from '../support/audit';
 import { Random } from '../support/random';
 import { until } from '../support/until';
-import { Cluster } from './cluster';
+import type { Cluster } from './cluster';
 import type { Customer } from './customer';
 import { Line } from './line';
 import { Load, type LoadPlan } from './load';
@@ -113,12 +113,7 @@ async function runOn(
 }
 
 /** Two servers on one PostgreSQL, under load and faults. Throws if money or an event went astray. */
-export async function runServerFaults(plan: FaultPlan): Promise<Record<string, number>> {
-  const cluster = await Cluster.start();
-  try {
-    const deployment = await startDeployment(cluster.url);
-    return await runOn(cluster, deployment, plan).finally(() => deployment.close());
-  } finally {
-    await cluster.stop();
-  }
+export async function runServerFaults(cluster: Cluster, plan: FaultPlan): Promise<Record<string, number>> {
+  const deployment = await startDeployment(cluster.url);
+  return runOn(cluster, deployment, plan).finally(() => deployment.close());
 }

@@ -3,6 +3,7 @@ import type { Transaction } from '@wallet/core/contract';
 import type { ListedPayment } from '../../sandbox/src/standin/payments';
 import { wholeHistory } from '../support/history';
 import { bodyOf } from '../support/http';
+import { balancesByName } from '../support/people';
 import { until } from '../support/until';
 import type { Acknowledged, Customer } from './customer';
 import type { Line } from './line';
@@ -77,12 +78,10 @@ export async function judge(customers: Customer[], line: Line, earlier?: AtNetwo
       1000,
     );
     assertSameMovements(history, acknowledged);
-    const { items } = await customer.must('GET /accounts');
-    const balances = items.map((account) => [
-      account.kind === 'sub' ? account.name : account.currency,
-      account.balanceMinor,
-    ]);
-    assert.deepEqual(Object.fromEntries(balances), expectedBalances(acknowledged, atNetwork));
+    assert.deepEqual(
+      balancesByName(await customer.must('GET /accounts')),
+      expectedBalances(acknowledged, atNetwork),
+    );
 
     payouts.push(...history.filter(isPayout));
     for (const row of history)

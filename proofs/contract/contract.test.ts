@@ -101,10 +101,7 @@ describe.each(Object.entries(routes) as [RouteName, RouteSpec][])('%s', (route, 
           theirs,
         );
       const answer = await attempt(naming((id) => id));
-      // Ids sort by age, so the unknown one is of the same age.
-      expect(answer).toEqual(
-        await attempt(naming((id) => String(id).slice(0, -8) + randomUUID().slice(0, 8))),
-      );
+      expect(answer).toEqual(await attempt(naming(() => randomUUID())));
       if (taken[0]!.part !== 'query') expect(outcomeOf(answer)).toBe('NOT_FOUND');
     }
     const own = await attempt(theirs);

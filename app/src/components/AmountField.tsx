@@ -1,11 +1,27 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useWording } from '../hooks/resources';
-import { colors, fonts, MAX_TEXT_SCALE, radius, space } from '../theme';
+import { colors, COLUMN_WIDTH, fonts, maxScaleOf, radius, space } from '../theme';
 import { AppText } from './AppText';
 import { FieldError, inputBorder } from './Field';
 
-const LONG_TEXT = 12;
+const FONT_SIZE = 24;
+const LONGEST_AMOUNT = '100,000,000,000.00'.length;
+/** In ems. */
+const DIGIT_WIDTH = 0.65;
+/** In points: the gutters, paddings and gap around the input, and its currency code at normal text size. */
+const BESIDE_INPUT = { frame: 96, code: 34 };
+
+/** The largest type in which every digit of the amount is in view. */
+function useFittingFontSize(text: string): number {
+  const { width, fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale, maxScaleOf(FONT_SIZE));
+  const room = Math.min(width, COLUMN_WIDTH) - BESIDE_INPUT.frame - BESIDE_INPUT.code * scale;
+  return Math.min(
+    FONT_SIZE,
+    Math.floor(room / (Math.min(text.length, LONGEST_AMOUNT) * DIGIT_WIDTH * scale)),
+  );
+}
 
 function differByOneCharacter(one: string, other: string): boolean {
   const [shorter, longer] = one.length < other.length ? [one, other] : [other, one];
@@ -38,6 +54,7 @@ export function AmountField({
 }: AmountFieldProps): ReactNode {
   const { amount, currencyOf } = useWording();
   const [focused, setFocused] = useState(false);
+  const fontSize = useFittingFontSize(value);
   const wholeOnly = currencyOf(currency)?.decimals === 0;
   const [lastTyped, setLastTyped] = useState('');
   const filledIn = value !== '' && value !== lastTyped;
@@ -63,16 +80,16 @@ export function AmountField({
           autoFocus={autoFocus}
           selectTextOnFocus={filledIn}
           readOnly={disabled}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={maxScaleOf(FONT_SIZE)}
           placeholder={pending ? '…' : amount(0, currency)}
           placeholderTextColor={colors.muted}
           value={value}
           onChangeText={change}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[styles.input, value.length > LONG_TEXT && styles.long, disabled && styles.disabled]}
+          style={[styles.input, { fontSize }, disabled && styles.disabled]}
         />
-        <AppText variant="strong" tone="muted">
+        <AppText variant="strong" tone="muted" maxScale={maxScaleOf(FONT_SIZE)}>
           {currency}
         </AppText>
       </View>
@@ -101,9 +118,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     color: colors.text,
     fontFamily: fonts.heavy,
-    fontSize: 24,
     fontVariant: ['tabular-nums'],
   },
-  long: { fontSize: 17 },
   disabled: { color: colors.muted },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
-import { colors, MAX_TEXT_SCALE, type TextVariant, type Tone, typography } from '../theme';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
+import { colors, maxScaleOf, type TextVariant, type Tone, typography } from '../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -8,6 +8,7 @@ interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
   /** Equal-width digits, for amounts and counters. */
   tabular?: boolean;
+  maxScale?: number;
 }
 
 export function AppText({
@@ -15,14 +16,16 @@ export function AppText({
   tone = 'text',
   align,
   tabular,
+  maxScale = maxScaleOf(typography[variant].fontSize),
   style,
   ...rest
 }: AppTextProps): ReactNode {
   return (
     <Text
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={maxScale}
       style={[
         typography[variant],
+        styles.contained,
         { color: colors[tone], textAlign: align },
         tabular && styles.tabular,
         style,
@@ -32,4 +35,8 @@ export function AppText({
   );
 }
 
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  // A phone breaks a word that is wider than its box; a browser must be told to.
+  contained: Platform.select({ web: { minWidth: 0, maxWidth: '100%' }, default: {} }),
+});

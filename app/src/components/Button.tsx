@@ -10,7 +10,7 @@ export interface Action {
   disabled?: boolean;
 }
 
-interface ButtonProps extends Action {
+export interface ButtonProps extends Action {
   variant?: 'primary' | 'secondary' | 'danger';
   busy?: boolean;
 }
@@ -82,10 +82,11 @@ export function TextLink({
   disabled,
   inline,
   tone = 'link',
-}: Action & { inline?: boolean; tone?: Tone }): ReactNode {
+  maxScale,
+}: Action & { inline?: boolean; tone?: Tone; maxScale?: number }): ReactNode {
   return (
     <Tappable label={label} disabled={disabled} onPress={() => onPress()} style={inline && styles.inline}>
-      <AppText variant="label" tone={tone} align={inline ? 'right' : 'center'}>
+      <AppText variant="label" tone={tone} align={inline ? 'right' : 'center'} maxScale={maxScale}>
         {label}
       </AppText>
     </Tappable>
@@ -107,9 +108,10 @@ const styles = StyleSheet.create({
   busy: { opacity: 1 },
   shrink: { flexShrink: 1 },
   pill: {
+    marginVertical: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: 7,
-    borderRadius: radius.pill,
+    borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.raised,

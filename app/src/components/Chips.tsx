@@ -1,8 +1,10 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius, space } from '../theme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
+
+const MAX_CHIP_WIDTH = 220;
 
 export interface Choice<Value> {
   value: Value;
@@ -28,6 +30,7 @@ export function Chips<Value extends string>({
   disabled,
   alignEnd,
 }: ChipsProps<Value>): ReactNode {
+  const maxWidth = MAX_CHIP_WIDTH * useWindowDimensions().fontScale;
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value | undefined, number>());
   const reveal = (x = 0): void => scroller.current?.scrollTo({ x: Math.max(0, x - 2 * space.lg) });
@@ -58,7 +61,7 @@ export function Chips<Value extends string>({
                 if (chosen) reveal(layout.x);
               }}
             >
-              <View style={[styles.chip, chosen && styles.chosen]}>
+              <View style={[styles.chip, { maxWidth }, chosen && styles.chosen]}>
                 <AppText
                   variant={chosen ? 'label' : 'body'}
                   numberOfLines={1}
@@ -82,7 +85,7 @@ const styles = StyleSheet.create({
   group: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
   end: { justifyContent: 'flex-end' },
   chip: {
-    maxWidth: 220,
+    marginVertical: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: 7,
     borderRadius: radius.pill,

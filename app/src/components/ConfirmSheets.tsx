@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MoneyActionState } from '../hooks/useMoneyAction';
 import type { Submission } from '../hooks/useSubmit';
 import { useOnline } from '../state/connectivity';
-import { type Action, Button } from './Button';
-import { MoneyButton } from './MoneyButton';
+import { Button, type ButtonProps } from './Button';
+import { MoneyButton, type MoneyButtonProps } from './MoneyButton';
 import { ErrorNotice } from './Notice';
 import { Sheet } from './Sheet';
 
@@ -13,16 +12,16 @@ interface ConfirmProps extends PropsWithChildren {
   onClose: () => void;
   title: string;
   subtitle?: string;
+  /** The label of the button that changes nothing, if not Cancel. */
+  closeLabel?: string;
 }
 
 interface ConfirmSheetProps extends ConfirmProps {
   button: ReactNode;
   busy: boolean;
-  /** Closing no longer stops anything, so it is not called Cancel. */
-  underWay?: boolean;
 }
 
-function ConfirmSheet({ button, busy, underWay, onClose, ...sheet }: ConfirmSheetProps): ReactNode {
+function ConfirmSheet({ button, busy, closeLabel, onClose, ...sheet }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
   const close = (): void => (busy ? undefined : onClose());
   return (
@@ -34,7 +33,7 @@ function ConfirmSheet({ button, busy, underWay, onClose, ...sheet }: ConfirmShee
           {button}
           <Button
             variant="secondary"
-            label={t(underWay ? 'common.close' : 'common.cancel')}
+            label={closeLabel ?? t('common.cancel')}
             disabled={busy}
             onPress={close}
           />
@@ -44,42 +43,54 @@ function ConfirmSheet({ button, busy, underWay, onClose, ...sheet }: ConfirmShee
   );
 }
 
+interface MoneySheetProps extends ConfirmProps, Pick<MoneyButtonProps, 'action'> {
+  confirm: Omit<MoneyButtonProps, 'action'>;
+  /** What must be read before paying. It stays with the button. */
+  notices?: ReactNode;
+}
+
 /** A sheet whose button moves money. */
-export function MoneySheet({
-  action,
-  confirm,
-  ...sheet
-}: ConfirmProps & { action: MoneyActionState; confirm: Action }): ReactNode {
+export function MoneySheet({ action, confirm, notices, ...sheet }: MoneySheetProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <ConfirmSheet
       {...sheet}
       busy={action.busy}
-      underWay={action.locked}
-      button={<MoneyButton action={action} {...confirm} />}
+      // Once a payment is under way, closing no longer cancels it.
+      closeLabel={action.locked ? t('common.close') : undefined}
+      button={
+        <>
+          {notices}
+          <MoneyButton action={action} {...confirm} />
+        </>
+      }
     />
   );
 }
 
-interface WriteSheetProps extends ConfirmProps {
-  write: Omit<Submission<never>, 'run'>;
-  confirm: Action;
+export interface WriteSheetProps extends ConfirmProps {
+  /** Left out when the button needs no server. */
+  write?: Omit<Submission<never>, 'run'>;
+  /** Left out when there is only something to say. */
+  confirm?: ButtonProps;
 }
 
 /** A sheet whose button saves something. */
 export function WriteSheet({ write, confirm, onClose, ...sheet }: WriteSheetProps): ReactNode {
   const online = useOnline();
+  const busy = write?.busy ?? false;
   return (
     <ConfirmSheet
       {...sheet}
-      busy={write.busy}
+      busy={busy}
       onClose={() => {
-        write.clearError();
+        write?.clearError();
         onClose();
       }}
       button={
         <>
-          <ErrorNotice error={write.error} />
-          <Button {...confirm} busy={write.busy} disabled={confirm.disabled || !online} />
+          <ErrorNotice error={write?.error} />
+          {confirm && <Button {...confirm} busy={busy} disabled={confirm.disabled || (write && !online)} />}
         </>
       }
     />

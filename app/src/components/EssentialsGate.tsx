@@ -8,10 +8,8 @@ import { refetch } from '../state/queryCache';
 import { useSession } from '../state/SessionProvider';
 import { createWording } from '../text/wording';
 import { Button } from './Button';
-import { Card } from './Card';
-import { ErrorNotice } from './Notice';
 import { Screen } from './Screen';
-import { SkeletonRows } from './Skeleton';
+import { Unloaded } from './Unloaded';
 
 /** Shows the wallet once the user and the table of currencies are known. */
 export function EssentialsGate({ children }: PropsWithChildren): ReactNode {
@@ -41,13 +39,7 @@ export function EssentialsGate({ children }: PropsWithChildren): ReactNode {
         error && <Button variant="secondary" label={t('common.signOut')} onPress={() => void signOut()} />
       }
     >
-      {error ? (
-        <ErrorNotice error={error} onRetry={() => refetch(queries)} />
-      ) : (
-        <Card list>
-          <SkeletonRows count={5} />
-        </Card>
-      )}
+      <Unloaded error={error} onRetry={() => refetch(queries)} />
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { LiveQuote } from '../hooks/useLiveQuote';
-import type { MoneyActionState } from '../hooks/useMoneyAction';
+import type { MoneyAction, MoneyActionState } from '../hooks/useMoneyAction';
 import { type Action, Button } from './Button';
 import { ErrorNotice, Notice } from './Notice';
 import { PaymentNotice } from './PaymentNotice';
 
-interface MoneyButtonProps extends Action {
+export interface MoneyButtonProps extends Action {
   action: MoneyActionState;
   /** The quote being paid on. The button waits for one, and stays tappable after expiry so that it can prompt. */
   quote?: LiveQuote;
@@ -35,5 +36,32 @@ export function MoneyButton({ action, quote, hideError, disabled, ...button }: M
         disabled={disabled || action.disabled || (quote && !quote.quote)}
       />
     </>
+  );
+}
+
+interface ConfirmQuoteButtonProps {
+  action: MoneyAction<'POST /fx/confirm' | 'POST /xborder/send'>;
+  live: LiveQuote;
+  disabled: boolean;
+}
+
+/** Pays the quote that is on screen, and no other. */
+export function ConfirmQuoteButton({ action, live, disabled }: ConfirmQuoteButtonProps): ReactNode {
+  const { t } = useTranslation();
+  function confirm(): void {
+    Keyboard.dismiss();
+    const quote = live.take();
+    if (!quote) return;
+    const { id, debitMinor, feeMinor, from } = quote;
+    action.submit({ body: { quoteId: id } }, { amountMinor: debitMinor + feeMinor, currency: from });
+  }
+  return (
+    <MoneyButton
+      action={action}
+      quote={live}
+      label={t('common.confirm')}
+      disabled={disabled}
+      onPress={confirm}
+    />
   );
 }

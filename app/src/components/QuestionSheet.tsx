@@ -1,46 +1,16 @@
 import type { ReactNode } from 'react';
 import { AppText } from './AppText';
-import { type Action, Button } from './Button';
-import { ErrorNotice } from './Notice';
-import { Sheet } from './Sheet';
+import { WriteSheet, type WriteSheetProps } from './ConfirmSheets';
 
-interface QuestionSheetProps {
-  open: boolean;
-  title: string;
-  subtitle?: string;
+interface QuestionSheetProps extends Omit<WriteSheetProps, 'children'> {
   detail: string;
-  /** What cannot be undone. Left out when there is only something to say. */
-  confirm?: Action;
-  /** The label of the button that changes nothing. */
-  keep: string;
-  onClose: () => void;
-  busy?: boolean;
-  error?: unknown;
 }
 
 /** Asks before something is cancelled, removed or thrown away. */
-export function QuestionSheet({
-  detail,
-  confirm,
-  keep,
-  onClose,
-  busy,
-  error,
-  ...sheet
-}: QuestionSheetProps): ReactNode {
+export function QuestionSheet({ detail, confirm, ...sheet }: QuestionSheetProps): ReactNode {
   return (
-    <Sheet
-      {...sheet}
-      onClose={onClose}
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          {confirm && <Button variant="danger" busy={busy} {...confirm} />}
-          <Button variant="secondary" label={keep} disabled={confirm && busy} onPress={onClose} />
-        </>
-      }
-    >
+    <WriteSheet {...sheet} confirm={confirm && { ...confirm, variant: 'danger' }}>
       <AppText>{detail}</AppText>
-    </Sheet>
+    </WriteSheet>
   );
 }

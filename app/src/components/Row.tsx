@@ -72,7 +72,7 @@ export function Row({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 9 },
   hairline: { borderTopWidth: 1, borderTopColor: colors.line },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: '36%' },
   under: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  end: { maxWidth: '55%', alignItems: 'flex-end', gap: space.xs / 2 },
+  end: { flexShrink: 1, alignItems: 'flex-end', gap: space.xs / 2 },
 });

@@ -17,9 +17,10 @@ import { useOnline } from '../state/connectivity';
 import { refetch } from '../state/queryCache';
 import { useSession } from '../state/SessionProvider';
 import { colors, space } from '../theme';
-import { type Action, TextLink } from './Button';
+import { TextLink } from './Button';
+import { Footer } from './Footer';
+import { LinkInHeader } from './HeaderLink';
 import { OfflineBanner } from './OfflineBanner';
-import { useHeaderLink } from './useHeaderLink';
 
 interface ScreenProps extends PropsWithChildren {
   /** The main action. It stays above the keyboard and the home bar. */
@@ -28,12 +29,6 @@ interface ScreenProps extends PropsWithChildren {
   refreshable?: boolean;
   /** For a long list: return a FlatList or SectionList with these props spread on it. Children go in its header. */
   list?: (scrollProps: ScrollViewProps, header: ReactElement) => ReactNode;
-}
-
-/** A long list has no foot to put a link at. */
-function LinkInHeader(link: Action): ReactNode {
-  useHeaderLink(link);
-  return null;
 }
 
 export function Screen({ footer, refreshable, list, children }: ScreenProps): ReactNode {
@@ -45,6 +40,7 @@ export function Screen({ footer, refreshable, list, children }: ScreenProps): Re
   const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   const refresh = useSubmit(async () => state.status === 'signedIn' && refetch(state.wallet.queries));
   const canPull = Platform.OS !== 'web';
+  // A long list has no foot to put a link at.
   const RefreshLink = list ? LinkInHeader : TextLink;
 
   const scrollProps: ScrollViewProps = {
@@ -80,7 +76,9 @@ export function Screen({ footer, refreshable, list, children }: ScreenProps): Re
       {!online && <OfflineBanner />}
       {list ? list(scrollProps, content) : <ScrollView {...scrollProps}>{content}</ScrollView>}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + space.gutter }]}>{footer}</View>
+        <View style={[styles.footer, { paddingBottom: bottomInset + space.gutter }]}>
+          <Footer>{footer}</Footer>
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -91,5 +89,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: space.gutter, paddingVertical: space.sm },
   stack: { gap: space.md },
   grow: { flexGrow: 1 },
-  footer: { gap: space.md, paddingHorizontal: space.gutter, paddingTop: space.sm },
+  footer: { paddingHorizontal: space.gutter, paddingTop: space.sm },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCovered } from '../state/AppLock';
 import { colors, COLUMN_WIDTH, radius, space } from '../theme';
 import { AppText } from './AppText';
+import { Footer } from './Footer';
 
 interface SheetProps extends PropsWithChildren {
   open: boolean;
@@ -25,6 +26,18 @@ export function Sheet({ open, onClose, title, subtitle, header, footer, children
   // A native Modal would show above the app lock's cover.
   const covered = useCovered();
   if (!open || !focused || covered) return null;
+  const heading = (
+    <View>
+      <AppText variant="headline" role="heading">
+        {title}
+      </AppText>
+      {subtitle !== undefined && (
+        <AppText variant="meta" tone="muted">
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
   return (
     <Modal
       transparent
@@ -48,23 +61,13 @@ export function Sheet({ open, onClose, title, subtitle, header, footer, children
           ]}
         >
           <View style={styles.handle} />
-          <View>
-            <AppText variant="headline" role="heading">
-              {title}
-            </AppText>
-            {subtitle !== undefined && (
-              <AppText variant="meta" tone="muted">
-                {subtitle}
-              </AppText>
-            )}
-          </View>
+          {header !== undefined && heading}
           {header}
-          {children !== undefined && (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
-          {footer}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {header === undefined && heading}
+            {children}
+          </ScrollView>
+          <Footer>{footer}</Footer>
         </View>
       </KeyboardAvoidingView>
     </Modal>

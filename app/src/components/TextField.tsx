@@ -1,8 +1,11 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { formatWithMask, type Mask } from 'react-native-mask-input';
-import { colors, MAX_TEXT_SCALE } from '../theme';
+import { colors, maxScaleOf } from '../theme';
 import { Field, type FieldProps, inputBorder, inputBox } from './Field';
+
+/** Keeps all 16 digits of an account number in view. */
+const MAX_NUMBER_SCALE = 1.5;
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onChange'> {
   value: string;
@@ -32,7 +35,7 @@ export function TextField({
         accessibilityHint={error ?? hint}
         autoCorrect={false}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={mask ? MAX_NUMBER_SCALE : maxScaleOf(inputBox.fontSize)}
         placeholderTextColor={colors.muted}
         value={masked(value)}
         onChangeText={(text) => onChangeText(masked(text))}

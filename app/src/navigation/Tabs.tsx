@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TextLink } from '../components/Button';
+import { HeaderLink } from '../components/HeaderLink';
 import { Icon } from '../components/Icon';
 import { useOpenRequests, useUser } from '../hooks/resources';
 import { usePages } from '../hooks/usePages';
@@ -50,6 +50,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
     tabBarIcon: ({ focused }) => <Icon name={ICONS[name]} size={21} tone={focused ? 'link' : 'muted'} />,
     tabBarActiveTintColor: colors.link,
     tabBarInactiveTintColor: colors.muted,
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,
     tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
@@ -64,10 +65,10 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
           component={HomeScreen}
           options={{
             headerLeft: () => (
-              <TextLink label={t('titles.Profile')} onPress={() => navigation.navigate('Profile')} />
+              <HeaderLink label={t('titles.Profile')} onPress={() => navigation.navigate('Profile')} />
             ),
             headerRight: () => (
-              <TextLink label={activityLabel} onPress={() => navigation.navigate('Activity')} />
+              <HeaderLink label={activityLabel} onPress={() => navigation.navigate('Activity')} />
             ),
           }}
         />

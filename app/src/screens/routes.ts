@@ -13,7 +13,7 @@ export type StackRoutes = {
   Welcome: undefined;
   Enrollment: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Convert: { fromAccountId?: string } | undefined;
+  Convert: undefined;
   Receipt: { id: string };
   Activity: { accountId?: string; type?: TransactionType } | undefined;
   Profile: undefined;

@@ -25,6 +25,17 @@ jest.mock('expo-contacts', () => require('./phone').contacts);
 jest.mock('expo-local-authentication', () => require('./phone').localAuthentication);
 jest.mock('socket.io-client', () => ({ io: require('./fakeServer').fakeIo }));
 
+// The date starts on one morning, so that no test meets a midnight. Timers stay real.
+jest.useFakeTimers({
+  now: new Date(2027, 0, 6, 9),
+  advanceTimers: true,
+  doNotFake: [
+    ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'setImmediate', 'clearImmediate'],
+    ...['requestAnimationFrame', 'cancelAnimationFrame', 'requestIdleCallback', 'cancelIdleCallback'],
+    ...['nextTick', 'queueMicrotask', 'hrtime', 'performance'],
+  ],
+});
+
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {

@@ -24,7 +24,7 @@ export function disclosureLines(
       { label: t('quote.transferAmount'), value: terms && money(terms.debitMinor, terms.from) },
       { label: t('quote.transferFees'), value: terms && money(terms.feeMinor, terms.from) },
       {
-        label: t('receipt.total'),
+        label: t('common.total'),
         value: terms && money(BigInt(terms.debitMinor) + BigInt(terms.feeMinor), terms.from),
         strong: true,
       },

@@ -26,7 +26,6 @@ export const space = { xs: 4, sm: 8, md: 12, card: 14, gutter: 16, lg: 24 } as c
 export const radius = { input: 10, card: 14, sheet: 22, pill: 999 } as const;
 export const TOUCH_TARGET = 44;
 export const COLUMN_WIDTH = 480;
-export const MAX_TEXT_SCALE = 2;
 export const opacity = { pressed: 0.65, disabled: 0.45 } as const;
 
 export const fonts = {
@@ -49,5 +48,13 @@ export const typography = {
   meta: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17 },
   tag: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 15 },
 } as const satisfies Record<string, TextStyle>;
+
+const MAX_TEXT_SCALE = 2;
+const MAX_FONT_SIZE = 36;
+
+/** Text doubles with the phone's setting, but large type grows less, so that an amount stays on one line. */
+export function maxScaleOf(fontSize: number): number {
+  return Math.min(MAX_TEXT_SCALE, MAX_FONT_SIZE / fontSize);
+}
 
 export type TextVariant = keyof typeof typography;

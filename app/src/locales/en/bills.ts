@@ -20,7 +20,6 @@ export const bills = {
   savePayee: 'Save payee',
   payeeGone: 'This payee is no longer saved. Go back and choose another.',
   payFrom: 'Pay from',
-  fullAmountOnly: 'This biller takes only the full amount due.',
   review: 'Review payment',
   payBiller: 'Pay {{biller}}',
   fromAccount: 'from {{account}}',

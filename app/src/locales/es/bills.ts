@@ -20,7 +20,6 @@ export const bills = {
   savePayee: 'Guardar servicio',
   payeeGone: 'Este servicio ya no está guardado. Regresa y elige otro.',
   payFrom: 'Pagar desde',
-  fullAmountOnly: 'Este proveedor solo acepta el total del adeudo.',
   review: 'Revisar pago',
   payBiller: 'Pagar a {{biller}}',
   fromAccount: 'desde {{account}}',

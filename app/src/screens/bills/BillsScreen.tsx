@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Transaction } from '@wallet/core/contract';
 import type { ReactNode } from 'react';
-import { PillButton, TextLink } from '../../components/Button';
+import { PillButton } from '../../components/Button';
 import { Card, EmptyNote } from '../../components/Card';
 import { ErrorNotice } from '../../components/Notice';
 import { PaymentNotice } from '../../components/PaymentNotice';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
-import { TransactionRow } from '../../components/TransactionRow';
+import { TransactionsCard } from '../../components/TransactionsCard';
 import { useWording } from '../../hooks/resources';
 import { useRead } from '../../hooks/useRead';
 import { useOnline } from '../../state/connectivity';
@@ -16,7 +16,6 @@ import { dotted } from '../../text/wording';
 import { PayeeRow } from './PayeeRow';
 import { SampleMark } from './SampleMark';
 
-const LATEST_PAYMENTS = 10;
 /** Each row asks the network again after every bill event, so a long list would use up the user's calls. */
 const ROWS_WITH_AMOUNT_DUE = 12;
 
@@ -25,9 +24,7 @@ export function BillsScreen(): ReactNode {
   const { navigate } = useNavigation();
   const online = useOnline();
   const saved = useRead('GET /payees', {});
-  const latest = useRead('GET /transactions', { query: { type: 'bill', limit: LATEST_PAYMENTS } });
   const payees = saved.data?.items;
-  const payments = latest.data?.items;
 
   const paymentDetail = ({ counterAmountMinor, counterCurrency, createdAt }: Transaction): string =>
     dotted(
@@ -38,12 +35,7 @@ export function BillsScreen(): ReactNode {
   return (
     <Screen refreshable>
       <PaymentNotice />
-      {(online || !payees || !payments) && (
-        <ErrorNotice
-          error={saved.error ?? latest.error}
-          onRetry={() => Promise.all([saved.refetch(), latest.refetch()])}
-        />
-      )}
+      {(online || !payees) && <ErrorNotice error={saved.error} onRetry={saved.refetch} />}
       <Card
         list
         title={t('bills.payees')}
@@ -57,26 +49,12 @@ export function BillsScreen(): ReactNode {
           <PayeeRow key={payee.id} payee={payee} looksUpDue={index < ROWS_WITH_AMOUNT_DUE} />
         ))}
       </Card>
-      <Card
-        list
+      <TransactionsCard
         title={t('bills.payments')}
-        action={
-          payments?.[0] && (
-            <TextLink label={t('common.seeAll')} onPress={() => navigate('Activity', { type: 'bill' })} />
-          )
-        }
-      >
-        {latest.isPending && <SkeletonRows />}
-        {payments?.length === 0 && <EmptyNote icon="clock" title={t('bills.noPayments')} />}
-        {payments?.map((payment) => (
-          <TransactionRow
-            key={payment.id}
-            badgeCompleted
-            transaction={payment}
-            subtitle={paymentDetail(payment)}
-          />
-        ))}
-      </Card>
+        filter={{ type: 'bill' }}
+        empty={{ icon: 'clock', title: t('bills.noPayments') }}
+        rowOf={(payment) => ({ badgeCompleted: true, subtitle: paymentDetail(payment) })}
+      />
       <SampleMark billers={payees?.map(({ biller }) => biller) ?? []} />
     </Screen>
   );

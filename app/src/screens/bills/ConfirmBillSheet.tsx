@@ -3,16 +3,15 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { hasCode } from '../../api/errors';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { MoneySheet } from '../../components/ConfirmSheets';
 import { Disclosure } from '../../components/Disclosure';
-import { MoneyButton } from '../../components/MoneyButton';
 import { Notice } from '../../components/Notice';
 import { QuoteCountdown, QuoteProblem } from '../../components/QuoteParts';
-import { Sheet } from '../../components/Sheet';
 import { useWording } from '../../hooks/resources';
 import { useLiveQuote } from '../../hooks/useLiveQuote';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { dateTimeText } from '../../text/dates';
+import { shortfallText } from '../../text/errorText';
 import { dotted } from '../../text/wording';
 import { payeeDetail } from './billRules';
 
@@ -40,7 +39,8 @@ export function ConfirmBillSheet({
   onClose,
   onPaid,
 }: ConfirmBillSheetProps): ReactNode {
-  const { t, money, accountName } = useWording();
+  const wording = useWording();
+  const { t, money, accountName } = wording;
   const { biller } = payee;
   const { currency } = account;
   const bill = { payeeId: payee.id, accountId: account.id, amountMinor };
@@ -57,7 +57,9 @@ export function ConfirmBillSheet({
     : { from: currency, to: currency, debitMinor: amountMinor, creditMinor: amountMinor, feeMinor: 0 };
   const totalMinor = price && price.debitMinor + price.feeMinor;
   const total = totalMinor === undefined ? undefined : money(totalMinor, currency);
-  const shortMinor = action.locked ? 0 : (totalMinor ?? 0) - account.balanceMinor;
+  const shortfall = action.locked
+    ? undefined
+    : shortfallText(wording, totalMinor, account.balanceMinor, currency);
   const delivery = (
     <AppText variant="meta" tone="muted">
       {deliveryText(t, biller.deliveryBusinessDays)}
@@ -72,21 +74,23 @@ export function ConfirmBillSheet({
     );
   }
 
-  function close(): void {
-    if (!action.busy) onClose();
-  }
-
   return (
-    <Sheet
+    <MoneySheet
       open={open}
-      onClose={close}
+      onClose={onClose}
       title={t('bills.payBiller', { biller: biller.name })}
       subtitle={dotted(payeeDetail(t, payee), t('bills.fromAccount', { account: accountName(account) }))}
-      footer={
+      action={action}
+      confirm={{
+        quote: paidOn,
+        hideError: repeated,
+        disabled: repeated || shortfall !== undefined,
+        label: total ? t('bills.payTotal', { total }) : t('bills.pay'),
+        onPress: () => pay(false),
+      }}
+      notices={
         <>
-          {shortMinor > 0 && (
-            <Notice tone="negative" title={t('errors.shortBy', { short: money(shortMinor, currency) })} />
-          )}
+          {shortfall && <Notice tone="negative" title={shortfall} />}
           {/* A button of its own, so that a stray second tap on Pay cannot confirm the repeat. */}
           {repeated && (
             <Notice
@@ -97,20 +101,6 @@ export function ConfirmBillSheet({
               ]}
             />
           )}
-          <MoneyButton
-            action={action}
-            quote={paidOn}
-            hideError={repeated}
-            disabled={repeated || shortMinor > 0}
-            label={total ? t('bills.payTotal', { total }) : t('bills.pay')}
-            onPress={() => pay(false)}
-          />
-          <Button
-            variant="secondary"
-            label={t(action.locked ? 'common.close' : 'common.cancel')}
-            disabled={action.busy}
-            onPress={close}
-          />
         </>
       }
     >
@@ -123,6 +113,6 @@ export function ConfirmBillSheet({
       ) : (
         delivery
       )}
-    </Sheet>
+    </MoneySheet>
   );
 }

@@ -73,14 +73,9 @@ export function EditPayeeForm({ payee, navigation }: ScreenProps<'Payee'> & { pa
         title={t('bills.remove.title', { biller: payee.biller.name })}
         subtitle={payeeDetail(t, payee)}
         detail={t('bills.remove.detail')}
-        confirm={{
-          label: t('bills.remove.confirm'),
-          disabled: !online,
-          onPress: () => remove.run({ params }),
-        }}
-        keep={t('bills.remove.keep')}
-        busy={remove.busy}
-        error={remove.error}
+        confirm={{ label: t('bills.remove.confirm'), onPress: () => remove.run({ params }) }}
+        closeLabel={t('bills.remove.keep')}
+        write={remove}
         onClose={() => setAskingToRemove(false)}
       />
       {sheet}

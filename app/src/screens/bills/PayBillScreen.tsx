@@ -7,10 +7,11 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { Field } from '../../components/Field';
+import { LinkInHeader } from '../../components/HeaderLink';
 import { Notice } from '../../components/Notice';
 import { PaymentNotice } from '../../components/PaymentNotice';
 import { Screen } from '../../components/Screen';
-import { useHeaderLink } from '../../components/useHeaderLink';
+import { Unloaded } from '../../components/Unloaded';
 import { useAccounts, useWording } from '../../hooks/resources';
 import { useOnline } from '../../state/connectivity';
 import { delivered } from '../../text/payouts';
@@ -20,7 +21,6 @@ import { usePendingPayment } from './billReads';
 import { ConfirmBillSheet } from './ConfirmBillSheet';
 import { DueLine } from './DueLine';
 import { SampleMark } from './SampleMark';
-import { Unloaded } from './Unloaded';
 import { useBillForm } from './useBillForm';
 import { PayeeCard, WithPayee } from './WithPayee';
 
@@ -41,11 +41,6 @@ function PayBillForm({
   const [reviewing, setReviewing] = useState(false);
   const exchanges = account?.currency !== biller.currency;
   const ready = amountMinor !== undefined && error === undefined && !locked;
-  useHeaderLink({
-    label: t('bills.edit'),
-    disabled: locked,
-    onPress: () => navigation.navigate('Payee', { payeeId: payee.id }),
-  });
 
   function review(): void {
     Keyboard.dismiss();
@@ -62,6 +57,11 @@ function PayBillForm({
         </>
       }
     >
+      <LinkInHeader
+        label={t('bills.edit')}
+        disabled={locked}
+        onPress={() => navigation.navigate('Payee', { payeeId: payee.id })}
+      />
       <PayeeCard payee={payee} />
       {pending && (
         <Notice
@@ -79,11 +79,11 @@ function PayBillForm({
       )}
       <Card>
         <Field
-          label={t('receipt.amount')}
-          hint={biller.partial || error ? undefined : t('bills.fullAmountOnly')}
+          label={t('common.amount')}
+          hint={biller.partial || error ? undefined : t('errors.reasons.fullAmountOnly')}
         >
           <AmountField
-            label={t('receipt.amount')}
+            label={t('common.amount')}
             currency={biller.currency}
             value={form.text}
             onChangeText={form.setText}
@@ -143,7 +143,7 @@ export function PayBillScreen(props: PayBillProps): ReactNode {
   if (!accounts.data) {
     return (
       <Screen>
-        <Unloaded read={accounts} />
+        <Unloaded error={accounts.error} onRetry={accounts.refetch} />
       </Screen>
     );
   }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { en } from '../../locales/en';
 import { fakeServer, refusal } from '../../testing/fakeServer';
 import { aBiller, aPayee } from '../../testing/records';
 import { press, renderApp, type } from '../../testing/renderApp';
@@ -68,4 +69,14 @@ it('removes a payee only after asking', async () => {
   await press('Yes, remove');
   expect(await screen.findByText('Your payees')).toBeOnTheScreen();
   expect(server.sent('DELETE /payees/{id}')).toMatchObject([{ params: { id: 'payee-cfe' } }]);
+});
+
+it('does not show an old failure when it asks again', async () => {
+  await openPayee({ payeeId: 'payee-cfe' }, { 'DELETE /payees/{id}': refusal('UNAVAILABLE') });
+  await press('Remove payee');
+  await press('Yes, remove');
+  await screen.findByText(/not available right now/);
+  await press(en.bills.remove.keep);
+  await press('Remove payee');
+  expect(screen.queryByText(/not available right now/)).not.toBeOnTheScreen();
 });

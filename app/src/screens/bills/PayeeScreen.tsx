@@ -1,11 +1,11 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
+import { Unloaded } from '../../components/Unloaded';
 import { useRead } from '../../hooks/useRead';
 import type { ScreenProps } from '../routes';
 import { AddPayeeForm } from './AddPayeeForm';
 import { EditPayeeForm } from './EditPayeeForm';
-import { Unloaded } from './Unloaded';
 import { WithPayee } from './WithPayee';
 
 export function PayeeScreen(props: ScreenProps<'Payee'>): ReactNode {
@@ -22,7 +22,7 @@ export function PayeeScreen(props: ScreenProps<'Payee'>): ReactNode {
   if (catalog.data) return <AddPayeeForm {...props} billers={catalog.data.items} />;
   return (
     <Screen>
-      <Unloaded read={catalog} />
+      <Unloaded error={catalog.error} onRetry={catalog.refetch} />
     </Screen>
   );
 }

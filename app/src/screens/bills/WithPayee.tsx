@@ -5,13 +5,13 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { Unloaded } from '../../components/Unloaded';
 import { useRead } from '../../hooks/useRead';
 import { useLanguage } from '../../state/language';
 import { countryName } from '../../text/places';
 import { dotted } from '../../text/wording';
 import { BILL_ICONS } from '../../theme/icons';
 import { payeeDetail } from './billRules';
-import { Unloaded } from './Unloaded';
 
 /** Draws a screen about a saved payee, or says why it cannot. */
 export function WithPayee({
@@ -30,7 +30,7 @@ export function WithPayee({
       {payees.isSuccess && !payees.isFetching ? (
         <Notice title={t('bills.payeeGone')} />
       ) : (
-        <Unloaded read={payees} />
+        <Unloaded error={payees.error} onRetry={payees.refetch} />
       )}
     </Screen>
   );

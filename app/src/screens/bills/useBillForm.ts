@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useWording } from '../../hooks/resources';
 import { useTrackedPayment } from '../../hooks/useMoneyAction';
 import { useTypedAmount } from '../../hooks/useTypedAmount';
+import { shortfallText } from '../../text/errorText';
 import type { StackRoutes } from '../routes';
 import { useAmountDue } from './billReads';
 import { billerObjection, suggestedAccount } from './billRules';
@@ -30,7 +31,7 @@ export function useBillForm(
   earlier: StackRoutes['PayBill'],
 ): BillForm {
   const wording = useWording();
-  const { t, money, amount } = wording;
+  const { amount } = wording;
   const { currency } = biller;
   const { due, looking } = useAmountDue(id);
   const locked = useTrackedPayment() !== undefined;
@@ -46,10 +47,10 @@ export function useBillForm(
   function error(): string | undefined {
     // The open payment may be this one, which has already lowered the balance and the amount due.
     if (amountMinor === undefined || locked) return problem;
-    const shortMinor = account?.currency === currency ? amountMinor - account.balanceMinor : 0;
+    const heldMinor = account?.currency === currency ? account.balanceMinor : undefined;
     return (
       billerObjection(biller, amountMinor, due, wording) ??
-      (shortMinor > 0 ? t('errors.shortBy', { short: money(shortMinor, currency) }) : undefined)
+      shortfallText(wording, amountMinor, heldMinor, currency)
     );
   }
 

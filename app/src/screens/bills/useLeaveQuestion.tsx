@@ -30,7 +30,7 @@ export function useLeaveQuestion(edited: boolean): LeaveQuestion {
         title={t('bills.discard.title')}
         detail={t('bills.discard.detail')}
         confirm={{ label: t('bills.discard.confirm'), onPress: () => navigation.dispatch(held) }}
-        keep={t('bills.discard.keep')}
+        closeLabel={t('bills.discard.keep')}
         onClose={() => setHeld(undefined)}
       />
     ),

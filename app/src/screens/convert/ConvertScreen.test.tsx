@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { en } from '../../locales/en';
 import { fakeServer } from '../../testing/fakeServer';
 import { phone } from '../../testing/phone';
 import { accountList, anAccount, aQuote, CONFIG } from '../../testing/records';
@@ -70,6 +71,12 @@ it('expires in the background, fetches nothing unasked, and speaks the expiry bu
   );
   expect(screen.getByText('Refresh the quote to continue')).toBeOnTheScreen();
   expect(server.sent('POST /fx/quote')).toHaveLength(quotesBefore);
+});
+
+it('says so when there is no history to chart', async () => {
+  fakeServer({ 'POST /fx/quote': aQuote() });
+  await renderApp('Convert');
+  expect(await screen.findByText(en.convert.chart.empty)).toBeOnTheScreen();
 });
 
 it.each([

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconDisc } from '../../components/Icon';
-import { MoneyButton } from '../../components/MoneyButton';
+import { ConfirmQuoteButton } from '../../components/MoneyButton';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Tappable } from '../../components/Tappable';
@@ -37,25 +37,8 @@ function Converter({
   const debitMinor = typed.side === 'from' ? amountMinor : live.quote?.debitMinor;
   const shortfall = locked ? undefined : shortfallText(wording, debitMinor, from.balanceMinor, from.currency);
 
-  function confirm(): void {
-    Keyboard.dismiss();
-    const quote = live.take();
-    if (quote)
-      action.submit({ body: { quoteId: quote.id } }, { amountMinor: quote.debitMinor, currency: quote.from });
-  }
-
   return (
-    <Screen
-      footer={
-        <MoneyButton
-          action={action}
-          quote={live}
-          label={t('common.confirm')}
-          disabled={shortfall !== undefined}
-          onPress={confirm}
-        />
-      }
-    >
+    <Screen footer={<ConfirmQuoteButton action={action} live={live} disabled={shortfall !== undefined} />}>
       <View>
         <PocketCard
           form={form}
@@ -88,9 +71,9 @@ function Converter({
   );
 }
 
-export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): ReactNode {
+export function ConvertScreen({ navigation }: ScreenProps<'Convert'>): ReactNode {
   const { data, error, refetch } = useAccounts();
-  const form = useConversionForm(data?.items ?? [], route.params?.fromAccountId);
+  const form = useConversionForm(data?.items ?? []);
   if (form) return <Converter form={form} onConverted={(id) => navigation.replace('Receipt', { id })} />;
   return (
     <Screen>

@@ -62,10 +62,7 @@ function pocketsOf(accounts: Account[], codes: string[]): Pocket[] {
 const isHeld = (pocket: Pocket): pocket is HeldPocket => pocket.accountId !== undefined;
 
 /** What the user has chosen and typed. Undefined until there are two currencies to convert between. */
-export function useConversionForm(
-  accounts: Account[],
-  firstAccountId: string | undefined,
-): ConversionForm | undefined {
+export function useConversionForm(accounts: Account[]): ConversionForm | undefined {
   const { currencies, currencyOf } = useWording();
   const [chosen, setChosen] = useState<{ from?: string; to?: string; swapRefused?: boolean }>({});
   const [typed, setTyped] = useState<ConversionForm['typed']>({ side: 'from', text: '' });
@@ -75,10 +72,7 @@ export function useConversionForm(
     currencies.map(({ code }) => code),
   );
   const fromChoices = pockets.filter(isHeld);
-  const from =
-    fromChoices.find(({ value, accountId }) =>
-      chosen.from ? value === chosen.from : accountId === firstAccountId,
-    ) ?? fromChoices[0];
+  const from = fromChoices.find(({ value }) => value === chosen.from) ?? fromChoices[0];
   const toChoices = pockets.filter(({ currency }) => currency !== from?.currency);
   const to = toChoices.find(({ value }) => value === chosen.to) ?? toChoices[0];
   if (!from || !to) return undefined;

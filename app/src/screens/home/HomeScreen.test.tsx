@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fakeServer } from '../../testing/fakeServer';
+import { fakeServer, refusal } from '../../testing/fakeServer';
 import { aBill, accountList, anAccount, aTransaction, CONFIG, refunded } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 
@@ -59,6 +59,16 @@ it('shows each balance when the total needs a rate that is down', async () => {
   await renderApp();
   expect(screen.getByText('Total unavailable')).toBeOnTheScreen();
   expect(screen.getByText('MXN 1,782.00')).toBeOnTheScreen();
+});
+
+it('keeps the latest transactions, and says so, when reading them again fails', async () => {
+  const server = fakeServer({ 'GET /transactions': { items: [aTransaction()] } });
+  await renderApp();
+  await screen.findByText('USD to MXN');
+  server.replies['GET /transactions'] = refusal('UNAVAILABLE');
+  await server.emit('connect');
+  expect(await screen.findByText(/not available right now/)).toBeOnTheScreen();
+  expect(screen.getByText('USD to MXN')).toBeOnTheScreen();
 });
 
 it('learns the decimals of a currency added while it runs', async () => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { AccountList } from '@wallet/core/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
@@ -14,6 +14,8 @@ import { space } from '../../theme';
 import type { IconName } from '../../theme/icons';
 
 const LONG_TOTAL = 14;
+/** In points at normal text size: what the four quick buttons need side by side. */
+const ROOM_FOR_FOUR = 300;
 
 function QuickButton({
   icon,
@@ -24,8 +26,10 @@ function QuickButton({
   label: string;
   onPress: () => void;
 }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = width / fontScale < ROOM_FOR_FOUR ? '50%' : '25%';
   return (
-    <Tappable label={label} onPress={onPress} style={styles.quick}>
+    <Tappable label={label} onPress={onPress} style={[styles.quick, { minWidth }]}>
       <IconDisc name={icon} size={44} />
       <AppText variant="label" tone="pill" align="center" style={styles.quickLabel}>
         {label}
@@ -92,6 +96,6 @@ export function Overview({
 const styles = StyleSheet.create({
   total: { minHeight: 56, gap: 1, justifyContent: 'space-between' },
   quickRow: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  quick: { flexGrow: 1, minWidth: '25%', alignItems: 'center', justifyContent: 'flex-start', gap: space.xs },
+  quick: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-start', gap: space.xs },
   quickLabel: { fontSize: 12 },
 });

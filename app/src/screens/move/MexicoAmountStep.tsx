@@ -1,6 +1,5 @@
 import { USD } from '@wallet/core/money';
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { AmountField } from '../../components/AmountField';
 import { AppText } from '../../components/AppText';
 import { Available } from '../../components/Available';
@@ -9,7 +8,7 @@ import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { Disclosure } from '../../components/Disclosure';
 import { Field } from '../../components/Field';
-import { MoneyButton } from '../../components/MoneyButton';
+import { ConfirmQuoteButton } from '../../components/MoneyButton';
 import { QuoteCountdown, QuoteProblem } from '../../components/QuoteParts';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -45,28 +44,11 @@ export function MexicoAmountStep({ recipient, onChangeRecipient, onSent }: Mexic
   const shortfall = locked ? undefined : shortfallText(wording, totalMinor, balanceMinor, USD.code);
   const priced = ['loading', 'live', 'expired'].includes(live.status);
 
-  function confirm(): void {
-    Keyboard.dismiss();
-    const quote = live.take();
-    if (quote && totalMinor)
-      action.submit({ body: { quoteId: quote.id } }, { amountMinor: totalMinor, currency: quote.from });
-  }
-
   return (
-    <Screen
-      footer={
-        <MoneyButton
-          action={action}
-          quote={live}
-          label={t('common.confirm')}
-          disabled={shortfall !== undefined}
-          onPress={confirm}
-        />
-      }
-    >
+    <Screen footer={<ConfirmQuoteButton action={action} live={live} disabled={shortfall !== undefined} />}>
       <Card list>
         <Row first icon="user" title={recipient.maskedName} subtitle={recipient.phone}>
-          <TextLink inline label={t('move.mexico.change')} disabled={locked} onPress={onChangeRecipient} />
+          <TextLink label={t('move.mexico.change')} disabled={locked} onPress={onChangeRecipient} />
         </Row>
       </Card>
       <Card>

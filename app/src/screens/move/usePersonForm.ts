@@ -1,4 +1,5 @@
-import { powerOfTen, USD } from '@wallet/core/money';
+import { minimumSendMinor } from '@wallet/core/limits';
+import { USD } from '@wallet/core/money';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { hasCode } from '../../api/errors';
@@ -43,7 +44,7 @@ export function usePersonForm(): PersonForm {
   const { currency } = typed;
   const to = typed.to.trim();
   const { amountMinor, problem } = useTypedAmount(typed.amount, currency);
-  const minimumMinor = powerOfTen(currencyOf(currency)?.decimals ?? 0);
+  const minimumMinor = minimumSendMinor(currencyOf(currency) ?? USD);
   const tooSmall = amountMinor !== undefined && amountMinor < minimumMinor;
 
   const { run, busy, error, clearError } = useSubmit(async () => {

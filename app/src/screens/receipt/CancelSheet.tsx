@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { QuestionSheet } from '../../components/QuestionSheet';
 import { useReceiptContext } from '../../hooks/useReceiptContext';
 import { useWrite } from '../../hooks/useWrite';
-import { useOnline } from '../../state/connectivity';
 import { takeTransaction } from '../../state/queryCache';
 import { useWallet } from '../../state/SessionProvider';
 import { isCancelling, type Payout } from '../../text/payouts';
@@ -14,7 +13,6 @@ export function CancelSheet({ payout, onClose }: { payout: Payout; onClose: () =
   const context = useReceiptContext();
   const { t, config } = context;
   const { queries } = useWallet();
-  const online = useOnline();
   const cancel = useWrite('POST /bills/{id}/cancel', (reply) => {
     takeTransaction(queries, reply);
     onClose();
@@ -29,12 +27,10 @@ export function CancelSheet({ payout, onClose }: { payout: Payout; onClose: () =
         detail={t('receipt.cancel.detail', blanks)}
         confirm={{
           label: t('receipt.cancel.confirm'),
-          disabled: !online,
           onPress: () => cancel.run({ params: { id: payout.id } }),
         }}
-        keep={t('receipt.cancel.keep')}
-        busy={cancel.busy}
-        error={cancel.error}
+        closeLabel={t('receipt.cancel.keep')}
+        write={cancel}
         onClose={onClose}
       />
     );
@@ -46,7 +42,7 @@ export function CancelSheet({ payout, onClose }: { payout: Payout; onClose: () =
       open={payout.failureReason !== 'CANCELLED'}
       title={t(arrived ? 'receipt.cancel.tooLate' : 'receipt.cancel.alreadyEnded')}
       detail={arrived ? t('receipt.cancel.arrived', blanks) : `${detail} ${headline}.`}
-      keep={t('common.ok')}
+      closeLabel={t('common.ok')}
       onClose={onClose}
     />
   );

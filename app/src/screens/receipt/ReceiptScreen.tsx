@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { LinkInHeader } from '../../components/HeaderLink';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { SkeletonRows } from '../../components/Skeleton';
-import { useHeaderLink } from '../../components/useHeaderLink';
+import { Unloaded } from '../../components/Unloaded';
 import { sharePdf } from '../../device/sharePdf';
 import { useTransaction } from '../../hooks/resources';
 import { useReceiptContext } from '../../hooks/useReceiptContext';
@@ -37,7 +36,6 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
     const title = dotted(config.operator.name, `${t('titles.Receipt')} ${transaction?.reference}`);
     if (receipt) await sharePdf(receiptHtml(receipt, title, language), title);
   });
-  useHeaderLink({ label: t('receipt.share'), disabled: !receipt || share.busy, onPress: share.run });
 
   return (
     <Screen
@@ -61,14 +59,10 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
         </>
       }
     >
+      <LinkInHeader label={t('receipt.share')} disabled={!receipt || share.busy} onPress={share.run} />
       {share.error !== undefined && <Notice tone="negative" title={t('receipt.shareFailed')} />}
-      {online || !receipt ? <ErrorNotice error={error} onRetry={refetch} /> : null}
-      {receipt && <ReceiptBody receipt={receipt} />}
-      {!receipt && !error && (
-        <Card list>
-          <SkeletonRows />
-        </Card>
-      )}
+      {receipt && online && <ErrorNotice error={error} onRetry={refetch} />}
+      {receipt ? <ReceiptBody receipt={receipt} /> : <Unloaded error={error} onRetry={refetch} />}
       {payout && askingToCancel && <CancelSheet payout={payout} onClose={() => setAskingToCancel(false)} />}
     </Screen>
   );

@@ -28,7 +28,7 @@ function Balance({ account }: { account: Account }): ReactNode {
   const goal = goalText(wording, account);
   return (
     <Card title={account.name}>
-      <AppText testID="subAccountBalance" variant="title" tabular>
+      <AppText variant="title" tabular>
         {wording.money(account.balanceMinor, account.currency)}
       </AppText>
       <GoalBar account={account} />
@@ -108,18 +108,12 @@ function SubAccount({ account, onDeleted }: { account: Account; onDeleted: () =>
       <DetailsSheet account={account} open={step === 'edit'} onClose={close} />
       <QuestionSheet
         open={step === 'delete'}
-        onClose={() => {
-          remove.clearError();
-          close();
-        }}
+        onClose={close}
         title={t('subAccounts.deleteTitle', { name: account.name })}
         detail={t('subAccounts.deleteDetail')}
-        keep={t('common.cancel')}
-        busy={remove.busy}
-        error={remove.error}
+        write={remove}
         confirm={{
           label: t('subAccounts.deleteConfirm'),
-          disabled: !online,
           onPress: () => remove.run({ params: { id: account.id } }),
         }}
       />

@@ -42,8 +42,8 @@ function plainFigures(transaction: Transaction, { t, money }: ReceiptContext): L
   return [
     ...line(t('receipt.firstHeld'), heldMinor !== undefined && money(heldMinor, currency)),
     ...line(t('receipt.givenBack'), heldMinor !== undefined && money(heldMinor - amountMinor, currency)),
-    ...line(t('receipt.amount'), money(amountMinor, currency), { strong: true }),
-    ...line(t('receipt.fee'), type === 'p2p_out' && money(feeMinor, currency)),
+    ...line(t('common.amount'), money(amountMinor, currency), { strong: true }),
+    ...line(t('common.fee'), type === 'p2p_out' && money(feeMinor, currency)),
   ];
 }
 
@@ -55,11 +55,11 @@ function particulars(transaction: Transaction, context: ReceiptContext): Line[] 
     ...line(t('receipt.recipient'), isPayout(transaction) && transaction.counterpartyName),
     ...line(t('receipt.for'), bill?.beneficiaryName),
     ...line(t('receipt.accountNumber'), bill && `••${bill.accountLast4}`),
-    ...line(t('receipt.phone'), transaction.recipientPhone),
+    ...line(t('common.phone'), transaction.recipientPhone),
     ...line(t('receipt.from'), account(debitAccountId)),
     // After a refund the credited account is only where the money came back to.
     ...line(t('receipt.to'), !refund && account(creditAccountId)),
-    ...line(t('receipt.note'), transaction.note),
+    ...line(t('common.note'), transaction.note),
     ...line(t('receipt.date'), dateTimeText(t, transaction.createdAt, { withYear: true })),
     ...line(
       t('receipt.dateAvailable'),

@@ -34,7 +34,7 @@ test('Activity filters by account, type and status, and a row opens its detail',
 test('Activity catches up after a restart from its saved copy', async ({ app, backstage, page }) => {
   const ana = await backstage.newUser({ usdMinor: 50000 });
   await app.open(ana);
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('pageParams');
+  await app.saved('pageParams');
   await page.reload();
   await app.button('Activity').click();
   await backstage.payWages(ana, 1200);

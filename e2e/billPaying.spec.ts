@@ -17,6 +17,7 @@ test('paying waits while the phone is offline, and works when it is back', async
   page,
 }) => {
   const ana = await userWithPayee(backstage);
+  await backstage.control('PUT /control/bills', { outcome: 'complete', delayMs: 0 });
   await app.open(ana);
   await reviewBill(app);
   await expect(app.button('Pay USD 28.06')).toBeEnabled();
@@ -93,6 +94,7 @@ test('a bill that costs more than the balance cannot be paid', async ({ app, bac
 
 test('a bill whose amount due is unknown is paid from a sub-account', async ({ app, backstage }) => {
   const ana = await userWithPayee(backstage, { dueMinor: null });
+  await backstage.control('PUT /control/bills', { outcome: 'hold' });
   const { id } = await ana.call('POST /sub-accounts', { body: { name: 'Family', currency: 'USD' } });
   await ana.call('POST /sub-accounts/{id}/move', {
     params: { id },

@@ -72,11 +72,12 @@ test('short funds and unreadable amounts are said inline and cannot be confirmed
 test('deleting digits from a quoted amount never turns its comma into a decimal mark', async ({
   app,
   backstage,
+  page,
 }) => {
   await app.open(await backstage.newUser({ usdMinor: 46000 }));
   await quoteHundredDollars(app);
-  await app.field('Amount to get').click();
-  await app.field('Amount to get').press('End', { delay: 100 });
+  await app.field('Amount to get').focus();
+  await expect.poll(() => page.evaluate(() => getSelection().toString())).toBe('1,782.00');
   await app.field('Amount to get').press('End');
   for (let digits = 0; digits < 4; digits += 1) await app.field('Amount to get').press('Backspace');
   await expect(app.field('Amount to get')).toHaveValue('178');
@@ -84,16 +85,27 @@ test('deleting digits from a quoted amount never turns its comma into a decimal 
 });
 
 test('the chart shows the high and low of a month, a week and a day', async ({ app, backstage, page }) => {
-  const ana = await backstage.newUser();
-  await app.open(ana);
+  // The history moves on with the clock, so the figures come from the very replies that the app got.
+  const histories = new Map();
+  await page.route('**/fx/history*', async (route) => {
+    const days = Number(new URL(route.request().url()).searchParams.get('days'));
+    if (!histories.has(days))
+      histories.set(
+        days,
+        route.fetch().then((response) => response.json()),
+      );
+    await route.fulfill({ json: await histories.get(days) });
+  });
+  await app.open(await backstage.newUser());
   await app.button('Convert').click();
   for (const [span, days] of [
     ['Past month', 30],
     ['Past week', 7],
     ['Past day', 1],
   ] as const) {
-    const { low, high } = await ana.call('GET /fx/history', { query: { from: 'USD', to: 'MXN', days } });
     await app.chip('Time span', span).click();
+    await expect.poll(() => histories.has(days)).toBe(true);
+    const { low, high } = await histories.get(days);
     const cents = (rate) => (Math.round(Number(rate.replace('.', '')) / 1e6) / 100).toFixed(2);
     await expect(app.text(`Low ${cents(low)} · High ${cents(high)}`)).toBeVisible();
     await expect(page.getByRole('img', { name: /^Mid-market rate, USD to MXN/ })).toBeVisible();
@@ -115,7 +127,7 @@ test('the receipt has both amounts, the rates and a reference to copy, and print
   await app.button('Confirm').click();
   await app.button('Copy').click();
   const [{ reference }] = await ana.transactions('fx');
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(reference);
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(reference);
 
   await app.button('Share').click();
   const lines = {

@@ -73,24 +73,27 @@ test('a slow reply for an older amount never replaces a newer one', async ({ app
   await expect(app.text('You got MXN 3,564.00')).toBeVisible();
 });
 
+/** A quote whose 30 seconds pass only when the test moves the phone's clock. Gives the time on that clock. */
+async function quoteOnStoppedClock(app, phoneTime = Date.now()) {
+  const { clock } = app.page;
+  const stoppedAt = phoneTime + 600_000;
+  await clock.install({ time: phoneTime });
+  await app.open(ana);
+  await app.button('Convert').click();
+  await expect(app.text('1 USD = 17.82 MXN')).toBeVisible();
+  await clock.pauseAt(stoppedAt);
+  await app.field('Amount to pay').fill('100');
+  await clock.runFor(200);
+  await expect(app.text('Held for 30 s')).toBeVisible();
+  return stoppedAt;
+}
+
 for (const hours of [-5, 5]) {
   test(`the countdown lasts 30 seconds on a phone whose clock is ${hours} hours out`, async ({
     app,
     page,
   }) => {
-    const phoneTime = Date.now() + hours * HOUR_MS;
-    await page.clock.install({ time: phoneTime });
-    await app.open(ana);
-    await app.button('Convert').click();
-    await page.clock.pauseAt(phoneTime + 600_000);
-    await app.field('Amount to pay').fill('100');
-    const quoted = page.waitForResponse(
-      (response) => response.request().postData()?.includes(':10000,') === true,
-    );
-    await page.clock.runFor(200);
-    await quoted;
-    await expect(app.text('Held for 30 s')).toBeVisible();
-
+    await quoteOnStoppedClock(app, Date.now() + hours * HOUR_MS);
     await page.clock.runFor(29_500);
     await expect(app.text('Held for 1 s')).toBeVisible();
     await page.clock.runFor(1_000);
@@ -99,13 +102,9 @@ for (const hours of [-5, 5]) {
 }
 
 test('time spent in the background counts against the quote', async ({ app, page }) => {
-  await page.clock.install();
-  await app.open(ana);
-  await quoteHundredDollars(app);
+  const asleepAt = await quoteOnStoppedClock(app);
 
   // A sleeping phone runs no timers and stops its steady clock; only the wall clock moves.
-  const asleepAt = await page.evaluate(() => Date.now() + 2_000);
-  await page.clock.pauseAt(asleepAt);
   await page.clock.setSystemTime(asleepAt + 45_000);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 

@@ -20,7 +20,7 @@ test('an administrator signs in, chooses columns and posts a payroll once', asyn
   await page.getByRole('link', { name: 'Run payroll' }).click();
   const buffer = Buffer.from(`Who;Owed\n${ana.employeeId};1.234,56\n${withoutWallet.employeeId};9,70\n`);
   await page.locator('[type=file]').setInputFiles({ name: 'week.csv', mimeType: 'text/csv', buffer });
-  await page.getByLabel('Pay date').first().fill('2027-01-08');
+  await page.getByLabel('Pay date').first().fill(new Date().toISOString().slice(0, 10));
   await button('Review file').click();
 
   await page.getByRole('combobox', { name: 'Employee ID' }).selectOption('A');

@@ -40,6 +40,7 @@ test('wages go from a payroll file to a water bill in Mexico, and survive a rest
       await choose('roster-clean.csv');
       await officeButton('Review file').click();
       await officeButton('Post 5 rows to the roster').click();
+      await expect(office.getByText('Posted on')).toBeVisible();
     });
 
     await test.step('an employee enrolls', async () => {
@@ -90,6 +91,8 @@ test('wages go from a payroll file to a water bill in Mexico, and survive a rest
       await app.button('Save payee').click();
 
       await backstage.control('PUT /control/bills', { outcome: 'hold' });
+      // The amount due is filled in late, and would land in the middle of the typing.
+      await expect(app.field('Amount')).toHaveValue(/\d/);
       await app.field('Amount').fill('320');
       await expect(app.chip('Pay from', 'MXN balance')).toBeChecked();
       await app.button('Review payment').click();

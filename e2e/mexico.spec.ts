@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { findInMexico } from './support/people';
+import { findInMexico, stayWithinOneDay } from './support/people';
 
 test('USD 100 to Mexico shows the rate, spread and fee, and delivers MXN 1,782.00', async ({
   app,
@@ -46,6 +46,7 @@ test('a number outside the partner app gets no amount step', async ({ app, backs
 });
 
 test('a transfer to Mexico over the daily cap says what is left', async ({ app, backstage }) => {
+  await stayWithinOneDay(backstage);
   const ana = await backstage.newUser({ usdMinor: 400000 });
   await app.open(ana);
   await findInMexico(app);

@@ -16,7 +16,7 @@ test('offline, the card, requests and sub-accounts show cached figures and move 
   await openRent(ana, 1000, 4000);
   await app.open(ana);
   await app.tab('Card').click();
-  await expect(app.text('Active')).toBeVisible();
+  await app.saved('"issuerRef"', '"pageParams"', '"fromName"');
   await context.setOffline(true);
 
   await expectOffline(app, 'Copy card number');

@@ -49,7 +49,7 @@ test('a request arrives live on top of Activity, where a gated user can decline 
   const { ana, luis } = await anaAndLuis(backstage, { state: 'TX' });
   await app.open(ana);
   await app.button('Activity').click();
-  await expect(app.text('Today')).toBeVisible();
+  await expect(app.text('+USD 500.00').last()).toBeVisible();
 
   await askFor(luis, ana, 2500, 'Tickets');
   await expect(app.text(/^Tickets · Expires/)).toBeVisible();

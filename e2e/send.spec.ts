@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { anaAndLuis, reviewWith } from './support/people';
+import { anaAndLuis, reviewWith, stayWithinOneDay } from './support/people';
 
 test('sending USD 40 leaves 460.00 and credits 40.00, with no fee and a completed row for both', async ({
   app,
@@ -63,6 +63,7 @@ test('a send whose reply is lost ends in its receipt, once', async ({ app, backs
 });
 
 test('a send over the daily cap says what is left', async ({ app, backstage }) => {
+  await stayWithinOneDay(backstage);
   const { ana, luis } = await anaAndLuis(backstage, { usdMinor: 300000 });
   await ana.call('POST /transfers', { body: { to: luis.email, amountMinor: 240000, currency: 'USD' } });
   await app.open(ana);

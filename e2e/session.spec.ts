@@ -1,6 +1,6 @@
 import { expect, test } from './support';
 
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
+const ANAS_BALANCE = '"balanceMinor":73519';
 
 test('a 401 returns to Welcome and clears the token and every cached figure', async ({
   app,
@@ -10,13 +10,14 @@ test('a 401 returns to Welcome and clears the token and every cached figure', as
   await page.routeWebSocket(/socket\.io/, () => undefined);
   const ana = await backstage.newUser({ usdMinor: 73519 });
   await app.open(ana);
-  await expect.poll(() => stored(page)).toContain('73519');
+  await app.saved(ANAS_BALANCE);
 
   await ana.call('POST /auth/sign-out');
-  await app.button('Refresh').click();
+  // A return to the app, not a tap: a read that is still on its way may already have ended the session.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
   await expect(app.text('Your session has ended. Sign in again.')).toBeVisible();
-  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(['wallet.language']);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual(['wallet.language']);
 });
 
 test('the next user sees nothing of the last, from the cache or from a reply in flight', async ({
@@ -54,7 +55,7 @@ test('the next user sees nothing of the last, from the cache or from a reply in 
   await backstage.payWages(luis, 100);
   await expect(app.balance('USD')).toContainText('USD 13.00');
   await expect(page.locator('body')).not.toHaveAttribute('data-leaked');
-  expect(await stored(page)).not.toContain(ana.id);
+  expect(await app.stored()).not.toContain(ana.id);
   await expect(ana.call('GET /me')).rejects.toThrow('UNAUTHORIZED');
 });
 
@@ -64,7 +65,7 @@ test('a restart without the server opens on the cached balances and their time',
   page,
 }) => {
   await app.open(await backstage.newUser({ usdMinor: 73519 }));
-  await expect.poll(() => stored(page)).toContain('73519');
+  await app.saved(ANAS_BALANCE);
 
   await page.route(
     (url) => !url.pathname.startsWith('/app'),

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 /** The web app as a user meets it. Screens under the top one stay in the page, so only what is visible counts. */
 export class AppPage {
@@ -59,6 +59,16 @@ export class AppPage {
   /** A currency's tile on Home. */
   balance(currency: string) {
     return this.page.getByTestId(`balance:${currency}`);
+  }
+
+  /** Everything that the app has stored. */
+  stored() {
+    return this.page.evaluate(() => Object.entries(Reflect.get(globalThis, 'localStorage')).join());
+  }
+
+  /** Waits until the app has these in its saved copy, as it must before it goes offline or restarts. */
+  async saved(...texts: string[]) {
+    for (const text of texts) await expect.poll(() => this.stored()).toContain(text);
   }
 
   /** Chooses from a `PickerField`. */

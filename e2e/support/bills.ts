@@ -60,9 +60,7 @@ export async function reviewBill(app: AppPage) {
 
 /** From Home to the receipt of a pending MXN 500.00. */
 export async function payWaterBill(app: AppPage) {
-  await openPayee(app);
-  await app.field('Amount').fill('500');
-  await app.button('Review payment').click();
+  await reviewBill(app);
   await app.button('Pay USD 28.06').click();
   await expect(app.text('MXN 500.00 is on its way')).toBeVisible();
 }

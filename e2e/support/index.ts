@@ -21,6 +21,8 @@ export const test = base.extend<{ app: AppPage }, { backstage: Backstage }>({
     page.on('pageerror', (error) => crashes.push(error));
     await backstage.resetControls();
     await use(new AppPage(page, backstage.url));
+    // A request that a test still holds would fail it when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(crashes).toEqual([]);
   },
 });

@@ -1,3 +1,4 @@
+import { later, MINUTE_MS, operatorDay } from '../../server/src/clock';
 import type { AppPage } from './app';
 import type { Backstage } from './backstage';
 
@@ -7,6 +8,14 @@ export async function anaAndLuis(backstage: Backstage, ana = {}) {
     ana: await backstage.newUser({ usdMinor: 50000, ...ana }),
     luis: await backstage.newUser({ name: 'Luis Mora' }),
   };
+}
+
+/** Daily caps start afresh at midnight in Chicago, so a test of one moves the sandbox past a midnight that is near. */
+export async function stayWithinOneDay(backstage: Backstage) {
+  const marginMs = 5 * MINUTE_MS;
+  const now = new Date((await backstage.control('POST /control/clock', { advanceSeconds: 0 })).now);
+  if (operatorDay(now) !== operatorDay(later(now, marginMs)))
+    await backstage.control('POST /control/clock', { advanceSeconds: marginMs / 1000 });
 }
 
 export function askFor(asker, payer, amountMinor: number, note?: string) {

@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { expect } from '@playwright/test';
 import type { AppPage } from './app';
 import type { Backstage } from './backstage';
 import { userWithPayee } from './bills';
@@ -26,7 +27,7 @@ function stepsOf({ app, language, look }: Tour) {
     fill: (name: string, text: string) => app.page.getByRole('textbox', { name, exact: true }).fill(text),
     async stop(name: string, landmark: string | RegExp) {
       await app.text(landmark).last().waitFor();
-      await app.page.getByRole('progressbar').waitFor({ state: 'hidden' });
+      await expect(app.page.getByRole('progressbar')).toHaveCount(0);
       await app.page.waitForFunction(() => document.getAnimations().length === 0);
       await look(name);
     },
@@ -113,7 +114,7 @@ async function keepingTrack(tour: Tour) {
   await app.open(ana, { language });
   await stop('home', 'Grocery store');
   await tap(`${words.titles.Activity} (1)`);
-  await stop('activity', words.dates.today);
+  await stop('activity', words.requests.open);
   await tap(words.requests.pay);
   await stop('request-pay', words.common.fee);
   await tap(words.common.cancel);
@@ -147,7 +148,7 @@ async function keepingTrack(tour: Tour) {
 
 async function payingBills(tour: Tour) {
   const { app, backstage, language } = tour;
-  const { words, tap, fill, stop } = stepsOf(tour);
+  const { words, tap, stop } = stepsOf(tour);
   await backstage.control('PUT /control/bills', { outcome: 'hold' });
   const ana = await userWithPayee(backstage);
   const openPayee = () => tap(/Mamá · ••4471/);
@@ -162,8 +163,7 @@ async function payingBills(tour: Tour) {
   await tap(words.bills.edit);
   await stop('payee-edit', words.bills.remove.action);
   await app.back();
-  await fill(words.common.amount, '500');
-  await stop('bill', words.bills.review);
+  await stop('bill', /^MXN 500\.00 · /);
   await tap(words.bills.review);
   await stop('bill-confirm', '1 USD = 17.82 MXN');
   await tap(words.bills.payTotal.replace('{{total}}', 'USD 28.06'));

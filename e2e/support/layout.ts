@@ -47,11 +47,21 @@ export function layoutFaults(page: Page) {
       const { left, right, top, bottom } = boxOf(element);
       return element.contains(document.elementFromPoint((left + right) / 2, (top + bottom) / 2));
     }
+    function splitsShortWord({ firstChild: node }) {
+      const words = node instanceof Text ? [...node.data.matchAll(/(?<!\S)[\p{L}\d.,]{2,10}(?!\S)/gu)] : [];
+      return words.some(({ 0: word, index }) => {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        return range.getClientRects().length > 1;
+      });
+    }
 
     const texts = shown('[dir=auto]:not([role=radio] *)');
     const [title] = top === document ? shown('h1').filter((each) => boxOf(each).top < 30) : [];
     const faults = {
       'past the edge': texts.filter((text) => boxOf(text).left < 0 || boxOf(text).right > innerWidth),
+      'split in a word': texts.filter(splitsShortWord),
       'over the title': shown('button').filter(
         (link) => title && boxOf(link).top < 20 && overlap(boxOf(title), boxOf(link)),
       ),

@@ -38,5 +38,5 @@ export function AppText({
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
   // A phone breaks a word that is wider than its box; a browser must be told to.
-  contained: Platform.select({ web: { minWidth: 0, maxWidth: '100%' }, default: {} }),
+  contained: Platform.select({ web: { flexShrink: 0, minWidth: 0, maxWidth: '100%' }, default: {} }),
 });

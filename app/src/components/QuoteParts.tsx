@@ -2,6 +2,7 @@ import type { Quote } from '@wallet/core/contract';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { hasCode } from '../api/errors';
 import { announce } from '../device/announce';
 import { useWording } from '../hooks/resources';
 import type { LiveQuote } from '../hooks/useLiveQuote';
@@ -69,11 +70,12 @@ export function QuoteCountdown({ live, locked, children }: QuoteCountdownProps):
   );
 }
 
-/** Why there is no quote, with a retry; nothing while there is one or it is on its way. */
+/** Why there is no quote, with a retry if one can help; nothing while there is one or it is on its way. */
 export function QuoteProblem({ live }: { live: LiveQuote }): ReactNode {
   const { t } = useTranslation();
   if (live.status === 'offline') return <AppText tone="muted">{t('quote.offline')}</AppText>;
-  return <ErrorNotice error={live.error} onRetry={live.refresh} />;
+  const needsOtherAmount = hasCode(live.error, 'LIMIT', 'VALIDATION');
+  return <ErrorNotice error={live.error} onRetry={needsOtherAmount ? undefined : live.refresh} />;
 }
 
 const styles = StyleSheet.create({

@@ -42,9 +42,7 @@ export function Row({
     <>
       {icon && <IconDisc name={icon} />}
       <View style={styles.words}>
-        <AppText variant="strong" numberOfLines={2}>
-          {title}
-        </AppText>
+        <AppText variant="strong">{title}</AppText>
         {subtitle !== undefined && (
           <AppText variant="meta" tone="muted">
             {subtitle}

@@ -5,7 +5,7 @@ import { colors, maxScaleOf } from '../theme';
 import { Field, type FieldProps, inputBorder, inputBox } from './Field';
 
 /** Keeps all 16 digits of an account number in view. */
-const MAX_NUMBER_SCALE = 1.5;
+const MAX_NUMBER_SCALE = 1.3;
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onChange'> {
   value: string;

@@ -36,12 +36,6 @@ export const bills = {
   editPayee: 'Edit payee',
   alreadySaved: 'You have already saved this account',
   openSaved: 'Go to that payee',
-  discard: {
-    title: 'Leave without saving?',
-    detail: 'What you typed will be lost.',
-    confirm: 'Leave',
-    keep: 'Keep editing',
-  },
   remove: {
     action: 'Remove payee',
     title: 'Remove {{biller}}?',
@@ -64,6 +58,5 @@ export const bills = {
   },
   nothingDueFullOnly: 'Nothing is due, and this biller takes only the full amount due.',
   alreadyOnItsWay: '{{amount}} is already on its way to this account',
-  after: 'after {{amount}}',
   willConvert: 'We convert {{from}} to {{to}} at a live rate, which you see before you pay.',
 };

@@ -29,4 +29,11 @@ export const common = {
   available: 'Available {{amount}}',
   offline: 'You are offline',
   offlineBalances: 'Offline · Balances {{asOf}}',
+  after: 'after {{amount}}',
+  leave: {
+    title: 'Leave this screen?',
+    detail: 'What you typed will be lost.',
+    confirm: 'Leave',
+    keep: 'Keep editing',
+  },
 };

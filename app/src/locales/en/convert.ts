@@ -5,7 +5,6 @@ export const convert = {
   swap: 'Swap currencies',
   max: 'Max',
   now: 'Now {{amount}}',
-  after: 'after\u00a0{{amount}}',
   youGet: 'You get',
   enterAmount: 'Our rate includes a {{percent}}% spread. Enter an amount to hold it for {{seconds}} seconds.',
   nothingToSwap: 'You hold no {{currency}} to convert yet.',

@@ -36,12 +36,6 @@ export const bills = {
   editPayee: 'Editar servicio',
   alreadySaved: 'Ya tienes guardada esta cuenta',
   openSaved: 'Ir a ese servicio',
-  discard: {
-    title: '¿Salir sin guardar?',
-    detail: 'Se perderá lo que escribiste.',
-    confirm: 'Salir',
-    keep: 'Seguir editando',
-  },
   remove: {
     action: 'Quitar servicio',
     title: '¿Quitar {{biller}}?',
@@ -64,6 +58,5 @@ export const bills = {
   },
   nothingDueFullOnly: 'No hay adeudo, y este proveedor solo acepta el total del adeudo.',
   alreadyOnItsWay: '{{amount}} ya va en camino a esta cuenta',
-  after: 'después {{amount}}',
   willConvert: 'Convertimos de {{from}} a {{to}} al tipo de cambio del momento. Lo verás antes de pagar.',
 };

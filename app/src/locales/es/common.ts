@@ -29,4 +29,11 @@ export const common = {
   available: 'Disponible {{amount}}',
   offline: 'Sin conexión',
   offlineBalances: 'Sin conexión · Saldos {{asOf}}',
+  after: 'después {{amount}}',
+  leave: {
+    title: '¿Salir de esta pantalla?',
+    detail: 'Se perderá lo que escribiste.',
+    confirm: 'Salir',
+    keep: 'Seguir editando',
+  },
 };

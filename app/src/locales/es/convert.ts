@@ -5,7 +5,6 @@ export const convert = {
   swap: 'Invertir monedas',
   max: 'Todo',
   now: 'Ahora {{amount}}',
-  after: 'después\u00a0{{amount}}',
   youGet: 'Recibes',
   enterAmount:
     'Nuestro tipo de cambio incluye un margen de {{percent}}%. Escribe un monto para fijarlo por {{seconds}} segundos.',

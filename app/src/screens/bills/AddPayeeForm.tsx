@@ -11,6 +11,7 @@ import { ErrorNotice } from '../../components/Notice';
 import { PickerField } from '../../components/PickerField';
 import { Screen } from '../../components/Screen';
 import { useUser } from '../../hooks/resources';
+import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
 import { useWrite } from '../../hooks/useWrite';
 import { useOnline } from '../../state/connectivity';
 import { useLanguage } from '../../state/language';
@@ -21,7 +22,6 @@ import type { ScreenProps } from '../routes';
 import { AlreadySaved } from './AlreadySaved';
 import { PayeeFieldsCard } from './PayeeFieldsCard';
 import { SampleMark } from './SampleMark';
-import { useLeaveQuestion } from './useLeaveQuestion';
 import { usePayeeFields } from './usePayeeFields';
 
 const CATEGORIES = Object.keys(BILL_ICONS) as BillCategory[];

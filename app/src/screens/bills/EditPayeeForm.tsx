@@ -8,13 +8,13 @@ import { ErrorNotice } from '../../components/Notice';
 import { QuestionSheet } from '../../components/QuestionSheet';
 import { Screen } from '../../components/Screen';
 import { useRead } from '../../hooks/useRead';
+import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
 import { useWrite } from '../../hooks/useWrite';
 import { useOnline } from '../../state/connectivity';
 import type { ScreenProps } from '../routes';
 import { AlreadySaved } from './AlreadySaved';
 import { payeeDetail } from './billRules';
 import { PayeeFieldsCard } from './PayeeFieldsCard';
-import { useLeaveQuestion } from './useLeaveQuestion';
 import { usePayeeFields } from './usePayeeFields';
 import { PayeeCard } from './WithPayee';
 

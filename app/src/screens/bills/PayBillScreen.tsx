@@ -117,7 +117,7 @@ function PayBillForm({
                 t('common.available', { amount: money(account.balanceMinor, account.currency) }),
                 ready &&
                   !exchanges &&
-                  t('bills.after', { amount: amount(account.balanceMinor - amountMinor, account.currency) }),
+                  t('common.after', { amount: amount(account.balanceMinor - amountMinor, account.currency) }),
               )}
             </AppText>
           </Field>

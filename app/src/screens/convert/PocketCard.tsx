@@ -60,7 +60,7 @@ export function PocketCard({ form, side, amountMinor, error, pending, locked }: 
             t(paying ? 'common.available' : 'convert.now', { amount: money(balanceMinor, currency) }),
             afterMinor !== undefined &&
               afterMinor >= 0n &&
-              t('convert.after', { amount: amount(afterMinor, currency) }),
+              t('common.after', { amount: amount(afterMinor, currency) }),
           )}
         </AppText>
         {paying && (

@@ -25,6 +25,7 @@ export function MexicoRecipientStep({ phone, onPhone, onFound }: MexicoRecipient
   const { api } = useWallet();
   const online = useOnline();
   const find = useSubmit(() => api.call('POST /xborder/lookup', { body: { phone } }).then(onFound));
+  const canFind = online && phone !== '';
   const problem = hasCode(find.error, 'VALIDATION', 'RECIPIENT_NOT_FOUND')
     ? t(find.error.code === 'VALIDATION' ? 'move.mexico.phoneInvalid' : 'move.mexico.notFound')
     : undefined;
@@ -39,12 +40,7 @@ export function MexicoRecipientStep({ phone, onPhone, onFound }: MexicoRecipient
       footer={
         <>
           {!problem && <ErrorNotice error={find.error} />}
-          <Button
-            label={t('move.mexico.find')}
-            busy={find.busy}
-            disabled={!online || !phone}
-            onPress={find.run}
-          />
+          <Button label={t('move.mexico.find')} busy={find.busy} disabled={!canFind} onPress={find.run} />
         </>
       }
     >
@@ -57,6 +53,7 @@ export function MexicoRecipientStep({ phone, onPhone, onFound }: MexicoRecipient
           autoComplete="off"
           value={phone}
           onChangeText={edit}
+          onSubmitEditing={() => canFind && find.run()}
         />
         <ContactPicker phonesOnly value={phone} onPick={edit} />
       </Card>

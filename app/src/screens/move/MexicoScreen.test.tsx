@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeServer, refusal } from '../../testing/fakeServer';
 import { phone } from '../../testing/phone';
 import { aQuote } from '../../testing/records';
@@ -26,6 +26,20 @@ it('counts the fee when it checks the balance', async () => {
   await enterAmount('460');
   expect(await screen.findByText('Not enough money: you are USD 2.99 short.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+});
+
+it("finds the recipient from the keyboard's own key", async () => {
+  await openMexico(aQuote());
+  await type(PHONE, '5512345678');
+  fireEvent(screen.getByLabelText(PHONE), 'submitEditing');
+  expect(await screen.findByText('Rosa G.')).toBeOnTheScreen();
+});
+
+it('offers no retry for an amount that is too small', async () => {
+  await openMexico(refusal('LIMIT', { reason: 'minimum', limitMinor: 100, currency: 'USD' }));
+  await enterAmount('0.50');
+  expect(await screen.findByText('The minimum is USD 1.00.')).toBeOnTheScreen();
+  expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
 });
 
 it('shows no figure while rates are down', async () => {

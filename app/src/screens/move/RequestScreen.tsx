@@ -7,6 +7,7 @@ import { MorePages } from '../../components/MorePages';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TransferSummary } from '../../components/TransferSummary';
+import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
 import { usePages } from '../../hooks/usePages';
 import { useWrite } from '../../hooks/useWrite';
 import { RequestList } from '../requests/RequestList';
@@ -18,6 +19,7 @@ export function RequestScreen(): ReactNode {
   const { t } = useTranslation();
   const form = usePersonForm();
   const { review } = form;
+  const { sheet } = useLeaveQuestion(form.edited);
   const history = usePages('GET /requests', {});
   const [sentTo, setSentTo] = useState<string>();
   const ask = useWrite('POST /requests', ({ toName }) => {
@@ -56,6 +58,7 @@ export function RequestScreen(): ReactNode {
             </AppText>
           </WriteSheet>
         )}
+        {sheet}
       </Screen>
     </TransferGate>
   );

@@ -3,7 +3,7 @@ import { fakeServer, refusal } from '../../testing/fakeServer';
 import { aTransfer } from '../../testing/people';
 import { phone } from '../../testing/phone';
 import { accountList, anAccount, aUser } from '../../testing/records';
-import { press, renderApp, type } from '../../testing/renderApp';
+import { goTo, press, renderApp, type } from '../../testing/renderApp';
 
 const PERSON = 'Phone or e-mail';
 
@@ -80,6 +80,15 @@ it.each(['Send', 'Request', 'Mexico'])('shows a gated user the message and no fo
   await renderApp(route);
   expect(screen.getByText('Transfers to other users are not available where you live.')).toBeOnTheScreen();
   expect(screen.UNSAFE_queryAllByType('TextInput')).toEqual([]);
+});
+
+it.each(['Send', 'Request'])('asks before leaving %s loses what was typed', async (route) => {
+  fakeServer();
+  await renderApp(route);
+  await type('Note (optional)', 'Half of the rent');
+  await goTo('Home');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Half of the rent');
 });
 
 describe('contacts', () => {

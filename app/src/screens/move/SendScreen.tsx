@@ -5,6 +5,7 @@ import { PaymentNotice } from '../../components/PaymentNotice';
 import { Screen } from '../../components/Screen';
 import { TransferSummary } from '../../components/TransferSummary';
 import { useAccounts, useBalanceMinor, useWording } from '../../hooks/resources';
+import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { shortfallText } from '../../text/errorText';
 import type { ScreenProps } from '../routes';
@@ -22,8 +23,10 @@ export function SendScreen({ navigation }: ScreenProps<'Send'>): ReactNode {
   const balanceMinor = useBalanceMinor(currency);
   const action = useMoneyAction('POST /transfers', {
     open: review !== undefined,
-    onDone: ({ id }) => navigation.replace('Receipt', { id }),
+    onDone: ({ id }) => leave(() => navigation.replace('Receipt', { id })),
   });
+  // Leaving does not throw away a payment that is under way.
+  const { sheet, leave } = useLeaveQuestion(form.edited && !action.locked);
   const shortfall = action.locked
     ? undefined
     : shortfallText(wording, form.amountMinor, balanceMinor, currency);
@@ -61,6 +64,7 @@ export function SendScreen({ navigation }: ScreenProps<'Send'>): ReactNode {
             <TransferSummary {...review.body} />
           </MoneySheet>
         )}
+        {sheet}
       </Screen>
     </TransferGate>
   );

@@ -25,6 +25,7 @@ export interface PersonForm {
   personProblem?: string;
   /** A failure of the look-up that is not about the person. */
   error: unknown;
+  edited: boolean;
   complete: boolean;
   lookingUp: boolean;
   /** Finds the person, then opens the confirm sheet. */
@@ -66,6 +67,7 @@ export function usePersonForm(): PersonForm {
     amountProblem: tooSmall ? t('errors.limits.minimum', { limit: money(minimumMinor, currency) }) : problem,
     personProblem: unreadable ? t('move.personInvalid') : errorText(aboutPerson && error),
     error: aboutPerson ? undefined : error,
+    edited: to !== '' || typed.note !== '',
     complete: to !== '' && amountMinor !== undefined && !tooSmall,
     lookingUp: busy,
     lookUp: run,

@@ -139,4 +139,7 @@ export function SubAccountScreen({ navigation, route }: ScreenProps<'SubAccount'
   );
 }
 
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: space.md }, half: { flex: 1 } });
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  half: { flexGrow: 1, minWidth: '45%' },
+});

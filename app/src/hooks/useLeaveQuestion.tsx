@@ -2,7 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { QuestionSheet } from '../../components/QuestionSheet';
+import { QuestionSheet } from '../components/QuestionSheet';
 
 interface LeaveQuestion {
   sheet: ReactNode;
@@ -27,10 +27,10 @@ export function useLeaveQuestion(edited: boolean): LeaveQuestion {
     sheet: held && (
       <QuestionSheet
         open
-        title={t('bills.discard.title')}
-        detail={t('bills.discard.detail')}
-        confirm={{ label: t('bills.discard.confirm'), onPress: () => navigation.dispatch(held) }}
-        closeLabel={t('bills.discard.keep')}
+        title={t('common.leave.title')}
+        detail={t('common.leave.detail')}
+        confirm={{ label: t('common.leave.confirm'), onPress: () => navigation.dispatch(held) }}
+        closeLabel={t('common.leave.keep')}
         onClose={() => setHeld(undefined)}
       />
     ),

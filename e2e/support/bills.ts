@@ -60,7 +60,11 @@ export async function reviewBill(app: AppPage) {
 
 /** From Home to the receipt of a pending MXN 500.00. */
 export async function payWaterBill(app: AppPage) {
-  await reviewBill(app);
+  await openPayee(app);
+  // An amount due that came late would land in the middle of the typing.
+  await expect(app.text(/^MXN 500\.00 · Due|could not get the amount due/)).toBeVisible();
+  await app.field('Amount').fill('500');
+  await app.button('Review payment').click();
   await app.button('Pay USD 28.06').click();
   await expect(app.text('MXN 500.00 is on its way')).toBeVisible();
 }

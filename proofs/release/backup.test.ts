@@ -44,7 +44,10 @@ describe.each(POSTGRES)('backup and restore on %s', (engine) => {
         NEW_DATABASE_URL: restoredUrl,
       };
       const follow = (program: string) =>
-        promisify(execFile)('bash', ['-euc', `${FROM_SOURCE}\n${documented(program)}`], { cwd, env });
+        promisify(execFile)('bash', ['--norc', '-euc', `${FROM_SOURCE}\n${documented(program)}`], {
+          cwd,
+          env,
+        });
 
       const known = await makeKnownWallet(server.backstage);
       const line = Object.assign(new Line(), { origins: [server.url], standInUrl: standIn.url });

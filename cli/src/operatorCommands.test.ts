@@ -121,6 +121,22 @@ describe.each(POSTGRES)("the operator's commands, beside a server on %s", () => 
     expect(await run('employer fund FUND 25 --reference wire1')).toContain('now has USD 25.00');
   });
 
+  test('pays unspent funding back once, also after the contract has ended', async () => {
+    await run('employer add LEFT Leaving');
+    await run('employer fund LEFT 100 --reference in1');
+    await run('employer end-contract LEFT', ...WHY);
+    const payBack = (amount) => run(`employer pay-back LEFT ${amount} --reference out1`, ...WHY);
+    await expect(payBack('100.01')).rejects.toThrow('only USD 100.00 left');
+    expect(await payBack('60')).toContain('USD 60.00 back to LEFT as OUT1. It now has USD 40.00');
+    expect(await payBack('60')).toContain('already recorded');
+  });
+
+  test('lists a settlement that came after a void', async () => {
+    await site.db.query(`insert into card_purchases (reference) values ('late')`);
+    await site.db.query(`insert into card_conflicts values ('late', null, 'settle', 1200, now())`);
+    expect(await run('card conflicts')).toMatch(/late.*settle.*USD 12\.00/s);
+  });
+
   test('does not reverse funding that has been spent', async () => {
     const [{ id }] = await site.db.query(`select id from employers where code = 'DEMO'`);
     await site.db.query(`insert into fundings values (gen_random_uuid(), 'FIRST', $1, 10000000000, false)`, [

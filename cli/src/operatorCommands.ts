@@ -43,6 +43,11 @@ function addEmployerCommands(employer: Command): void {
     .argument('<amount>', 'in US dollars, such as 25,000.00')
     .requiredOption(...REFERENCE)
     .action(async (code, amount, options) => (await employers()).fund(code, amount, options));
+  changeWithReason(employer, 'pay-back', 'Record unspent funding that has been paid back to an employer.')
+    .argument(...CODE)
+    .argument('<amount>', 'in US dollars')
+    .requiredOption(...REFERENCE)
+    .action(async (code, amount, options) => (await employers()).fund(code, amount, options, -1n));
   changeWithReason(employer, 'reverse-funding', 'Take back a funding record, if it has not been spent.')
     .argument(...CODE)
     .requiredOption(...REFERENCE)
@@ -105,9 +110,15 @@ export function addOperatorCommands(program: Command): void {
     program.command('employer').description('Employers, their administrators and funding.'),
   );
   addUserCommands(program.command('user').description("A wallet holder's details and sessions."));
-  changeWithReason(program.command('card').description('Payroll cards.'), 'close', 'Close a card for good.')
+  const card = program.command('card').description('Payroll cards.');
+  changeWithReason(card, 'close', 'Close a card for good.')
     .argument(...USER)
     .action(async (who, options) => (await users()).closeTheirCard(who, options));
+  card
+    .command('conflicts')
+    .description("List the issuer's events that could not be booked in full.")
+    .option('--last <count>', 'how many', '50')
+    .action(async (options) => (await import('./commands/cardConflicts')).showCardConflicts(options));
   addPayoutCommands(
     program.command('payout').description('Bills and transfers to Mexico that need a decision.'),
   );

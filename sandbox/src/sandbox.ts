@@ -4,6 +4,7 @@ import type { Database } from '../../server/src/db/database';
 import { openEmbedded } from '../../server/src/db/embedded';
 import { migrate } from '../../server/src/db/migrate';
 import { openPostgres } from '../../server/src/db/postgres';
+import { claimForSandbox } from '../../server/src/db/sandboxMark';
 import { createLog } from '../../server/src/log';
 import { createServer, type WalletServer } from '../../server/src/server';
 import { DEFAULT_RULES } from '../../server/src/settings';
@@ -45,6 +46,7 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
       ? openPostgres(databaseUrl, log)
       : await openEmbedded(path.join(dataDir, 'database'));
     started.push(db);
+    await claimForSandbox(db);
     await migrate(db);
     const standIn = await startStandIn({ port: options.standInPort, stateDir: dataDir });
     started.push(standIn);

@@ -1,3 +1,4 @@
+import { hasTable } from '../../server/src/db/sandboxMark';
 import { employerByCode } from '../../server/src/features/employers/employers';
 import type { WalletServer } from '../../server/src/server';
 import { addSampleEmployers, addSampleRates } from './sampleData';
@@ -11,8 +12,7 @@ export async function seedSamples(server: WalletServer): Promise<void> {
   const { context } = server.services;
   const { db } = context;
   if (!(await employerByCode(db, 'DEMO'))) await db.query(`create table if not exists ${UNFINISHED} ()`);
-  const marks = await db.query(`select where to_regclass('${UNFINISHED}') is not null`);
-  if (marks.length === 0) return;
+  if (!(await hasTable(db, UNFINISHED))) return;
 
   const administrator = await addSampleEmployers(context);
   await addSampleRates(context);

@@ -54,6 +54,7 @@ create table roster_entries (
   claimed_by uuid references users,
   unique (employer_id, employee_key)
 );
+create index on roster_entries (claimed_by) where claimed_by is not null;
 
 -- Sign-in
 
@@ -306,6 +307,7 @@ create table money_requests (
 );
 create index on money_requests (from_user_id, seq);
 create index on money_requests (to_user_id, seq);
+create index on money_requests (from_user_id, expires_at) where status = 'open';
 
 -- Cards
 
@@ -330,5 +332,18 @@ create index on card_purchases (hold_ends_at) where hold_ends_at is not null;
 
 create table card_refunds (
   refund_id text primary key,
+  purchase_id uuid not null references transactions,
   transaction_id uuid not null references transactions
 );
+create index on card_refunds (purchase_id);
+
+-- What the issuer reported and the wallet did not book, or not in full.
+create table card_conflicts (
+  reference text not null references card_purchases,
+  user_id uuid references users,
+  event text not null check (event in ('settle', 'void', 'refund')),
+  amount_minor bigint not null,
+  received_at timestamptz not null,
+  primary key (reference, event, amount_minor)
+);
+

@@ -12,6 +12,10 @@ const BACKLOG = {
     'Payouts whose network has contradicted their outcome',
     'count(distinct payout_id) from payout_conflicts where not resolved',
   ],
+  card_conflicts: [
+    'Events of the card issuer that could not be booked in full',
+    'count(*) from card_conflicts',
+  ],
   mail_waiting: ['Mails not sent yet', 'count(*) from outgoing_mail'],
 } as const;
 

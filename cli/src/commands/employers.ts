@@ -76,8 +76,13 @@ export function removeAdmin(code: string, address: string, options: ChangeOption
   );
 }
 
-export function fund(code: string, amount: string, options: FundingOptions): Promise<void> {
-  const amountMinor = dollarsOf(amount);
+export function fund(
+  code: string,
+  amount: string,
+  options: FundingOptions,
+  direction: 1n | -1n = 1n,
+): Promise<void> {
+  const amountMinor = direction * dollarsOf(amount);
   return makeChange(options, (desk) => recordFunding(desk, codeOf(code), referenceOf(options), amountMinor));
 }
 

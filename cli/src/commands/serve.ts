@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { requireMigrated } from '../../../server/src/db/migrate';
 import { openPostgres } from '../../../server/src/db/postgres';
+import { refuseSandboxDatabase } from '../../../server/src/db/sandboxMark';
 import { metricsServer } from '../../../server/src/http/metricsServer';
 import { createLog } from '../../../server/src/log';
 import { smtpMailer } from '../../../server/src/providers/smtpMailer';
@@ -22,6 +23,7 @@ export async function serve(): Promise<void> {
   process.on('uncaughtException', giveUp);
 
   const db = openPostgres(settings.databaseUrl, log);
+  await refuseSandboxDatabase(db);
   await requireMigrated(db);
   const server = await createServer({
     db,

@@ -8,3 +8,8 @@ export function pageOf<Item extends { id: string }>(
     nextCursor: items.length > limit ? items[limit - 1]?.id : undefined,
   };
 }
+
+/** SQL for the position that a page starts below. An unknown cursor gives an empty page, not the first again. */
+export function seqBefore(cursorParam: string, selectItsSeq: string): string {
+  return `case when ${cursorParam}::uuid is null then 9223372036854775807 else (${selectItsSeq}) end`;
+}

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../clock';
+import { HOUR_MS, later, MINUTE_MS } from '../clock';
 import { AccountReader } from './accounts/accountReader';
 import { accountRoutes } from './accounts/routes';
 import { subAccountRoutes } from './accounts/subAccountRoutes';
@@ -15,7 +15,7 @@ import type { Context } from './context';
 import { enrollmentRoutes } from './enrollment/routes';
 import { LiveRates } from './fx/liveRates';
 import { Quoter } from './fx/quotes';
-import { forgetOldSnapshots, newestSnapshot, recordSnapshots } from './fx/rateHistory';
+import { forgetOldSnapshots, recordSnapshots, snapshotsSince } from './fx/rateHistory';
 import { fxRoutes } from './fx/routes';
 import type { Handlers } from './handler';
 import { PayoutLifecycle } from './payouts/lifecycle';
@@ -57,8 +57,8 @@ export async function createServices(context: Context): Promise<Services> {
   const purchases = new Purchases(context);
   const payroll = createPayroll(context);
 
-  const lastRates = await newestSnapshot(db);
-  if (lastRates) rates.remember(lastRates);
+  // All of the hour, since the newest snapshot lacks any rate that was down then.
+  for (const snapshot of await snapshotsSince(db, later(clock.now(), -HOUR_MS))) rates.remember(snapshot);
 
   jobs.every(MINUTE_MS, 'record rates', async () => {
     await currencies.reload();

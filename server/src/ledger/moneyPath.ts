@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { isStoredStatus } from '@wallet/core/errors';
 import type { Clock } from '../clock';
 import { batched } from '../db/batcher';
@@ -32,6 +33,8 @@ export type Execute<Input, Result> = (command: Input) => Promise<Reply<Result>>;
 
 /** With more, each list is shorter and costs more per command; with one, the server idles while the database works. */
 const LANES = 2;
+/** A wallet is nearly always free again within these pauses. */
+const BUSY_PAUSES_MS = [5, 10, 20, 40, 80, 160, 320];
 const RACE_RETRIES = 3;
 const LOCK_WALLETS = 'select id from users where id = any ($1::uuid[]) order by id for no key update';
 
@@ -69,12 +72,17 @@ export class MoneyPath {
         ownerOf: (command) => command.actorId,
         resourcesOf: walletsOf,
       });
-    // A command whose wallet is busy, say in a payroll run, waits in a lane of its own and holds nobody else up.
+    // A command whose wallet stays busy, say in a payroll run, waits in a lane with only others like it.
     const ifFree = lane(`${LOCK_WALLETS} skip locked`, LANES);
     const whenFree = lane(LOCK_WALLETS, 1);
 
     return async (command) => {
-      const reply = (await ifFree(command)) ?? (await whenFree(command));
+      let reply = await ifFree(command);
+      // A payroll run would seldom find all its wallets free at once, and is costly to load again.
+      for (const pauseMs of reply || walletsOf(command).length > 2 ? [] : BUSY_PAUSES_MS) {
+        reply ??= await sleep(pauseMs).then(() => ifFree(command));
+      }
+      reply ??= await whenFree(command);
       if (!reply) throw new Error('A command named a wallet that does not exist');
       return reply;
     };

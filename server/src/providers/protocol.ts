@@ -7,7 +7,7 @@ export const payoutState = z.object({
   reference,
   status: z.enum(['pending', 'completed', 'rejected', 'returned', 'cancelled']),
   /** Why it was rejected or returned: `ACCOUNT_NOT_FOUND`, `AMOUNT_REFUSED`, or a code of the network's own. */
-  reason: contract.text(64).optional(),
+  reason: contract.text(64).optional().catch(undefined),
 });
 
 export const payoutOrder = z.object({
@@ -28,7 +28,8 @@ export const purchaseQuestion = z.object({
   reference,
   issuerRef: reference,
   amountMinor: contract.positiveMinor,
-  merchant: contract.text(200),
+  /** A name that cannot be shown must not keep the purchase from being decided. */
+  merchant: contract.text(200).optional().catch(undefined),
 });
 
 export const purchaseAnswer = z.object({

@@ -1,6 +1,7 @@
 import type { CheckedInput } from '@wallet/core/contract';
 import type { Queryable } from '../../db/database';
 import { type TransactionRow, transactions } from '../../ledger/transactions';
+import { seqBefore } from '../paging';
 
 const FROM_ACCOUNT = 'coalesce(debit_account_id, credit_account_id)';
 const TO_ACCOUNT = 'coalesce(credit_account_id, debit_account_id)';
@@ -25,7 +26,7 @@ const PAGE = `
     select newest.* from streams, lateral (
       select id, seq from transactions
       where user_id = $1 and (${STREAM}) = (${THIS_STREAM})
-        and seq < coalesce((select seq from transactions where id = $5 and user_id = $1), 9223372036854775807)
+        and seq < ${seqBefore('$5', 'select seq from transactions where id = $5 and user_id = $1')}
       order by seq desc limit $6
     ) as newest
     where ($2::text is null or streams.type = $2)

@@ -1,4 +1,5 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { ProviderError } from '../../providers/types';
 import { ENGINES } from '../../testing/engines';
 import { Scene } from '../../testing/scene';
 
@@ -21,6 +22,19 @@ describe.each(ENGINES)('a sign-in code on %s', (engine) => {
     const { code, typo, enter } = await requestCode(`tries${wrongTries}@example.com`);
     for (let tried = 0; tried < wrongTries; tried += 1) expect(await enter(typo)).toBe('CODE_INVALID');
     expect(await enter(code)).toBe(outcome);
+  });
+
+  test('that could not be mailed does not count toward the five an hour', async () => {
+    const down = vi
+      .spyOn(scene.sandbox.server.services.context.mailer, 'send')
+      .mockRejectedValue(new ProviderError('down'));
+    for (let tried = 0; tried < 6; tried += 1)
+      expect(
+        (await scene.send(undefined, 'POST /auth/request', { email: 'outage@example.com' })).status,
+      ).toBe(503);
+    down.mockRestore();
+    const { code, enter } = await requestCode('outage@example.com');
+    expect(await enter(code)).toBe('OK');
   });
 
   test('works once, even when sent twice at the same time', async () => {

@@ -48,18 +48,30 @@ export class SignIn {
     );
     const welcome = audience === 'user' || (await this.administratorId(db, email)) !== undefined;
     const operator = settings.operator.name;
-    await mailer.send(
-      welcome ? codeMail(email, code, language, operator) : notAnAdministratorMail(email, operator),
-    );
+    const mail = welcome
+      ? codeMail(email, code, language, operator)
+      : notAnAdministratorMail(email, operator);
+    await mailer.send(mail).catch(async (error: unknown) => {
+      // A mail outage must not use up the hour's codes. One that was guessed at still counts.
+      const untried = await db.query(
+        `delete from sign_in_codes
+         where audience = $1 and email = $2 and code_hash = $3 and tries_left = ${TRIES_PER_CODE} returning email`,
+        [audience, email, this.hashOf({ email, code })],
+      );
+      if (untried.length > 0) await throttles.giveBack(CODES_PER_ADDRESS, email);
+      throw error;
+    });
   }
 
   verifyUser(attempt: Attempt, ip: string): Promise<{ token: string; enrolled: boolean; userId: string }> {
     return this.redeem('user', attempt, ip, async (tx, language) => {
-      const [user] = await tx.query<UserRow>(
-        `insert into users (id, email, language, created_at) values ($1, $2, $3, $4)
-         on conflict (email) do update set language = users.language returning ${users.columns}`,
+      // An upsert would wait for the wallet's lock, which a payroll run can hold for seconds.
+      await tx.query(
+        `insert into users (id, email, language, created_at) select $1, $2, $3, $4
+         where not exists (select from users where email = $2) on conflict do nothing`,
         [newId(), attempt.email, language, this.context.clock.now()],
       );
+      const [user] = await tx.query<UserRow>(`${users.select} where email = $1`, [attempt.email]);
       return (
         user && {
           token: await this.sessions.start(tx, 'user', user.id),

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { ENGINES } from '../../testing/engines';
 import { atOnce } from '../../testing/races';
 import { Scene } from '../../testing/scene';
+import { latestCardConflicts } from './conflicts';
 
 describe.each(ENGINES)('the card on %s', (engine) => {
   const scene = new Scene(engine);
@@ -98,6 +99,14 @@ describe.each(ENGINES)('the card on %s', (engine) => {
     await atOnce(5, () => issuer().takeEvent({ type: 'settle', reference, amountMinor: 99_00 }));
     await atOnce(5, () => issuer().takeEvent(refund));
     await issuer().takeEvent({ type: 'void', reference });
+    await issuer().takeEvent({ ...refund, refundId: randomUUID(), amountMinor: 26_01 });
     expect(await ana.balances()).toEqual({ USD: 74_00 });
+
+    const kept = (await latestCardConflicts(scene.sandbox.db, 50)).filter(({ userId }) => userId === ana.id);
+    expect(kept.map(({ event, amountMinor }) => `${event} ${amountMinor}`).sort()).toEqual([
+      'refund 2601',
+      'settle 9900',
+      'void 0',
+    ]);
   });
 });

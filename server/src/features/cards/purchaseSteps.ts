@@ -26,10 +26,14 @@ export const purchases = defineTable<PurchaseRow>('card_purchases', {
 });
 
 const endHold = purchases.update('reference', ['holdEndsAt']);
-const keepRefund = defineTable<{ refundId: string; transactionId: string }>('card_refunds', {
-  refundId: 'text',
-  transactionId: 'uuid',
-}).insert;
+const keepRefund = defineTable<{ refundId: string; purchaseId: string; transactionId: string }>(
+  'card_refunds',
+  {
+    refundId: 'text',
+    purchaseId: 'uuid',
+    transactionId: 'uuid',
+  },
+).insert;
 
 export function answerOf({ transactionId, declineReason }: PurchaseRow): PurchaseAnswer {
   return { approved: transactionId !== null, reason: declineReason ?? undefined };
@@ -132,5 +136,5 @@ export function creditRefund(
     ],
     [credit],
   );
-  books.write(keepRefund, { refundId, transactionId: credit.id });
+  books.write(keepRefund, { refundId, purchaseId: settled.id, transactionId: credit.id });
 }

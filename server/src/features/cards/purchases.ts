@@ -9,6 +9,7 @@ import type { PurchaseAnswer, PurchaseEvent, PurchaseQuestion } from '../../prov
 import { found, Refusal } from '../../refusal';
 import type { Context } from '../context';
 import { cards, cardsByUser } from './cards';
+import { keepConflicts } from './conflicts';
 import {
   answerOf,
   authorize,
@@ -25,35 +26,56 @@ const EXPIRE_AT_ONCE = 500;
 type Step = PurchaseEvent | { type: 'expire'; reference: string };
 type StepCommand = Command & { transactionId: string; step: Step };
 
+interface Refund {
+  refundId: string;
+  purchaseId: string;
+  amountMinor: bigint;
+}
+
 const keepVoid = purchases.upsert('on conflict do nothing');
 
 function purchasesByReference(db: Queryable, references: string[]): Promise<PurchaseRow[]> {
   return db.query(`${purchases.select} where reference = any ($1::text[])`, [references]);
 }
 
-async function refundsAlreadyMade(db: Queryable, commands: StepCommand[]): Promise<Set<string>> {
-  const rows = await db.query<{ id: string }>(
-    'select refund_id as id from card_refunds where refund_id = any ($1::text[])',
-    [commands.flatMap(({ step }) => (step.type === 'refund' ? step.refundId : []))],
+function refundsOf(db: Queryable, purchaseIds: string[]): Promise<Refund[]> {
+  return db.query(
+    `select refund_id as "refundId", purchase_id as "purchaseId", amount_minor as "amountMinor"
+     from card_refunds join transactions on transactions.id = transaction_id where purchase_id = any ($1::uuid[])`,
+    [purchaseIds],
   );
-  return new Set(rows.map(({ id }) => id));
 }
 
-/** Gives false for a step that contradicts how the purchase ended. Such a step moves no money. */
-function applyStep(books: Books, payment: TransactionRow, step: Step, refundsMade: Set<string>): boolean {
-  const { status } = payment;
-  if (step.type === 'refund') {
-    // It has overtaken the settlement, and the issuer sends it again.
-    if (status === 'pending') throw new Refusal('PAYMENTS_PENDING', 'The purchase has not settled yet.');
-    if (status === 'completed' && !refundsMade.has(step.refundId))
-      creditRefund(books, payment, step.refundId, BigInt(step.amountMinor));
-    return status === 'completed';
-  }
-  if (status !== 'pending')
-    return step.type === 'expire' || (step.type === 'settle') === (status === 'completed');
-  if (step.type === 'settle') settle(books, step.reference, payment, BigInt(step.amountMinor));
-  else release(books, step.reference, payment, step.type === 'void' ? 'VOIDED' : 'EXPIRED');
+function applyRefund(
+  books: Books,
+  payment: TransactionRow,
+  step: Step & { type: 'refund' },
+  made: Refund[],
+): boolean {
+  // It has overtaken the settlement, and the issuer sends it again.
+  if (payment.status === 'pending')
+    throw new Refusal('PAYMENTS_PENDING', 'The purchase has not settled yet.');
+  const earlier = made.filter(({ purchaseId }) => purchaseId === payment.id);
+  if (earlier.some(({ refundId }) => refundId === step.refundId)) return true;
+  const totalMinor = earlier.reduce((sum, { amountMinor }) => sum + amountMinor, BigInt(step.amountMinor));
+  if (payment.status !== 'completed' || totalMinor > payment.amountMinor) return false;
+  creditRefund(books, payment, step.refundId, BigInt(step.amountMinor));
   return true;
+}
+
+/** Gives false if the books cannot follow the step, or not for its whole amount. */
+function applyStep(books: Books, payment: TransactionRow, step: Step, refunds: Refund[]): boolean {
+  const { status, amountMinor } = payment;
+  if (step.type === 'refund') return applyRefund(books, payment, step, refunds);
+  if (step.type === 'settle') {
+    const askedMinor = BigInt(step.amountMinor);
+    if (status !== 'pending') return status === 'completed' && askedMinor === amountMinor;
+    settle(books, step.reference, payment, askedMinor);
+    return askedMinor <= amountMinor;
+  }
+  if (status === 'pending')
+    release(books, step.reference, payment, step.type === 'void' ? 'VOIDED' : 'EXPIRED');
+  return status !== 'completed';
 }
 
 /** The issuer's side of the card. Its calls may come twice or out of order. */
@@ -92,10 +114,13 @@ export class Purchases {
             tx,
             commands.map(({ transactionId }) => transactionId),
           ).then((rows) => indexBy(rows, ({ id }) => id)),
-          refundsAlreadyMade(tx, commands),
+          refundsOf(
+            tx,
+            commands.map(({ transactionId }) => transactionId),
+          ),
         ]),
-      decide: ({ transactionId, step }, books, [payments, refundsMade]) =>
-        applyStep(books, found(payments.get(transactionId)), step, refundsMade),
+      decide: ({ transactionId, step }, books, [payments, refunds]) =>
+        applyStep(books, found(payments.get(transactionId)), step, refunds),
     });
     const expiry = jobs.every(EXPIRE_EVERY_MS, 'expire card holds', async () => {
       if ((await this.expireHolds()) === EXPIRE_AT_ONCE) expiry.wake();
@@ -124,8 +149,12 @@ export class Purchases {
       userId && transactionId
         ? (await this.decideStep({ actorId: userId, transactionId, step })).unwrap()
         : step.type === 'void';
-    if (!fits)
-      this.context.log.error({ reference: step.reference, step: step.type }, 'issuer contradicts a purchase');
+    if (fits || step.type === 'expire') return;
+    const amountMinor = BigInt(step.type === 'void' ? 0 : step.amountMinor);
+    const { db, clock } = this.context;
+    await keepConflicts(db, [
+      { reference: step.reference, userId, event: step.type, amountMinor, receivedAt: clock.now() },
+    ]);
   }
 
   private async expireHolds(): Promise<number> {

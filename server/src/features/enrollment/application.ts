@@ -56,23 +56,28 @@ export function entryName({
   return JSON.stringify([employerCode, key]);
 }
 
-/** The entries that these applications name, where the contract is active. Locked until `db` commits. */
+/** The entries that these applications name, where the contract is active. */
 export async function offeredEntries(
   db: Queryable,
   applications: Application[],
+  lock: '' | 'for no key update of roster_entries' = '',
 ): Promise<Map<string, OfferedEntry>> {
   const rows = await db.query<OfferedEntry>(
     `select ${rosterEntries.columns}, employers.code as "employerCode", employers.name as "employerName"
      from unnest($1::text[], $2::text[]) as asked (code, key)
      join employers on employers.code = asked.code and contract_active
      join roster_entries on employer_id = employers.id and employee_key = asked.key
-     order by roster_entries.id for no key update of roster_entries`,
+     order by roster_entries.id ${lock}`,
     [
       applications.map(({ employerCode }) => employerCode),
       applications.map((application) => application.employeeKey),
     ],
   );
   return indexBy(rows, entryName);
+}
+
+export function entriesHeldBy(db: Queryable, userIds: string[]): Promise<RosterEntryRow[]> {
+  return db.query(`${rosterEntries.select} where claimed_by = any ($1::uuid[])`, [userIds]);
 }
 
 /** Only the operator changes a holder's phone and residence, so a second enrollment is checked on the stored ones. */

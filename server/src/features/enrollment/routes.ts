@@ -9,7 +9,14 @@ import type { Context } from '../context';
 import { rosterEntries } from '../employers/rosterEntries';
 import type { Call, Handlers } from '../handler';
 import { type Holder, isHolder, toUser, users, usersById } from '../users/users';
-import { type Application, entryName, mayClaim, offeredEntries, readApplication } from './application';
+import {
+  type Application,
+  entriesHeldBy,
+  entryName,
+  mayClaim,
+  offeredEntries,
+  readApplication,
+} from './application';
 
 const FAILURES_PER_USER: ThrottleRule = { name: 'enroll', limit: 5, windowMs: HOUR_MS };
 const FAILURES_PER_ENTRY: ThrottleRule = { name: 'enroll-as', limit: 10, windowMs: DAY_MS };
@@ -46,16 +53,28 @@ export function enrollmentRoutes({
         offeredEntries(
           tx,
           calls.map(({ application }) => application),
+          'for no key update of roster_entries',
+        ),
+        entriesHeldBy(
+          tx,
+          calls.map(({ actorId }) => actorId),
         ),
         tx.query<{ phone: string }>('select phone from users where phone = any ($1::text[])', [
           calls.map(({ application }) => application.phone),
         ]),
       ]),
 
-    decide({ actorId, application, card }, books, [latest, entries, phonesInUse]) {
+    decide({ actorId, application, card }, books, [latest, entries, held, phonesInUse]) {
       const user = found(latest.get(actorId));
       const entry = entries.get(entryName(application));
       if (!card || !entry || !mayClaim(user, application, entry)) throw new Refusal('NOT_ELIGIBLE');
+      // A colleague's wages would otherwise reach a known wallet, which no review marks as a first payment.
+      if (
+        held.some(
+          (own) => own.claimedBy === user.id && own.employerId === entry.employerId && own.id !== entry.id,
+        )
+      )
+        throw new Refusal('NOT_ELIGIBLE');
 
       const { dob, phone, residenceCountry, residenceState } = application;
       const job = {
@@ -94,10 +113,12 @@ export function enrollmentRoutes({
 
       // Counted before the check and given back after a success, so that parallel guesses cannot pass the limit.
       await throttles.take(FAILURES_PER_USER, call.actorId);
-      await throttles.take(FAILURES_PER_ENTRY, entryName(application));
       const entry = (await offeredEntries(db, [application])).get(entryName(application));
+      // Strangers' guesses must not lock out the person whose address is on the roster.
+      const isNamed = entry?.email === call.user.email;
+      if (!isNamed) await throttles.take(FAILURES_PER_ENTRY, entryName(application));
       const matches = entry !== undefined && mayClaim(call.user, application, entry);
-      if (matches) await throttles.giveBack(FAILURES_PER_ENTRY, entryName(application));
+      if (matches && !isNamed) await throttles.giveBack(FAILURES_PER_ENTRY, entryName(application));
       const card = matches ? await linkCard(call.actorId) : undefined;
       const reply = await enroll({ ...call, application, card });
       if (reply.status === 200) await throttles.giveBack(FAILURES_PER_USER, call.actorId);

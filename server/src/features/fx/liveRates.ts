@@ -34,7 +34,7 @@ export class LiveRates {
     return fetching.table;
   }
 
-  /** Sets what later rates are compared with. After a restart that is the newest recorded snapshot. */
+  /** Sets what later rates are compared with. After a restart that is the recorded snapshots. */
   remember({ at, table }: Snapshot): void {
     for (const code of Object.keys(table.perBase)) {
       const perUsd = table.midRate(USD.code, code);

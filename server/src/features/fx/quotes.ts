@@ -70,8 +70,7 @@ export class Quoter {
     private readonly rates: LiveRates,
   ) {}
 
-  /** `check` may refuse the priced quote before it is stored. */
-  async issue(order: QuoteOrder, check?: (quote: QuoteRow) => void): Promise<Quote> {
+  async issue(order: QuoteOrder): Promise<Quote> {
     const { currencies, clock } = this.context;
     const [from, to] = [currencies.get(order.from.currency), currencies.get(order.toCurrency, 'toCurrency')];
     if (from.code === to.code)
@@ -109,7 +108,6 @@ export class Quoter {
       feeMinor: order.feeMinor ?? 0n,
       expiresAt: later(now, QUOTE_LIFETIME_MS),
     };
-    check?.(quote);
     await this.store(quote);
     return toQuote(quote, now);
   }

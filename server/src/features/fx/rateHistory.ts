@@ -33,9 +33,13 @@ export async function recordSnapshots(db: Queryable, taken: Snapshot[]): Promise
   );
 }
 
-export async function newestSnapshot(db: Queryable): Promise<Snapshot | undefined> {
-  const [row] = await db.query<SnapshotRow>(`${snapshots.select} order by slot desc limit 1`);
-  return row && { at: row.at, table: new RateTable(row.perBase) };
+/** Oldest first. */
+export async function snapshotsSince(db: Queryable, since: Date): Promise<Snapshot[]> {
+  const rows = await db.query<SnapshotRow>(
+    `${snapshots.select} where slot >= $1 and at >= $2 order by slot`,
+    [slotOf(since), since],
+  );
+  return rows.map(({ at, perBase }) => ({ at, table: new RateTable(perBase) }));
 }
 
 export async function forgetOldSnapshots(db: Queryable, now: Date): Promise<void> {
@@ -47,13 +51,9 @@ export async function rateHistory(
   { from, to, days }: { from: string; to: string; days: number },
   now: Date,
 ): Promise<RouteReply<'GET /fx/history'>> {
-  const since = later(now, -days * DAY_MS);
-  const rows = await db.query<SnapshotRow>(
-    `${snapshots.select} where slot >= $1 and at >= $2 order by slot desc`,
-    [slotOf(since), since],
-  );
-  const points = rows.flatMap(({ at, perBase }) => {
-    const midRate = new RateTable(perBase).midRate(from, to);
+  const recorded = await snapshotsSince(db, later(now, -days * DAY_MS));
+  const points = recorded.reverse().flatMap(({ at, table }) => {
+    const midRate = table.midRate(from, to);
     return midRate === undefined ? [] : [{ at, midRate }];
   });
   if (points.length === 0) return { items: [] };

@@ -1,6 +1,9 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { ENGINES } from '../../testing/engines';
 import { Scene } from '../../testing/scene';
+import { createServices } from '../services';
+import { recordSnapshots } from './rateHistory';
+import { RateTable } from './rateTable';
 
 const UNAVAILABLE = { status: 503, outcome: 'RATES_UNAVAILABLE' };
 
@@ -23,6 +26,19 @@ describe.each(ENGINES)('rates on %s', (engine) => {
     await setFeed({ down: true });
     expect(await askQuote('MXN')).toMatchObject(UNAVAILABLE);
     expect((await scene.confirm(user, quote)).outcome).toBe('OK');
+  });
+
+  test('a server that starts during an absurd rate still knows it for one', async () => {
+    const { context } = scene.sandbox.server.services;
+    await context.db.query('delete from rate_snapshots');
+    await recordSnapshots(context.db, [
+      { at: new Date(Date.now() - 20 * 60_000), table: new RateTable({ USD: '1', MXN: '18', EUR: '0.92' }) },
+      { at: new Date(), table: new RateTable({ USD: '1', EUR: '0.92' }) },
+    ]);
+    await setFeed({ rates: { MXN: '180' } });
+    const { handlers } = await createServices(context);
+    const body = { fromAccountId: user.mainAccountId, toCurrency: 'MXN', amountMinor: 1_00, side: 'from' };
+    await expect(handlers['POST /fx/quote']({ actorId: user.id, body })).rejects.toThrow('Rates unavailable');
   });
 
   test('a feed stamped over 120 s ago gives no quote', async () => {

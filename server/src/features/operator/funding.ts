@@ -32,6 +32,8 @@ const fundings = defineTable<FundingRow>('fundings', {
 });
 const markReversed = fundings.update('id', ['reversed']);
 
+const paymentText = (amountMinor: bigint, employer: string): string =>
+  amountMinor < 0n ? `${usd(-amountMinor)} back to ${employer}` : `${usd(amountMinor)} from ${employer}`;
 const usd = (amountMinor: bigint): string => moneyText(amountMinor, USD);
 
 /** Under the employer's lock, so that no run draws on the funding meanwhile. */
@@ -57,7 +59,7 @@ async function changeFunding(
   return reply.unwrap();
 }
 
-/** Safe to repeat: one reference is recorded once. */
+/** Safe to repeat: one reference is recorded once. A negative amount is paid back to the employer. */
 export function recordFunding(
   desk: Desk,
   code: string,
@@ -71,10 +73,13 @@ export function recordFunding(
       const whose = recorded.employerId === employer.id ? code : 'another employer';
       throw new Refusal(
         'VALIDATION',
-        `${reference} is already recorded, as ${usd(recorded.amountMinor)} from ${whose}.`,
+        `${reference} is already recorded, as ${paymentText(recorded.amountMinor, whose)}.`,
       );
     }
-    if (!employer.contractActive) throw new Refusal('VALIDATION', `The contract of ${code} has ended.`);
+    if (amountMinor > 0n && !employer.contractActive)
+      throw new Refusal('VALIDATION', `The contract of ${code} has ended.`);
+    if (leftMinor + amountMinor < 0n)
+      throw new Refusal('INSUFFICIENT_FUNDS', `${code} has only ${usd(leftMinor)} left.`);
 
     postFunding(books, employer.id, amountMinor);
     books.write(fundings.insert, {
@@ -86,7 +91,7 @@ export function recordFunding(
     });
     return logInBooks(desk, books, {
       subjectId: employer.id,
-      description: `Recorded ${usd(amountMinor)} from ${code} as ${reference}. It now has ${usd(leftMinor + amountMinor)}`,
+      description: `Recorded ${paymentText(amountMinor, code)} as ${reference}. It now has ${usd(leftMinor + amountMinor)}`,
     });
   });
 }
@@ -107,7 +112,7 @@ export function reverseFunding(desk: Desk, code: string, reference: string): Pro
     books.write(markReversed, { id, reversed: true });
     return logInBooks(desk, books, {
       subjectId: employer.id,
-      description: `Reversed ${reference}, ${usd(amountMinor)} from ${code}. It now has ${usd(leftMinor - amountMinor)}`,
+      description: `Reversed ${reference}, ${paymentText(amountMinor, code)}. It now has ${usd(leftMinor - amountMinor)}`,
     });
   });
 }

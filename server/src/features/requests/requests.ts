@@ -2,6 +2,7 @@ import type { CheckedInput, MoneyRequest } from '@wallet/core/contract';
 import { MAX_OPEN_REQUESTS } from '@wallet/core/limits';
 import type { Queryable } from '../../db/database';
 import { defineTable, indexBy } from '../../db/table';
+import { seqBefore } from '../paging';
 
 export interface RequestRow {
   id: string;
@@ -61,7 +62,7 @@ const pageOfOneSide = (side: string): string => `(
   select id, seq from money_requests
   where ${side} = $1
     and ($2::text is null or $2 = case when status = 'open' and expires_at <= $3 then 'expired' else status end)
-    and seq < coalesce((select seq from money_requests where id = $4 and $1 in (from_user_id, to_user_id)), 9223372036854775807)
+    and seq < ${seqBefore('$4', 'select seq from money_requests where id = $4 and $1 in (from_user_id, to_user_id)')}
   order by seq desc limit $5)`;
 
 /** Those made and those received, newest first, with one row more than `limit` if there is another page. */

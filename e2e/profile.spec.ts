@@ -20,7 +20,7 @@ test('Profile shows the residence, and changes the language', async ({ app, back
 
 test('changing employer claims the new roster entry and keeps the money', async ({ app, backstage }) => {
   const ana = await backstage.newUser({ usdMinor: 10000 });
-  const { employerCode, employeeId, dob } = await backstage.hire();
+  const { employerCode, employeeId, dob } = await backstage.hire({ employerCode: 'OTHER' });
   await app.open(ana);
   await app.button('Profile').click();
   await app.button('Change employer').click();

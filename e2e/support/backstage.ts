@@ -27,7 +27,7 @@ async function send(url: string, method: string, body?: unknown, headers = {}) {
 
 /** Sets the scene through the real API and the stand-in's controls, as an employer and other users would. */
 export class Backstage {
-  private employerToken: Promise<string> | undefined;
+  private readonly employerTokens: Record<string, Promise<string>> = {};
   private readonly codesRead = new Set<string>();
   private ratesChanged = false;
   private people = 0;
@@ -89,17 +89,18 @@ export class Backstage {
     throw new Error(`No code was sent to ${email}`);
   }
 
-  /** Puts a new person on the employer's roster, without a wallet. */
-  async hire({ name = 'Ana Torres' } = {}) {
+  /** Puts a new person on the roster of DEMO or OTHER, without a wallet. */
+  async hire({ name = 'Ana Torres', employerCode = 'DEMO' } = {}) {
     this.people += 1;
     const employeeId = `E${this.people}-${randomInt(1e6)}`;
     await this.post(
       { kind: 'roster' },
       `Employee ID,Name,Date of Birth\n${employeeId},"${name}",${DATE_OF_BIRTH}\n`,
+      employerCode,
     );
     const phone = `+1312${7_000_000 + this.people}`;
     return {
-      employerCode: 'DEMO',
+      employerCode,
       employeeId,
       dob: DATE_OF_BIRTH,
       phone,
@@ -155,9 +156,11 @@ export class Backstage {
     });
   }
 
-  private async post(query: RouteParts['query'], csv: string) {
-    this.employerToken ??= this.signIn('/admin/api', 'payroll@demo.example').then(({ token }) => token);
-    const token = await this.employerToken;
+  private async post(query: RouteParts['query'], csv: string, employerCode = 'DEMO') {
+    const email = `payroll@${employerCode.toLowerCase()}.example`;
+    const token = await (this.employerTokens[email] ??= this.signIn('/admin/api', email).then(
+      (session) => session.token,
+    ));
     const { id } = await this.call(token, 'POST /admin/api/imports', { query, body: csv });
     await this.call(token, 'POST /admin/api/imports/{id}/commit', {
       params: { id },

@@ -151,6 +151,57 @@ describe.each([
   });
 
   test('refuses malformed input cleanly', async () => {
-    await sweep(spoiledFields(message, Object.keys(message), (json) => signedCall(path, secret, json)));
+    await sweep(
+      spoiledFields(
+        message,
+        Object.keys(message).filter((field) => !['reason', 'merchant'].includes(field)),
+        (json) => signedCall(path, secret, json),
+      ),
+    );
+  });
+});
+
+describe("a provider's text that cannot be shown is dropped, and its message still counts", () => {
+  /** A body with a prototype is refused whole, before any field is read. */
+  const readable = (path: string, secret: string, field: string, message: object) =>
+    spoiledFields(message, [field], (json) =>
+      signedCall(path, secret, json.replace('NEW_ID', randomUUID())),
+    ).filter(({ label }) => label !== `${field}: a prototype`);
+
+  test("a merchant's name", async () => {
+    const { user } = await newOwner('demo');
+    const question = {
+      reference: 'NEW_ID',
+      issuerRef: (await user.call('GET /card')).issuerRef,
+      amountMinor: 100,
+    };
+    const questions = readable(
+      HOOK_PATHS.purchaseQuestion,
+      SANDBOX_SECRETS.issuerSigningSecret,
+      'merchant',
+      question,
+    );
+    for (const { label, call, invalid } of questions) {
+      expect(JSON.parse((await attempt(call)).text), label).toEqual({ approved: true });
+      if (invalid) expect((await user.transactions('card'))[0]!.counterpartyName, label).toBeUndefined();
+    }
+    expect(await user.balances()).toEqual({ USD: 2000_00 - 100 * questions.length });
+  });
+
+  test("a network's reason", async () => {
+    const owner = await newOwner('demo');
+    const { params } = await EXAMPLES['GET /transactions/{id}'](owner);
+    const notice = { reference: params!.id, status: 'rejected' };
+    for (const { label, call } of readable(
+      HOOK_PATHS.billers,
+      SANDBOX_SECRETS.billersSigningSecret,
+      'reason',
+      notice,
+    ))
+      expect(outcomeOf(await attempt(call)), label).toBe('OK');
+    expect(await owner.user.call('GET /transactions/{id}', { params })).toMatchObject({
+      failureReason: 'REJECTED',
+    });
+    expect(await owner.user.balances()).toEqual({ USD: 2000_00 });
   });
 });

@@ -23,6 +23,7 @@ const STANDARD_MESSAGES: Record<ErrorCode, string> = {
   NOT_CANCELLABLE: 'The payment can no longer be cancelled.',
   PHONE_TAKEN: 'That phone number belongs to another wallet.',
   CARD_CLOSED: 'The card is closed.',
+  BILLER_GONE: 'The biller no longer takes payments through this wallet.',
   TOO_LARGE: 'The request is too large.',
   LIMIT: 'That is past a limit.',
   INSUFFICIENT_FUNDS: 'There is not enough money in the account.',

@@ -21,6 +21,7 @@ export const errors = {
     NOT_CANCELLABLE: 'This payment can no longer be cancelled.',
     PHONE_TAKEN: 'This phone number belongs to another wallet.',
     CARD_CLOSED: 'This card is closed.',
+    BILLER_GONE: 'This biller no longer takes payments through the app. Pay it another way.',
     TOO_LARGE: 'That is too large to send.',
     LIMIT: 'That is outside the allowed limits.',
     INSUFFICIENT_FUNDS: 'Not enough money in this account.',

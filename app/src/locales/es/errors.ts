@@ -21,6 +21,7 @@ export const errors = {
     NOT_CANCELLABLE: 'Este pago ya no se puede cancelar.',
     PHONE_TAKEN: 'Este número de teléfono pertenece a otra billetera.',
     CARD_CLOSED: 'Esta tarjeta está cancelada.',
+    BILLER_GONE: 'Este proveedor ya no acepta pagos desde la app. Págale de otra forma.',
     TOO_LARGE: 'Es demasiado grande para enviarse.',
     LIMIT: 'Está fuera de los límites permitidos.',
     INSUFFICIENT_FUNDS: 'No hay saldo suficiente en esta cuenta.',

@@ -92,7 +92,7 @@ export function billRoutes(
     decide(call, books, [saved, quotes, recent]) {
       const payee = ownPayee(saved, call.actorId, call.body.payeeId);
       const { biller, billerId, accountNumber } = payee;
-      requireBillerTakes(biller, call.body.amountMinor, call.due);
+      requireBillerTakes(payee, call.body.amountMinor, call.due);
       const terms = billTerms(call, biller.currency, books, quotes);
       if (!call.body.allowDuplicate) refuseRepeat(recent, payee);
 
@@ -124,14 +124,14 @@ export function billRoutes(
   return {
     'POST /bills/quote': async (call) => {
       const { payeeId, accountId, amountMinor } = call.body;
-      const { biller } = ownedBy(call.actorId, await findPayee(payeeId));
-      requireBillerTakes(biller, amountMinor, null);
+      const payee = ownedBy(call.actorId, await findPayee(payeeId));
+      requireBillerTakes(payee, amountMinor, null);
       const from = await accounts.one(call.actorId, accountId);
       return quoter.issue({
         purpose: 'bill',
         from,
         targetId: payeeId,
-        toCurrency: biller.currency,
+        toCurrency: payee.biller.currency,
         side: 'exactTo',
         amountMinor,
       });

@@ -1,8 +1,10 @@
-import type { AmountDue, Biller } from '@wallet/core/contract';
+import type { AmountDue } from '@wallet/core/contract';
 import { DAY_MS, later, operatorDay } from '../../clock';
 import { Refusal } from '../../refusal';
+import type { SavedPayee } from './payees';
 
-export function requireBillerTakes(biller: Biller, amountMinor: number, due: AmountDue | null): void {
+export function requireBillerTakes({ biller, listed }: SavedPayee, amountMinor: number, due: AmountDue | null): void {
+  if (!listed) throw new Refusal('BILLER_GONE');
   const { name, currency, minMinor, maxMinor, partial } = biller;
   if (amountMinor < minMinor) {
     throw new Refusal('LIMIT', `That is less than ${name} takes.`, {

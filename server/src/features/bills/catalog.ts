@@ -17,6 +17,8 @@ const saveBillers = defineTable<{ id: string; listed: boolean; position: number;
 /** Copies the network's catalog, so that payees can be added and paid while the network is down. */
 export async function copyCatalog({ db, providers }: Context): Promise<void> {
   const catalog = await providers.billers.catalog();
+  // An empty catalog is the network's fault, and would stop every payment until the next copy.
+  if (catalog.length === 0) return;
   await db.transaction(async (tx) => {
     await tx.query('lock table billers in share row exclusive mode');
     await tx.query('update billers set listed = false');

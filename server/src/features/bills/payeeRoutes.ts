@@ -50,6 +50,7 @@ export function payeeRoutes(context: Context): HandlersUnder<'/payees' | '/bille
         removed: false,
         createdAt: books.now,
         biller,
+        listed: true,
       };
       const twin = twinOf(saved, payee);
       if (twin) return { ...toPayee(twin), alreadySaved: true };

@@ -15,7 +15,7 @@ interface PayeeRow {
   createdAt: Date;
 }
 
-export type SavedPayee = PayeeRow & { biller: Biller };
+export type SavedPayee = PayeeRow & { biller: Biller; listed: boolean };
 
 export const payees = defineTable<PayeeRow>('payees', {
   id: 'uuid',
@@ -27,7 +27,7 @@ export const payees = defineTable<PayeeRow>('payees', {
   createdAt: 'timestamptz',
 });
 
-const SAVED = `select ${payees.columns}, record as biller from payees join billers on billers.id = biller_id
+const SAVED = `select ${payees.columns}, record as biller, listed from payees join billers on billers.id = biller_id
   where not removed`;
 
 /** Newest first. */

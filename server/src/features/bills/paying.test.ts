@@ -28,6 +28,15 @@ describe.each(ENGINES)('payees and paying on %s', (engine) => {
   };
   const dueOf = async (payer) => (await payer.call('GET /payees/{id}/due', { params: payer.payee })).due;
 
+  test('a biller that has left the catalog is not paid', async () => {
+    const payer = await newPayer(scene.backstage);
+    const before = await payer.balances();
+    await scene.sandbox.db.query('update billers set listed = false where id = $1', [payer.payee.billerId]);
+    const refusal = await tryToPay(payer, 10_00);
+    await scene.sandbox.db.query('update billers set listed = true');
+    expect([refusal.code, await payer.balances()]).toEqual(['BILLER_GONE', before]);
+  });
+
   test('the catalog is marked as sample data and has the published formats', async () => {
     const { items } = await (await scene.backstage.newUser()).call('GET /billers');
     const lengths = Array.from({ length: 20 }, (_, length) => length);

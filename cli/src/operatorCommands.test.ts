@@ -138,12 +138,8 @@ describe.each(POSTGRES)("the operator's commands, beside a server on %s", () => 
   });
 
   test('does not reverse funding that has been spent', async () => {
-    const [{ id }] = await site.db.query(`select id from employers where code = 'DEMO'`);
-    await site.db.query(`insert into fundings values (gen_random_uuid(), 'FIRST', $1, 10000000000, false)`, [
-      id,
-    ]);
     await newUser(1);
-    await expect(run('employer reverse-funding DEMO --reference first', ...WHY)).rejects.toThrow(
+    await expect(run('employer reverse-funding DEMO --reference first-demo', ...WHY)).rejects.toThrow(
       'only USD 99,999,999.99 left',
     );
   });

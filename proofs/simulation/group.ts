@@ -1,4 +1,4 @@
-import { addAdministrator, addEmployer, defineFunding } from '../../server/src/features/employers/employers';
+import { addFundedEmployer } from '../../server/src/testing/fundedEmployer';
 import type { Random } from '../support/random';
 import { assertHas, Caller } from './caller';
 import { type Account, type Actor, type Payout, type Purchase, type Request, Wallet } from './model/wallet';
@@ -50,11 +50,12 @@ export class Group {
   async hire(): Promise<void> {
     const { caller, administrator, index, stage } = this;
     const employerCode = `GROUP${index}`;
-    const { id } = await addEmployer(stage.db, `Employer ${index}`, employerCode);
-    await addAdministrator(stage.db, id, administrator.email);
-    const fund = defineFunding(stage.server.services.context.money);
-    const idempotency = { key: 'first', fingerprint: 'first' };
-    (await fund({ actorId: id, amountMinor: FUNDING_MINOR, idempotency })).unwrap();
+    await addFundedEmployer(stage.db, {
+      name: `Employer ${index}`,
+      code: employerCode,
+      email: administrator.email,
+      fundingMinor: FUNDING_MINOR,
+    });
 
     const homes = [...HOMES, this.random.oneOf(GATED_HOMES)];
     await caller.keepSignedIn(administrator);

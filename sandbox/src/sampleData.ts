@@ -6,11 +6,11 @@ import {
   addEmployer,
   type AdministratorRow,
   administrators,
-  defineFunding,
   employerByCode,
 } from '../../server/src/features/employers/employers';
 import { recordSnapshots, SNAPSHOT_EVERY_MS } from '../../server/src/features/fx/rateHistory';
 import { RateTable } from '../../server/src/features/fx/rateTable';
+import { recordFunding } from '../../server/src/features/operator/funding';
 
 const FUNDING_MINOR = 100_000_000_00n;
 const HISTORY_DAYS = 31;
@@ -18,12 +18,11 @@ const HISTORY_DAYS = 31;
 export const SAMPLE_ADMINISTRATOR = 'payroll@demo.example';
 
 /** Gives DEMO's administrator. Adds only what is missing. */
-export async function addSampleEmployers({ db, money }: Context): Promise<AdministratorRow> {
-  const fund = defineFunding(money);
+export async function addSampleEmployers({ db, clock }: Context): Promise<AdministratorRow> {
+  const desk = { db, clock, operator: 'sandbox', reason: null };
   async function add(name: string, code: string, email: string): Promise<AdministratorRow> {
     const { id } = (await employerByCode(db, code)) ?? (await addEmployer(db, name, code));
-    const idempotency = { key: 'sample', fingerprint: 'sample' };
-    (await fund({ actorId: id, amountMinor: FUNDING_MINOR, idempotency })).unwrap();
+    await recordFunding(desk, code, `SAMPLE-${code}`, FUNDING_MINOR);
     const [known] = await db.query<AdministratorRow>(`${administrators.select} where email = $1`, [email]);
     return known ?? addAdministrator(db, id, email);
   }

@@ -4,12 +4,7 @@ import { type StandIn, startStandIn } from '../../../sandbox/src/standin/standIn
 import type { Database } from '../../../server/src/db/database';
 import { migrate } from '../../../server/src/db/migrate';
 import { openPostgres } from '../../../server/src/db/postgres';
-import {
-  addAdministrator,
-  addEmployer,
-  defineFunding,
-} from '../../../server/src/features/employers/employers';
-import { MoneyPath } from '../../../server/src/ledger/moneyPath';
+import { addFundedEmployer } from '../../../server/src/testing/fundedEmployer';
 import { createLog } from '../../../server/src/log';
 import type { Environment } from './cli';
 import { startSmtp } from './localSmtp';
@@ -28,11 +23,12 @@ export interface Deployment {
 export async function startDeployment(databaseUrl: string): Promise<Deployment> {
   const db = openPostgres(databaseUrl, createLog('silent'));
   await migrate(db);
-  const { id } = await addEmployer(db, 'Demo employer', 'DEMO');
-  await addAdministrator(db, id, SAMPLE_ADMINISTRATOR);
-  const fund = defineFunding(new MoneyPath(db, { now: () => new Date() }, () => undefined));
-  const idempotency = { key: 'first', fingerprint: 'first' };
-  (await fund({ actorId: id, amountMinor: 100_000_000_00n, idempotency })).unwrap();
+  await addFundedEmployer(db, {
+    name: 'Demo employer',
+    code: 'DEMO',
+    email: SAMPLE_ADMINISTRATOR,
+    fundingMinor: 100_000_000_00n,
+  });
 
   const secrets = freshSecrets();
   const standIn = await startStandIn({ port: 0, secrets });

@@ -74,14 +74,22 @@ export function openPostgres(url: string, log: Log): Database {
     const client = await pool.connect().catch(classify);
     let reusable = false;
     try {
-      await client.query('begin').catch(classify);
-      const result = await work({
-        query(sql, params) {
-          sendTogether(client);
-          return run(client, sql, params);
-        },
-        script: async (sql) => void (await client.query(sql).catch(classify)),
-      });
+      // The first statements leave with `begin`, and fail if it does.
+      sendTogether(client);
+      const begun = client.query('begin').catch(classify);
+      // If `work` throws at once, nothing else waits for it.
+      begun.catch(() => undefined);
+      const inside = async <Rows>(statement: Promise<Rows>): Promise<Rows> =>
+        (await Promise.all([begun, statement]))[1];
+      const result = await inside(
+        work({
+          query(sql, params) {
+            sendTogether(client);
+            return inside(run(client, sql, params));
+          },
+          script: async (sql) => void (await inside(client.query(sql).catch(classify))),
+        }),
+      );
       const { command } = await client.query('commit').catch(classify);
       if (command !== 'COMMIT') throw new Error('A failed statement rolled the transaction back');
       reusable = true;

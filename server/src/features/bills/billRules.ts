@@ -3,7 +3,11 @@ import { DAY_MS, later, operatorDay } from '../../clock';
 import { Refusal } from '../../refusal';
 import type { SavedPayee } from './payees';
 
-export function requireBillerTakes({ biller, listed }: SavedPayee, amountMinor: number, due: AmountDue | null): void {
+export function requireBillerTakes(
+  { biller, listed }: SavedPayee,
+  amountMinor: number,
+  due: AmountDue | null,
+): void {
   if (!listed) throw new Refusal('BILLER_GONE');
   const { name, currency, minMinor, maxMinor, partial } = biller;
   if (amountMinor < minMinor) {

@@ -1,9 +1,6 @@
-import { USD } from '@wallet/core/money';
 import type { Queryable } from '../../db/database';
 import { newId } from '../../db/ids';
 import { defineTable, indexBy } from '../../db/table';
-import type { Books } from '../../ledger/books';
-import type { Command, Execute, MoneyPath } from '../../ledger/moneyPath';
 
 export interface EmployerRow {
   id: string;
@@ -59,25 +56,4 @@ export async function addAdministrator(
   const administrator = { id: newId(), employerId, email };
   await administrators.insert(db, [administrator]);
   return administrator;
-}
-
-export function postFunding(books: Books, employerId: string, amountMinor: bigint): void {
-  books.post([
-    { house: 'bank', currency: USD.code, amountMinor: -amountMinor },
-    { house: 'employer_funding', employerId, currency: USD.code, amountMinor },
-  ]);
-}
-
-export interface Funding extends Required<Command> {
-  /** The employer. */
-  actorId: string;
-  amountMinor: bigint;
-}
-
-/** Records money that an employer has paid to the operator. The key is the bank's reference for it. */
-export function defineFunding(money: MoneyPath): Execute<Funding, void> {
-  return money.define({
-    wallets: () => [],
-    decide: ({ actorId, amountMinor }: Funding, books) => postFunding(books, actorId, amountMinor),
-  });
 }

@@ -3,7 +3,6 @@ import { newId } from '../../db/ids';
 import { defineTable } from '../../db/table';
 import type { Books } from '../../ledger/books';
 import { Refusal } from '../../refusal';
-import { postFunding } from '../employers/employers';
 import { type EmployerTerms, fundingLeft, lockEmployer } from '../payroll/employer';
 import { type Desk, logInBooks, withMoneyPath } from './actions';
 import { requireEmployer } from './contracts';
@@ -35,6 +34,13 @@ const markReversed = fundings.update('id', ['reversed']);
 const paymentText = (amountMinor: bigint, employer: string): string =>
   amountMinor < 0n ? `${usd(-amountMinor)} back to ${employer}` : `${usd(amountMinor)} from ${employer}`;
 const usd = (amountMinor: bigint): string => moneyText(amountMinor, USD);
+
+function postFunding(books: Books, employerId: string, amountMinor: bigint): void {
+  books.post([
+    { house: 'bank', currency: USD.code, amountMinor: -amountMinor },
+    { house: 'employer_funding', employerId, currency: USD.code, amountMinor },
+  ]);
+}
 
 /** Under the employer's lock, so that no run draws on the funding meanwhile. */
 async function changeFunding(

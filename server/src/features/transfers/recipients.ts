@@ -18,6 +18,7 @@ const HOLDERS_BY_ADDRESS = `
   select email as address, id, name, email from users where email = any ($1::text[]) and employer_id is not null
   union all select phone, id, name, email from users where phone = any ($2::text[])`;
 
+const STORED_PHONE = /^\+\d+$/;
 const isEmail = (address: string): boolean => address.includes('@');
 
 export function partyOf(user: Pick<Holder, 'id' | 'name' | 'email'>): Party {
@@ -42,12 +43,18 @@ export class Recipients {
 
   async find(sender: Holder, to: string): Promise<Party> {
     requireOpenGate(sender, this.context.settings.gate);
-    const address = isEmail(to) ? readEmail(to) : readPhone(to, sender.residenceCountry);
-    if (!address) throw Refusal.ofField('to', 'Must be a phone number or an e-mail address');
-
-    const recipient = await this.guard.search(sender, () => this.byAddress(address));
+    const recipient = await this.guard.search(sender, () => this.holderAt(to, sender.residenceCountry));
     if (recipient.id === sender.id)
       throw new Refusal('VALIDATION', 'That is your own wallet.', { field: 'to', reason: 'self' });
     return partyOf(recipient);
+  }
+
+  private async holderAt(to: string, homeCountry: string): Promise<Listed | undefined> {
+    // Reading a phone number is slow, and one that is written as it is stored needs none.
+    const asWritten = STORED_PHONE.test(to) ? await this.byAddress(to) : undefined;
+    if (asWritten) return asWritten;
+    const address = isEmail(to) ? readEmail(to) : readPhone(to, homeCountry);
+    if (!address) throw Refusal.ofField('to', 'Must be a phone number or an e-mail address');
+    return this.byAddress(address);
   }
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Backstage } from '../../../../../e2e/support/backstage';
 import type { Sandbox } from '../../../../../sandbox/src/sandbox';
-import { addAdministrator, addEmployer, defineFunding } from '../../employers/employers';
+import { addFundedEmployer } from '../../../testing/fundedEmployer';
 import { EXPECTED, sampleFile } from './sampleFiles';
 
 /** A reply's status beside the fields of its body. */
@@ -29,10 +29,9 @@ export class ApiEmployer {
     { url, standInUrl, db, server: { services } }: Sandbox,
     { fundingMinor = 100_000_000n, roster = 'roster-clean.csv', withoutWallet = [] as string[] } = {},
   ): Promise<ApiEmployer> {
-    const { id, code } = await addEmployer(db, 'Acme Foods', randomUUID());
-    const administrator = await addAdministrator(db, id, `payroll@${id}.example`);
-    const idempotency = { key: 'first wire', fingerprint: '' };
-    await defineFunding(services.context.money)({ actorId: id, amountMinor: fundingMinor, idempotency });
+    const code = randomUUID().toUpperCase();
+    const email = `payroll@${code.toLowerCase()}.example`;
+    const administrator = await addFundedEmployer(db, { name: 'Acme Foods', code, email, fundingMinor });
     const token = await services.sessions.start(db, 'administrator', administrator.id);
     const employer = new ApiEmployer(url, standInUrl, code, token);
     await employer.post(sampleFile(roster), { kind: 'roster' });

@@ -25,7 +25,7 @@ describe.each(ENGINES)('the ledger on %s', (engine) => {
     const postAgainstOneDollar = (currency, amountMinor) =>
       query(
         `insert into postings (entry_id, line, house, currency, amount_minor, created_at)
-         values ($1, 0, 'bank', 'USD', -100, now()), ($1, 1, 'fees', $2, $3, now())`,
+         values ($1, 0, 'bank', 'USD', -100, now()), ($1, 1, 'bank', $2, $3, now())`,
         [newId(), currency, amountMinor],
       );
     await expect(postAgainstOneDollar('USD', 99)).rejects.toThrow('sum to zero');

@@ -1,6 +1,6 @@
 import { type InfiniteData, useInfiniteQuery } from '@tanstack/react-query';
 import type { RouteInput, RouteReply } from '@wallet/core/contract';
-import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useReducer, useState } from 'react';
 import { useWallet } from '../state/SessionProvider';
 
 const PAGE_SIZE = 30;
@@ -42,9 +42,11 @@ export function usePages<Name extends PagedRoute>(
   // A next page and a refetch cancel each other, so the wish for a page is kept until the list is at rest.
   const [wanted, setWanted] = useState({ queryKey, pages: 1 });
   const loadingMore = hasNextPage && !error && wanted.queryKey === queryKey && wanted.pages > loaded;
+  // A read can start and be cancelled between two renders, so `isFetching` alone does not tell when to ask again.
+  const [readsEnded, countRead] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
-    if (loadingMore && !isFetching) void fetchNextPage({ cancelRefetch: false });
-  }, [loadingMore, isFetching, fetchNextPage]);
+    if (loadingMore && !isFetching) void fetchNextPage({ cancelRefetch: false }).then(countRead);
+  }, [loadingMore, isFetching, readsEnded, fetchNextPage]);
 
   // Only the first page outlives the screen or the app, so a long scroll is not read again at every later event.
   useLayoutEffect(() => {

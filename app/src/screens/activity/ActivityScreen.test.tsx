@@ -51,6 +51,13 @@ describe('paging while a row arrives', () => {
     await expectEveryRowOnce();
   });
 
+  it('still reads the next page when a row cancels that read before anything is drawn', async () => {
+    holds = ({ cursor }) => cursor !== undefined;
+    act(() => list().onEndReached());
+    await arrive();
+    await expectEveryRowOnce();
+  });
+
   it('skips and repeats nothing when the end is reached while it is being read', async () => {
     holds = ({ limit }) => limit === '30';
     await arrive();

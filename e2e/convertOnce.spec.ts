@@ -82,10 +82,11 @@ test('closing the app after the server took the conversion shows its receipt fro
 });
 
 test.describe('closing the app before the server got the conversion', () => {
+  let heldUp;
+
   test.beforeEach(async ({ app, page }) => {
     await page.route('**/fx/confirm', (route) => route.abort(), { times: 1 });
-    await app.button('Confirm').click();
-    await expect.poll(() => keysSent).toHaveLength(1);
+    [heldUp] = await Promise.all([page.waitForRequest('**/fx/confirm'), app.button('Confirm').click()]);
     await page.reload();
     await expect(app.text(/^It has not reached us so far/)).toBeVisible();
   });
@@ -109,10 +110,15 @@ test.describe('closing the app before the server got the conversion', () => {
     expect(await ana.balances()).toEqual({ USD: 46000 });
   });
 
-  test('can be discarded on purpose, which frees Convert', async ({ app }) => {
+  test('once discarded it is refused even if it still arrives, and Convert is free', async ({
+    app,
+    request,
+  }) => {
     await app.button('Discard').click();
     await app.button('Yes, discard').click();
-    await expect(app.text(/conversion of/)).toHaveCount(0);
+    await expect(app.text('You discarded this payment, so no money moved.')).toBeVisible();
+    expect(await (await request.fetch(heldUp)).json()).toMatchObject({ code: 'DISCARDED' });
+    await app.button('OK').click();
     await quoteHundredDollars(app);
     await app.button('Confirm').click();
     await expect(app.text('You got MXN 1,782.00')).toBeVisible();

@@ -89,6 +89,7 @@ export const EXAMPLES: Record<RouteName, (owner: Owner) => Example | Promise<Exa
   },
   'GET /me': none,
   'PATCH /me': () => ({ body: { displayCurrency: 'MXN', language: 'es' } }),
+  'POST /operations/{key}/discard': () => ({ params: { key: 'never-answered' } }),
   'GET /operations/{key}': async (owner) => {
     const key = randomUUID();
     bodyOf(

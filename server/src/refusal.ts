@@ -21,6 +21,7 @@ const STANDARD_MESSAGES: Record<ErrorCode, string> = {
   DUPLICATE_RUN: 'This payroll has already been posted.',
   REVIEW_OUTDATED: 'The roster has changed since the review. Review the file again.',
   NOT_CANCELLABLE: 'The payment can no longer be cancelled.',
+  DISCARDED: 'This request was discarded before it was made.',
   PHONE_TAKEN: 'That phone number belongs to another wallet.',
   CARD_CLOSED: 'The card is closed.',
   BILLER_GONE: 'The biller no longer takes payments through this wallet.',

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { MoneyRequest, RouteInput, Transaction } from '@wallet/core/contract';
+import type { MoneyRequest, RouteInput, StoredReply, Transaction } from '@wallet/core/contract';
+import { v4 as newKey } from 'uuid';
 import type { ApiClient } from './client';
 import { ApiError, errorFromReply, hasCode, isFinalRefusal } from './errors';
 
@@ -24,13 +25,22 @@ export interface Payment {
 
 type Outcome = { phase: 'paid'; reply: Transaction | MoneyRequest } | { phase: 'refused'; error: unknown };
 
-/** `checking`: the server has not said what became of it. `unrecorded`: the server has no record of it so far. */
+/**
+ * `checking`: the server has not said what became of it. `unrecorded`: the server has no record of it so far.
+ * `deciding`: the user's Try again or Discard is on its way.
+ */
 export type TrackedPayment = { payment: Payment } & (
-  { phase: 'sending' | 'resending' | 'checking' | 'unrecorded' } | Outcome
+  { phase: 'sending' | 'deciding' | 'checking' | 'unrecorded' } | Outcome
 );
 
 /** The phone could not store the payment's key, so the payment was not sent. */
 export class NotSavedError extends Error {}
+
+function outcomeOf({ status, body }: StoredReply): Outcome {
+  return status === 200
+    ? { phase: 'paid', reply: body as Transaction | MoneyRequest }
+    : { phase: 'refused', error: errorFromReply(status, body) };
+}
 
 /** Whether the server's answer shows that this very request moved nothing. */
 function movedNothing(error: unknown): boolean {
@@ -84,21 +94,27 @@ export class PaymentTracker {
   async tryAgain(): Promise<void> {
     const payment = this.unknownPayment();
     if (!payment) return;
-    this.set({ payment, phase: 'resending' });
+    this.set({ payment, phase: 'deciding' });
     await this.deliver(payment, isFinalRefusal);
   }
 
-  /** Gives the payment up, if the server confirms once more that it has no record of it. */
+  /** Has the server close the key, so that a request still on its way cannot be paid. It may have been paid by now. */
   async discard(): Promise<void> {
     const payment = this.unknownPayment();
     if (!payment) return;
-    await this.lookUp(payment);
-    if (this.current?.payment === payment && this.current.phase === 'unrecorded') this.forget();
+    this.set({ payment, phase: 'deciding' });
+    await this.api.write('POST /operations/{key}/discard', { params: { key: payment.key } }, newKey()).then(
+      (stored) => this.settle(payment, outcomeOf(stored)),
+      () => this.check(payment),
+    );
   }
 
   /** The user has seen the outcome. */
   acknowledge(): void {
-    if (this.current?.phase === 'paid' || this.current?.phase === 'refused') this.forget();
+    if (this.current?.phase !== 'paid' && this.current?.phase !== 'refused') return;
+    // Left behind, the record is only looked up once more at the next start.
+    AsyncStorage.removeItem(this.storageKey).catch(() => undefined);
+    this.set(undefined);
   }
 
   /** Ends the look-ups. An open payment stays stored for this user's next session. */
@@ -129,13 +145,9 @@ export class PaymentTracker {
 
   private async lookUp(payment: Payment): Promise<void> {
     if (this.stopped) return;
-    const found = await this.api.call('GET /operations/{key}', { params: { key: payment.key } }).then(
-      ({ status, body }): Outcome =>
-        status === 200
-          ? { phase: 'paid', reply: body as Transaction | MoneyRequest }
-          : { phase: 'refused', error: errorFromReply(status, body) },
-      (error: unknown) => (hasCode(error, 'NOT_FOUND') ? 'unrecorded' : 'checking'),
-    );
+    const found = await this.api
+      .call('GET /operations/{key}', { params: { key: payment.key } })
+      .then(outcomeOf, (error: unknown) => (hasCode(error, 'NOT_FOUND') ? 'unrecorded' : 'checking'));
     if (this.stopped || this.unknownPayment() !== payment) return;
     if (typeof found === 'object') return this.settle(payment, found);
     // The request may still be on its way, so "no record" is not an outcome.
@@ -147,12 +159,6 @@ export class PaymentTracker {
     if (this.stopped) return;
     this.onOutcome(outcome);
     this.set({ payment, ...outcome });
-  }
-
-  private forget(): void {
-    // Left behind, the record is only looked up once more at the next start.
-    AsyncStorage.removeItem(this.storageKey).catch(() => undefined);
-    this.set(undefined);
   }
 
   private set(next: TrackedPayment | undefined): void {

@@ -60,7 +60,7 @@ function NoticeOf({ tracked }: { tracked: TrackedPayment }): ReactNode {
   const tryAgain = {
     label: t('common.tryAgain'),
     onPress: () => void payments.tryAgain(),
-    disabled: !online || tracked.phase.endsWith('sending'),
+    disabled: !online || tracked.phase === 'sending' || tracked.phase === 'deciding',
   };
   if (tracked.phase !== 'unrecorded') {
     return (

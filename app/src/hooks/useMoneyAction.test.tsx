@@ -6,6 +6,7 @@ import { aQuote, aTransaction } from '../testing/records';
 import { press, renderApp, startApp, type } from '../testing/renderApp';
 
 const CONFIRM = 'POST /fx/confirm';
+const DISCARD = 'POST /operations/{key}/discard';
 const RECEIPT = 'You got MXN 1,782.00';
 const CHECKING = 'Checking your conversion of USD 100.00';
 const SAVED = 'wallet.payment.user-ana';
@@ -83,10 +84,29 @@ it('shows the receipt of a payment that turns up while it is being discarded', a
   const server = await readyToConfirm(noReply);
   await press('Confirm');
   await press('Discard');
-  const discard = await screen.findByRole('button', { name: 'Yes, discard' });
-  server.replies['GET /operations/{key}'] = { status: 200, body: aTransaction() };
-  await act(async () => fireEvent.press(discard));
+  server.replies[DISCARD] = { status: 200, body: aTransaction() };
+  await press('Yes, discard');
   expect(await screen.findByText(RECEIPT)).toBeOnTheScreen();
+});
+
+it('keeps a payment open until the server has discarded it, and then uses a new key', async () => {
+  const server = await readyToConfirm(noReply);
+  await press('Confirm');
+  await press('Discard');
+  server.replies[DISCARD] = refusal('UNAVAILABLE');
+  await press('Yes, discard');
+  await waitFor(() => expect(server.sent(DISCARD)).toHaveLength(1));
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+
+  server.replies[DISCARD] = { status: 409, body: { code: 'DISCARDED', message: '' } };
+  await press('Yes, discard');
+  await screen.findByText('You discarded this payment, so no money moved.');
+  server.replies[CONFIRM] = aTransaction();
+  await press('Confirm');
+  await screen.findByText(RECEIPT);
+  const [discarded, paid] = keysSent(server);
+  expect(server.sent(DISCARD).map(({ params }) => params.key)).toEqual([discarded, discarded]);
+  expect(paid).not.toBe(discarded);
 });
 
 it('keeps an unknown payment through a 401 for that user alone, and never resends it', async () => {

@@ -80,7 +80,7 @@ export function useMoneyAction<Name extends MoneyRoute>(
     { amountMinor, currency }: Pick<Payment, 'amountMinor' | 'currency'>,
   ): void {
     if (!key.current || !online || payments.snapshot()) return;
-    // A discarded request may still arrive, so a different one cannot share its key.
+    // The last outcome may have been shown on another screen, and a different request cannot share its key.
     const request = JSON.stringify(input);
     if (lastSent.current?.key === key.current && lastSent.current.request !== request) key.current = newKey();
     lastSent.current = { key: key.current, request };

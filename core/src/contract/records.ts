@@ -205,6 +205,8 @@ export const xborderRecipient = z.object({
   maskedName: z.string(),
 });
 
+export const storedReply = z.object({ status: z.int(), body: z.unknown() });
+
 export type ErrorBody = z.infer<typeof errorBody>;
 export type ErrorDetails = NonNullable<ErrorBody['details']>;
 export type AppConfig = z.infer<typeof appConfig>;
@@ -222,6 +224,7 @@ export type Payee = z.infer<typeof payee>;
 export type AmountDue = z.infer<typeof amountDue>;
 export type MoneyRequest = z.infer<typeof moneyRequest>;
 export type XBorderRecipient = z.infer<typeof xborderRecipient>;
+export type StoredReply = z.infer<typeof storedReply>;
 
 /** What the server sends over Socket.IO, to the owner alone. */
 export interface WalletEvents {

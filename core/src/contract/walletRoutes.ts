@@ -8,6 +8,7 @@ const read = { access: 'enrolled' } as const;
 const write = { access: 'enrolled', keyed: true } as const;
 
 const page = { limit: z.coerce.number().int().min(1).max(200).default(50), cursor: field.id.optional() };
+const byKey = z.object({ key: field.idempotencyKey });
 const byQuote = z.object({ quoteId: field.id });
 const recipient = field.text(MAX_LENGTH.email).describe('A phone number or an e-mail address');
 const accountName = field.text(MAX_LENGTH.accountName);
@@ -69,8 +70,14 @@ export const walletRoutes = {
   'GET /operations/{key}': {
     summary: 'The reply stored for an idempotency key',
     access: 'signedIn',
-    params: z.object({ key: field.idempotencyKey }),
-    reply: z.object({ status: z.int(), body: z.unknown() }),
+    params: byKey,
+    reply: record.storedReply,
+  },
+  'POST /operations/{key}/discard': {
+    ...write,
+    summary: 'Refuse a write for good unless it has been answered; gives the reply now stored for its key',
+    params: byKey,
+    reply: record.storedReply,
   },
 
   'GET /accounts': { ...read, summary: 'Balances and their total', reply: record.accountList },

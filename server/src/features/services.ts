@@ -18,6 +18,7 @@ import { Quoter } from './fx/quotes';
 import { forgetOldSnapshots, recordSnapshots, snapshotsSince } from './fx/rateHistory';
 import { fxRoutes } from './fx/routes';
 import type { Handlers } from './handler';
+import { operationRoutes } from './operations/routes';
 import { PayoutLifecycle } from './payouts/lifecycle';
 import { createPayroll, type Payroll } from './payroll/payroll';
 import { payrollRoutes } from './payroll/routes';
@@ -73,6 +74,7 @@ export async function createServices(context: Context): Promise<Services> {
   const handlers = {
     ...authRoutes(signIn, sessions),
     ...userRoutes(context),
+    ...operationRoutes(context),
     ...enrollmentRoutes(context),
     ...accountRoutes(context, accounts, rates),
     ...subAccountRoutes(context),

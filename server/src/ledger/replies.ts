@@ -9,6 +9,9 @@ export interface Idempotency {
   fingerprint: string;
 }
 
+/** The fingerprint of a key that was discarded before its request came. */
+export const ANY_REQUEST = '*';
+
 /** A command's answer exactly as it is stored and sent. `Result` is what the body holds on success. */
 export class Reply<Result> {
   constructor(
@@ -59,6 +62,7 @@ export function storedOperations(
 }
 
 export function replayOf<Result>(stored: OperationRow, { fingerprint }: Idempotency): Reply<Result> {
-  if (stored.fingerprint !== fingerprint) return Reply.of<Result>(new Refusal('IDEMPOTENCY_MISMATCH'));
+  if (stored.fingerprint !== fingerprint && stored.fingerprint !== ANY_REQUEST)
+    return Reply.of<Result>(new Refusal('IDEMPOTENCY_MISMATCH'));
   return new Reply(stored.status, stored.body);
 }

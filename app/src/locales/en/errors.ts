@@ -19,6 +19,7 @@ export const errors = {
     DUPLICATE_RUN: 'This payroll was already posted.',
     REVIEW_OUTDATED: 'Something changed since the review. Review it again.',
     NOT_CANCELLABLE: 'This payment can no longer be cancelled.',
+    DISCARDED: 'You discarded this payment, so no money moved.',
     PHONE_TAKEN: 'This phone number belongs to another wallet.',
     CARD_CLOSED: 'This card is closed.',
     BILLER_GONE: 'This biller no longer takes payments through the app. Pay it another way.',

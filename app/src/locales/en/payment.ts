@@ -14,7 +14,7 @@ export const payment = {
   viewReceipt: 'View receipt',
   discard: 'Discard',
   discardTitle: 'Discard your {{what}}?',
-  discardDetail: 'We will look once more, then stop. Check Activity before you pay again.',
+  discardDetail: 'Unless it has just gone through, it will never be charged.',
   keepChecking: 'Keep checking',
   discardConfirm: 'Yes, discard',
 };

@@ -19,6 +19,7 @@ export const errors = {
     DUPLICATE_RUN: 'Esta nómina ya se aplicó.',
     REVIEW_OUTDATED: 'Algo cambió desde la revisión. Revísalo de nuevo.',
     NOT_CANCELLABLE: 'Este pago ya no se puede cancelar.',
+    DISCARDED: 'Descartaste este pago, así que no se movió dinero.',
     PHONE_TAKEN: 'Este número de teléfono pertenece a otra billetera.',
     CARD_CLOSED: 'Esta tarjeta está cancelada.',
     BILLER_GONE: 'Este proveedor ya no acepta pagos desde la app. Págale de otra forma.',

@@ -14,8 +14,7 @@ export const payment = {
   viewReceipt: 'Ver comprobante',
   discard: 'Descartar',
   discardTitle: '¿Descartar tu {{what}}?',
-  discardDetail:
-    'Buscaremos una vez más y dejaremos de verificar. Revisa tu Actividad antes de volver a pagar.',
+  discardDetail: 'A menos que acabe de realizarse, nunca se cobrará.',
   keepChecking: 'Seguir verificando',
   discardConfirm: 'Sí, descartar',
 };

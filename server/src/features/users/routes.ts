@@ -1,4 +1,3 @@
-import { storedOperations } from '../../ledger/replies';
 import { found } from '../../refusal';
 import type { Context } from '../context';
 import { employersById } from '../employers/employers';
@@ -7,12 +6,7 @@ import { type Holder, toUser, users, usersById } from './users';
 
 const savePreferences = users.update('id', ['displayCurrency', 'language']);
 
-export function userRoutes({
-  db,
-  money,
-  currencies,
-  settings,
-}: Context): HandlersUnder<'/me' | '/config' | '/operations'> {
+export function userRoutes({ db, money, currencies, settings }: Context): HandlersUnder<'/me' | '/config'> {
   return {
     'GET /config': () =>
       Promise.resolve({
@@ -47,10 +41,5 @@ export function userRoutes({
         return toUser(changed, employer.name, settings.gate);
       },
     }),
-
-    'GET /operations/{key}': async ({ actorId, params }) => {
-      const { status, body } = found((await storedOperations(db, [{ actorId, key: params.key }]))[0]);
-      return { status, body: JSON.parse(body) as unknown };
-    },
   };
 }

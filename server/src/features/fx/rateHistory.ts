@@ -10,6 +10,8 @@ export const SNAPSHOT_EVERY_MS = 15 * MINUTE_MS;
 const KEPT_DAYS = 92;
 const MAX_POINTS = 120;
 
+type Chart = RouteReply<'GET /fx/history'>;
+
 interface SnapshotRow {
   /** One snapshot is kept per slot, however many servers offer one. */
   slot: number;
@@ -23,6 +25,7 @@ const snapshots = defineTable<SnapshotRow>('rate_snapshots', {
   perBase: 'json',
 });
 const insertNew = snapshots.upsert('on conflict do nothing');
+const SINCE = 'where slot >= $1 and at >= $2';
 const slotOf = (at: Date): number => Math.floor(at.getTime() / SNAPSHOT_EVERY_MS);
 
 export async function recordSnapshots(db: Queryable, taken: Snapshot[]): Promise<void> {
@@ -35,10 +38,10 @@ export async function recordSnapshots(db: Queryable, taken: Snapshot[]): Promise
 
 /** Oldest first. */
 export async function snapshotsSince(db: Queryable, since: Date): Promise<Snapshot[]> {
-  const rows = await db.query<SnapshotRow>(
-    `${snapshots.select} where slot >= $1 and at >= $2 order by slot`,
-    [slotOf(since), since],
-  );
+  const rows = await db.query<SnapshotRow>(`${snapshots.select} ${SINCE} order by slot`, [
+    slotOf(since),
+    since,
+  ]);
   return rows.map(({ at, perBase }) => ({ at, table: new RateTable(perBase) }));
 }
 
@@ -46,12 +49,7 @@ export async function forgetOldSnapshots(db: Queryable, now: Date): Promise<void
   await db.query('delete from rate_snapshots where slot < $1', [slotOf(later(now, -KEPT_DAYS * DAY_MS))]);
 }
 
-export async function rateHistory(
-  db: Queryable,
-  { from, to, days }: { from: string; to: string; days: number },
-  now: Date,
-): Promise<RouteReply<'GET /fx/history'>> {
-  const recorded = await snapshotsSince(db, later(now, -days * DAY_MS));
+function chartOf(recorded: Snapshot[], from: string, to: string): Chart {
   const points = recorded.reverse().flatMap(({ at, table }) => {
     const midRate = table.midRate(from, to);
     return midRate === undefined ? [] : [{ at, midRate }];
@@ -68,4 +66,25 @@ export async function rateHistory(
     low: rateText(low.midRate),
     high: rateText(high.midRate),
   };
+}
+
+/** A month is thousands of snapshots and the same for everyone, so a chart is kept until its snapshots change. */
+export class RateCharts {
+  private readonly drawn = new Map<string, { slots: string; chart: Chart }>();
+
+  constructor(private readonly db: Queryable) {}
+
+  async get({ from, to, days }: { from: string; to: string; days: number }, now: Date): Promise<Chart> {
+    const spanDays = Math.min(days, KEPT_DAYS);
+    const [name, since] = [`${from} ${to} ${spanDays}`, later(now, -spanDays * DAY_MS)];
+    const [{ slots } = { slots: '' }] = await this.db.query<{ slots: string }>(
+      `select concat_ws(' ', min(slot), max(slot), count(*)) as slots from rate_snapshots ${SINCE}`,
+      [slotOf(since), since],
+    );
+    const kept = this.drawn.get(name);
+    if (kept?.slots === slots) return kept.chart;
+    const chart = chartOf(await snapshotsSince(this.db, since), from, to);
+    this.drawn.set(name, { slots, chart });
+    return chart;
+  }
 }

@@ -1,8 +1,9 @@
 import { beforeAll, describe, expect, test } from 'vitest';
+import { DAY_MS, HOUR_MS } from '../../clock';
 import { ENGINES } from '../../testing/engines';
 import { Scene } from '../../testing/scene';
 import { createServices } from '../services';
-import { recordSnapshots } from './rateHistory';
+import { RateCharts, recordSnapshots } from './rateHistory';
 import { RateTable } from './rateTable';
 
 const UNAVAILABLE = { status: 503, outcome: 'RATES_UNAVAILABLE' };
@@ -20,6 +21,23 @@ describe.each(ENGINES)('rates on %s', (engine) => {
       toCurrency,
       amountMinor: 100_00,
     });
+
+  test('a chart follows snapshots that are added, and those that leave its span', async () => {
+    const { db } = scene.sandbox;
+    const charts = new RateCharts(db);
+    // Before the sample month, and within the days that are kept.
+    const start = Date.now() - 60 * DAY_MS;
+    const atHour = (hour) => new Date(start + hour * HOUR_MS);
+    const record = (hour, MXN) =>
+      recordSnapshots(db, [{ at: atHour(hour), table: new RateTable({ USD: '1', MXN }) }]);
+    const dayTo = (hour) => charts.get({ from: 'USD', to: 'MXN', days: 1 }, atHour(hour));
+    await record(0, '30');
+    expect(await dayTo(2)).toMatchObject({ high: '30.00000000' });
+    await record(2, '25');
+    await record(3, '5');
+    expect(await dayTo(3)).toMatchObject({ low: '5.00000000', high: '30.00000000' });
+    expect(await dayTo(25)).toMatchObject({ low: '5.00000000', high: '25.00000000' });
+  });
 
   test('with the source down there is no new quote, and one already given stays good', async () => {
     const quote = await scene.quote(user, 100_00);

@@ -5,13 +5,14 @@ import type { AccountReader } from '../accounts/accountReader';
 import type { Context } from '../context';
 import type { Call, HandlersUnder } from '../handler';
 import { loadQuotes, type Quoter, termsOf, usableQuote } from './quotes';
-import { rateHistory } from './rateHistory';
+import { RateCharts } from './rateHistory';
 
 export function fxRoutes(
   { db, clock, money, currencies }: Context,
   quoter: Quoter,
   accounts: AccountReader,
 ): HandlersUnder<'/fx'> {
+  const charts = new RateCharts(db);
   return {
     'POST /fx/quote': async ({ actorId, body }) => {
       const [from, to] = await Promise.all([
@@ -61,7 +62,7 @@ export function fxRoutes(
     'GET /fx/history': ({ query }) => {
       currencies.get(query.from, 'from');
       currencies.get(query.to, 'to');
-      return rateHistory(db, query, clock.now());
+      return charts.get(query, clock.now());
     },
   };
 }

@@ -1,6 +1,9 @@
 import { DatabaseUnavailable } from './database';
 
 const MAX_LIST = 256;
+/** Short lists cost more per item. While one list is under way, the next waits a moment for this many. */
+const WORTH_A_LANE = 44;
+const LONGEST_GATHERING_MS = 25;
 
 export interface BatchRules<Item> {
   /** How many lists may run at once. */
@@ -28,7 +31,8 @@ export function batched<Item, Result>(
   type Entry = Waiting<Item, Result>;
   let queue: Entry[] = [];
   let freeLanes = rules.lanes;
-  let scheduled = false;
+  let starting: NodeJS.Immediate | undefined;
+  let gathering: NodeJS.Timeout | undefined;
   const held = new Set<string>();
 
   async function settle(list: Entry[]): Promise<void> {
@@ -61,27 +65,28 @@ export function batched<Item, Result>(
     return list;
   }
 
-  function fillLanes(): void {
-    scheduled = false;
-    while (freeLanes > 0) {
-      const list = takeList();
-      if (list.length === 0) return;
-      const resources = list.flatMap(({ item }) => rules.resourcesOf?.(item) ?? []);
-      for (const resource of resources) held.add(resource);
-      freeLanes -= 1;
-      void settle(list).then(() => {
-        for (const resource of resources) held.delete(resource);
-        freeLanes += 1;
-        schedule();
-      });
-    }
+  function startList(): void {
+    clearImmediate(starting);
+    clearTimeout(gathering);
+    starting = gathering = undefined;
+    const list = takeList();
+    if (list.length === 0) return;
+    const resources = rules.resourcesOf ? list.map(({ item }) => item).flatMap(rules.resourcesOf) : [];
+    for (const resource of resources) held.add(resource);
+    freeLanes -= 1;
+    void settle(list).then(() => {
+      for (const resource of resources) held.delete(resource);
+      freeLanes += 1;
+      schedule();
+    });
+    schedule();
   }
 
   function schedule(): void {
-    if (scheduled || freeLanes === 0 || queue.length === 0) return;
-    scheduled = true;
-    // Waits only for the requests that this turn of the event loop has already read.
-    setImmediate(fillLanes);
+    if (freeLanes === 0 || queue.length === 0) return;
+    // An immediate waits only for the requests that this turn of the event loop has already read.
+    if (freeLanes === rules.lanes || queue.length >= WORTH_A_LANE) starting ??= setImmediate(startList);
+    else gathering ??= setTimeout(startList, LONGEST_GATHERING_MS);
   }
 
   return (item) =>

@@ -8,21 +8,50 @@ import { Throttles } from './throttles';
 describe.each(ENGINES)('the database on %s', (engine) => {
   const scene = new Scene(engine);
 
-  test('any text, number or time in a list reads back as it was written', async () => {
+  test('any text, number, time, id or flag in a list reads back as it was written', async () => {
     const awkward = fc.constantFrom('NULL', '"', '\\', '{', '}', ',', ' ', '\n', "'", 'ñ', '😀', '$&');
     const row = fc.record({
       text: fc.option(fc.string({ unit: awkward })),
       amount: fc.option(fc.bigInt(-(2n ** 63n), 2n ** 63n - 1n)),
       at: fc.option(fc.date({ min: new Date(0), max: new Date('2100-01-01'), noInvalidDate: true })),
+      id: fc.option(fc.uuid()),
+      line: fc.option(fc.integer()),
+      flag: fc.option(fc.boolean()),
     });
     const roundTrip = fc.asyncProperty(fc.array(row), async (rows) => {
       const read = await scene.sandbox.db.query(
-        'select * from unnest($1::text[], $2::bigint[], $3::timestamptz[]) as given (text, amount, at)',
-        ['text', 'amount', 'at'].map((field) => rows.map((each) => each[field])),
+        `select * from unnest($1::text[], $2::bigint[], $3::timestamptz[], $4::uuid[], $5::integer[], $6::boolean[])
+         as given (text, amount, at, id, line, flag)`,
+        ['text', 'amount', 'at', 'id', 'line', 'flag'].map((field) => rows.map((each) => each[field])),
       );
       expect(read).toEqual(rows);
     });
     await fc.assert(roundTrip, { seed: 7, numRuns: 100 });
+  });
+
+  test.each([
+    ['uuid', 'g123456a-0000-7000-8000-000000000000'],
+    ['uuid', '0123456a-0000-7000-8000-0000000000000'],
+    ['bigint', 2n ** 63n],
+    ['bigint', 1.5],
+    ['integer', 2 ** 31],
+  ])('a list of %s refuses %s', async (type, value) => {
+    await expect(scene.sandbox.db.query(`select $1::${type}[]`, [[value]])).rejects.toThrow();
+  });
+
+  test('a write that leaves with its commit is kept whole, or fails the transaction with its own error', async () => {
+    const { db } = scene.sandbox;
+    const count = (keys) =>
+      db.transaction(async (tx) =>
+        tx.writeWithCommit(`insert into throttles select unnest($1::text[]), 1, now() + interval '1 day'`, [
+          keys,
+        ]),
+      );
+    await count(['kept']);
+    await expect(count(['lost', 'kept'])).rejects.toMatchObject({ code: '23505' });
+    expect(await db.query(`select key from throttles where key in ('kept', 'lost')`)).toEqual([
+      { key: 'kept' },
+    ]);
   });
 
   test('servers that count ahead share one limit, which opens again with the next window', async () => {

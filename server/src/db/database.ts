@@ -7,6 +7,11 @@ export interface Queryable {
 /** Statements sent without waiting for each other share a round trip, and run in the order sent. */
 export interface DbTransaction extends Queryable {
   script(sql: string): Promise<void>;
+  /**
+   * Sends the transaction's only write in one round trip with its commit; the transaction fails if it does.
+   * After other writes it would be unsafe: should it fail before it leaves, they would commit without it.
+   */
+  writeWithCommit(sql: string, params: unknown[]): Promise<void> | void;
 }
 
 export interface Listener {
@@ -30,4 +35,10 @@ export const DATE_TYPE_ID = 1082;
 /** Whether another transaction won a race (unique value, deadlock), so that running again sees its result. */
 export function lostRace(error: unknown): boolean {
   return error instanceof Error && ['23505', '40P01', '40001'].includes(String(Reflect.get(error, 'code')));
+}
+
+/** For a statement that may fail before anything waits for it, which must not count as an unhandled failure. */
+export function awaitedLater<Result>(statement: Promise<Result>): Promise<Result> {
+  statement.catch(() => undefined);
+  return statement;
 }

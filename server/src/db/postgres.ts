@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Log } from '../log';
-import { encodeArray } from './arrayLiteral';
+import { listEncoderFor } from './binaryArrays';
 import {
+  awaitedLater,
   BIGINT_TYPE_ID,
   type Database,
   DatabaseUnavailable,
@@ -20,6 +21,8 @@ const SESSION_SETTINGS = {
   synchronous_commit: 'on',
   lock_timeout: '60s',
   idle_in_transaction_session_timeout: '120s',
+  timezone: 'UTC',
+  datestyle: 'ISO',
   jit: 'off',
   random_page_cost: '1.1',
 };
@@ -41,6 +44,7 @@ export function openPostgres(url: string, log: Log): Database {
   const types = new pg.TypeOverrides();
   types.setTypeParser(BIGINT_TYPE_ID, BigInt);
   types.setTypeParser(DATE_TYPE_ID, String);
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text));
   const config: pg.ClientConfig = {
     connectionString: url,
     types,
@@ -58,16 +62,18 @@ export function openPostgres(url: string, log: Log): Database {
   pool.on('connect', (client) => client.on('error', logLoss));
   pool.on('error', () => undefined);
 
-  const statementNames = new Map<string, string>();
+  const statements = new Map<string, { name: string; encodeLists(params: unknown[]): unknown[] }>();
   const listening = new Set<pg.Client>();
   let closed = false;
 
-  function run<Row>(on: pg.Pool | pg.PoolClient, text: string, values: unknown[] = []): Promise<Row[]> {
-    const name = statementNames.get(text) ?? `s${statementNames.size}`;
-    statementNames.set(text, name);
-    return on
-      .query({ name, text, values: values.map(encodeArray) })
-      .then(({ rows }) => rows as Row[], classify);
+  async function run<Row>(on: pg.Pool | pg.PoolClient, text: string, values: unknown[] = []): Promise<Row[]> {
+    const statement = statements.get(text) ?? {
+      name: `s${statements.size}`,
+      encodeLists: listEncoderFor(text),
+    };
+    statements.set(text, statement);
+    const query = { name: statement.name, text, values: statement.encodeLists(values) };
+    return (await on.query(query).catch(classify)).rows as Row[];
   }
 
   async function transaction<Result>(work: (tx: DbTransaction) => Promise<Result>): Promise<Result> {
@@ -76,21 +82,24 @@ export function openPostgres(url: string, log: Log): Database {
     try {
       // The first statements leave with `begin`, and fail if it does.
       sendTogether(client);
-      const begun = client.query('begin').catch(classify);
-      // If `work` throws at once, nothing else waits for it.
-      begun.catch(() => undefined);
+      const begun = awaitedLater(client.query('begin').catch(classify));
       const inside = async <Rows>(statement: Promise<Rows>): Promise<Rows> =>
         (await Promise.all([begun, statement]))[1];
+      const query: DbTransaction['query'] = (sql, params) => {
+        sendTogether(client);
+        return inside(run(client, sql, params));
+      };
+      let onlyWrite: Promise<unknown> | undefined;
       const result = await inside(
         work({
-          query(sql, params) {
-            sendTogether(client);
-            return inside(run(client, sql, params));
-          },
+          query,
           script: async (sql) => void (await inside(client.query(sql).catch(classify))),
+          writeWithCommit: (sql, params) => void (onlyWrite = awaitedLater(query(sql, params))),
         }),
       );
-      const { command } = await client.query('commit').catch(classify);
+      const committed = awaitedLater(client.query('commit').catch(classify));
+      await onlyWrite;
+      const { command } = await committed;
       if (command !== 'COMMIT') throw new Error('A failed statement rolled the transaction back');
       reusable = true;
       return result;

@@ -3,8 +3,28 @@ import type { Queryable } from './database';
 type ColumnType =
   'uuid' | 'text' | 'bigint' | 'integer' | 'boolean' | 'numeric' | 'date' | 'timestamptz' | 'json' | 'jsonb';
 
-/** Writes any number of rows with one statement. */
-export type RowWriter<Row> = (db: Queryable, rows: readonly Row[]) => Promise<unknown>;
+/** A statement that reads and writes one table only, and so can be joined with those of other tables. */
+export interface TableWrite {
+  table: string;
+  sql: string;
+  params: unknown[];
+}
+
+/** Writes any number of rows. */
+export interface RowWriter<Row> {
+  (db: Queryable, rows: readonly Row[]): Promise<unknown>;
+  statementFor?(rows: readonly Row[]): TableWrite;
+}
+
+export function tableWriter<Row>(
+  table: string,
+  sql: string,
+  paramsOf: (rows: readonly Row[]) => unknown[],
+): RowWriter<Row> {
+  const write: RowWriter<Row> = (db, rows) => db.query(sql, paramsOf(rows));
+  write.statementFor = (rows) => ({ table, sql, params: paramsOf(rows) });
+  return write;
+}
 
 type Field<Row> = keyof Row & string;
 
@@ -25,24 +45,22 @@ export interface Table<Row> {
 
 const columnOf = (field: string): string => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
+/** JSON travels as text, because the two drivers encode arrays of it differently. Dates and rates already are text. */
+const sentAs = (type: ColumnType): ColumnType => (/json|date|numeric/.test(type) ? 'text' : type);
+
 /** Describes a table's row once, for set-based reads and writes. Fields are the columns in camel case. */
 export function defineTable<Row>(name: string, types: Record<Field<Row>, ColumnType>): Table<Row> {
   const allFields = Object.keys(types) as Field<Row>[];
   const isJson = (field: Field<Row>): boolean => types[field].startsWith('json');
 
   function writer<Part>(fields: Field<Row>[], statement: (source: string) => string): RowWriter<Part> {
-    // JSON travels as text, because the two drivers encode arrays of it differently.
-    const arrays = fields.map((field, index) => `$${index + 1}::${isJson(field) ? 'text' : types[field]}[]`);
+    const arrays = fields.map((field, index) => `$${index + 1}::${sentAs(types[field])}[]`);
     const sql = statement(`unnest(${arrays.join(', ')}) as given (${fields.map(columnOf).join(', ')})`);
     const valuesOf = (field: Field<Row>, rows: readonly Row[]): unknown[] =>
       isJson(field)
         ? rows.map((row) => (row[field] === null ? null : JSON.stringify(row[field])))
         : rows.map((row) => row[field]);
-    return (db, rows) =>
-      db.query(
-        sql,
-        fields.map((field) => valuesOf(field, rows as unknown as Row[])),
-      );
+    return tableWriter(name, sql, (rows) => fields.map((field) => valuesOf(field, rows as unknown as Row[])));
   }
 
   const given = (field: Field<Row>): string => `given.${columnOf(field)}::${types[field]}`;

@@ -31,8 +31,8 @@ export interface Operation<Input extends Command, State, Result> {
 
 export type Execute<Input, Result> = (command: Input) => Promise<Reply<Result>>;
 
-/** With more, each list is shorter and costs more per command; with one, the server idles while the database works. */
-const LANES = 2;
+/** With fewer, the server idles while the database works. */
+const LANES = 3;
 /** A wallet is nearly always free again within these pauses. */
 const BUSY_PAUSES_MS = [5, 10, 20, 40, 80, 160, 320];
 const RACE_RETRIES = 3;

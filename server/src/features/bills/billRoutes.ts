@@ -12,9 +12,10 @@ import type { Call, HandlersUnder } from '../handler';
 import type { PayoutLifecycle } from '../payouts/lifecycle';
 import { type PayoutRow, payouts, startPayout } from '../payouts/payouts';
 import { arrivalDate, requireBillerTakes } from './billRules';
-import { amountDueOf, ownPayee, payeesById, type SavedPayee } from './payees';
+import { amountDueOf, payeesById, type SavedPayee } from './payees';
 
-type Paying = Call<'POST /bills/pay'> & { due: AmountDue | null };
+/** `payee` is as it was when the call came, so that the amount due and the payment name one account. */
+type Paying = Call<'POST /bills/pay'> & { payee: SavedPayee | undefined; due: AmountDue | null };
 
 /** The pending or completed payouts of the last 24 hours that have a caller's amount, newest first. */
 function sameAmountLately(db: Queryable, calls: Paying[], now: Date): Promise<PayoutRow[]> {
@@ -78,10 +79,6 @@ export function billRoutes(
   const pay = money.define({
     load: (tx, calls: Paying[]) =>
       Promise.all([
-        payeesById(
-          tx,
-          calls.map(({ body }) => body.payeeId),
-        ),
         loadQuotes(tx, calls),
         sameAmountLately(
           tx,
@@ -89,8 +86,8 @@ export function billRoutes(
           clock.now(),
         ),
       ]),
-    decide(call, books, [saved, quotes, recent]) {
-      const payee = ownPayee(saved, call.actorId, call.body.payeeId);
+    decide(call, books, [quotes, recent]) {
+      const payee = ownedBy(call.actorId, call.payee);
       const { biller, billerId, accountNumber } = payee;
       requireBillerTakes(payee, call.body.amountMinor, call.due);
       const terms = billTerms(call, biller.currency, books, quotes);
@@ -140,7 +137,7 @@ export function billRoutes(
     'POST /bills/pay': async (call) => {
       const payee = await findPayee(call.body.payeeId);
       const needsDue = payee?.userId === call.actorId && !payee.biller.partial;
-      const reply = await pay({ ...call, due: needsDue ? await amountDueOf(context, payee) : null });
+      const reply = await pay({ ...call, payee, due: needsDue ? await amountDueOf(context, payee) : null });
       lifecycle.worker.wake();
       return reply;
     },

@@ -4,14 +4,14 @@ import type { Command } from '../../ledger/moneyPath';
 import { type TransactionRow, transactionsById } from '../../ledger/transactions';
 import { found, ownedBy } from '../../refusal';
 import type { Addressee } from './failureMail';
-import { type PayoutRow, payouts } from './payouts';
+import type { PayoutStage } from './payouts';
 
 /** The actor is the payout's owner, whoever gives the command. */
 export type PayoutCommand = Command & { payoutId: string };
 
 /** All that a decision on one payout needs. */
 export interface PayoutCase {
-  payout: PayoutRow;
+  payout: PayoutStage;
   payment: TransactionRow;
   owner: Addressee;
 }
@@ -22,8 +22,8 @@ export async function loadCases(
 ): Promise<(command: PayoutCommand) => PayoutCase> {
   const ids = commands.map(({ payoutId }) => payoutId);
   const [payoutRows, paymentRows] = await Promise.all([
-    tx.query<PayoutRow & Addressee>(
-      `select ${payouts.columns}, email, language from payouts,
+    tx.query<PayoutStage & Addressee>(
+      `select id, stage, email, language from payouts,
        lateral (select email, language from users where id = user_id limit 1) as owner
        where payouts.id = any ($1::uuid[])`,
       [ids],
@@ -32,7 +32,7 @@ export async function loadCases(
   ]);
   const [byId, payments] = [indexBy(payoutRows, ({ id }) => id), indexBy(paymentRows, ({ id }) => id)];
   return ({ actorId, payoutId }) => {
-    const { email, language, ...payout } = ownedBy(actorId, byId.get(payoutId));
-    return { payout, payment: found(payments.get(payoutId)), owner: { email, language } };
+    const { id, stage, email, language } = found(byId.get(payoutId));
+    return { payout: { id, stage }, payment: ownedBy(actorId, payments.get(id)), owner: { email, language } };
   };
 }

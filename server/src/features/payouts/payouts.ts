@@ -1,6 +1,6 @@
 import type { Queryable } from '../../db/database';
 import { type JobTable, restartedBackOff } from '../../db/dueRows';
-import { defineTable, type RowWriter } from '../../db/table';
+import { defineTable, tableWriter } from '../../db/table';
 import type { Books } from '../../ledger/books';
 import { deliveredBy, linesBetween } from '../../ledger/postings';
 import type { TransactionRow } from '../../ledger/transactions';
@@ -22,6 +22,8 @@ export interface PayoutRow {
   createdAt: Date;
 }
 
+export type PayoutStage = Pick<PayoutRow, 'id' | 'stage'>;
+
 export const payouts = defineTable<PayoutRow>('payouts', {
   id: 'uuid',
   userId: 'uuid',
@@ -41,19 +43,19 @@ export const UNFINISHED_PAYOUTS: JobTable = {
   longestRetrySeconds: 300,
 };
 
-const saveStage: RowWriter<Pick<PayoutRow, 'id' | 'stage'>> = (db, rows) =>
-  db.query(
-    `update payouts set stage = ($2::text[])[array_position($1::uuid[], id)], ${restartedBackOff(UNFINISHED_PAYOUTS)}
+const saveStage = tableWriter<PayoutStage>(
+  'payouts',
+  `update payouts set stage = ($2::text[])[array_position($1::uuid[], id)], ${restartedBackOff(UNFINISHED_PAYOUTS)}
      where id = any ($1::uuid[])`,
-    [rows.map(({ id }) => id), rows.map(({ stage }) => stage)],
-  );
+  (rows) => [rows.map(({ id }) => id), rows.map(({ stage }) => stage)],
+);
 
 export function payoutsById(db: Queryable, ids: string[]): Promise<PayoutRow[]> {
   return db.query(`${payouts.select} where id = any ($1::uuid[])`, [ids]);
 }
 
 /** A new stage starts its back-off afresh, so a long outage before it does not delay the first poll or a cancel. */
-export function moveToStage(books: Books, payout: PayoutRow, stage: PayoutRow['stage']): void {
+export function moveToStage(books: Books, payout: PayoutStage, stage: PayoutRow['stage']): void {
   if (payout.stage !== stage) books.write(saveStage, { id: payout.id, stage });
 }
 

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { awaitedLater } from '../../../db/database';
 
 const SLICE_LENGTH = 2000;
 
@@ -25,9 +26,9 @@ export async function queryInSlices<Item, Answer>(
 ): Promise<void> {
   let previous: Promise<unknown> | undefined;
   for await (const slice of inSlices(items)) {
-    const current = Promise.all([query(slice), previous]).then(([answer]) => use?.(slice, answer));
-    // Awaited in the next turn; until then a failure must not count as unhandled.
-    current.catch(() => undefined);
+    const current = awaitedLater(
+      Promise.all([query(slice), previous]).then(([answer]) => use?.(slice, answer)),
+    );
     await previous;
     previous = current;
   }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { startSandbox } from '../../../../../sandbox/src/sandbox';
 
 // Tells its parent the server's address, then dies by SIGKILL at the named moment of the first post.
@@ -13,11 +14,12 @@ db.transaction = async (work) => {
   const result = await transaction(async (tx) => {
     const outcome = await work({
       ...tx,
-      async query<Row>(sql: string, params?: unknown[]) {
-        const rows = await tx.query<Row>(sql, params);
-        isPosting ||= sql.includes('insert into transactions');
+      async writeWithCommit(sql, params) {
+        isPosting = sql.includes('insert into transactions');
+        const written = tx.query(sql, params);
+        await setImmediate();
         dieIf('amid its writes');
-        return rows;
+        await written;
       },
     });
     dieIf('before its commit');

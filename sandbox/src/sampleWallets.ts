@@ -2,6 +2,7 @@ import type { RouteName, RouteReply, Transaction, TransactionType } from '@walle
 import { USD } from '@wallet/core/money';
 import { type RouteParts, routeTarget } from '@wallet/core/routeTarget';
 import type { InjectOptions } from 'fastify';
+import { operatorDay } from '../../server/src/clock';
 import { newId } from '../../server/src/db/ids';
 import type { AdministratorRow } from '../../server/src/features/employers/employers';
 import { found } from '../../server/src/refusal';
@@ -70,7 +71,19 @@ async function newestOf(call: Caller, type: TransactionType): Promise<Transactio
   return (await call('GET /transactions', { query: { type } })).items[0];
 }
 
-/** A conversion, a payee, and a bill to it that was turned down and refunded. */
+async function setRentAside(call: Caller): Promise<void> {
+  const { items } = await call('GET /accounts');
+  const { id, balanceMinor } =
+    items.find(({ kind }) => kind === 'sub') ??
+    (await call('POST /sub-accounts', { body: { name: 'Rent', currency: USD.code, goalMinor: 1200_00 } }));
+  if (balanceMinor > 0) return;
+  await call('POST /sub-accounts/{id}/move', {
+    params: { id },
+    body: { direction: 'in', amountMinor: 300_00 },
+  });
+}
+
+/** A conversion, payees at home and abroad, and a bill that was turned down and refunded. */
 async function addHistory({ services }: WalletServer, call: Caller): Promise<void> {
   const accountId = (await call('GET /accounts')).items.find(({ currency }) => currency === USD.code)?.id;
   if (!(await newestOf(call, 'fx'))) {
@@ -79,6 +92,9 @@ async function addHistory({ services }: WalletServer, call: Caller): Promise<voi
     });
     await call('POST /fx/confirm', { body: { quoteId: quote.id } });
   }
+  await call('POST /payees', {
+    body: { country: 'US', category: 'gas', billerId: 'us-peoples-gas', accountNumber: '0612345670188' },
+  });
   const payee = await call('POST /payees', {
     body: {
       country: 'MX',
@@ -104,7 +120,7 @@ export async function addSampleWallets(server: WalletServer, actor: Administrato
   const { payroll, context } = server.services;
 
   async function post(kind: 'roster' | 'payroll', lines: string[]): Promise<void> {
-    const payDate = kind === 'payroll' ? context.clock.now().toISOString().slice(0, 10) : undefined;
+    const payDate = kind === 'payroll' ? operatorDay(context.clock.now()) : undefined;
     const bytes = Buffer.from(lines.join('\n'));
     const { summary } = await payroll.reviews.review(actor, {
       kind,
@@ -137,6 +153,7 @@ export async function addSampleWallets(server: WalletServer, actor: Administrato
     await post('payroll', ['Employee ID,Net Pay', 'DEMO-1,1412.40', 'DEMO-2,1180.25', 'DEMO-3,968.00']);
   }
   for (const call of callers) {
+    await setRentAside(call);
     await addHistory(server, call);
     await call('POST /auth/sign-out');
   }

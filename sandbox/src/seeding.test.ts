@@ -40,13 +40,14 @@ test(
       ).toEqual([
         { type: 'bill', status: 'failed', count: 3 },
         { type: 'fx', status: 'completed', count: 3 },
+        { type: 'internal', status: 'completed', count: 3 },
         { type: 'payroll', status: 'completed', count: 3 },
       ]);
       expect(
         await db.query(
           `select balance_minor::integer as usd from accounts where currency = 'USD' order by 1`,
         ),
-      ).toEqual([{ usd: 868_00 }, { usd: 1080_25 }, { usd: 1312_40 }]);
+      ).toEqual([300_00, 300_00, 300_00, 568_00, 780_25, 1012_40].map((usd) => ({ usd })));
       expect(await db.query(`select sum(amount_minor)::text from postings where house = 'bank'`)).toEqual([
         { sum: '-20000000000' },
       ]);

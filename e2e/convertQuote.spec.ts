@@ -136,11 +136,16 @@ test('with rates down no old figure stays, and the quote returns on the same scr
   await expect(app.button('Confirm')).toBeEnabled();
 });
 
-test('rates that are down are said before any amount is typed', async ({ app, backstage }) => {
+test('rates that are down are said before any amount is typed, in the room above a keyboard', async ({
+  app,
+  backstage,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 340 });
   await backstage.control('PUT /control/rates', { down: true });
   await app.open(ana);
   await app.button('Convert').click();
-  await expect(app.text('Rates unavailable, try again')).toBeVisible();
+  await expect(app.text('Rates unavailable, try again')).toBeInViewport();
 });
 
 test('offline, Convert is disabled and shows cached balances with their time, then recovers', async ({

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
-  listHeader: { minHeight: 44 },
+  listHeader: { minHeight: 44, alignContent: 'center' },
   title: { flexShrink: 1 },
   empty: { alignItems: 'center', gap: space.sm, paddingVertical: space.gutter },
 });

@@ -6,6 +6,7 @@ import type { MoneyAction, MoneyActionState } from '../hooks/useMoneyAction';
 import { type Action, Button } from './Button';
 import { ErrorNotice, Notice } from './Notice';
 import { PaymentNotice } from './PaymentNotice';
+import { QuoteProblem } from './QuoteParts';
 
 export interface MoneyButtonProps extends Action {
   action: MoneyActionState;
@@ -42,11 +43,18 @@ export function MoneyButton({ action, quote, hideError, disabled, ...button }: M
 interface ConfirmQuoteButtonProps {
   action: MoneyAction<'POST /fx/confirm' | 'POST /xborder/send'>;
   live: LiveQuote;
+  /** The quote whose rate is on screen, if that is not `live`. */
+  shown?: LiveQuote;
   disabled: boolean;
 }
 
-/** Pays the quote that is on screen, and no other. */
-export function ConfirmQuoteButton({ action, live, disabled }: ConfirmQuoteButtonProps): ReactNode {
+/** Pays the quote that is on screen, and no other. Why there is none is said here, where no keyboard covers it. */
+export function ConfirmQuoteButton({
+  action,
+  live,
+  shown = live,
+  disabled,
+}: ConfirmQuoteButtonProps): ReactNode {
   const { t } = useTranslation();
   function confirm(): void {
     Keyboard.dismiss();
@@ -56,12 +64,15 @@ export function ConfirmQuoteButton({ action, live, disabled }: ConfirmQuoteButto
     action.submit({ body: { quoteId: id } }, { amountMinor: debitMinor + feeMinor, currency: from });
   }
   return (
-    <MoneyButton
-      action={action}
-      quote={live}
-      label={t('common.confirm')}
-      disabled={disabled}
-      onPress={confirm}
-    />
+    <>
+      <QuoteProblem live={shown} />
+      <MoneyButton
+        action={action}
+        quote={live}
+        label={t('common.confirm')}
+        disabled={disabled}
+        onPress={confirm}
+      />
+    </>
   );
 }

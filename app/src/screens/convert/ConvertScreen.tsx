@@ -38,7 +38,11 @@ function Converter({
   const shortfall = locked ? undefined : shortfallText(wording, debitMinor, from.balanceMinor, from.currency);
 
   return (
-    <Screen footer={<ConfirmQuoteButton action={action} live={live} disabled={shortfall !== undefined} />}>
+    <Screen
+      footer={
+        <ConfirmQuoteButton action={action} live={live} shown={shown} disabled={shortfall !== undefined} />
+      }
+    >
       <View>
         <PocketCard
           form={form}

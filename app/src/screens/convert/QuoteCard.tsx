@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Lines } from '../../components/Lines';
-import { QuoteCountdown, QuoteProblem } from '../../components/QuoteParts';
+import { QuoteCountdown } from '../../components/QuoteParts';
 import { Skeleton } from '../../components/Skeleton';
 import { useWording } from '../../hooks/resources';
 import type { LiveQuote } from '../../hooks/useLiveQuote';
@@ -19,14 +19,7 @@ interface QuoteCardProps {
 export function QuoteCard({ live, ratesOnly, locked }: QuoteCardProps): ReactNode {
   const { t, money } = useWording();
   const { quote, status } = live;
-  if (status === 'offline') {
-    return (
-      <Card>
-        <QuoteProblem live={live} />
-      </Card>
-    );
-  }
-  if (live.error) return <QuoteProblem live={live} />;
+  if (status === 'offline' || live.error) return null;
 
   const rate = quote ? (
     <AppText variant="strong" tone={status === 'expired' ? 'muted' : 'text'}>

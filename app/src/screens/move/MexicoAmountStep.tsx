@@ -9,7 +9,7 @@ import { Chips } from '../../components/Chips';
 import { Disclosure } from '../../components/Disclosure';
 import { Field } from '../../components/Field';
 import { ConfirmQuoteButton } from '../../components/MoneyButton';
-import { QuoteCountdown, QuoteProblem } from '../../components/QuoteParts';
+import { QuoteCountdown } from '../../components/QuoteParts';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useBalanceMinor, useWording } from '../../hooks/resources';
@@ -84,7 +84,6 @@ export function MexicoAmountStep({ recipient, onChangeRecipient, onSent }: Mexic
           <Available minor={balanceMinor} currency={USD.code} />
         </Field>
       </Card>
-      <QuoteProblem live={live} />
       {live.status === 'idle' && <AppText tone="muted">{t('move.mexico.enterAmount')}</AppText>}
       {priced && (
         <>

@@ -247,6 +247,9 @@ describe.each(POSTGRES)('serve on %s', { timeout: 180_000 }, (engine) => {
     await until(async () => expect(await metricsOf(site.server)).toContain('wallet_database_up 0'));
     expect([await statusOf(`${url}/health`), await statusOf(`${url}/health/live`)]).toEqual([503, 200]);
     await expect(user.balances()).rejects.toThrow('gave 503');
+    const page = await fetch(`${url}/admin/log`, { headers: { cookie: 'admin_session=any' } });
+    expect(page.status).toBe(503);
+    await until(() => expect(site.server.output.join()).toContain('"route":"/admin/log"'));
 
     await allowConnections(true);
     await until(async () => expect(await statusOf(`${url}/health`)).toBe(200));

@@ -26,6 +26,7 @@ describe.each(ENGINES)("the employer's pages on %s", (engine) => {
       payroll: office.payroll,
       signIn,
       settings: { secret: 's'.repeat(40), https: true },
+      reportFailure: () => 500,
     });
   });
   afterAll(() => app.close().then(() => office.close()));

@@ -2,7 +2,7 @@ import cookie from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
 import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
-import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import { MAX_FILE_BYTES, tooLarge } from '../features/payroll/files/limits';
 import type { Payroll } from '../features/payroll/payroll';
 import type { Actor } from '../features/payroll/tables';
@@ -22,6 +22,8 @@ interface AdminOptions {
   payroll: Payroll;
   signIn: AdministratorSignIn;
   settings: Pick<ServerSettings, 'secret' | 'https'>;
+  /** Logs a failure that is not the visitor's doing, and gives its status. */
+  reportFailure(error: Error, route: string | undefined): number;
 }
 
 /** A reply is thenable, so awaiting one that was sent gives nothing. */
@@ -30,7 +32,12 @@ async function show(reply: FastifyReply, outcome: Promise<Html | FastifyReply> |
   if (!reply.sent && page) await reply.type('text/html; charset=utf-8').send(String(page));
 }
 
-function explain(error: FastifyError | Refusal): { status: number; message: string } {
+interface Explanation {
+  status: number;
+  message: string;
+}
+
+function explain(error: FastifyError | Refusal, report: () => number): Explanation {
   if (error instanceof Refusal) return error;
   const status = error.statusCode ?? 500;
   if (status === 413) return tooLarge('That is too large');
@@ -38,19 +45,13 @@ function explain(error: FastifyError | Refusal): { status: number; message: stri
     return { status, message: 'This form has expired. Go back, reload the page and try again.' };
   if (status < 500) return { status, message: 'The form could not be read. Go back and try again.' };
   return {
-    status,
+    status: report(),
     message:
       'Something went wrong. If you were posting, go back and reload the review: it shows whether it was posted.',
   };
 }
 
-function showError(
-  error: FastifyError | Refusal,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): Promise<void> {
-  const { status, message } = explain(error);
-  if (status >= 500) request.log.error({ err: error }, 'employer page failed');
+function showError(reply: FastifyReply, { status, message }: Explanation): Promise<void> {
   const body = html`<main class="narrow">
     <h1>That did not work</h1>
     ${notice('bad', message)}<a href="/admin">Go to the overview</a>
@@ -66,7 +67,7 @@ function routeOf(name: string): { method: string; url: string } {
 /** The employer's pages. Register it with the prefix `/admin`. */
 export async function adminPages(
   app: FastifyInstance,
-  { payroll, signIn, settings }: AdminOptions,
+  { payroll, signIn, settings, reportFailure }: AdminOptions,
 ): Promise<void> {
   const cookieOptions = { path: '/admin', httpOnly: true, sameSite: 'lax', secure: settings.https } as const;
   await app.register(cookie, { secret: settings.secret, parseOptions: cookieOptions });
@@ -75,10 +76,13 @@ export async function adminPages(
     cookieOpts: { ...cookieOptions, signed: true },
   });
   await app.register(formBody);
-  app.setErrorHandler(showError);
-  app.setNotFoundHandler((request, reply) =>
-    showError(new Refusal('NOT_FOUND', 'There is no such page.'), request, reply),
+  app.setErrorHandler((error: FastifyError, request, reply) =>
+    showError(
+      reply,
+      explain(error, () => reportFailure(error, request.routeOptions.url)),
+    ),
   );
+  app.setNotFoundHandler((_, reply) => showError(reply, new Refusal('NOT_FOUND', 'There is no such page.')));
   app.addHook('onRequest', async (_, reply) => void reply.header('cache-control', 'no-store'));
   app.addHook('preHandler', (request, reply, done) =>
     request.method === 'POST' ? app.csrfProtection(request, reply, done) : done(),

@@ -4,6 +4,7 @@ import { adminPages } from '../admin/adminPages';
 import type { AdministratorSignIn } from '../admin/signInPages';
 import type { Services } from '../features/services';
 import { Refusal } from '../refusal';
+import { refusalFor } from './errors';
 
 function signedOut(error: unknown): undefined {
   if (error instanceof Refusal && error.code === 'UNAUTHORIZED') return undefined;
@@ -16,7 +17,7 @@ export async function employerPages(
   { services }: { services: Services },
 ): Promise<void> {
   const { sessions, payroll } = services;
-  const { settings } = services.context;
+  const { settings, log } = services.context;
   const signIn: AdministratorSignIn = {
     requestCode: (email, ip) => services.signIn.sendCode('administrator', { email }, ip),
     verifyCode: async (email, code, ip) =>
@@ -29,5 +30,11 @@ export async function employerPages(
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: settings.https ? [] : null } },
     strictTransportSecurity: settings.https,
   });
-  await scope.register(adminPages, { prefix: '/admin', payroll, settings, signIn });
+  await scope.register(adminPages, {
+    prefix: '/admin',
+    payroll,
+    settings,
+    signIn,
+    reportFailure: (error, route) => refusalFor(error, log, route).status,
+  });
 }

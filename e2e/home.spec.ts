@@ -46,3 +46,13 @@ test("the server's language follows the app's", async ({ app, backstage }) => {
   await expect(app.text('Aún no hay movimientos')).toBeVisible();
   await expect.poll(async () => (await ana.call('GET /me')).language).toBe('es');
 });
+
+test('a browser keeps the script and the fonts, and asks for the page again', async ({ app, page }) => {
+  const kept = new Map();
+  page.on('response', (reply) =>
+    kept.set(reply.request().resourceType(), reply.headers()['cache-control'].includes('immutable')),
+  );
+  await app.open();
+  await expect(app.field('E-mail')).toBeVisible();
+  expect(Object.fromEntries(kept)).toMatchObject({ document: false, script: true, font: true });
+});

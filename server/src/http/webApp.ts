@@ -2,12 +2,19 @@ import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
+/** The script, fonts and images carry a hash in their names, so a browser need never ask for them again. */
+const NAMED_BY_CONTENT = /^[^?]*[.-][0-9a-f]{32}[.@]/;
+
 /** Serves the app's web build at `/app`. */
 export async function webApp(scope: FastifyInstance, { root }: { root: string }): Promise<void> {
   await scope.register(helmet, {
     // The sandbox is plain HTTP, also when a phone's browser opens it on the local network.
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
     strictTransportSecurity: false,
+  });
+  scope.addHook('onSend', async (request, reply) => {
+    if (reply.statusCode < 400 && NAMED_BY_CONTENT.test(request.url))
+      reply.header('cache-control', 'public, max-age=31536000, immutable');
   });
   await scope.register(fastifyStatic, { root, prefix: '/app', redirect: true });
   scope.get('/', (_request, reply) => reply.redirect('/app/'));

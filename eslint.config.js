@@ -15,7 +15,7 @@ const REACH = {
 
 /** Top to bottom. A folder may import those beside it and below it. */
 const LAYERS = {
-  server: [['http', 'admin'], ['features'], ['ledger', 'providers'], ['db']],
+  server: [['http', 'employerPages'], ['features'], ['ledger', 'providers'], ['db']],
   app: [['navigation'], ['screens'], ['components', 'hooks'], ['state'], ['api', 'device']],
 };
 

@@ -1,12 +1,10 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { type Clock, createLog } from '@wallet/server/basics';
+import { type Database, openPostgres, requireMigrated } from '@wallet/server/database';
 import { z } from 'zod';
 import { movableClock } from '../../sandbox/src/standin/movableClock';
 import { Store } from '../../sandbox/src/standin/store';
-import type { Clock } from '../../server/src/clock';
-import type { Database } from '../../server/src/db/database';
-import { requireMigrated } from '../../server/src/db/migrate';
-import { createLog } from '../../server/src/log';
 import { dataDir, postgresUrl, readEnvironment } from './environment';
 
 type Work<Result> = (db: Database, clock: Clock) => Promise<Result>;
@@ -21,7 +19,7 @@ async function openSandbox(sandboxFolder: string): Promise<[Database, Clock]> {
       `Set DATABASE_URL, or DATA_DIR to a sandbox's folder. There is no database in ${folder}.`,
     );
   console.error(`DATABASE_URL is not set, so this works on the sandbox in ${sandboxFolder}.`);
-  const db = await (await import('../../server/src/db/embedded')).openEmbedded(folder);
+  const db = await (await import('@wallet/server/embedded')).openEmbedded(folder);
   const standInState = new Store(sandboxFolder);
   standInState.close();
   return [db, movableClock(standInState)];
@@ -30,7 +28,6 @@ async function openSandbox(sandboxFolder: string): Promise<[Database, Clock]> {
 async function open(): Promise<[Database, Clock]> {
   const { DATABASE_URL, DATA_DIR } = readEnvironment(environment);
   if (!DATABASE_URL) return openSandbox(path.resolve(DATA_DIR));
-  const { openPostgres } = await import('../../server/src/db/postgres');
   return [openPostgres(DATABASE_URL, createLog('silent')), { now: () => new Date() }];
 }
 

@@ -1,8 +1,8 @@
 import { userInfo } from 'node:os';
 import { text } from '@wallet/core/contract';
+import { DatabaseUnavailable } from '@wallet/server/database';
+import type { Desk } from '@wallet/server/operator';
 import type { z } from 'zod';
-import { DatabaseUnavailable } from '../../server/src/db/database';
-import type { Desk } from '../../server/src/features/operator/actions';
 import { withDatabase } from './database';
 
 export interface ChangeOptions {

@@ -19,8 +19,6 @@ export const postgresUrl = z.url({
 
 export const dataDir = z.string().default('.data');
 
-export const operatorSignature = { OPERATOR_NAME: z.string(), OPERATOR_CONTACT: z.string() };
-
 export function unlessMissing(problem: string): (issue: { input?: unknown }) => string {
   return ({ input }) => (input === undefined ? 'is missing' : problem);
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { createLog } from '@wallet/server/basics';
+import { openPostgres } from '@wallet/server/database';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startSandbox } from '../../sandbox/src/sandbox';
 import { scratchFolder } from '../../sandbox/src/standin/testing/connectedStandIn';
-import { openPostgres } from '../../server/src/db/postgres';
-import { createLog } from '../../server/src/log';
 import { emptyDatabaseUrl } from '../../server/src/testing/engines';
 import { ledgerFaults } from '../../server/src/testing/ledgerFaults';
 import { runCli } from './testing/cli';

@@ -2,19 +2,12 @@ import { appConfig } from '@wallet/core/contract';
 import { US_STATES } from '@wallet/core/gate';
 import { readEmail } from '@wallet/core/identifiers';
 import { isKnownCountry } from '@wallet/core/phone';
+import { DEFAULT_RULES, type ServerSettings } from '@wallet/server/basics';
+import type { NotifyingProviderAccess } from '@wallet/server/providers';
 import { z } from 'zod';
 import { SANDBOX_SECRETS } from '../../sandbox/src/standin/secrets';
-import { packagePath } from '../../server/src/packagePath';
-import type { NotifyingProviderAccess } from '../../server/src/providers/types';
-import { DEFAULT_RULES, type ServerSettings } from '../../server/src/settings';
-import {
-  operatorSignature,
-  port,
-  postgresUrl,
-  readEnvironment,
-  unlessMissing,
-  wholeNumber,
-} from './environment';
+import { packagePath } from './packagePath';
+import { port, postgresUrl, readEnvironment, unlessMissing, wholeNumber } from './environment';
 
 export interface ServeSettings {
   server: ServerSettings;
@@ -83,7 +76,9 @@ const serveEnvironment = z.object({
   MAIL_FROM: z
     .string()
     .refine((text) => readEmail(text.replace(/^.*<(.*)>$/, '$1')), 'must be an address, or Name <address>'),
-  ...operatorSignature,
+  OPERATOR_NAME: z.string(),
+  OPERATOR_CONTACT: z.string(),
+  APP_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) address' }).optional(),
   RATES_URL: providerUrl,
   RATES_API_KEY: apiKey,
   BILLERS_URL: providerUrl,
@@ -139,6 +134,7 @@ export function readServeSettings(environment: NodeJS.ProcessEnv): ServeSettings
       },
       gate: { licensedStates: env.LICENSED_STATES, prohibitedCountries: env.PROHIBITED_COUNTRIES },
       rateMaxAgeSeconds: env.RATE_MAX_AGE_SECONDS,
+      appUrl: env.APP_URL,
       operator: { name: env.OPERATOR_NAME, contact: env.OPERATOR_CONTACT },
       regulators: env.REGULATORS,
       proxyHops: env.PROXY_HOPS,

@@ -23,14 +23,27 @@ export function fitsAccountPattern(accountNumber: string, accountPattern: string
   return new RegExp(`^(?:${accountPattern})$`).test(accountNumber);
 }
 
+const CROCKFORD_DIGITS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
 /** A short form of a transaction's id to read out or copy, such as `7K4Q-92MD`, from the id's last 40 bits. */
 export function shortReference(transactionId: string): string {
-  const crockfordDigits = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
   const fourDigits = (hex: string): string => {
     const bits = parseInt(hex, 16);
-    return [15, 10, 5, 0].map((shift) => crockfordDigits.charAt((bits >> shift) & 31)).join('');
+    return [15, 10, 5, 0].map((shift) => CROCKFORD_DIGITS.charAt((bits >> shift) & 31)).join('');
   };
   return `${fourDigits(transactionId.slice(-10, -5))}-${fourDigits(transactionId.slice(-5))}`;
+}
+
+/** The last ten hex digits of the id that a short reference stands for, however it was read out or typed. */
+export function idEndingOf(reference: string): string | undefined {
+  const digits = [...cleanAccountNumber(reference).replace(/O/g, '0').replace(/[IL]/g, '1')].map((digit) =>
+    CROCKFORD_DIGITS.indexOf(digit),
+  );
+  if (digits.length !== 8 || digits.includes(-1)) return undefined;
+  return digits
+    .reduce((value, digit) => value * 32 + digit, 0)
+    .toString(16)
+    .padStart(10, '0');
 }
 
 /** "Peña, José" and "José Peña" both give "José P.". */

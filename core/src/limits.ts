@@ -2,6 +2,11 @@ import { type Currency, powerOfTen } from './money';
 
 export const MAX_SUB_ACCOUNTS = 10;
 export const MAX_PAYEES = 100;
+export const MAX_PLANS = 50;
+export const MAX_OPEN_CASES = 20;
+export const CASE_WINDOW_DAYS = 180;
+export const CASE_ANSWER_BUSINESS_DAYS = 10;
+export const NEW_CARDS_IN_30_DAYS = 3;
 export const MAX_OPEN_REQUESTS = 50;
 export const REQUEST_LIFETIME_DAYS = 14;
 export const DAILY_CAP_USD_MINOR = { p2p: 2500_00, xborder: 2999_00 } as const;
@@ -20,6 +25,7 @@ export const MAX_LENGTH = {
   accountNumber: 64,
   personName: 120,
   note: 140,
+  caseNote: 1000,
 } as const;
 
 /** The least that can be sent or requested: one whole unit of the currency. */

@@ -1,4 +1,4 @@
-import { later, MINUTE_MS, operatorDay } from '../../server/src/clock';
+import { later, MINUTE_MS, operatorDay } from '@wallet/server/basics';
 import type { AppPage } from './app';
 import type { Backstage } from './backstage';
 

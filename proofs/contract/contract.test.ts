@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { errorBody, type RouteName, routes, type RouteSpec } from '@wallet/core/contract';
 import { ERROR_STATUS } from '@wallet/core/errors';
+import { HOOK_PATHS } from '@wallet/server/providers';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { SANDBOX_SECRETS } from '../../sandbox/src/standin/secrets';
-import { HOOK_PATHS } from '../../server/src/providers/protocol';
 import { ENGINES } from '../../server/src/testing/engines';
 import { Scene } from '../../server/src/testing/scene';
 import { type Answer, type Call, outcomeOf, send, signedCall } from '../support/http';

@@ -116,6 +116,8 @@ export const EXAMPLES: Record<RouteName, (owner: Owner) => Example | Promise<Exa
     query: { accountId: owner.user.mainAccountId, cursor: (await pendingBill(owner)).params.id },
   }),
   'GET /transactions/{id}': pendingBill,
+  'GET /messages': (owner) => failedBill(owner).then(none),
+  'POST /messages/read': () => ({ body: { ids: [] } }),
   'GET /alerts': (owner) => failedBill(owner).then(none),
   'DELETE /alerts/{id}': failedBill,
 

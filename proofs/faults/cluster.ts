@@ -1,8 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import type { Database } from '../../server/src/db/database';
-import { openPostgres } from '../../server/src/db/postgres';
-import { createLog } from '../../server/src/log';
+import { createLog } from '@wallet/server/basics';
+import { type Database, openPostgres } from '@wallet/server/database';
 import {
   freePort,
   type LocalPostgres,

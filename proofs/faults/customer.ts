@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import type { Quote, RouteName, RouteReply, Transaction } from '@wallet/core/contract';
 import { decimalText } from '@wallet/core/money';
-import { HOOK_PATHS } from '../../server/src/providers/protocol';
+import { HOOK_PATHS } from '@wallet/server/providers';
 import { bodyOf, type Input, outcomeOf, signedCall } from '../support/http';
 import type { User } from '../support/people';
 import type { Random } from '../support/random';
-import type { Line } from './line';
+import type { HttpLink } from './httpLink';
 
 export const FIRST_WAGES_MINOR = 500_000_00;
 
@@ -21,7 +21,7 @@ export interface Acknowledged {
 }
 
 export interface Surroundings {
-  line: Line;
+  link: HttpLink;
   administratorToken: string;
   issuerSecret: string;
 }
@@ -70,7 +70,7 @@ export class Customer {
     input: Input = {},
     token = this.user.token,
   ): Promise<RouteReply<Name>> {
-    return bodyOf(await this.around.line.call({ route, token, ...input }));
+    return bodyOf(await this.around.link.call({ route, token, ...input }));
   }
 
   /** A long outage can outlast a quote. Any other refusal is wrong, since the money is there. */
@@ -79,12 +79,12 @@ export class Customer {
     input: Input,
     changes: Acknowledged['changes'],
   ): Promise<string | undefined> {
-    const { line } = this.around;
-    const answer = await line.call({ route, token: this.user.token, ...input });
+    const { link } = this.around;
+    const answer = await link.call({ route, token: this.user.token, ...input });
     if (outcomeOf(answer) === 'QUOTE_EXPIRED') return undefined;
     const { id, type, createdAt } = bodyOf<Transaction>(answer);
     if (Date.parse(createdAt) < answer.askedAt)
-      line.tally.add('committed before a fault, answered on a later try');
+      link.tally.add('committed before a fault, answered on a later try');
     this.acknowledged.push({ id, type, changes, origin: answer.origin });
     return id;
   }
@@ -124,12 +124,12 @@ export class Customer {
   }
 
   private async payOut(route: RouteName, quote: Quote, body?: object): Promise<void> {
-    const { line } = this.around;
+    const { link } = this.around;
     const changes = { USD: -quote.debitMinor - quote.feeMinor };
     const id = await this.move(route, { body: { ...body, quoteId: quote.id } }, changes);
     if (!id) return;
     if (this.random.percent(15)) {
-      const answer = await line.call({
+      const answer = await link.call({
         route: 'POST /bills/{id}/cancel',
         params: { id },
         token: this.user.token,
@@ -137,7 +137,7 @@ export class Customer {
       assert.match(outcomeOf(answer), /^(OK|NOT_CANCELLABLE)$/);
     }
     // The network refuses this for a payment that it does not have or has turned down.
-    if (this.random.percent(10)) await line.control(`POST /control/payments/${id}/return`);
+    if (this.random.percent(10)) await link.control(`POST /control/payments/${id}/return`);
   }
 
   private async save(amountMinor: number): Promise<void> {
@@ -146,9 +146,9 @@ export class Customer {
   }
 
   private async purchase(amountMinor: number): Promise<void> {
-    const { line, issuerSecret } = this.around;
+    const { link, issuerSecret } = this.around;
     const asIssuer = async (path: string, message: object): Promise<unknown> =>
-      bodyOf(await line.call(signedCall(path, issuerSecret, message)));
+      bodyOf(await link.call(signedCall(path, issuerSecret, message)));
     const reference = randomUUID();
     const question = {
       reference,

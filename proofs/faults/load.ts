@@ -5,7 +5,7 @@ import { signIn } from '../support/people';
 import { Random } from '../support/random';
 import { until } from '../support/until';
 import { Customer, FIRST_WAGES_MINOR, type Surroundings } from './customer';
-import type { Line } from './line';
+import type { HttpLink } from './httpLink';
 
 /** Keeps a customer under the limit of 600 calls a minute. */
 const LONGEST_PAUSE_MS = 400;
@@ -26,22 +26,27 @@ export class Load {
 
   private constructor(
     readonly customers: Customer[],
-    private readonly line: Line,
+    private readonly link: HttpLink,
     private readonly plan: LoadPlan,
   ) {
     this.work = Promise.all([this.varyNetworks(), ...customers.map((customer) => this.keepBusy(customer))]);
     this.work.catch(() => (this.running = false));
   }
 
-  static async start(backstage: Backstage, line: Line, issuerSecret: string, plan: LoadPlan): Promise<Load> {
+  static async start(
+    backstage: Backstage,
+    link: HttpLink,
+    issuerSecret: string,
+    plan: LoadPlan,
+  ): Promise<Load> {
     const administratorToken = await signIn(backstage, SAMPLE_ADMINISTRATOR, '/admin/api');
-    const around: Surroundings = { line, issuerSecret, administratorToken };
+    const around: Surroundings = { link, issuerSecret, administratorToken };
     const customers: Customer[] = [];
     while (customers.length < plan.customers) {
       const user = await backstage.newUser({ usdMinor: FIRST_WAGES_MINOR });
       customers.push(await Customer.of(user, around, new Random(`${plan.seed} ${customers.length}`)));
     }
-    return new Load(customers, line, plan);
+    return new Load(customers, link, plan);
   }
 
   /** Faults are spaced by work done and not by time, so that each meets traffic on any machine. */
@@ -55,7 +60,7 @@ export class Load {
   async finish(): Promise<void> {
     this.running = false;
     await this.work;
-    for (const network of NETWORKS) await this.line.control(network, { outcome: 'complete', delayMs: 0 });
+    for (const network of NETWORKS) await this.link.control(network, { outcome: 'complete', delayMs: 0 });
   }
 
   private async keepBusy(customer: Customer): Promise<void> {
@@ -78,7 +83,7 @@ export class Load {
         'silent',
         this.plan.outages ? 'down' : 'reject',
       ]);
-      await this.line.control(String(random.oneOf(NETWORKS)), {
+      await this.link.control(String(random.oneOf(NETWORKS)), {
         outcome,
         delayMs: random.oneOf([0, 50, 1000]),
       });

@@ -9,7 +9,7 @@ import { Random } from '../support/random';
 import { until } from '../support/until';
 import type { Cluster } from './cluster';
 import type { Customer } from './customer';
-import { Line } from './line';
+import { HttpLink } from './httpLink';
 import { Load, type LoadPlan } from './load';
 import { judge } from './verdict';
 
@@ -25,7 +25,7 @@ class Servers {
 
   constructor(
     private readonly deployment: Deployment,
-    private readonly line: Line,
+    private readonly link: HttpLink,
   ) {}
 
   async add(): Promise<void> {
@@ -42,8 +42,8 @@ class Servers {
 
   private publish(running: ServeProcess[]): void {
     this.running = running;
-    this.line.origins = running.map(({ url }) => url);
-    this.deployment.standIn.notifyAt(this.line.origins);
+    this.link.origins = running.map(({ url }) => url);
+    this.deployment.standIn.notifyAt(this.link.origins);
   }
 }
 
@@ -90,24 +90,24 @@ async function runOn(
   deployment: Deployment,
   plan: FaultPlan,
 ): Promise<Record<string, number>> {
-  const line = new Line();
-  line.standInUrl = deployment.standIn.url;
-  const servers = new Servers(deployment, line);
+  const link = new HttpLink();
+  link.standInUrl = deployment.standIn.url;
+  const servers = new Servers(deployment, link);
   try {
     await Promise.all([servers.add(), servers.add()]);
-    const backstage = new Backstage(String(line.origins[0]), line.standInUrl);
-    const load = await Load.start(backstage, line, deployment.options.providers.issuer.signingSecret, plan);
+    const backstage = new Backstage(String(link.origins[0]), link.standInUrl);
+    const load = await Load.start(backstage, link, deployment.options.providers.issuer.signingSecret, plan);
     await inflictFaults(cluster, servers, load, plan);
     // Both servers have lived through the failover, so this also shows that they listen again.
     await Promise.all(
-      line.origins.map((origin, index) => hearsOtherServer(load.customers[index] as Customer, origin)),
+      link.origins.map((origin, index) => hearsOtherServer(load.customers[index] as Customer, origin)),
     );
     await load.finish();
-    await judge(load.customers, line);
+    await judge(load.customers, link);
     await assertAuditIsClean({ DATABASE_URL: cluster.url });
-    return line.tally.sorted();
+    return link.tally.sorted();
   } finally {
-    line.hangUp();
+    link.hangUp();
     await servers.killOldest(Infinity);
   }
 }

@@ -6,7 +6,7 @@ import { bodyOf } from '../support/http';
 import { balancesByName } from '../support/people';
 import { until } from '../support/until';
 import type { Acknowledged, Customer } from './customer';
-import type { Line } from './line';
+import type { HttpLink } from './httpLink';
 
 type AtNetwork = Map<string, ListedPayment>;
 
@@ -20,8 +20,8 @@ const STATUS_FOR = {
 
 const isPayout = ({ type }: Pick<Transaction, 'type'>): boolean => type === 'bill' || type === 'xborder';
 
-export async function networkPayments(line: Line): Promise<AtNetwork> {
-  const { items } = bodyOf<{ items: ListedPayment[] }>(await line.control('GET /control/payments'));
+export async function networkPayments(link: HttpLink): Promise<AtNetwork> {
+  const { items } = bodyOf<{ items: ListedPayment[] }>(await link.control('GET /control/payments'));
   return new Map(items.map((payment) => [payment.reference, payment]));
 }
 
@@ -59,12 +59,12 @@ function assertSameMovements(history: Transaction[], acknowledged: Acknowledged[
 }
 
 /** Waits for every payout to end as the network says it did, then holds each wallet to what was acknowledged. */
-export async function judge(customers: Customer[], line: Line, earlier?: AtNetwork): Promise<void> {
+export async function judge(customers: Customer[], link: HttpLink, earlier?: AtNetwork): Promise<void> {
   const payouts: Transaction[] = [];
   for (const customer of customers) {
     const { acknowledged, user } = customer;
     const ended = async (): Promise<[Transaction[], AtNetwork] | false> => {
-      const [history, atNetwork] = [await historyOf(customer), await networkPayments(line)];
+      const [history, atNetwork] = [await historyOf(customer), await networkPayments(link)];
       return (
         history.filter(isPayout).every((payout) => hasEndedInAgreement(payout, atNetwork)) && [
           history,
@@ -85,10 +85,10 @@ export async function judge(customers: Customer[], line: Line, earlier?: AtNetwo
 
     payouts.push(...history.filter(isPayout));
     for (const row of history)
-      line.tally.add(`acknowledged ${row.type}${isPayout(row) ? `, ${row.status}` : ''}`);
+      link.tally.add(`acknowledged ${row.type}${isPayout(row) ? `, ${row.status}` : ''}`);
   }
 
-  const atNetwork = await networkPayments(line);
+  const atNetwork = await networkPayments(link);
   for (const { id, counterAmountMinor } of payouts) {
     assert.equal(atNetwork.get(id)?.amountMinor ?? counterAmountMinor, counterAmountMinor);
     atNetwork.delete(id);

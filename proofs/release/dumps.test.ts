@@ -1,14 +1,14 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { createLog } from '@wallet/server/basics';
+import { openPostgres } from '@wallet/server/database';
+import { openEmbedded } from '@wallet/server/embedded';
 import { describe, expect, test } from 'vitest';
 import manifest from '#manifest' with { type: 'json' };
 import { runCli } from '../../cli/src/testing/cli';
 import { startSandbox } from '../../sandbox/src/sandbox';
 import { SANDBOX_SECRETS } from '../../sandbox/src/standin/secrets';
 import { startStandIn } from '../../sandbox/src/standin/standIn';
-import { openEmbedded } from '../../server/src/db/embedded';
-import { openPostgres } from '../../server/src/db/postgres';
-import { createLog } from '../../server/src/log';
 import { emptyDatabaseUrl, ENGINES } from '../../server/src/testing/engines';
 import { ledgerFaults } from '../../server/src/testing/ledgerFaults';
 import { assertAuditIsClean } from '../support/audit';

@@ -1,6 +1,6 @@
 import type { AccountList } from '@wallet/core/contract';
+import { HOOK_PATHS } from '@wallet/server/providers';
 import { expect } from 'vitest';
-import { HOOK_PATHS } from '../../server/src/providers/protocol';
 import { balancesByName } from '../support/people';
 import { bodyOf, send, signedCall } from '../support/http';
 import type { KnownWallet } from './knownWallet';

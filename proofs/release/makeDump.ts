@@ -4,7 +4,7 @@ import { format, resolveConfig } from 'prettier';
 import manifest from '#manifest' with { type: 'json' };
 import { Backstage } from '../../e2e/support/backstage';
 import { startSandbox } from '../../sandbox/src/sandbox';
-import { packagePath } from '../../server/src/packagePath';
+import { packagePath } from '../../cli/src/packagePath';
 import { type LocalPostgres, requirePostgres, startPostgres } from '../../server/src/testing/localPostgres';
 import { type KnownWallet, makeKnownWallet } from './knownWallet';
 

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
+import { createLog } from '@wallet/server/basics';
+import { openPostgres } from '@wallet/server/database';
 import { z } from 'zod';
-import { openPostgres } from '../../server/src/db/postgres';
-import { createLog } from '../../server/src/log';
 import { requirePostgres, startPostgres } from '../../server/src/testing/localPostgres';
 import { simulate } from './simulate';
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type { Database } from '../../server/src/db/database';
+import type { Database } from '@wallet/server/database';
 import { ledgerFaults } from '../../server/src/testing/ledgerFaults';
 import { Random } from '../support/random';
 import { compareBalances, compareHistories, compareWithNetworks } from './compare';

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { migrate } from '@wallet/server/database';
 import { expect, test } from 'vitest';
-import { migrate } from '../../server/src/db/migrate';
 import { ENGINES } from '../../server/src/testing/engines';
 import { emptyDatabase } from '../support/databases';
 import { simulate } from './simulate';

@@ -1,11 +1,8 @@
+import { createLog, DEFAULT_RULES } from '@wallet/server/basics';
+import { batchedLookup, type Database, DatabaseUnavailable, migrate } from '@wallet/server/database';
+import { createServer, type WalletServer } from '@wallet/server';
 import { SANDBOX_SECRETS } from '../../sandbox/src/standin/secrets';
 import { type StandIn, startStandIn } from '../../sandbox/src/standin/standIn';
-import { batchedLookup } from '../../server/src/db/batcher';
-import { type Database, DatabaseUnavailable } from '../../server/src/db/database';
-import { migrate } from '../../server/src/db/migrate';
-import { createLog } from '../../server/src/log';
-import { createServer, type WalletServer } from '../../server/src/server';
-import { DEFAULT_RULES } from '../../server/src/settings';
 import { bodyOf, send } from '../support/http';
 import { Tally } from '../support/tally';
 import { until } from '../support/until';
@@ -87,7 +84,7 @@ export class Stage {
   /** The worker's back-off runs on real time, which the simulation cannot move. */
   async skipBackOff({ id }: Payout): Promise<void> {
     await this.query('update payouts set attempts = 0, next_attempt_at = now() where id = $1', [id]);
-    this.server.services.payouts.worker.wake();
+    this.server.services.payouts.lifecycle.worker.wake();
   }
 
   /** Waits until the server has moved a payout on, to whatever end. */

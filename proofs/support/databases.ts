@@ -1,11 +1,10 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createLog } from '@wallet/server/basics';
+import { type Database, openPostgres } from '@wallet/server/database';
+import { openEmbedded } from '@wallet/server/embedded';
 import { onTestFinished } from 'vitest';
-import type { Database } from '../../server/src/db/database';
-import { openEmbedded } from '../../server/src/db/embedded';
-import { openPostgres } from '../../server/src/db/postgres';
-import { createLog } from '../../server/src/log';
 import { emptyDatabaseUrl } from '../../server/src/testing/engines';
 
 /** Removed when the test ends. */

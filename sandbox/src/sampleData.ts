@@ -1,16 +1,17 @@
 import { rateText } from '@wallet/core/rates';
-import { DAY_MS, later } from '../../server/src/clock';
-import type { Context } from '../../server/src/features/context';
+import { DAY_MS, later } from '@wallet/server/basics';
+import type { Context } from '@wallet/server';
 import {
   addAdministrator,
   addEmployer,
   type AdministratorRow,
   administrators,
   employerByCode,
-} from '../../server/src/features/employers/employers';
-import { recordSnapshots, SNAPSHOT_EVERY_MS } from '../../server/src/features/fx/rateHistory';
-import { RateTable } from '../../server/src/features/fx/rateTable';
-import { recordFunding } from '../../server/src/features/operator/funding';
+  RateTable,
+  recordFunding,
+  recordSnapshots,
+  SNAPSHOT_EVERY_MS,
+} from '@wallet/server/operator';
 
 const FUNDING_MINOR = 100_000_000_00n;
 const HISTORY_DAYS = 31;

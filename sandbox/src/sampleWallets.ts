@@ -1,12 +1,11 @@
 import type { RouteName, RouteReply, Transaction, TransactionType } from '@wallet/core/contract';
 import { USD } from '@wallet/core/money';
 import { type RouteParts, routeTarget } from '@wallet/core/routeTarget';
+import { found, operatorDay } from '@wallet/server/basics';
+import { newId } from '@wallet/server/database';
+import type { WalletServer } from '@wallet/server';
+import type { AdministratorRow } from '@wallet/server/operator';
 import type { InjectOptions } from 'fastify';
-import { operatorDay } from '../../server/src/clock';
-import { newId } from '../../server/src/db/ids';
-import type { AdministratorRow } from '../../server/src/features/employers/employers';
-import { found } from '../../server/src/refusal';
-import type { WalletServer } from '../../server/src/server';
 
 export const SAMPLE_HOLDERS = [
   {
@@ -52,7 +51,7 @@ async function signedIn({ services, http }: WalletServer, email: string): Promis
      on conflict (email) do update set email = excluded.email returning id`,
     [newId(), email, clock.now()],
   );
-  const token = await services.sessions.start(db, 'user', found(user).id);
+  const token = await services.auth.sessions.start(db, 'user', found(user).id);
   return async (route, input = {}) => {
     const { method, url } = routeTarget(route, input);
     const headers = { authorization: `Bearer ${token}`, 'idempotency-key': newId() };
@@ -111,7 +110,7 @@ async function addHistory({ services }: WalletServer, call: Caller): Promise<voi
     bill = await call('POST /bills/pay', { body: { ...body, quoteId: quote.id } });
   }
   // No job runs yet, so the bill never reaches the stand-in, whose list of payments starts empty.
-  await services.payouts.takeNotice('billers', { reference: bill.id, status: 'rejected' });
+  await services.payouts.lifecycle.takeNotice('billers', { reference: bill.id, status: 'rejected' });
   await call('DELETE /alerts/{id}', { params: { id: bill.id } });
 }
 

@@ -1,13 +1,8 @@
 import path from 'node:path';
-import type { Clock } from '../../server/src/clock';
-import type { Database } from '../../server/src/db/database';
-import { openEmbedded } from '../../server/src/db/embedded';
-import { migrate } from '../../server/src/db/migrate';
-import { openPostgres } from '../../server/src/db/postgres';
-import { claimForSandbox } from '../../server/src/db/sandboxMark';
-import { createLog } from '../../server/src/log';
-import { createServer, type WalletServer } from '../../server/src/server';
-import { DEFAULT_RULES } from '../../server/src/settings';
+import { type Clock, createLog, DEFAULT_RULES } from '@wallet/server/basics';
+import { claimForSandbox, type Database, migrate, openPostgres } from '@wallet/server/database';
+import { openEmbedded } from '@wallet/server/embedded';
+import { createServer, type WalletServer } from '@wallet/server';
 import { seedSamples } from './seeding';
 import { SANDBOX_SECRETS } from './standin/secrets';
 import { startStandIn } from './standin/standIn';
@@ -65,6 +60,7 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
         operator: { name: 'Payroll Wallet', contact: 'help@wallet.example' },
         proxyHops: 0,
         https: false,
+        appUrl: options.port === 0 ? undefined : `http://127.0.0.1:${options.port}/app/`,
         webAppDir: options.webDir,
       },
     });

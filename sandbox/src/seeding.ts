@@ -1,6 +1,6 @@
-import { hasTable } from '../../server/src/db/sandboxMark';
-import { employerByCode } from '../../server/src/features/employers/employers';
-import type { WalletServer } from '../../server/src/server';
+import { hasTable } from '@wallet/server/database';
+import type { WalletServer } from '@wallet/server';
+import { employerByCode } from '@wallet/server/operator';
 import { addSampleEmployers, addSampleRates } from './sampleData';
 import { addSampleWallets } from './sampleWallets';
 
@@ -17,7 +17,7 @@ export async function seedSamples(server: WalletServer): Promise<void> {
   const administrator = await addSampleEmployers(context);
   await addSampleRates(context);
   await addSampleWallets(server, administrator);
-  // The refunded bills are history, not news for the mailbox.
-  await db.query(`delete from outgoing_mail where recipient like '%@demo.example'`);
+  // The samples' messages are history, not news for the mailbox.
+  await db.query(`update messages set mail = 'skipped'`);
   await db.query(`drop table ${UNFINISHED}`);
 }

@@ -11,7 +11,9 @@ export function later(time: Date, milliseconds: number): Date {
   return new Date(time.getTime() + milliseconds);
 }
 
-const chicagoDate = new Intl.DateTimeFormat('en-CA', { timeZone: 'America/Chicago' });
+export const OPERATOR_ZONE = 'America/Chicago';
+
+const chicagoDate = new Intl.DateTimeFormat('en-CA', { timeZone: OPERATOR_ZONE });
 let lastAsked = { hour: NaN, day: '' };
 
 /** The calendar day in Chicago, as `YYYY-MM-DD`. */

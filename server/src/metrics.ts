@@ -16,7 +16,10 @@ const BACKLOG = {
     'Events of the card issuer that could not be booked in full',
     'count(*) from card_conflicts',
   ],
-  mail_waiting: ['Mails not sent yet', 'count(*) from outgoing_mail'],
+  mail_waiting: [
+    'Mails not sent yet',
+    `count(*) + (select count(*) from messages where mail in ('urgent', 'waiting')) from outgoing_mail`,
+  ],
 } as const;
 
 export class Metrics {

@@ -9,6 +9,7 @@ import { createServices, type Services } from './features/services';
 import { buildHttpServer } from './http/httpServer';
 import { closeGently } from './http/traffic';
 import { Jobs } from './jobs';
+import { AccountReader } from './ledger/accountReader';
 import { type Announcement, announcer } from './ledger/announcements';
 import { MoneyPath } from './ledger/moneyPath';
 import type { Log } from './log';
@@ -52,6 +53,7 @@ export async function createServer(parts: ServerParts): Promise<WalletServer> {
     announce,
     providers: connectProviders(settings.providers),
     money: new MoneyPath(db, clock, announce),
+    accounts: new AccountReader(db),
     currencies: new Currencies(db),
     throttles: new Throttles(db, clock),
   };

@@ -16,6 +16,8 @@ export interface ServerSettings {
   proxyHops: number;
   /** Whether browsers reach the server over HTTPS, so that cookies can demand it. */
   https: boolean;
+  /** Where people open the web app, for links in mail. Without it, mail has none. */
+  appUrl?: string | undefined;
   /** The app's web build, served at `/app`. */
   webAppDir?: string | undefined;
   /** Past this many, a request gets 503 at once. */

@@ -1,6 +1,5 @@
-import { migrate } from '../../../server/src/db/migrate';
-import { groupBy } from '../../../server/src/db/table';
-import { auditLedger, ledgerSize } from '../../../server/src/ledger/audit';
+import { groupBy, migrate } from '@wallet/server/database';
+import { auditLedger, ledgerSize } from '@wallet/server/operator';
 import { withAnyDatabase, withDatabase } from '../database';
 
 /** Apart from 1, so that a script can tell wrong books from an audit that could not run. */

@@ -6,10 +6,11 @@ import {
   appointAdministrator,
   dismissAdministrator,
   listEmployers,
+  recordFunding,
+  reverseFunding,
   setContract,
   signEmployer,
-} from '../../../server/src/features/operator/contracts';
-import { recordFunding, reverseFunding } from '../../../server/src/features/operator/funding';
+} from '@wallet/server/operator';
 import { withDatabase } from '../database';
 import { type ChangeOptions, makeChange, printRecords, typed } from '../desk';
 

@@ -1,4 +1,4 @@
-import { latestActions } from '../../../server/src/features/operator/actions';
+import { latestActions } from '@wallet/server/operator';
 import { withDatabase } from '../database';
 import { printRecords, typed } from '../desk';
 import { wholeNumber } from '../environment';

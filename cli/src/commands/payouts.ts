@@ -1,19 +1,11 @@
 import { shortReference } from '@wallet/core/identifiers';
 import { moneyText } from '@wallet/core/money';
-import { z } from 'zod';
-import { DAY_MS, HOUR_MS, later } from '../../../server/src/clock';
-import { Currencies } from '../../../server/src/db/currencies';
-import { decidePayout } from '../../../server/src/features/operator/payoutDecisions';
-import {
-  type PayoutForOperator,
-  payoutsNeedingOperator,
-} from '../../../server/src/features/payouts/operator';
+import { DAY_MS, HOUR_MS, later } from '@wallet/server/basics';
+import { Currencies } from '@wallet/server/database';
+import { decidePayout, type PayoutForOperator, payoutsNeedingOperator } from '@wallet/server/operator';
 import { withDatabase } from '../database';
 import { type ChangeOptions, makeChange, printRecords, typed } from '../desk';
-import { operatorSignature, readEnvironment, wholeNumber } from '../environment';
-
-/** Completing sends no mail. */
-const UNSIGNED = { name: '', contact: '' };
+import { wholeNumber } from '../environment';
 
 function destinationText({ destination }: PayoutForOperator): string {
   return 'billerId' in destination
@@ -42,13 +34,10 @@ export async function list({ olderThan }: { olderThan: string }): Promise<void> 
   printRecords(records, 'No payout needs a decision.');
 }
 
-export function complete(payoutId: string, options: ChangeOptions): Promise<void> {
-  return makeChange(options, (desk) => decidePayout(desk, { payoutId, outcome: 'complete' }, UNSIGNED));
-}
-
-export function refund(payoutId: string, options: ChangeOptions): Promise<void> {
-  const { OPERATOR_NAME: name, OPERATOR_CONTACT: contact } = readEnvironment(z.object(operatorSignature));
-  return makeChange(options, (desk) =>
-    decidePayout(desk, { payoutId, outcome: 'refund' }, { name, contact }),
-  );
+export function decide(
+  reference: string,
+  outcome: 'complete' | 'refund',
+  options: ChangeOptions,
+): Promise<void> {
+  return makeChange(options, async (desk) => (await decidePayout(desk, reference, outcome)).description);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { SAMPLE_ADMINISTRATOR } from '../../../sandbox/src/sampleData';
 import { SAMPLE_HOLDERS, UNCLAIMED_SAMPLES } from '../../../sandbox/src/sampleWallets';
 import { startSandbox } from '../../../sandbox/src/sandbox';
-import { packagePath } from '../../../server/src/packagePath';
+import { packagePath } from '../packagePath';
 import { dataDir, port, postgresUrl, readEnvironment } from '../environment';
 import { stopSignal } from '../stopSignal';
 

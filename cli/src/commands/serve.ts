@@ -1,11 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { requireMigrated } from '../../../server/src/db/migrate';
-import { openPostgres } from '../../../server/src/db/postgres';
-import { refuseSandboxDatabase } from '../../../server/src/db/sandboxMark';
-import { metricsServer } from '../../../server/src/http/metricsServer';
-import { createLog } from '../../../server/src/log';
-import { smtpMailer } from '../../../server/src/providers/smtpMailer';
-import { createServer } from '../../../server/src/server';
+import { createLog } from '@wallet/server/basics';
+import { openPostgres, refuseSandboxDatabase, requireMigrated } from '@wallet/server/database';
+import { createServer, metricsServer } from '@wallet/server';
+import { smtpMailer } from '@wallet/server/providers';
 import { readServeSettings } from '../serveSettings';
 import { stopSignal } from '../stopSignal';
 

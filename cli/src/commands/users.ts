@@ -4,11 +4,10 @@ import {
   changeKycStatus,
   changePhone,
   changeResidence,
-  closeCard,
   describeHolder,
   endSessions,
   residenceText,
-} from '../../../server/src/features/operator/holders';
+} from '@wallet/server/operator';
 import { withDatabase } from '../database';
 import { type ChangeOptions, makeChange, printRecords, typed } from '../desk';
 
@@ -59,8 +58,4 @@ export function setKyc(who: string, status: KycStatus, options: ChangeOptions): 
 
 export function signOut(who: string, options: ChangeOptions): Promise<void> {
   return makeChange(options, (desk) => endSessions(desk, who));
-}
-
-export function closeTheirCard(who: string, options: ChangeOptions): Promise<void> {
-  return makeChange(options, (desk) => closeCard(desk, who));
 }

@@ -1,7 +1,7 @@
 import { type ChildProcessWithoutNullStreams, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
-import { packagePath } from '../../../server/src/packagePath';
+import { packagePath } from '../packagePath';
 
 export type Environment = Record<string, string | undefined>;
 

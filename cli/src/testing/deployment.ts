@@ -1,11 +1,9 @@
+import { createLog } from '@wallet/server/basics';
+import { type Database, migrate, openPostgres } from '@wallet/server/database';
 import { Backstage } from '../../../e2e/support/backstage';
 import { SAMPLE_ADMINISTRATOR } from '../../../sandbox/src/sampleData';
 import { type StandIn, startStandIn } from '../../../sandbox/src/standin/standIn';
-import type { Database } from '../../../server/src/db/database';
-import { migrate } from '../../../server/src/db/migrate';
-import { openPostgres } from '../../../server/src/db/postgres';
 import { addFundedEmployer } from '../../../server/src/testing/fundedEmployer';
-import { createLog } from '../../../server/src/log';
 import type { Environment } from './cli';
 import { startSmtp } from './localSmtp';
 import { freshSecrets, type ServeOptions, type ServeProcess, startServe } from './serve';

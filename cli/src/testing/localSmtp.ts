@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import type { Mail, Mailer } from '@wallet/server/providers';
 import { SMTPServer } from 'smtp-server';
-import type { Mail, Mailer } from '../../../server/src/providers/types';
 
 function readMail(to: string, source: string): Mail {
   const [head = '', ...body] = source.split('\r\n\r\n');

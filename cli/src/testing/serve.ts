@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import type { ProviderSettings } from '@wallet/server/providers';
 import { SANDBOX_SECRETS, type Secrets } from '../../../sandbox/src/standin/secrets';
-import type { ProviderSettings } from '../../../server/src/providers/types';
 import { type Environment, spawnCli } from './cli';
 
 export interface ServeOptions {

@@ -15,6 +15,7 @@ export const regionCode = z
 export const rate = z.string().regex(/^\d+\.\d{8}$/);
 export const minor = z.int().nonnegative();
 export const positiveMinor = z.int().positive().max(Number(MAX_AMOUNT_MINOR));
+export const money = z.object({ amountMinor: minor, currency: currencyCode });
 export const language = z.enum(['en', 'es']);
 export const billCategory = z.enum(['gas', 'electric', 'water', 'cable']);
 export const transactionStatus = z.enum(['pending', 'completed', 'failed', 'reversed']);
@@ -29,6 +30,7 @@ export const transactionType = z.enum([
   'internal',
 ]);
 export const requestStatus = z.enum(['open', 'paid', 'declined', 'cancelled', 'expired']);
+export const walletStatus = z.enum(['open', 'held', 'closed']);
 export const kycStatus = z.enum(['pending', 'verified', 'rejected']);
 
 /** Trimmed text that PostgreSQL can store: no NUL and no half of a surrogate pair. */
@@ -59,6 +61,8 @@ export function listOf<Item extends z.ZodType>(
   return z.object({ items: z.array(item), nextCursor: z.string().optional() });
 }
 
+export type Money = z.infer<typeof money>;
+export type WalletStatus = z.infer<typeof walletStatus>;
 export type Language = z.infer<typeof language>;
 export type BillCategory = z.infer<typeof billCategory>;
 export type TransactionStatus = z.infer<typeof transactionStatus>;

@@ -1,12 +1,49 @@
 import type { z } from 'zod';
+import { accountRoutes } from './accounts';
+import { activityRoutes } from './activity';
+import { authRoutes } from './auth';
+import { billRoutes } from './bills';
+import { cardRoutes } from './cards';
 import { employerRoutes } from './employerRoutes';
-import { walletRoutes } from './walletRoutes';
+import { fxRoutes } from './fx';
+import { messageRoutes } from './messages';
+import { replyRoutes } from './replies';
+import { transferRoutes } from './transfers';
+import { userRoutes } from './users';
+import { xborderRoutes } from './xborder';
 
+export * from './accounts';
+export * from './activity';
+export * from './auth';
+export * from './bills';
+export * from './cards';
+export * from './employerRoutes';
+export * from './errorBody';
+export * from './events';
 export * from './fields';
-export * from './records';
+export * from './fx';
+export * from './messages';
+export * from './replies';
+export * from './transactions';
+export * from './transfers';
+export * from './users';
+export * from './xborder';
 export type { RouteSpec } from './routeSpec';
 
-export const routes = { ...walletRoutes, ...employerRoutes };
+export const routes = {
+  ...authRoutes,
+  ...userRoutes,
+  ...replyRoutes,
+  ...accountRoutes,
+  ...activityRoutes,
+  ...messageRoutes,
+  ...fxRoutes,
+  ...billRoutes,
+  ...transferRoutes,
+  ...xborderRoutes,
+  ...cardRoutes,
+  ...employerRoutes,
+};
 
 export type Routes = typeof routes;
 export type RouteName = keyof Routes;

@@ -22,3 +22,11 @@ export const nothing = z.object({});
 export const byId = z.object({ id: field.id });
 export const signInRequest = z.object({ email: field.email, language: field.language.optional() });
 export const signInAttempt = z.object({ email: field.email, code: field.text(32) });
+export const byQuote = z.object({ quoteId: field.id });
+export const page = {
+  limit: z.coerce.number().int().min(1).max(200).default(50),
+  cursor: field.id.optional(),
+};
+
+export const read = { access: 'enrolled' } as const;
+export const write = { access: 'enrolled', keyed: true } as const;

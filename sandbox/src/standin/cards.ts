@@ -1,4 +1,4 @@
-import type { IssuedCard } from '../../../server/src/providers/protocol';
+import type { IssuedCard } from '@wallet/server/providers';
 import { found } from './refusal';
 import { scatter } from './scatter';
 import { newestFirst, type Store, type Table } from './store';

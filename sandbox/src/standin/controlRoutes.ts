@@ -1,7 +1,7 @@
 import { positiveMinor } from '@wallet/core/contract';
+import { payoutState, purchaseQuestion } from '@wallet/server/providers';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { payoutState, purchaseQuestion } from '../../../server/src/providers/protocol';
 import { behaviour, type Network, rejection } from './payments';
 import type { ByReference } from './providerRoutes';
 import { rateChange } from './rates';

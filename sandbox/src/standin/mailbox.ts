@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Clock } from '../../../server/src/clock';
-import type { Mail } from '../../../server/src/providers/types';
+import type { Clock } from '@wallet/server/basics';
+import type { Mail } from '@wallet/server/providers';
 import { newestFirst, type Store, type Table } from './store';
 
 const KEPT_MAILS = 5_000;

@@ -1,4 +1,4 @@
-import { type Clock, DAY_MS } from '../../../server/src/clock';
+import { type Clock, DAY_MS } from '@wallet/server/basics';
 import { conflict } from './refusal';
 import type { Store } from './store';
 

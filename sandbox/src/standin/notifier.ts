@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { HOOK_PATHS } from '@wallet/server/providers';
 import { Webhook } from 'standardwebhooks';
 import { Agent } from 'undici';
-import { HOOK_PATHS } from '../../../server/src/providers/protocol';
 import type { Secrets } from './secrets';
 import type { Store, Table } from './store';
 import type { Timers } from './timers';

@@ -1,5 +1,5 @@
 import { readPhone } from '@wallet/core/phone';
-import type { PartnerUser } from '../../../server/src/providers/protocol';
+import type { PartnerUser } from '@wallet/server/providers';
 import { scatter } from './scatter';
 
 const GIVEN_NAMES = ['María', 'José', 'Guadalupe', 'Juan', 'Rosa', 'Luis', 'Verónica', 'Miguel'];

@@ -1,5 +1,5 @@
+import { hasValidSignature } from '@wallet/server/providers';
 import { describe, expect, it, vi } from 'vitest';
-import { hasValidSignature } from '../../../server/src/providers/signatures';
 import { localServer, replyWith } from '../../../server/src/providers/testing/localServer';
 import { CATALOG } from './catalog';
 import { billOrder, CFE, connectedStandIn } from './testing/connectedStandIn';

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { fitsAccountPattern } from '@wallet/core/identifiers';
+import { DAY_MS } from '@wallet/server/basics';
+import { type PayoutOrder, payoutState, type PayoutState } from '@wallet/server/providers';
 import { z } from 'zod';
-import { DAY_MS } from '../../../server/src/clock';
-import { type PayoutOrder, type PayoutState, payoutState } from '../../../server/src/providers/protocol';
 import { billerWithId } from './catalog';
 import type { Notifier } from './notifier';
 import { conflict, found } from './refusal';

@@ -1,7 +1,7 @@
 import { text } from '@wallet/core/contract';
+import { dueQuestion, payoutOrder, UNKNOWN } from '@wallet/server/providers';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { dueQuestion, payoutOrder, UNKNOWN } from '../../../server/src/providers/protocol';
 import { CATALOG } from './catalog';
 import { partnerUserWith } from './partnerUsers';
 import type { Network, Payments } from './payments';

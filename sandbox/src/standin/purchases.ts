@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import {
-  type PurchaseAnswer,
   purchaseAnswer,
+  type PurchaseAnswer,
   type PurchaseEvent,
   type PurchaseQuestion,
-} from '../../../server/src/providers/protocol';
+} from '@wallet/server/providers';
 import type { Notifier } from './notifier';
 import { conflict, found } from './refusal';
 import { newestFirst, type Store, type Table } from './store';

@@ -1,8 +1,8 @@
 import { currencyCode } from '@wallet/core/contract';
 import { crossRate, rateText, readRatio } from '@wallet/core/rates';
+import type { Clock } from '@wallet/server/basics';
 import { LosslessNumber, stringify } from 'lossless-json';
 import { z } from 'zod';
-import type { Clock } from '../../../server/src/clock';
 import { unavailable } from './refusal';
 import { scatter } from './scatter';
 import type { Setting, Store } from './store';

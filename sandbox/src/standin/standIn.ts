@@ -1,7 +1,6 @@
+import type { Clock } from '@wallet/server/basics';
+import { type Mailer, ProviderClient, type ProviderSettings } from '@wallet/server/providers';
 import { z } from 'zod';
-import type { Clock } from '../../../server/src/clock';
-import { ProviderClient } from '../../../server/src/providers/providerClient';
-import type { Mailer, ProviderSettings } from '../../../server/src/providers/types';
 import { SANDBOX_SECRETS, type Secrets } from './secrets';
 import { standInServer } from './standInServer';
 import { openWorld } from './world';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { type AmountDue, type Biller, calendarDate, minor } from '@wallet/core/contract';
 import { cleanAccountNumber, fitsAccountPattern } from '@wallet/core/identifiers';
+import { type Clock, DAY_MS } from '@wallet/server/basics';
+import { dueQuestion } from '@wallet/server/providers';
 import { z } from 'zod';
-import { type Clock, DAY_MS } from '../../../server/src/clock';
-import { dueQuestion } from '../../../server/src/providers/protocol';
 import { billerWithId } from './catalog';
 import { found, Refusal } from './refusal';
 import { scatter } from './scatter';

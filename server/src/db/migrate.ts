@@ -1,8 +1,10 @@
+import { createRequire } from 'node:module';
+import { dirname } from 'node:path';
 import Postgrator from 'postgrator';
-import { packagePath } from '../packagePath';
 import type { Database, DbTransaction } from './database';
 
-const MIGRATIONS_FOLDER = packagePath('server/migrations');
+// Both package.json files declare `#migrations`, so it is found alike from the source and from the bundle.
+const MIGRATIONS_FOLDER = dirname(createRequire(import.meta.url).resolve('#migrations/001.do.wallet.sql'));
 const MIGRATION_LOCK = 7_001;
 
 function migratorOn(tx: DbTransaction): Postgrator {

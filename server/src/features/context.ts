@@ -3,6 +3,7 @@ import type { Currencies } from '../db/currencies';
 import type { Database } from '../db/database';
 import type { Throttles } from '../db/throttles';
 import type { Jobs } from '../jobs';
+import type { AccountReader } from '../ledger/accountReader';
 import type { Announcement } from '../ledger/announcements';
 import type { MoneyPath } from '../ledger/moneyPath';
 import type { Log } from '../log';
@@ -19,6 +20,7 @@ export interface Context {
   log: Log;
   jobs: Jobs;
   money: MoneyPath;
+  accounts: AccountReader;
   currencies: Currencies;
   throttles: Throttles;
   /** Tells every server of a committed change. The money path does this by itself. */

@@ -1,6 +1,8 @@
 import type { CheckedInput, KeyedRouteName, RouteName, RouteReply, Routes } from '@wallet/core/contract';
+import type { Follower } from '../ledger/followers';
 import type { Idempotency, Reply } from '../ledger/replies';
 import type { AdministratorRow } from './employers/employers';
+import type { MessageKind } from './messages/kinds';
 import type { Holder, UserRow } from './users/users';
 
 interface Signed {
@@ -30,5 +32,14 @@ export type Handler<Name extends RouteName> = (
 
 export type Handlers<Names extends RouteName = RouteName> = { [Name in Names]: Handler<Name> };
 
-/** The handlers of every route whose path starts with `Path`. */
-export type HandlersUnder<Path extends string> = Handlers<Extract<RouteName, `${string} ${Path}${string}`>>;
+/** The handlers of every route at or below `Path`. */
+export type HandlersUnder<Path extends string> = Handlers<
+  Extract<RouteName, `${string} ${Path}` | `${string} ${Path}/${string}`>
+>;
+
+/** What a feature's `feature.ts` builds: the handlers of the routes under `Path`, and what others run for it. */
+export interface Feature<Path extends string> {
+  handlers: HandlersUnder<Path>;
+  messageKinds?: MessageKind[];
+  follower?: Follower;
+}

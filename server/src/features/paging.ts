@@ -1,5 +1,5 @@
 /** Cuts rows that were read with one to spare. The cursor is the last row's id, so new rows cannot shift a page. */
-export function pageOf<Item extends { id: string }>(
+export function cursorPage<Item extends { id: string }>(
   items: Item[],
   limit: number,
 ): { items: Item[]; nextCursor?: string } {

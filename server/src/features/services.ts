@@ -1,92 +1,80 @@
-import { HOUR_MS, later, MINUTE_MS } from '../clock';
-import { AccountReader } from './accounts/accountReader';
-import { accountRoutes } from './accounts/routes';
-import { subAccountRoutes } from './accounts/subAccountRoutes';
+import { HOUR_MS, MINUTE_MS } from '../clock';
+import { followArrivals } from '../ledger/followers';
+import { createAccounts } from './accounts/feature';
 import { activityRoutes } from './activity/routes';
-import { authRoutes } from './auth/routes';
-import { Sessions } from './auth/sessions';
-import { SignIn } from './auth/signIn';
-import { billRoutes } from './bills/billRoutes';
-import { copyCatalog } from './bills/catalog';
-import { payeeRoutes } from './bills/payeeRoutes';
-import { Purchases } from './cards/purchases';
-import { cardRoutes } from './cards/routes';
+import { type Auth, createAuth } from './auth/feature';
+import { type Bills, createBills } from './bills/feature';
+import { type Cards, createCards } from './cards/feature';
 import type { Context } from './context';
 import { enrollmentRoutes } from './enrollment/routes';
-import { LiveRates } from './fx/liveRates';
-import { Quoter } from './fx/quotes';
-import { forgetOldSnapshots, recordSnapshots, snapshotsSince } from './fx/rateHistory';
-import { fxRoutes } from './fx/routes';
+import { createFx, type Fx } from './fx/feature';
 import type { Handlers } from './handler';
-import { operationRoutes } from './operations/routes';
-import { PayoutLifecycle } from './payouts/lifecycle';
-import { createPayroll, type Payroll } from './payroll/payroll';
-import { payrollRoutes } from './payroll/routes';
-import { requestRoutes } from './requests/routes';
-import { GuessGuard } from './transfers/guesses';
-import { Recipients } from './transfers/recipients';
-import { transferRoutes } from './transfers/routes';
-import { Transfers } from './transfers/transfers';
+import { createOutbox } from './mail/outbox';
+import { createMessages } from './messages/feature';
+import { createPayouts, type Payouts } from './payouts/feature';
+import { createPayroll, type Payroll } from './payroll/feature';
+import { replyRoutes } from './replies/routes';
+import { createRequests } from './requests/feature';
+import { createSending } from './transfers/feature';
 import { userRoutes } from './users/routes';
-import { xborderRoutes } from './xborder/routes';
+import { createXborder } from './xborder/feature';
 
 export interface Services {
   context: Context;
   handlers: Handlers;
-  payouts: PayoutLifecycle;
-  purchases: Purchases;
+  auth: Auth;
+  fx: Fx;
+  payouts: Payouts;
+  bills: Bills;
+  cards: Cards;
   payroll: Payroll;
-  sessions: Sessions;
-  signIn: SignIn;
 }
 
-/** Builds every feature and schedules its jobs. */
+/** The one place that builds the features, each after those that it uses, and so schedules their jobs. */
 export async function createServices(context: Context): Promise<Services> {
-  const { db, clock, jobs, currencies, throttles } = context;
+  const { jobs, currencies, throttles } = context;
   await currencies.reload();
+  jobs.every(MINUTE_MS, 'reload currencies', () => currencies.reload());
+  jobs.every(HOUR_MS, 'forget old counts', () => throttles.forgetOld());
 
-  const sessions = new Sessions(context);
-  const signIn = new SignIn(context, sessions);
-  const accounts = new AccountReader(db);
-  const rates = new LiveRates(context);
-  const quoter = new Quoter(context, rates);
-
-  const payouts = new PayoutLifecycle(context);
-  const guard = new GuessGuard(context);
-  const recipients = new Recipients(context, guard);
-  const transfers = new Transfers(context, rates);
-  const purchases = new Purchases(context);
+  const auth = createAuth(context);
+  const fx = await createFx(context);
+  const payouts = createPayouts(context);
+  const uses = { auth, fx, payouts, sending: createSending(context, { fx }) };
+  const accounts = createAccounts(context, uses);
+  const bills = createBills(context, uses);
+  const requests = createRequests(context, uses);
+  const xborder = createXborder(context, uses);
+  const cards = createCards(context);
   const payroll = createPayroll(context);
 
-  // All of the hour, since the newest snapshot lacks any rate that was down then.
-  for (const snapshot of await snapshotsSince(db, later(clock.now(), -HOUR_MS))) rates.remember(snapshot);
-
-  jobs.every(MINUTE_MS, 'record rates', async () => {
-    await currencies.reload();
-    await recordSnapshots(db, [{ table: await rates.current(), at: clock.now() }]);
-  });
-  jobs.every(HOUR_MS, 'copy the biller catalog', () => copyCatalog(context));
-  jobs.every(HOUR_MS, 'clean up', async () => {
-    for (const store of [sessions, signIn, quoter, throttles]) await store.forgetOld();
-    await forgetOldSnapshots(db, clock.now());
-  });
+  // Money that arrives is shown to the features in this order.
+  const features = [...Object.values(uses), accounts, bills, requests, xborder, payroll, cards];
+  followArrivals(
+    context,
+    features.flatMap(({ follower }) => follower ?? []),
+  );
+  const messages = createMessages(
+    context,
+    createOutbox(context),
+    features.flatMap(({ messageKinds = [] }) => messageKinds),
+  );
 
   const handlers = {
-    ...authRoutes(signIn, sessions),
+    ...auth.handlers,
     ...userRoutes(context),
-    ...operationRoutes(context),
+    ...replyRoutes(context),
     ...enrollmentRoutes(context),
-    ...accountRoutes(context, accounts, rates),
-    ...subAccountRoutes(context),
+    ...accounts.handlers,
     ...activityRoutes(context),
-    ...fxRoutes(context, quoter, accounts),
-    ...payeeRoutes(context),
-    ...billRoutes(context, quoter, accounts, payouts),
-    ...transferRoutes(context, recipients, transfers),
-    ...requestRoutes(context, recipients, transfers),
-    ...xborderRoutes(context, quoter, accounts, payouts, guard),
-    ...cardRoutes(context),
-    ...payrollRoutes(payroll),
+    ...messages.handlers,
+    ...fx.handlers,
+    ...bills.handlers,
+    ...uses.sending.handlers,
+    ...requests.handlers,
+    ...xborder.handlers,
+    ...cards.handlers,
+    ...payroll.handlers,
   };
-  return { context, handlers, sessions, signIn, payouts, purchases, payroll };
+  return { context, handlers, auth, fx, payouts, bills, cards, payroll };
 }

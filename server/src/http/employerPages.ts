@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
-import { adminPages } from '../admin/adminPages';
-import type { AdministratorSignIn } from '../admin/signInPages';
+import { adminPages } from '../employerPages/adminPages';
+import type { AdministratorSignIn } from '../employerPages/signInPages';
 import type { Services } from '../features/services';
 import { Refusal } from '../refusal';
 import { refusalFor } from './errors';
@@ -16,12 +16,15 @@ export async function employerPages(
   scope: FastifyInstance,
   { services }: { services: Services },
 ): Promise<void> {
-  const { sessions, payroll } = services;
+  const {
+    auth: { sessions },
+    payroll,
+  } = services;
   const { settings, log } = services.context;
   const signIn: AdministratorSignIn = {
-    requestCode: (email, ip) => services.signIn.sendCode('administrator', { email }, ip),
+    requestCode: (email, ip) => services.auth.signIn.sendCode('administrator', { email }, ip),
     verifyCode: async (email, code, ip) =>
-      (await services.signIn.verifyAdministrator({ email, code }, ip)).token,
+      (await services.auth.signIn.verifyAdministrator({ email, code }, ip)).token,
     administratorOf: (token) =>
       sessions.administrator(token).then(({ administrator }) => administrator, signedOut),
     signOut: (token) => sessions.administrator(token).then((caller) => sessions.end(caller), signedOut),

@@ -6,7 +6,7 @@ import { registerApi } from './apiRoutes';
 import { employerPages } from './employerPages';
 import { refusalFor, sendRefusal } from './errors';
 import { serveLiveEvents } from './liveEvents';
-import { notices } from './notices';
+import { webhooks } from './webhooks';
 import { openApiDocument } from './openApi';
 import { controlTraffic } from './traffic';
 import { webApp } from './webApp';
@@ -36,8 +36,8 @@ export async function buildHttpServer(
   const openApi = JSON.stringify(openApiDocument());
   app.get('/openapi.json', (_request, reply) => reply.type('application/json').send(openApi));
 
-  await registerApi(app, services.handlers, services.sessions);
-  await app.register(notices, { services });
+  await registerApi(app, services.handlers, services.auth.sessions);
+  await app.register(webhooks, { services });
   await app.register(employerPages, { services });
   if (settings.webAppDir) await app.register(webApp, { root: settings.webAppDir });
 

@@ -23,7 +23,7 @@ type Io = Server<Record<string, never>, WalletEvents, Record<string, never>, Soc
 /** Sends each committed change to its owner's sockets on this server. Gives a function that stops it. */
 export async function serveLiveEvents(
   httpServer: HttpServer,
-  { context, sessions }: Services,
+  { context, auth: { sessions } }: Services,
   metrics: Metrics,
 ): Promise<() => void> {
   const { db, clock, jobs, log } = context;
@@ -75,8 +75,8 @@ export async function serveLiveEvents(
     ]);
     for (const [userId, event, id] of announcements) {
       const [transaction, request] = [transactions.get(id), requests.get(id)];
-      if (event === 'sessions.ended') continue;
-      if (transaction) io.to(userId).emit('transaction.updated', toTransaction(transaction));
+      if (event === 'wallet.changed') io.to(userId).emit(event, id);
+      else if (transaction) io.to(userId).emit('transaction.updated', toTransaction(transaction));
       else if (request && event !== 'transaction.updated')
         io.to(userId).emit(event, toMoneyRequest(request, clock.now()));
     }

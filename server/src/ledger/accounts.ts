@@ -11,6 +11,8 @@ export interface AccountRow {
   balanceMinor: bigint;
   goalMinor: bigint | null;
   archived: boolean;
+  /** Whether something waits for money to reach it; see arrivals.ts. */
+  watched: boolean;
   createdAt: Date;
 }
 
@@ -23,6 +25,7 @@ export const accounts = defineTable<AccountRow>('accounts', {
   balanceMinor: 'bigint',
   goalMinor: 'bigint',
   archived: 'boolean',
+  watched: 'boolean',
   createdAt: 'timestamptz',
 });
 
@@ -30,11 +33,16 @@ export function openAccountsOf(db: Queryable, userIds: readonly string[]): Promi
   return db.query(`${accounts.select} where user_id = any ($1::uuid[]) and not archived`, [userIds]);
 }
 
-export function toAccount(row: AccountRow): Account {
+export function toAccount({ watched: _watched, ...row }: AccountRow): Account {
   return {
     ...row,
     balanceMinor: Number(row.balanceMinor),
     goalMinor: row.goalMinor === null ? undefined : Number(row.goalMinor),
     createdAt: row.createdAt.toISOString(),
   };
+}
+
+/** What a receipt keeps of an account's name. Those of balances follow from their currency. */
+export function subAccountName({ kind, name }: AccountRow): string | undefined {
+  return kind === 'sub' ? name : undefined;
 }

@@ -1,9 +1,11 @@
-import type { WalletEvents } from '@wallet/core/contract';
+import type { ChangedPart } from '@wallet/core/contract';
 import { batched } from '../db/batcher';
 import type { Database, Queryable } from '../db/database';
 
 /** Names a change and its owner. The server that holds the owner's socket reads the record itself. */
-export type Announcement = [userId: string, event: keyof WalletEvents | 'sessions.ended', recordId: string];
+export type Announcement =
+  | [userId: string, event: 'transaction.updated' | 'request.created' | 'request.updated', recordId: string]
+  | [userId: string, event: 'wallet.changed', part: ChangedPart];
 
 const CHANNEL = 'wallet_events';
 /** PostgreSQL takes payloads below 8,000 bytes, and an announcement has at most 102. */

@@ -1,28 +1,26 @@
+import type { WalletStatus } from '@wallet/core/contract';
 import { USD } from '@wallet/core/money';
 import type { DbTransaction } from '../db/database';
 import { newId } from '../db/ids';
 import { SlicedWriter } from '../db/slicedWriter';
 import { groupBy, type RowWriter } from '../db/table';
 import { found, Refusal } from '../refusal';
-import { type AccountRow, accounts } from './accounts';
+import { type AccountRow, accounts, subAccountName } from './accounts';
 import type { Announcement } from './announcements';
-import { type Line, type PostingRow, postings } from './postings';
+import { arrivals } from './arrivals';
+import { type EntryLine, type PostingRow, postings, type WalletLine } from './postings';
 import { type TransactionRow, transactions } from './transactions';
 
-type NewTransaction = Pick<
+export type NewTransaction = Pick<
   TransactionRow,
   'userId' | 'type' | 'amountMinor' | 'currency' | 'idempotencyKey'
 > &
   Partial<TransactionRow>;
 
-const changeAccounts = accounts.update('id', ['name', 'goalMinor', 'archived', 'balanceMinor']);
-const changeTransactions = transactions.update('id', [
-  'status',
-  'creditAccountId',
-  'amountMinor',
-  'unseen',
-  'details',
-]);
+type QueuedRows = Map<RowWriter<never>, unknown[]>;
+
+const changeAccounts = accounts.update('id', ['name', 'goalMinor', 'archived', 'watched', 'balanceMinor']);
+const changeTransactions = transactions.update('id', ['status', 'creditAccountId', 'amountMinor', 'details']);
 
 function requireFunds(account: Pick<AccountRow, 'balanceMinor' | 'currency'>, neededMinor: bigint): void {
   if (account.balanceMinor >= neededMinor) return;
@@ -32,32 +30,66 @@ function requireFunds(account: Pick<AccountRow, 'balanceMinor' | 'currency'>, ne
 
 /**
  * The locked wallets of one list of commands, and all that the list will write. Nothing here touches the
- * database before `save`. A command must refuse before its first write; `post` refuses before it changes anything.
+ * database before `save`, so `attempt` can take back whatever a refused step wrote.
  */
 export class Books {
   readonly announcements: Announcement[] = [];
-  /** Counts writes, so that a refusal after one can be caught. */
-  writeCount = 0;
 
   private readonly accountsByUser: Map<string, AccountRow[]>;
+  /** Not in the database yet. */
   private readonly unopened = new Set<AccountRow>();
   private readonly opened = new Set<AccountRow>();
   private readonly changed = new Set<AccountRow>();
   private readonly recorded: TransactionRow[] = [];
   private readonly amended = new Map<string, TransactionRow>();
   private readonly posted: PostingRow[] = [];
-  private readonly otherRows = new Map<RowWriter<never>, unknown[]>();
+  private readonly earlyRows: QueuedRows = new Map();
+  private readonly otherRows: QueuedRows = new Map();
+  /** One for each change, oldest first. */
+  private readonly undoes: (() => void)[] = [];
 
   constructor(
     readonly now: Date,
-    private readonly lockedWallets: ReadonlySet<string>,
+    private readonly lockedWallets: ReadonlyMap<string, WalletStatus>,
     openAccounts: AccountRow[],
   ) {
     this.accountsByUser = groupBy(openAccounts, (account) => account.userId);
   }
 
+  /** Takes one step or several. A refusal is given, not thrown, and leaves no trace of any of them. */
+  attempt<Result>(steps: () => Result): Result | Refusal {
+    const undo = this.checkpoint();
+    try {
+      return steps();
+    } catch (error) {
+      return undo(error);
+    }
+  }
+
+  /** Gives a function that takes back all that is written from now on if its error is a refusal, or throws it. */
+  checkpoint(): (error: unknown) => Refusal {
+    const kept = this.undoes.length;
+    return (error) => {
+      if (!(error instanceof Refusal)) throw error;
+      for (const undo of this.undoes.splice(kept).reverse()) undo();
+      return error;
+    };
+  }
+
+  statusOf(userId: string): WalletStatus {
+    const status = this.lockedWallets.get(userId);
+    if (!status) throw new Error('A command used a wallet that it did not lock');
+    return status;
+  }
+
+  /** For whatever the owner or a plan pays. Settlements, collections and reversals go on regardless. */
+  requireOpenWallet(userId: string): void {
+    const status = this.statusOf(userId);
+    if (status !== 'open') throw new Refusal(status === 'held' ? 'WALLET_HELD' : 'WALLET_CLOSED');
+  }
+
   accountsOf(userId: string): AccountRow[] {
-    if (!this.lockedWallets.has(userId)) throw new Error('A command used a wallet that it did not lock');
+    this.statusOf(userId);
     const held = this.accountsByUser.get(userId) ?? [];
     this.accountsByUser.set(userId, held);
     return held;
@@ -87,8 +119,15 @@ export class Books {
 
   /** An account that exists only once it is opened or posted to. */
   newAccount(fields: Pick<AccountRow, 'userId' | 'kind' | 'name' | 'currency' | 'goalMinor'>): AccountRow {
-    const account = { id: newId(), ...fields, balanceMinor: 0n, archived: false, createdAt: this.now };
-    this.accountsOf(fields.userId).push(account);
+    const account = {
+      id: newId(),
+      ...fields,
+      balanceMinor: 0n,
+      archived: false,
+      watched: false,
+      createdAt: this.now,
+    };
+    this.append(this.accountsOf(fields.userId), [account]);
     this.unopened.add(account);
     return account;
   }
@@ -99,11 +138,16 @@ export class Books {
 
   change(
     account: AccountRow,
-    changes: Partial<Pick<AccountRow, 'name' | 'goalMinor' | 'archived'>>,
+    changes: Partial<Pick<AccountRow, 'name' | 'goalMinor' | 'archived' | 'watched'>>,
   ): AccountRow {
-    if (this.unopened.delete(account)) this.opened.add(account);
-    if (!this.opened.has(account)) this.changed.add(account);
-    this.writeCount += 1;
+    const before = { ...account };
+    const toSave = this.unopened.has(account) ? this.opened : this.changed;
+    const wasToSave = toSave.has(account);
+    toSave.add(account);
+    this.undoes.push(() => {
+      Object.assign(account, before);
+      if (!wasToSave) toSave.delete(account);
+    });
     return Object.assign(account, changes);
   }
 
@@ -122,7 +166,8 @@ export class Books {
       counterpartyId: null,
       externalRef: null,
       quoteId: null,
-      unseen: false,
+      planId: null,
+      adjustment: null,
       details: {},
       createdAt: this.now,
       ...fields,
@@ -130,16 +175,16 @@ export class Books {
   }
 
   /** Makes one ledger entry, and records the new transactions that it belongs to. */
-  post(lines: Line[], newTransactions: TransactionRow[] = []): void {
+  post(lines: EntryLine[], newTransactions: TransactionRow[] = []): void {
     const moving = lines.filter((line) => line.amountMinor !== 0n);
     for (const line of moving) {
       if ('account' in line && line.amountMinor < 0n) requireFunds(line.account, -line.amountMinor);
     }
     const entryId = newId();
-    moving.forEach((line, index) => {
+    const rows = moving.map((line, index): PostingRow => {
       const wallet = 'account' in line;
-      if (wallet) this.open(line.account).balanceMinor += line.amountMinor;
-      this.posted.push({
+      if (wallet) this.moveBalance(line);
+      return {
         entryId,
         line: index,
         accountId: wallet ? line.account.id : null,
@@ -149,34 +194,42 @@ export class Books {
         currency: wallet ? line.account.currency : line.currency,
         amountMinor: line.amountMinor,
         createdAt: this.now,
-      });
+      };
     });
+    this.append(this.posted, rows);
+    this.append(this.recorded, newTransactions);
     for (const transaction of newTransactions) {
-      this.recorded.push(transaction);
+      this.keepAccountNames(transaction);
       this.announce([transaction.userId, 'transaction.updated', transaction.id]);
     }
-    this.writeCount += 1;
   }
 
   /** Keeps a later state of a stored transaction. */
   amend(transaction: TransactionRow): TransactionRow {
-    if (!this.amended.has(transaction.id))
-      this.announce([transaction.userId, 'transaction.updated', transaction.id]);
-    this.amended.set(transaction.id, transaction);
+    const { id, userId } = transaction;
+    const before = this.amended.get(id);
+    if (!before) this.announce([userId, 'transaction.updated', id]);
+    this.amended.set(id, transaction);
+    this.undoes.push(() => (before ? this.amended.set(id, before) : this.amended.delete(id)));
     return transaction;
   }
 
   /** Queues a row of a feature's own table. These are written after the ledger's, in order of first use. */
   write<Row>(writer: RowWriter<Row>, row: Row): void {
-    const rows = this.otherRows.get(writer) ?? [];
-    rows.push(row);
-    this.otherRows.set(writer, rows);
-    this.writeCount += 1;
+    this.queue(this.otherRows, writer, row);
+  }
+
+  /** The same for a write that must touch only rows of earlier commits, and so goes before the others. */
+  writeEarly<Row>(writer: RowWriter<Row>, row: Row): void {
+    this.queue(this.earlyRows, writer, row);
+  }
+
+  hasWritten(writer: RowWriter<never>): boolean {
+    return Boolean(this.otherRows.get(writer)?.length);
   }
 
   announce(announcement: Announcement): void {
-    this.announcements.push(announcement);
-    this.writeCount += 1;
+    this.append(this.announcements, [announcement]);
   }
 
   async save(tx: DbTransaction): Promise<void> {
@@ -187,7 +240,42 @@ export class Books {
     await writer.write(changeTransactions, [...this.amended.values()]);
     // The database checks that each statement's entries sum to zero, so no entry may be cut.
     await writer.write(postings.insert, this.posted, ({ line }) => line === 0);
-    for (const [write, rows] of this.otherRows) await writer.write(write, rows as never[]);
+    for (const [write, rows] of [...this.earlyRows, ...this.otherRows])
+      await writer.write(write, rows as never[]);
     await writer.finish();
+  }
+
+  private moveBalance({ account, transactionId, amountMinor }: WalletLine): void {
+    this.open(account).balanceMinor += amountMinor;
+    const { id: accountId, userId, watched } = account;
+    if (amountMinor > 0n && (watched || this.statusOf(userId) === 'closed'))
+      this.write(arrivals.insert, {
+        id: newId(),
+        userId,
+        accountId,
+        transactionId,
+        amountMinor,
+        createdAt: this.now,
+      });
+  }
+
+  private keepAccountNames(transaction: TransactionRow): void {
+    const [debitAccountName, creditAccountName] = [transaction.debitAccountId, transaction.creditAccountId]
+      .map((id) => this.findAccount(transaction.userId, id))
+      .map((account) => account && subAccountName(account));
+    if (debitAccountName ?? creditAccountName)
+      transaction.details = { ...transaction.details, debitAccountName, creditAccountName };
+  }
+
+  private queue<Row>(queued: QueuedRows, writer: RowWriter<Row>, row: Row): void {
+    const rows = queued.get(writer) ?? [];
+    queued.set(writer, rows);
+    this.append(rows, [row]);
+  }
+
+  private append<Item>(list: Item[], items: readonly Item[]): void {
+    const { length } = list;
+    for (const item of items) list.push(item);
+    this.undoes.push(() => (list.length = length));
   }
 }

@@ -1,14 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { WalletStatus } from '@wallet/core/contract';
 import { isStoredStatus } from '@wallet/core/errors';
 import type { Clock } from '../clock';
 import { batched } from '../db/batcher';
 import { type Database, type DbTransaction, lostRace, type Queryable } from '../db/database';
-import { indexBy } from '../db/table';
-import { Refusal } from '../refusal';
+import { indexBy, type RowWriter } from '../db/table';
+import type { Job } from '../jobs';
 import { openAccountsOf } from './accounts';
 import type { Announcement } from './announcements';
 import { Books } from './books';
-import { type Idempotency, operations, replayOf, Reply, storedOperations } from './replies';
+import { type Idempotency, storedReplies, replayOf, Reply, repliesByKey } from './replies';
 
 export interface Command {
   /** The user or administrator who acts, or whose money a provider reports on. A list holds one command per actor. */
@@ -17,13 +18,14 @@ export interface Command {
   idempotency?: Idempotency;
 }
 
-export interface Operation<Input extends Command, State, Result> {
+export interface CommandKind<Input extends Command, State, Result> {
   /** The wallets to lock; the actor's by default. */
   wallets?(command: Input): readonly string[];
   /** Reads what the whole list needs, after the wallets are locked. */
   load?(tx: Queryable, commands: Input[]): Promise<State>;
   /**
-   * Decides one command without I/O. It throws a Refusal, or writes to the books and returns the result.
+   * Decides one command without I/O. It writes to the books and returns the result, or throws a Refusal, which
+   * takes back what it wrote.
    * A long one may be async, to let other requests be served meanwhile.
    */
   decide(command: Input, books: Books, state: State): Result | Promise<Result>;
@@ -36,25 +38,25 @@ const LANES = 3;
 /** A wallet is nearly always free again within these pauses. */
 const BUSY_PAUSES_MS = [5, 10, 20, 40, 80, 160, 320];
 const RACE_RETRIES = 3;
-const LOCK_WALLETS = 'select id from users where id = any ($1::uuid[]) order by id for no key update';
+const LOCK_WALLETS =
+  'select id, wallet_status as status from users where id = any ($1::uuid[]) order by id for no key update';
 
 async function decideOrRefuse<Result>(
   books: Books,
   decide: () => Result | Promise<Result>,
 ): Promise<Reply<Result>> {
-  const writesBefore = books.writeCount;
+  const undo = books.checkpoint();
   try {
     return Reply.of<Result>(await decide());
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    if (books.writeCount !== writesBefore)
-      throw new Error('A command refused after it had written', { cause: error });
-    return Reply.of<Result>(error);
+    return Reply.of<Result>(undo(error));
   }
 }
 
 /** The one way to write to a wallet: lock, read, decide, write, commit, announce, for a list of commands at a time. */
 export class MoneyPath {
+  private readonly jobsByWriter: [RowWriter<never>, Job][] = [];
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -62,12 +64,11 @@ export class MoneyPath {
   ) {}
 
   define<Input extends Command, State, Result>(
-    operation: Operation<Input, State, Result>,
+    kind: CommandKind<Input, State, Result>,
   ): Execute<Input, Result> {
-    const walletsOf = (command: Input): readonly string[] =>
-      operation.wallets?.(command) ?? [command.actorId];
+    const walletsOf = (command: Input): readonly string[] => kind.wallets?.(command) ?? [command.actorId];
     const lane = (lockSql: string, lanes: number): ((command: Input) => Promise<Reply<Result> | undefined>) =>
-      batched((commands) => this.commitList(operation, commands, walletsOf, lockSql), {
+      batched((commands) => this.commitList(kind, commands, walletsOf, lockSql), {
         lanes,
         ownerOf: (command) => command.actorId,
         resourcesOf: walletsOf,
@@ -88,15 +89,20 @@ export class MoneyPath {
     };
   }
 
+  /** Wakes the job after each commit that wrote its rows, so that no caller has to. */
+  wakeAfter(writer: RowWriter<never>, job: Job): void {
+    this.jobsByWriter.push([writer, job]);
+  }
+
   /** The stored answer to a repeat, for a handler that would otherwise call a provider first. */
   async replay<Result>({ actorId, idempotency }: Required<Command>): Promise<Reply<Result> | undefined> {
-    const [stored] = await storedOperations(this.db, [{ actorId, key: idempotency.key }]);
+    const [stored] = await repliesByKey(this.db, [{ actorId, key: idempotency.key }]);
     return stored && replayOf(stored, idempotency);
   }
 
   /** Gives each command its reply, or undefined if its wallets were not all locked. */
   private async commitList<Input extends Command, State, Result>(
-    operation: Operation<Input, State, Result>,
+    kind: CommandKind<Input, State, Result>,
     commands: Input[],
     walletsOf: (command: Input) => readonly string[],
     lockSql: string,
@@ -111,12 +117,12 @@ export class MoneyPath {
     ): Promise<{ books: Books; replies: (Reply<Result> | undefined)[] }> => {
       // These run in order, so the reads see whatever the last holder of the locks committed.
       const [lockedRows, openAccounts, stored, state] = await Promise.all([
-        tx.query<{ id: string }>(lockSql, [wallets]),
+        tx.query<{ id: string; status: WalletStatus }>(lockSql, [wallets]),
         openAccountsOf(tx, wallets),
-        keys.length > 0 ? storedOperations(tx, keys) : [],
-        operation.load?.(tx, commands),
+        keys.length > 0 ? repliesByKey(tx, keys) : [],
+        kind.load?.(tx, commands),
       ]);
-      const locked = new Set(lockedRows.map(({ id }) => id));
+      const locked = new Map(lockedRows.map(({ id, status }) => [id, status]));
       const storedByActor = indexBy(stored, ({ actorId }) => actorId);
       const books = new Books(this.clock.now(), locked, openAccounts);
 
@@ -126,9 +132,9 @@ export class MoneyPath {
         if (earlier && idempotency) return replayOf<Result>(earlier, idempotency);
         if (!walletsOf(command).every((wallet) => locked.has(wallet))) return undefined;
 
-        const reply = await decideOrRefuse(books, () => operation.decide(command, books, state as State));
+        const reply = await decideOrRefuse(books, () => kind.decide(command, books, state as State));
         if (idempotency && isStoredStatus(reply.status)) {
-          books.write(operations.insert, {
+          books.write(storedReplies.insert, {
             actorId,
             ...idempotency,
             status: reply.status,
@@ -148,6 +154,7 @@ export class MoneyPath {
       try {
         const { books, replies } = await this.db.transaction(run);
         if (books.announcements.length > 0) this.announce(books.announcements);
+        for (const [writer, job] of this.jobsByWriter) if (books.hasWritten(writer)) job.wake();
         return replies;
       } catch (error) {
         if (commands.length > 1 || attempt === RACE_RETRIES || !lostRace(error)) throw error;

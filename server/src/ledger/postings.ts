@@ -14,7 +14,12 @@ export type House =
   | 'paid_out'
   | 'write_offs'
   | 'card_holds'
-  | 'card_settled';
+  | 'card_settled'
+  | 'card_owed'
+  | 'card_losses'
+  | 'wages_due'
+  | 'credits'
+  | 'closed_wallets';
 
 /** A positive amount adds to the account. */
 export interface WalletLine {
@@ -31,7 +36,7 @@ export interface HouseLine {
   employerId?: string;
 }
 
-export type Line = WalletLine | HouseLine;
+export type EntryLine = WalletLine | HouseLine;
 
 export interface PostingRow {
   entryId: string;

@@ -1,4 +1,6 @@
 import type { FailureReason } from '@wallet/core/contract';
+import { subAccountName } from './accounts';
+import { returnCredit } from './adjustments';
 import type { Books } from './books';
 import { deliveredBy, type House, linesBetween } from './postings';
 import { advanced, type TransactionRow } from './transactions';
@@ -29,7 +31,7 @@ export function refund(
   ]);
 
   const refunded = advanced(advanced(paid, status, books.now), 'refunded', books.now);
-  return books.amend({
+  const amended = books.amend({
     ...refunded,
     creditAccountId: account.id,
     details: {
@@ -37,10 +39,12 @@ export function refund(
       failureReason: reason,
       refund: {
         accountId: account.id,
+        accountName: subAccountName(account),
         amountMinor: Number(amountMinor),
         currency: paid.currency,
         at: books.now.toISOString(),
       },
     },
   });
+  return returnCredit(books, amended, account, amountMinor);
 }

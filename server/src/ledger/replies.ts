@@ -33,14 +33,14 @@ export class Reply<Result> {
   }
 }
 
-export interface OperationRow extends Idempotency {
+export interface StoredReplyRow extends Idempotency {
   actorId: string;
   status: number;
   body: string;
   createdAt: Date;
 }
 
-export const operations = defineTable<OperationRow>('operations', {
+export const storedReplies = defineTable<StoredReplyRow>('operations', {
   actorId: 'uuid',
   key: 'text',
   fingerprint: 'text',
@@ -49,19 +49,19 @@ export const operations = defineTable<OperationRow>('operations', {
   createdAt: 'timestamptz',
 });
 
-export function storedOperations(
+export function repliesByKey(
   db: Queryable,
   keys: { actorId: string; key: string }[],
-): Promise<OperationRow[]> {
+): Promise<StoredReplyRow[]> {
   // `limit` keeps the planner to one index probe per key, however small the table was when it planned.
   return db.query(
     `select stored.* from unnest($1::uuid[], $2::text[]) as asked (actor_id, key),
-     lateral (${operations.select} where actor_id = asked.actor_id and key = asked.key limit 1) as stored`,
+     lateral (${storedReplies.select} where actor_id = asked.actor_id and key = asked.key limit 1) as stored`,
     [keys.map(({ actorId }) => actorId), keys.map(({ key }) => key)],
   );
 }
 
-export function replayOf<Result>(stored: OperationRow, { fingerprint }: Idempotency): Reply<Result> {
+export function replayOf<Result>(stored: StoredReplyRow, { fingerprint }: Idempotency): Reply<Result> {
   if (stored.fingerprint !== fingerprint && stored.fingerprint !== ANY_REQUEST)
     return Reply.of<Result>(new Refusal('IDEMPOTENCY_MISMATCH'));
   return new Reply(stored.status, stored.body);

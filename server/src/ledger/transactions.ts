@@ -1,24 +1,16 @@
-import type { TimelineStep, Transaction, TransactionStatus, TransactionType } from '@wallet/core/contract';
+import type {
+  Adjustment,
+  TimelineStep,
+  Transaction,
+  TransactionStatus,
+  TransactionType,
+} from '@wallet/core/contract';
 import { shortReference } from '@wallet/core/identifiers';
 import type { Queryable } from '../db/database';
 import { defineTable } from '../db/table';
 
 /** What a receipt shows and no query filters on, kept in its wire form. */
-export type TransactionDetails = Partial<
-  Pick<
-    Transaction,
-    | 'midRate'
-    | 'spreadMinor'
-    | 'heldMinor'
-    | 'counterpartyName'
-    | 'bill'
-    | 'recipientPhone'
-    | 'dateAvailable'
-    | 'failureReason'
-    | 'refund'
-    | 'timeline'
-  >
->;
+export type TransactionDetails = Partial<Omit<Transaction, keyof TransactionRow | 'reference'>>;
 
 export interface TransactionRow {
   id: string;
@@ -39,11 +31,15 @@ export interface TransactionRow {
   externalRef: string | null;
   idempotencyKey: string;
   quoteId: string | null;
-  /** A failure that the user has not been shown yet. */
-  unseen: boolean;
+  planId: string | null;
+  adjustment: Adjustment | null;
   details: TransactionDetails;
   createdAt: Date;
 }
+
+/** What caused a transaction. A step stamps it on what it records, and never looks inside. */
+export type Origin = Pick<TransactionRow, 'idempotencyKey'> &
+  Partial<Pick<TransactionRow, 'quoteId' | 'planId'>>;
 
 export const transactions = defineTable<TransactionRow>('transactions', {
   id: 'uuid',
@@ -63,7 +59,8 @@ export const transactions = defineTable<TransactionRow>('transactions', {
   externalRef: 'text',
   idempotencyKey: 'text',
   quoteId: 'uuid',
-  unseen: 'boolean',
+  planId: 'uuid',
+  adjustment: 'text',
   details: 'json',
   createdAt: 'timestamptz',
 });
@@ -110,6 +107,8 @@ export function toTransaction(row: TransactionRow): Transaction {
     externalRef: row.externalRef ?? undefined,
     reference: shortReference(row.id),
     idempotencyKey: row.idempotencyKey,
+    planId: row.planId ?? undefined,
+    adjustment: row.adjustment ?? undefined,
     createdAt: row.createdAt.toISOString(),
     timeline: timelineOf(row),
     ...row.details,

@@ -1,6 +1,6 @@
 import type { Database } from '../db/database';
 import { addAdministrator, addEmployer, type AdministratorRow } from '../features/employers/employers';
-import { recordFunding } from '../features/operator/funding';
+import { recordFunding } from '../features/employers/funding';
 
 /** Gives its administrator. The funding's reference is `FIRST-` and the code. */
 export async function addFundedEmployer(

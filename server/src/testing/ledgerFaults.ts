@@ -1,5 +1,5 @@
 import type { Queryable } from '../db/database';
-import { auditLedger } from '../ledger/audit';
+import { auditLedger } from '../features/audit/audit';
 
 /** What the audit finds, a line each. */
 export async function ledgerFaults(db: Queryable): Promise<string[]> {

@@ -1,4 +1,4 @@
-import { type Html, html } from '../../../../server/src/admin/html';
+import { type Html, html } from '@wallet/server/basics';
 import { billerWithId } from '../catalog';
 import type { ListedPayment } from '../payments';
 import type { Purchase } from '../purchases';

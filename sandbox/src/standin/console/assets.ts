@@ -1,4 +1,4 @@
-import { PAGE_CSS } from '../../../../server/src/admin/pageStyle';
+import { PAGE_CSS } from '@wallet/server/basics';
 
 export const CONSOLE_CSS = `${PAGE_CSS}
 .fields { display: grid; gap: 8px; align-items: end; grid-template-columns: repeat(auto-fit, minmax(120px, 1fr)); }

@@ -1,5 +1,5 @@
+import { type Html, html } from '@wallet/server/basics';
 import type { FastifyInstance } from 'fastify';
-import { type Html, html } from '../../../../server/src/admin/html';
 import type { World } from '../world';
 import { mailboxCard, paymentsCard, purchasesCard } from './activityCards';
 import { CONSOLE_CSS, CONSOLE_SCRIPT } from './assets';

@@ -1,5 +1,5 @@
 import { moneyText } from '@wallet/core/money';
-import { type Html, html } from '../../../../server/src/admin/html';
+import { type Html, html } from '@wallet/server/basics';
 
 export const SHOWN_ROWS = 25;
 

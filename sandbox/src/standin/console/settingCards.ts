@@ -1,4 +1,4 @@
-import { type Html, html } from '../../../../server/src/admin/html';
+import { type Html, html } from '@wallet/server/basics';
 import { CATALOG } from '../catalog';
 import { NETWORK_CONTROLS } from '../controlRoutes';
 import type { Network } from '../payments';

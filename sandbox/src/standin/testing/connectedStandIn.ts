@@ -1,10 +1,9 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { connectProviders, type PayoutOrder } from '@wallet/server/providers';
 import { request } from 'undici';
 import { onTestFinished } from 'vitest';
-import { connectProviders } from '../../../../server/src/providers/connect';
-import type { PayoutOrder } from '../../../../server/src/providers/protocol';
 import { type Answer, localServer, replyWith } from '../../../../server/src/providers/testing/localServer';
 import { startStandIn } from '../standIn';
 

@@ -5,11 +5,9 @@ import { type AccountRow, toAccount } from '../../ledger/accounts';
 import type { Context } from '../context';
 import type { LiveRates } from '../fx/liveRates';
 import type { Handlers } from '../handler';
-import type { AccountReader } from './accountReader';
 
 export function accountRoutes(
-  { clock, currencies }: Context,
-  accounts: AccountReader,
+  { clock, currencies, accounts }: Context,
   rates: LiveRates,
 ): Handlers<'GET /accounts'> {
   async function totalOf(held: AccountRow[], displayCurrency: string): Promise<AccountList['total']> {

@@ -1,19 +1,10 @@
 import { MAX_SUB_ACCOUNTS } from '@wallet/core/limits';
-import { type AccountRow, toAccount } from '../../ledger/accounts';
-import type { Books } from '../../ledger/books';
+import { toAccount } from '../../ledger/accounts';
 import { toTransaction } from '../../ledger/transactions';
 import { Refusal } from '../../refusal';
 import type { Context } from '../context';
 import type { Call, HandlersUnder } from '../handler';
-
-function subAccount(
-  books: Books,
-  { actorId, params }: { actorId: string; params: { id: string } },
-): AccountRow {
-  const account = books.account(actorId, params.id);
-  if (account.kind !== 'sub') throw new Refusal('NOT_FOUND', 'That is not a sub-account.');
-  return account;
-}
+import { move, subAccount } from './steps';
 
 const goalOf = (goalMinor: number | null | undefined): bigint | null =>
   goalMinor ? BigInt(goalMinor) : null;
@@ -41,7 +32,7 @@ export function subAccountRoutes({ money, currencies }: Context): HandlersUnder<
 
     'PATCH /sub-accounts/{id}': money.define({
       decide(call: Call<'PATCH /sub-accounts/{id}'>, books) {
-        const account = subAccount(books, call);
+        const account = subAccount(books, call.actorId, call.params.id);
         const { name = account.name, goalMinor } = call.body;
         return toAccount(
           books.change(account, {
@@ -60,7 +51,7 @@ export function subAccountRoutes({ money, currencies }: Context): HandlersUnder<
           [calls.map(({ actorId }) => actorId)],
         ),
       decide(call, books, payingAccounts) {
-        const account = subAccount(books, call);
+        const account = subAccount(books, call.actorId, call.params.id);
         if (account.balanceMinor !== 0n) throw new Refusal('BALANCE_NOT_ZERO');
         if (payingAccounts.some(({ id }) => id === account.id)) throw new Refusal('PAYMENTS_PENDING');
         return toAccount(books.change(account, { archived: true }));
@@ -68,31 +59,16 @@ export function subAccountRoutes({ money, currencies }: Context): HandlersUnder<
     }),
 
     'POST /sub-accounts/{id}/move': money.define({
-      decide(call: Call<'POST /sub-accounts/{id}/move'>, books) {
-        const sub = subAccount(books, call);
-        const balance = books.balanceIn(call.actorId, sub.currency);
-        const [from, to] = call.body.direction === 'in' ? [balance, sub] : [sub, balance];
-        const amountMinor = BigInt(call.body.amountMinor);
-        const move = books.draft({
-          userId: call.actorId,
-          type: 'internal',
-          debitAccountId: from.id,
-          creditAccountId: to.id,
-          amountMinor,
-          currency: sub.currency,
-          counterpartyId: sub.id,
-          idempotencyKey: call.idempotency.key,
-          details: { counterpartyName: sub.name },
-        });
-        books.post(
-          [
-            { account: from, transactionId: move.id, amountMinor: -amountMinor },
-            { account: to, transactionId: move.id, amountMinor },
-          ],
-          [move],
-        );
-        return toTransaction(move);
-      },
+      decide: ({ actorId, params, body, idempotency }: Call<'POST /sub-accounts/{id}/move'>, books) =>
+        toTransaction(
+          move(books, {
+            userId: actorId,
+            subAccountId: params.id,
+            direction: body.direction,
+            amountMinor: BigInt(body.amountMinor),
+            origin: { idempotencyKey: idempotency.key },
+          }),
+        ),
     }),
   };
 }

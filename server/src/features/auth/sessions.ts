@@ -59,7 +59,7 @@ export class Sessions {
 
   async end({ actorId, tokenHash }: { actorId: string; tokenHash: string }): Promise<void> {
     await this.context.db.query('delete from sessions where token_hash = $1', [tokenHash]);
-    this.context.announce([[actorId, 'sessions.ended', '']]);
+    this.context.announce([[actorId, 'wallet.changed', 'sessions']]);
   }
 
   async forgetOld(): Promise<void> {

@@ -7,7 +7,7 @@ import { latestCardConflicts } from './conflicts';
 
 describe.each(ENGINES)('the card on %s', (engine) => {
   const scene = new Scene(engine);
-  const issuer = () => scene.sandbox.server.services.purchases;
+  const issuer = () => scene.sandbox.server.services.cards.purchases;
 
   async function holder(usdMinor) {
     const user = await scene.backstage.newUser({ usdMinor });

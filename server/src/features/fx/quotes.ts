@@ -1,30 +1,22 @@
 import type { Quote } from '@wallet/core/contract';
-import { MAX_AMOUNT_MINOR } from '@wallet/core/money';
-import { type FixedSide, priceExchange, QUOTE_LIFETIME_MS, rateText } from '@wallet/core/rates';
+import { type FixedSide, QUOTE_LIFETIME_MS } from '@wallet/core/rates';
 import { DAY_MS, later } from '../../clock';
 import { batched } from '../../db/batcher';
 import type { Queryable } from '../../db/database';
 import { newId } from '../../db/ids';
 import { defineTable, indexBy } from '../../db/table';
 import type { AccountRow } from '../../ledger/accounts';
-import type { TransactionRow } from '../../ledger/transactions';
 import { Refusal } from '../../refusal';
 import type { Context } from '../context';
 import type { LiveRates } from './liveRates';
+import { type Exchange, exchangeAt } from './pricing';
 
-export interface QuoteRow {
+export interface QuoteRow extends Exchange {
   id: string;
   userId: string;
   purpose: 'fx' | 'bill' | 'xborder';
   fromAccountId: string;
   targetId: string | null;
-  fromCurrency: string;
-  toCurrency: string;
-  midRate: string;
-  clientRate: string;
-  debitMinor: bigint;
-  creditMinor: bigint;
-  spreadMinor: bigint;
   feeMinor: bigint;
   expiresAt: Date;
 }
@@ -76,35 +68,15 @@ export class Quoter {
     if (from.code === to.code)
       throw new Refusal('VALIDATION', `Both sides are in ${to.code}, so there is nothing to quote.`);
 
-    const price = priceExchange(
-      (await this.rates.current()).pair(from, to),
-      order.side,
-      BigInt(order.amountMinor),
-    );
-    if (price.creditMinor === 0n) {
-      throw new Refusal('LIMIT', 'The amount is too small to credit anything.', { reason: 'creditsNothing' });
-    }
-    if (price.creditMinor > MAX_AMOUNT_MINOR || price.debitMinor > MAX_AMOUNT_MINOR) {
-      const currency = price.debitMinor > MAX_AMOUNT_MINOR ? from.code : to.code;
-      throw new Refusal('LIMIT', 'The amount is too large.', {
-        reason: 'maximum',
-        limitMinor: Number(MAX_AMOUNT_MINOR),
-        currency,
-      });
-    }
-
+    const pair = (await this.rates.current()).pair(from, to);
     const now = clock.now();
     const quote: QuoteRow = {
-      ...price,
+      ...exchangeAt(pair, order.side, BigInt(order.amountMinor)),
       id: newId(),
       userId: order.from.userId,
       purpose: order.purpose,
       fromAccountId: order.from.id,
       targetId: order.targetId,
-      fromCurrency: from.code,
-      toCurrency: to.code,
-      midRate: rateText(price.midRate),
-      clientRate: rateText(price.clientRate),
       feeMinor: order.feeMinor ?? 0n,
       expiresAt: later(now, QUOTE_LIFETIME_MS),
     };
@@ -158,24 +130,4 @@ export function usableQuote(
   if (quote.used) throw new Refusal('QUOTE_USED');
   if (now >= quote.expiresAt) throw new Refusal('QUOTE_EXPIRED');
   return quote;
-}
-
-export type Terms = Pick<TransactionRow, 'userId' | 'amountMinor' | 'currency'> & {
-  debitAccountId: string;
-} & Partial<TransactionRow>;
-
-/** The figures that a transaction takes from its quote. */
-export function termsOf(quote: QuoteRow): Terms {
-  return {
-    userId: quote.userId,
-    quoteId: quote.id,
-    debitAccountId: quote.fromAccountId,
-    amountMinor: quote.debitMinor,
-    currency: quote.fromCurrency,
-    counterAmountMinor: quote.creditMinor,
-    counterCurrency: quote.toCurrency,
-    rate: quote.clientRate,
-    feeMinor: quote.feeMinor,
-    details: { midRate: quote.midRate, spreadMinor: Number(quote.spreadMinor) },
-  };
 }

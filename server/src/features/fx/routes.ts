@@ -1,16 +1,14 @@
-import { linesBetween } from '../../ledger/postings';
 import { toTransaction } from '../../ledger/transactions';
 import { Refusal } from '../../refusal';
-import type { AccountReader } from '../accounts/accountReader';
 import type { Context } from '../context';
 import type { Call, HandlersUnder } from '../handler';
-import { loadQuotes, type Quoter, termsOf, usableQuote } from './quotes';
+import { loadQuotes, type Quoter, usableQuote } from './quotes';
 import { RateCharts } from './rateHistory';
+import { convert } from './steps';
 
 export function fxRoutes(
-  { db, clock, money, currencies }: Context,
+  { db, clock, money, currencies, accounts }: Context,
   quoter: Quoter,
-  accounts: AccountReader,
 ): HandlersUnder<'/fx'> {
   const charts = new RateCharts(db);
   return {
@@ -37,25 +35,15 @@ export function fxRoutes(
       load: (tx, calls: Call<'POST /fx/confirm'>[]) => loadQuotes(tx, calls),
       decide({ actorId, body, idempotency }, books, quotes) {
         const quote = usableQuote(quotes, { id: body.quoteId, userId: actorId, purpose: 'fx' }, books.now);
-        const from = books.account(actorId, quote.fromAccountId);
-        const to = quote.targetId
-          ? books.account(actorId, quote.targetId)
-          : books.balanceIn(actorId, quote.toCurrency);
-        const conversion = books.draft({
-          ...termsOf(quote),
-          type: 'fx',
-          creditAccountId: to.id,
-          idempotencyKey: idempotency.key,
-        });
-        books.post(
-          [
-            { account: from, transactionId: conversion.id, amountMinor: -quote.debitMinor },
-            ...linesBetween(conversion),
-            { account: to, transactionId: conversion.id, amountMinor: quote.creditMinor },
-          ],
-          [conversion],
+        return toTransaction(
+          convert(books, {
+            userId: actorId,
+            fromAccountId: quote.fromAccountId,
+            toAccountId: quote.targetId,
+            exchange: quote,
+            origin: { idempotencyKey: idempotency.key, quoteId: quote.id },
+          }),
         );
-        return toTransaction(conversion);
       },
     }),
 

@@ -1,6 +1,8 @@
+import type { Queryable } from '../../db/database';
 import { claimDueRows, type JobTable } from '../../db/dueRows';
 import { newId } from '../../db/ids';
 import { defineTable } from '../../db/table';
+import type { Job } from '../../jobs';
 import type { Books } from '../../ledger/books';
 import type { Mail } from '../../providers/types';
 import type { Context } from '../context';
@@ -33,18 +35,35 @@ const UNSENT: JobTable = {
   longestRetrySeconds: 3600,
 };
 
+export type Outbox = Job;
+
+const rowOf = ({ to, subject, text }: Mail): MailRow => ({ id: newId(), recipient: to, subject, body: text });
+
 /** The mail is committed with the books, so it goes out only if what it tells of has happened. */
-export function queueMail(books: Books, { to, subject, text }: Mail): void {
-  books.write(outgoingMail.insert, { id: newId(), recipient: to, subject, body: text });
+export function queueMail(books: Books, mail: Mail): void {
+  books.write(outgoingMail.insert, rowOf(mail));
+}
+
+/** The same within a transaction that does not take the money path. */
+export async function queueMailIn(tx: Queryable, mails: Mail[]): Promise<void> {
+  await outgoingMail.insert(tx, mails.map(rowOf));
+}
+
+/** How many mails have had no attempt yet. */
+export async function freshMailCount(db: Queryable): Promise<number> {
+  const [row] = await db.query<{ count: number }>(
+    'select count(*)::integer from outgoing_mail where next_attempt_at <= now() and attempts = 0',
+  );
+  return row?.count ?? 0;
 }
 
 /** A server killed between sending a mail and crossing it off makes it go twice. */
-export function scheduleMailDelivery({
+export function createOutbox({
   db,
   jobs,
   log,
   mailer,
-}: Pick<Context, 'db' | 'jobs' | 'log' | 'mailer'>): void {
+}: Pick<Context, 'db' | 'jobs' | 'log' | 'mailer'>): Outbox {
   async function deliver({
     id,
     recipient,
@@ -66,4 +85,5 @@ export function scheduleMailDelivery({
     await Promise.all(due.map(deliver));
     if (due.length === MAILS_AT_ONCE) job.wake();
   });
+  return job;
 }

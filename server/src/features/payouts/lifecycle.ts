@@ -10,9 +10,8 @@ import { toTransaction } from '../../ledger/transactions';
 import type { PayoutState } from '../../providers/protocol';
 import { found, Refusal } from '../../refusal';
 import type { Context } from '../context';
-import { scheduleMailDelivery } from '../mail/outbox';
-import { loadCases, type PayoutCommand } from './payoutCases';
-import { type NetworkName, type PayoutRow, payoutsById, UNFINISHED_PAYOUTS } from './payouts';
+import { loadPayouts, type PayoutCommand } from './loadedPayouts';
+import { type NetworkName, type PayoutRow, payouts, payoutsById, UNFINISHED_PAYOUTS } from './payouts';
 import { applyReport, askToCancel } from './settlement';
 
 const CHECK_EVERY_MS = 1000;
@@ -39,19 +38,19 @@ export class PayoutLifecycle {
   constructor(private readonly context: Context) {
     const { money, jobs } = context;
     this.worker = jobs.every(CHECK_EVERY_MS, 'claim payouts', () => this.attemptDue());
-    scheduleMailDelivery(context);
+    money.wakeAfter(payouts.insert, this.worker);
     this.record = money.define({
-      load: (tx, commands: (PayoutCommand & { report: PayoutState })[]) => loadCases(tx, commands),
-      decide: (command, books, caseOf) => applyReport(context, books, caseOf(command), command.report),
+      load: (tx, commands: (PayoutCommand & { report: PayoutState })[]) => loadPayouts(tx, commands),
+      decide: (command, books, loaded) => applyReport(books, loaded(command), command.report),
     });
     this.markCancelling = money.define({
-      load: loadCases,
-      decide: (command, books, caseOf) => askToCancel(books, caseOf(command)),
+      load: loadPayouts,
+      decide: (command, books, loaded) => askToCancel(books, loaded(command)),
     });
     this.answerCancel = money.define({
-      load: loadCases,
-      decide(command, _books, caseOf) {
-        const { payment } = caseOf(command);
+      load: loadPayouts,
+      decide(command, _books, loaded) {
+        const { payment } = loaded(command);
         if (payment.status !== 'pending' && payment.details.failureReason !== 'CANCELLED')
           throw new Refusal('NOT_CANCELLABLE');
         return toTransaction(payment);

@@ -11,14 +11,14 @@ import {
   skipBackOff,
   takenByNetwork,
 } from '../bills/testing/payer';
-import { defineResolvePayout, payoutsNeedingOperator } from './operator';
+import { decidePayout, payoutsNeedingOperator } from './operator';
 
 describe.each(ENGINES)("the operator's payouts on %s", (engine) => {
   const scene = new Scene(engine);
   const query = (sql, params) => scene.sandbox.db.query(sql, params);
   // Each call has lanes of its own, as a separate process would.
-  const resolvePayout = (resolution) =>
-    defineResolvePayout(scene.sandbox.server.services.context)(resolution);
+  const resolvePayout = ({ payoutId, outcome, reason }) =>
+    decidePayout({ ...scene.sandbox.server.services.context, operator: 'Test', reason }, payoutId, outcome);
 
   /** MXN 500.00, paid from USD 100.00 and held by the network. */
   async function heldBill() {

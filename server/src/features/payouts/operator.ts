@@ -1,5 +1,4 @@
 import type { TransactionStatus } from '@wallet/core/contract';
-import { id as idField } from '@wallet/core/contract';
 import { DAY_MS, later } from '../../clock';
 import type { Queryable } from '../../db/database';
 import { newId } from '../../db/ids';
@@ -7,10 +6,10 @@ import { defineTable, indexBy } from '../../db/table';
 import type { Books } from '../../ledger/books';
 import type { PayoutState } from '../../providers/protocol';
 import { found, Refusal } from '../../refusal';
-import type { Context } from '../context';
-import type { MailContext } from './failureMail';
-import { loadCases, type PayoutCase, type PayoutCommand } from './payoutCases';
-import { moveToStage, type PayoutRow, payouts, payoutsById } from './payouts';
+import { type Desk, logInBooks, withMoneyPath } from '../operator/desk';
+import { transactionByReference } from '../operator/references';
+import { loadPayouts, type LoadedPayout, type PayoutCommand } from './loadedPayouts';
+import { moveToStage, type PayoutRow, payouts } from './payouts';
 import { complete, giveBack, moveDelivered } from './settlement';
 
 export interface PayoutForOperator extends PayoutRow {
@@ -19,13 +18,10 @@ export interface PayoutForOperator extends PayoutRow {
   conflicts: PayoutState['status'][];
 }
 
-export interface Resolution {
+interface Resolution {
   payoutId: string;
   /** What the operator has learnt from the network: `complete` that it was paid, `refund` that it was not. */
   outcome: 'complete' | 'refund';
-  reason: string;
-  /** Writes whatever else must commit with the resolution. */
-  onResolved?: (books: Books, resolved: Resolved) => void;
 }
 
 /**
@@ -34,10 +30,13 @@ export interface Resolution {
  */
 type Effect = 'completed' | 'refunded' | 'written_off' | 'recovered' | 'unchanged';
 
-export interface Resolved {
-  payoutId: string;
-  effect: Effect;
-}
+const EFFECTS: Record<Effect, string> = {
+  completed: 'is now completed',
+  refunded: 'is now refunded, and its owner is told',
+  written_off: 'was both refunded and paid, so its owner keeps the refund and the operator bears the cost',
+  recovered: 'was given back by its network, which undoes its write-off',
+  unchanged: 'was booked that way already, so no money moved',
+};
 
 /** Whether the network says that a refunded payout was paid, and whether the operator has borne that. */
 interface Standing {
@@ -47,7 +46,7 @@ interface Standing {
 }
 
 const resolutions = defineTable<
-  Omit<Resolution, 'onResolved'> & { id: string; effect: Effect; resolvedAt: Date }
+  Resolution & { id: string; reason: string; effect: Effect; resolvedAt: Date }
 >('payout_resolutions', {
   id: 'uuid',
   payoutId: 'uuid',
@@ -91,7 +90,7 @@ async function loadStandings(tx: Queryable, commands: PayoutCommand[]): Promise<
   return indexBy(rows, ({ id }) => id);
 }
 
-function settleAsPaid(books: Books, { payout, payment }: PayoutCase, standing: Standing): Effect {
+function settleAsPaid(books: Books, { payout, payment }: LoadedPayout, standing: Standing): Effect {
   if (payment.status === 'pending') {
     moveToStage(books, payout, 'ended');
     complete(books, payment);
@@ -108,12 +107,12 @@ function settleAsPaid(books: Books, { payout, payment }: PayoutCase, standing: S
   return 'written_off';
 }
 
-function settleAsUnpaid(context: MailContext, books: Books, stored: PayoutCase, standing: Standing): Effect {
+function settleAsUnpaid(books: Books, stored: LoadedPayout, standing: Standing): Effect {
   const { payout, payment } = stored;
   if (payment.status === 'pending' || payment.status === 'completed') {
     // The worker goes on to cancel the reference, so the network either never pays it or says that it has.
     if (payment.status === 'pending') moveToStage(books, payout, 'cancelling');
-    giveBack(context, books, stored, 'OPERATOR');
+    giveBack(books, stored, 'OPERATOR');
     return 'refunded';
   }
   if (!standing.writtenOff) return 'unchanged';
@@ -121,41 +120,39 @@ function settleAsUnpaid(context: MailContext, books: Books, stored: PayoutCase, 
   return 'recovered';
 }
 
-/** Safe to repeat. A refund is never made twice and never taken back from its owner. Throws a Refusal. */
-export function defineResolvePayout(
-  context: MailContext & Pick<Context, 'db' | 'money'>,
-): (resolution: Resolution) => Promise<Resolved> {
-  const resolve = context.money.define({
-    load: (tx, commands: (PayoutCommand & Resolution)[]) =>
-      Promise.all([loadCases(tx, commands), loadStandings(tx, commands)]),
-    decide(command, books, [caseOf, standings]): Resolved {
-      const { payoutId, outcome, reason } = command;
-      const [stored, standing] = [caseOf(command), found(standings.get(payoutId))];
-      const effect =
-        outcome === 'complete'
-          ? settleAsPaid(books, stored, standing)
-          : settleAsUnpaid(context, books, stored, standing);
-      books.write(closeConflicts, { payoutId, resolved: true });
-      books.write(resolutions.insert, {
-        id: newId(),
-        payoutId,
-        outcome,
-        effect,
-        reason,
-        resolvedAt: books.now,
-      });
-      command.onResolved?.(books, { payoutId, effect });
-      return { payoutId, effect };
-    },
-  });
+/** Safe to repeat. A refund is never made twice and never taken back from its owner. */
+export async function decidePayout(
+  desk: Desk,
+  reference: string,
+  outcome: Resolution['outcome'],
+): Promise<{ effect: Effect; description: string }> {
+  const reason = desk.reason?.trim();
+  if (!reason) throw Refusal.ofField('reason', 'Is needed');
+  const { id: payoutId, userId, type, adjustment } = await transactionByReference(desk.db, reference);
+  if ((type !== 'bill' && type !== 'xborder') || adjustment)
+    throw new Refusal('NOT_FOUND', 'That is not a bill or a transfer to Mexico.');
 
-  return async ({ payoutId, reason, ...rest }) => {
-    if (!reason.trim()) throw Refusal.ofField('reason', 'Is needed');
-    const [payout] = idField.safeParse(payoutId).success ? await payoutsById(context.db, [payoutId]) : [];
-    if (!payout) throw new Refusal('NOT_FOUND', 'No bill or transfer to Mexico has that id.');
-    await context.currencies.reload();
-    return (
-      await resolve({ ...rest, actorId: payout.userId, payoutId: payout.id, reason: reason.trim() })
-    ).unwrap();
-  };
+  const reply = await withMoneyPath(desk, (money) =>
+    money.define({
+      load: (tx, commands: PayoutCommand[]) =>
+        Promise.all([loadPayouts(tx, commands), loadStandings(tx, commands)]),
+      decide(command, books, [loaded, standings]) {
+        const settleAs = outcome === 'complete' ? settleAsPaid : settleAsUnpaid;
+        const effect = settleAs(books, loaded(command), found(standings.get(payoutId)));
+        books.write(closeConflicts, { payoutId, resolved: true });
+        books.write(resolutions.insert, {
+          id: newId(),
+          payoutId,
+          outcome,
+          effect,
+          reason,
+          resolvedAt: books.now,
+        });
+        const description = `Payout ${payoutId} ${EFFECTS[effect]}`;
+        logInBooks(desk, books, { subjectId: payoutId, description });
+        return { effect, description };
+      },
+    })({ actorId: userId, payoutId }),
+  );
+  return reply.unwrap();
 }

@@ -1,11 +1,11 @@
 import type { Queryable } from '../../db/database';
 import { type JobTable, restartedBackOff } from '../../db/dueRows';
 import { defineTable, tableWriter } from '../../db/table';
-import type { Books } from '../../ledger/books';
+import type { Books, NewTransaction } from '../../ledger/books';
 import { deliveredBy, linesBetween } from '../../ledger/postings';
 import type { TransactionRow } from '../../ledger/transactions';
 import type { PayoutOrder } from '../../providers/protocol';
-import type { Terms } from '../fx/quotes';
+import { settle } from '../messages/tell';
 
 export type NetworkName = 'billers' | 'partner';
 
@@ -59,12 +59,26 @@ export function moveToStage(books: Books, payout: PayoutStage, stage: PayoutRow[
   if (payout.stage !== stage) books.write(saveStage, { id: payout.id, stage });
 }
 
+/** A message that asks for a payment is settled by one to the same payee or recipient, or to the same account. */
+export function paidTopic(whom: string | PayoutRow['destination']): string {
+  if (typeof whom === 'string') return `paid:${whom}`;
+  return paidTopic('billerId' in whom ? `${whom.billerId}:${whom.accountNumber}` : whom.partnerUserRef);
+}
+
+export function topicsOf(
+  { counterpartyId }: TransactionRow,
+  destination: PayoutRow['destination'],
+): string[] {
+  return [destination, ...(counterpartyId ? [counterpartyId] : [])].map(paidTopic);
+}
+
 /** Debits the account into the money in flight, and commits the job that will pay it out. */
 export function startPayout(
   books: Books,
-  terms: Terms & Pick<TransactionRow, 'type' | 'idempotencyKey'>,
+  terms: NewTransaction & { debitAccountId: string },
   route: Pick<PayoutRow, 'network' | 'destination'>,
 ): TransactionRow {
+  books.requireOpenWallet(terms.userId);
   const payment = books.draft({ ...terms, status: 'pending' });
   const { id, userId, amountMinor, feeMinor } = payment;
   payment.externalRef = id;
@@ -88,5 +102,6 @@ export function startPayout(
     stage: 'submitting',
     createdAt: books.now,
   });
+  for (const topic of topicsOf(payment, route.destination)) settle(books, userId, topic);
   return payment;
 }

@@ -5,10 +5,11 @@ import { refund } from '../../ledger/refund';
 import { advanced, type TransactionRow } from '../../ledger/transactions';
 import type { PayoutState } from '../../providers/protocol';
 import { found } from '../../refusal';
-import { queueMail } from '../mail/outbox';
-import { failureMail, type MailContext, type MailedReason } from './failureMail';
-import type { PayoutCase } from './payoutCases';
-import { moveToStage } from './payouts';
+import { moneyOf } from '../messages/kinds';
+import { tell } from '../messages/tell';
+import type { LoadedPayout } from './loadedPayouts';
+import { paymentFailed, type ToldReason } from './messages';
+import { moveToStage, topicsOf } from './payouts';
 
 const keepConflict = defineTable<{ payoutId: string; reportedStatus: string; receivedAt: Date }>(
   'payout_conflicts',
@@ -26,7 +27,7 @@ function contradicts({ status }: PayoutState, payment: TransactionRow): boolean 
   return heldAsNeverPaid !== (status === 'rejected' || status === 'cancelled');
 }
 
-function reasonOf({ status, reason }: PayoutState): MailedReason {
+function reasonOf({ status, reason }: PayoutState): ToldReason {
   if (reason === 'ACCOUNT_NOT_FOUND' || reason === 'AMOUNT_REFUSED') return reason;
   return status === 'returned' ? 'RETURNED' : 'REJECTED';
 }
@@ -45,32 +46,42 @@ export function complete(books: Books, payment: TransactionRow): TransactionRow 
   return books.amend(advanced(payment, 'completed', books.now));
 }
 
-/** Fails a pending payment or reverses a completed one. Unless they cancelled it, the owner gets an alert and a mail. */
+/** Fails a pending payment or reverses a completed one. Unless they cancelled it, the owner is told. */
 export function giveBack(
-  context: MailContext,
   books: Books,
-  { payment: paid, owner }: PayoutCase,
-  reason: MailedReason | 'CANCELLED',
+  { payment: paid, payout }: LoadedPayout,
+  reason: ToldReason | 'CANCELLED',
 ): void {
   const payment = refund(
     books,
-    { ...paid, unseen: reason !== 'CANCELLED' },
+    paid,
     paid.status === 'pending'
       ? { status: 'failed', reason, from: 'in_flight' }
       : { status: 'reversed', reason, from: 'paid_out' },
   );
   if (reason === 'CANCELLED') return;
-  const account = found(books.findAccount(payment.userId, payment.creditAccountId));
-  queueMail(books, failureMail(context, owner, { payment, account, reason }));
+  const { id, userId, status, counterpartyId, details } = payment;
+  const { bill, counterpartyName: recipient = '' } = details;
+  tell(books, paymentFailed, {
+    userId,
+    about: {
+      transactionId: id,
+      ...(bill && { payeeId: counterpartyId ?? undefined, category: bill.category }),
+    },
+    facts: {
+      returned: status === 'reversed',
+      reason,
+      recipient,
+      bill,
+      sent: moneyOf(payout),
+      refund: found(details.refund),
+    },
+    topics: topicsOf(payment, payout.destination),
+  });
 }
 
 /** Applies what the network says. Reports may come late, twice or out of order; each refund happens once. */
-export function applyReport(
-  context: MailContext,
-  books: Books,
-  stored: PayoutCase,
-  report: PayoutState,
-): void {
+export function applyReport(books: Books, stored: LoadedPayout, report: PayoutState): void {
   const { payout } = stored;
   const { status } = report;
   let { payment } = stored;
@@ -91,12 +102,12 @@ export function applyReport(
   }
   if (payment.status === 'pending' || (payment.status === 'completed' && status === 'returned')) {
     const byOwner = status === 'cancelled' && payout.stage === 'cancelling';
-    giveBack(context, books, { ...stored, payment }, byOwner ? 'CANCELLED' : reasonOf(report));
+    giveBack(books, { ...stored, payment }, byOwner ? 'CANCELLED' : reasonOf(report));
   }
 }
 
 /** Moves no money: the refund waits for the network to record the reference as cancelled. */
-export function askToCancel(books: Books, { payout, payment }: PayoutCase): void {
+export function askToCancel(books: Books, { payout, payment }: LoadedPayout): void {
   if (payment.status !== 'pending' || payout.stage === 'cancelling') return;
   books.amend(advanced(payment, 'cancel_requested', books.now));
   moveToStage(books, payout, 'cancelling');

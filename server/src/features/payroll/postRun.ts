@@ -2,7 +2,7 @@ import { moneyText, USD } from '@wallet/core/money';
 import type { Queryable } from '../../db/database';
 import type { RowWriter } from '../../db/table';
 import type { Books } from '../../ledger/books';
-import type { Line } from '../../ledger/postings';
+import type { EntryLine } from '../../ledger/postings';
 import { Refusal } from '../../refusal';
 import { ALREADY_PAID, EarlierPayments, lookalikeWarning, paymentKey } from './earlierRuns';
 import { type EmployerTerms, fundingLeft, requireContract } from './employer';
@@ -102,7 +102,7 @@ const sumOf = (payments: Payment[]): bigint =>
   payments.reduce((sum, { amountMinor }) => sum + amountMinor, 0n);
 
 function postWages(books: Books, run: Import, employer: EmployerTerms, payments: Payment[]): void {
-  const lines: Line[] = [
+  const lines: EntryLine[] = [
     {
       house: 'employer_funding',
       employerId: run.employerId,

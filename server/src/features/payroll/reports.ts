@@ -2,7 +2,7 @@ import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import { lookalikeWarning } from './earlierRuns';
 import { employerTerms, type EmployerTerms, fundingLeft } from './employer';
-import { type Paged, pageOf } from './paging';
+import { type Paged, numberedPage } from './numberedPage';
 import {
   type Actor,
   type EmployerAction,
@@ -41,11 +41,11 @@ export class Reports {
 
   runs({ employerId }: Actor, page: number): Promise<Paged<RunSummary>> {
     const sql = `${imports.select} where employer_id = $1 and kind = 'payroll' and committed_at is not null order by committed_at desc, id`;
-    return pageOf(this.db, sql, [employerId], page);
+    return numberedPage(this.db, sql, [employerId], page);
   }
 
   actions({ employerId }: Actor, page: number): Promise<Paged<EmployerAction>> {
-    return pageOf(
+    return numberedPage(
       this.db,
       `${employerActions.select} where employer_id = $1 order by seq desc`,
       [employerId],
@@ -67,7 +67,7 @@ export class Reports {
 
   /** Rows with a note come first, so that a new wallet among thousands is seen. */
   rows({ id }: Import, outcome: Outcome, page: number): Promise<Paged<ReviewedRow>> {
-    return pageOf(
+    return numberedPage(
       this.db,
       `${importRows.select} where import_id = $1 and outcome = $2 order by message is null, row_number`,
       [id, outcome],

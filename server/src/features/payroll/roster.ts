@@ -4,7 +4,7 @@ import type { Database } from '../../db/database';
 import { found, Refusal } from '../../refusal';
 import type { RosterEntryRow } from '../employers/rosterEntries';
 import { lockEmployer } from './employer';
-import { type Paged, pageOf } from './paging';
+import { type Paged, numberedPage } from './numberedPage';
 import { actionBy, type Actor, employerActions } from './tables';
 
 export type RosterEntry = Omit<RosterEntryRow, 'employerId' | 'residenceCountry' | 'residenceState'> &
@@ -37,7 +37,7 @@ export class Roster {
     const matches = `and (starts_with(employee_key, $2) or search_name like all (
       (select array_agg('%' || searchable(word) || '%') from unnest($3::text[]) as word)::text[]))`;
     const words = text.replace(/[\\%_]/g, '\\$&').split(/[\s,]+/);
-    const paged = await pageOf<RosterEntry>(
+    const paged = await numberedPage<RosterEntry>(
       this.db,
       `${SELECT_ENTRIES} where employer_id = $1 ${text ? matches : ''} order by employee_key`,
       text ? [employerId, employeeKey(text), words] : [employerId],

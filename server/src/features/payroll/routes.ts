@@ -1,6 +1,6 @@
 import type { HandlersUnder } from '../handler';
 import { reviewOverApi } from './importCalls';
-import type { Payroll } from './payroll';
+import type { Payroll } from './feature';
 
 export function payrollRoutes(payroll: Payroll): HandlersUnder<'/admin/api/imports'> {
   return {

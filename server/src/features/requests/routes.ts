@@ -8,11 +8,14 @@ import type { Books } from '../../ledger/books';
 import { deferRefusal, found, Refusal, unlessRefused } from '../../refusal';
 import type { Context } from '../context';
 import type { Call, HandlersUnder } from '../handler';
-import { pageOf } from '../paging';
+import { moneyOf } from '../messages/kinds';
+import { settle, tell } from '../messages/tell';
+import { cursorPage } from '../paging';
 import { type Party, type Recipients } from '../transfers/recipients';
 import { requireMinimum } from '../transfers/sendingLimits';
 import type { Transfers } from '../transfers/transfers';
 import { maskedNameOf, requireOpenGate } from '../users/users';
+import { requestReceived, requestTopic } from './messages';
 import {
   listRequests,
   type RequestRow,
@@ -57,6 +60,7 @@ function close(
   books.write(saveAnswer, Object.assign(request, { status, transactionId }));
   for (const userId of [request.fromUserId, request.toUserId])
     books.announce([userId, 'request.updated', request.id]);
+  settle(books, request.toUserId, requestTopic(request.id));
   return toMoneyRequest(request, books.now);
 }
 
@@ -106,6 +110,13 @@ export function requestRoutes(
       };
       books.write(requests.insert, request);
       books.announce([toUserId, 'request.created', request.id]);
+      tell(books, requestReceived, {
+        userId: toUserId,
+        about: { requestId: request.id },
+        facts: { ...moneyOf(request), from: request.fromName, fromUserId: user.id },
+        topics: [requestTopic(request.id)],
+        needsActionUntil: request.expiresAt,
+      });
       return toMoneyRequest(request, books.now);
     },
   });
@@ -139,7 +150,7 @@ export function requestRoutes(
     'GET /requests': async ({ actorId, query }) => {
       const now = clock.now();
       const rows = await listRequests(db, actorId, query, now);
-      return pageOf(
+      return cursorPage(
         rows.map((row) => toMoneyRequest(row, now)),
         query.limit,
       );

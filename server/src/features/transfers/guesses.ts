@@ -6,7 +6,7 @@ import type { Holder } from '../users/users';
 
 const MISSES: ThrottleRule = { name: 'recipient misses', limit: 30, windowMs: HOUR_MS };
 
-interface Line {
+interface SearchQueue {
   last: Promise<unknown>;
   pausedUntil: Date | null;
 }
@@ -17,39 +17,39 @@ interface Line {
  */
 export class GuessGuard {
   /** One user's searches take turns, so that a burst cannot outrun the count. */
-  private readonly lines = new Map<string, Line>();
+  private readonly queues = new Map<string, SearchQueue>();
 
   constructor(private readonly context: Context) {}
 
   async search<Person>(searcher: Holder, find: () => Promise<Person | undefined>): Promise<Person> {
-    const line = this.lines.get(searcher.id) ?? { last: Promise.resolve(), pausedUntil: null };
-    line.pausedUntil ??= searcher.noSearchesUntil;
-    const takeTurn = (): Promise<Person> => this.searchInTurn(searcher.id, line, find);
-    const turn = line.last.then(takeTurn, takeTurn);
-    line.last = turn;
-    this.lines.set(searcher.id, line);
+    const queue = this.queues.get(searcher.id) ?? { last: Promise.resolve(), pausedUntil: null };
+    queue.pausedUntil ??= searcher.noSearchesUntil;
+    const takeTurn = (): Promise<Person> => this.searchInTurn(searcher.id, queue, find);
+    const turn = queue.last.then(takeTurn, takeTurn);
+    queue.last = turn;
+    this.queues.set(searcher.id, queue);
     try {
       return await turn;
     } finally {
-      if (line.last === turn) this.lines.delete(searcher.id);
+      if (queue.last === turn) this.queues.delete(searcher.id);
     }
   }
 
   private async searchInTurn<Person>(
     userId: string,
-    line: Line,
+    queue: SearchQueue,
     find: () => Promise<Person | undefined>,
   ): Promise<Person> {
     const { db, clock, throttles } = this.context;
     const now = clock.now();
-    if (line.pausedUntil && now < line.pausedUntil) throw tooManyUntil(line.pausedUntil, now);
+    if (queue.pausedUntil && now < queue.pausedUntil) throw tooManyUntil(queue.pausedUntil, now);
     const person = await find();
     if (person) return person;
 
     await throttles.take(MISSES, userId).catch(async (error: unknown) => {
       if (error instanceof Refusal) {
-        line.pausedUntil = later(now, (error.details?.retryAfterSeconds ?? 0) * 1000);
-        await db.query('update users set no_searches_until = $2 where id = $1', [userId, line.pausedUntil]);
+        queue.pausedUntil = later(now, (error.details?.retryAfterSeconds ?? 0) * 1000);
+        await db.query('update users set no_searches_until = $2 where id = $1', [userId, queue.pausedUntil]);
       }
       throw error;
     });

@@ -96,7 +96,7 @@ describe.each(ENGINES)('sending to a user on %s', (engine) => {
 
   test('a burst of guesses cannot outrun the count of misses', async () => {
     const [ana, luis] = [await newUser(), await newUser()];
-    const searcher = (await scene.sandbox.server.services.sessions.user(ana.token)).user;
+    const searcher = (await scene.sandbox.server.services.auth.sessions.user(ana.token)).user;
     const lookUp = (to) =>
       scene.sandbox.server.services.handlers['POST /users/lookup']({ user: searcher, body: { to } });
     const guesses = Array.from({ length: 60 }, (_, turn) => `+1773555${1000 + turn}`);

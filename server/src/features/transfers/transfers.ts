@@ -5,8 +5,12 @@ import type { Queryable } from '../../db/database';
 import { defineTable, indexBy } from '../../db/table';
 import type { Books } from '../../ledger/books';
 import type { TransactionRow } from '../../ledger/transactions';
+import { Refusal } from '../../refusal';
 import type { Context } from '../context';
 import type { LiveRates } from '../fx/liveRates';
+import { moneyOf } from '../messages/kinds';
+import { tell } from '../messages/tell';
+import { moneyReceived } from './messages';
 import type { Party } from './recipients';
 import { requireWithinCap } from './sendingLimits';
 
@@ -57,6 +61,8 @@ export class Transfers {
   /** Gives the sender's transaction. Both wallets must be locked. */
   post(books: Books, usage: DailyUsage, transfer: Transfer): TransactionRow {
     const { from, to, amountMinor, currency, worthUsdMinor, note } = transfer;
+    books.requireOpenWallet(from.id);
+    if (books.statusOf(to.id) === 'closed') throw new Refusal('RECIPIENT_NOT_FOUND');
     const today = operatorDay(books.now);
     const latest = usage.get(from.id);
     // A server whose clock is behind must not reopen a day that another has left.
@@ -95,6 +101,11 @@ export class Transfers {
       [sent, received],
     );
     books.write(saveUsage, { ...used, usedMinor: used.usedMinor + worthUsdMinor });
+    tell(books, moneyReceived, {
+      userId: to.id,
+      about: { transactionId: received.id },
+      facts: { ...moneyOf(received), from: from.maskedName },
+    });
     return sent;
   }
 }

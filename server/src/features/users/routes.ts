@@ -4,7 +4,7 @@ import { employersById } from '../employers/employers';
 import type { Call, HandlersUnder } from '../handler';
 import { type Holder, toUser, users, usersById } from './users';
 
-const savePreferences = users.update('id', ['displayCurrency', 'language']);
+const savePreferences = users.update('id', ['displayCurrency', 'language', 'mailMoneyIn', 'mailReminders']);
 
 export function userRoutes({ db, money, currencies, settings }: Context): HandlersUnder<'/me' | '/config'> {
   return {
@@ -34,8 +34,7 @@ export function userRoutes({ db, money, currencies, settings }: Context): Handle
         ]),
       decide({ user, body }, books, [latest, employers]) {
         if (body.displayCurrency) currencies.get(body.displayCurrency, 'displayCurrency');
-        const { displayCurrency, language } = found(latest.get(user.id));
-        const changed: Holder = { ...user, displayCurrency, language, ...body };
+        const changed = { ...found(latest.get(user.id)), ...body } as Holder;
         const employer = found(employers.get(user.employerId));
         books.write(savePreferences, changed);
         return toUser(changed, employer.name, settings.gate);

@@ -1,4 +1,4 @@
-import type { KycStatus, Language, User } from '@wallet/core/contract';
+import type { KycStatus, Language, User, WalletStatus } from '@wallet/core/contract';
 import { type GateRules, residenceAllowsTransfers } from '@wallet/core/gate';
 import { maskEmail, maskName } from '@wallet/core/identifiers';
 import type { Queryable } from '../../db/database';
@@ -10,6 +10,9 @@ export interface UserRow {
   email: string;
   language: Language;
   displayCurrency: string;
+  mailMoneyIn: boolean;
+  mailReminders: boolean;
+  walletStatus: WalletStatus;
   kycStatus: KycStatus;
   employerId: string | null;
   employeeId: string | null;
@@ -31,6 +34,9 @@ export const users = defineTable<UserRow>('users', {
   email: 'text',
   language: 'text',
   displayCurrency: 'text',
+  mailMoneyIn: 'boolean',
+  mailReminders: 'boolean',
+  walletStatus: 'text',
   kycStatus: 'text',
   employerId: 'uuid',
   employeeId: 'text',
@@ -83,6 +89,9 @@ export function toUser(user: Holder, employerName: string, rules: GateRules): Us
     p2pAllowed: mayTransfer(user, rules),
     displayCurrency: user.displayCurrency,
     language: user.language,
+    mailMoneyIn: user.mailMoneyIn,
+    mailReminders: user.mailReminders,
+    walletStatus: user.walletStatus,
     createdAt: user.createdAt.toISOString(),
   };
 }

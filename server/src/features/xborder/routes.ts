@@ -4,11 +4,10 @@ import { HOUR_MS, later, operatorDay } from '../../clock';
 import type { Queryable } from '../../db/database';
 import { toTransaction } from '../../ledger/transactions';
 import { found, ownedBy } from '../../refusal';
-import type { AccountReader } from '../accounts/accountReader';
 import type { Context } from '../context';
-import { loadQuotes, type Quoter, termsOf, usableQuote } from '../fx/quotes';
+import { figuresOf } from '../fx/pricing';
+import { loadQuotes, type Quoter, usableQuote } from '../fx/quotes';
 import type { Call, HandlersUnder } from '../handler';
-import type { PayoutLifecycle } from '../payouts/lifecycle';
 import { startPayout } from '../payouts/payouts';
 import type { GuessGuard } from '../transfers/guesses';
 import { requireMinimum, requireWithinCap } from '../transfers/sendingLimits';
@@ -44,11 +43,9 @@ function sentOn(day: string, userId: string, recent: Sent[]): bigint {
 export function xborderRoutes(
   context: Context,
   quoter: Quoter,
-  accounts: AccountReader,
-  lifecycle: PayoutLifecycle,
   guard: GuessGuard,
 ): HandlersUnder<'/xborder'> {
-  const { db, clock, money, currencies, settings } = context;
+  const { db, clock, money, currencies, settings, accounts } = context;
 
   const send = money.define({
     load: (tx, calls: Call<'POST /xborder/send'>[]) =>
@@ -71,10 +68,14 @@ export function xborderRoutes(
       requireWithinCap('xborder', sentOn(today, user.id, recent), quote.debitMinor);
 
       const { id, phone, maskedName, partnerUserRef } = found(recipients.get(quote.targetId ?? ''));
-      const terms = termsOf(quote);
+      const terms = figuresOf(quote);
       const transfer = {
         ...terms,
+        userId: user.id,
         type: 'xborder',
+        debitAccountId: quote.fromAccountId,
+        feeMinor: quote.feeMinor,
+        quoteId: quote.id,
         counterpartyId: id,
         idempotencyKey: idempotency.key,
         details: {
@@ -115,10 +116,6 @@ export function xborderRoutes(
       });
     },
 
-    'POST /xborder/send': async (call) => {
-      const reply = await send(call);
-      lifecycle.worker.wake();
-      return reply;
-    },
+    'POST /xborder/send': send,
   };
 }

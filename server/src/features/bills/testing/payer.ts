@@ -88,7 +88,15 @@ export async function skipBackOff({ sandbox }: Scene, table: 'payouts' | 'outgoi
 
 /** What was mailed to the address besides sign-in codes, once the outbox is empty. */
 export async function mailsTo({ sandbox, backstage }: Scene, email: string) {
-  await expect.poll(() => sandbox.db.query('select id from outgoing_mail'), PATIENTLY).toEqual([]);
+  await expect
+    .poll(
+      () =>
+        sandbox.db.query(
+          `select id from outgoing_mail union all select id from messages where mail in ('urgent', 'waiting')`,
+        ),
+      PATIENTLY,
+    )
+    .toEqual([]);
   const { items } = await backstage.control(`GET /control/mail?to=${encodeURIComponent(email)}`);
   return (items as { subject: string; text: string; code?: string }[]).filter(({ code }) => !code);
 }

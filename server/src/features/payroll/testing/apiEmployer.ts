@@ -32,7 +32,7 @@ export class ApiEmployer {
     const code = randomUUID().toUpperCase();
     const email = `payroll@${code.toLowerCase()}.example`;
     const administrator = await addFundedEmployer(db, { name: 'Acme Foods', code, email, fundingMinor });
-    const token = await services.sessions.start(db, 'administrator', administrator.id);
+    const token = await services.auth.sessions.start(db, 'administrator', administrator.id);
     const employer = new ApiEmployer(url, standInUrl, code, token);
     await employer.post(sampleFile(roster), { kind: 'roster' });
     const enrolling = EXPECTED.roster.filter(({ employeeId }) => !withoutWallet.includes(employeeId));

@@ -11,7 +11,7 @@ import { Jobs } from '../../../jobs';
 import { MoneyPath } from '../../../ledger/moneyPath';
 import { createLog } from '../../../log';
 import { emptyDatabaseUrl } from '../../../testing/engines';
-import { createPayroll, type Payroll } from '../payroll';
+import { createPayroll, type Payroll } from '../feature';
 import { sampleFile } from './sampleFiles';
 import type { Actor } from '../tables';
 

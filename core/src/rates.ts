@@ -53,6 +53,11 @@ export function clientRateOf(midRate: bigint): bigint {
   return (midRate * BigInt(100 - SPREAD_PERCENT)) / 100n;
 }
 
+export function isWithinPercent(rate: bigint, reference: bigint, percent: number): boolean {
+  const move = rate > reference ? rate - reference : reference - rate;
+  return move * 100n <= reference * BigInt(percent);
+}
+
 /** The wire form: always 8 decimals. */
 export function rateText(rate: bigint): string {
   return decimalText(rate, RATE_DECIMALS);

@@ -1,6 +1,7 @@
 import { HOUR_MS, later, MINUTE_MS } from '../../clock';
 import type { Context } from '../context';
 import type { Feature } from '../handler';
+import { HeldRates } from './heldRates';
 import { LiveRates } from './liveRates';
 import { Quoter } from './quotes';
 import { forgetOldSnapshots, recordSnapshots, snapshotsSince } from './rateHistory';
@@ -8,6 +9,7 @@ import { fxRoutes } from './routes';
 
 export interface Fx extends Feature<'/fx'> {
   rates: LiveRates;
+  heldRates: HeldRates;
   quoter: Quoter;
 }
 
@@ -26,5 +28,5 @@ export async function createFx(context: Context): Promise<Fx> {
     await quoter.forgetOld();
     await forgetOldSnapshots(db, clock.now());
   });
-  return { rates, quoter, handlers: fxRoutes(context, quoter) };
+  return { rates, heldRates: new HeldRates(context, rates), quoter, handlers: fxRoutes(context, quoter) };
 }

@@ -2,53 +2,49 @@ import { USD } from '@wallet/core/money';
 import { HOUR_MS } from '../../clock';
 import { ProviderError, type RateFeed } from '../../providers/types';
 import type { Context } from '../context';
-import { NO_RATES, RateTable } from './rateTable';
+import { type DatedRates, NO_RATES, RateTable } from './rateTable';
+import { recordFetch } from './recentFetches';
+import { SharedRead } from './sharedRead';
 
 const REUSE_MS = 1000;
 const MAX_MOVE_PERCENT = 25n;
 
-export interface Snapshot {
-  at: Date;
-  table: RateTable;
-}
-
 /** The one source of rates for quotes, totals and caps. It never gives out a stale or implausible rate. */
 export class LiveRates {
-  private latest: { startedMs: number; settled: boolean; table: Promise<RateTable> } | undefined;
+  private readonly shared: SharedRead<DatedRates>;
   private readonly lastAccepted = new Map<string, { perUsd: bigint; at: Date }>();
 
-  constructor(private readonly context: Context) {}
+  constructor(private readonly context: Context) {
+    this.shared = new SharedRead(context.clock, REUSE_MS, () => this.fetch());
+  }
 
   /** Rates fetched within the last second. Concurrent callers share a fetch. */
-  current(): Promise<RateTable> {
-    const nowMs = this.context.clock.now().getTime();
-    const ageMs = nowMs - (this.latest?.startedMs ?? 0);
-    if (this.latest && (!this.latest.settled || (ageMs >= 0 && ageMs < REUSE_MS))) return this.latest.table;
+  async current(): Promise<RateTable> {
+    return (await this.dated()).table;
+  }
 
-    const fetching = {
-      startedMs: nowMs,
-      settled: false,
-      table: this.fetch().finally(() => (fetching.settled = true)),
-    };
-    this.latest = fetching;
-    return fetching.table;
+  dated(): Promise<DatedRates> {
+    return this.shared.get();
   }
 
   /** Sets what later rates are compared with. After a restart that is the recorded snapshots. */
-  remember({ at, table }: Snapshot): void {
+  remember({ at, table }: DatedRates): void {
     for (const code of Object.keys(table.perBase)) {
       const perUsd = table.midRate(USD.code, code);
       if (perUsd !== undefined) this.lastAccepted.set(code, { perUsd, at });
     }
   }
 
-  private async fetch(): Promise<RateTable> {
+  private async fetch(): Promise<DatedRates> {
+    const at = this.context.clock.now();
     try {
-      return this.accept(await this.context.providers.rates.fetchRates());
+      const fetched = { at, table: this.accept(await this.context.providers.rates.fetchRates()) };
+      await recordFetch(this.context.db, fetched);
+      return fetched;
     } catch (err) {
       if (!(err instanceof ProviderError)) throw err;
       this.context.log.warn({ err }, 'rates are down');
-      return NO_RATES;
+      return { at, table: NO_RATES };
     }
   }
 

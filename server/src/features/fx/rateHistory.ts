@@ -3,8 +3,7 @@ import { rateText } from '@wallet/core/rates';
 import { DAY_MS, later, MINUTE_MS } from '../../clock';
 import type { Queryable } from '../../db/database';
 import { defineTable } from '../../db/table';
-import type { Snapshot } from './liveRates';
-import { RateTable } from './rateTable';
+import { type DatedRates, RateTable } from './rateTable';
 
 export const SNAPSHOT_EVERY_MS = 15 * MINUTE_MS;
 const KEPT_DAYS = 92;
@@ -28,7 +27,7 @@ const insertNew = snapshots.upsert('on conflict do nothing');
 const SINCE = 'where slot >= $1 and at >= $2';
 const slotOf = (at: Date): number => Math.floor(at.getTime() / SNAPSHOT_EVERY_MS);
 
-export async function recordSnapshots(db: Queryable, taken: Snapshot[]): Promise<void> {
+export async function recordSnapshots(db: Queryable, taken: DatedRates[]): Promise<void> {
   const rows = taken.map(({ at, table }) => ({ slot: slotOf(at), at, perBase: table.perBase }));
   await insertNew(
     db,
@@ -37,7 +36,7 @@ export async function recordSnapshots(db: Queryable, taken: Snapshot[]): Promise
 }
 
 /** Oldest first. */
-export async function snapshotsSince(db: Queryable, since: Date): Promise<Snapshot[]> {
+export async function snapshotsSince(db: Queryable, since: Date): Promise<DatedRates[]> {
   const rows = await db.query<SnapshotRow>(`${snapshots.select} ${SINCE} order by slot`, [
     slotOf(since),
     since,
@@ -49,7 +48,7 @@ export async function forgetOldSnapshots(db: Queryable, now: Date): Promise<void
   await db.query('delete from rate_snapshots where slot < $1', [slotOf(later(now, -KEPT_DAYS * DAY_MS))]);
 }
 
-function chartOf(recorded: Snapshot[], from: string, to: string): Chart {
+function chartOf(recorded: DatedRates[], from: string, to: string): Chart {
   const points = recorded.reverse().flatMap(({ at, table }) => {
     const midRate = table.midRate(from, to);
     return midRate === undefined ? [] : [{ at, midRate }];

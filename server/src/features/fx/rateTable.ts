@@ -32,3 +32,8 @@ export class RateTable {
 }
 
 export const NO_RATES = new RateTable({});
+
+export interface DatedRates {
+  at: Date;
+  table: RateTable;
+}

@@ -4,10 +4,12 @@ import { activityRoutes } from './activity';
 import { authRoutes } from './auth';
 import { billRoutes } from './bills';
 import { cardRoutes } from './cards';
+import { caseRoutes } from './cases';
 import { employerRoutes } from './employerRoutes';
 import { fxRoutes } from './fx';
 import { messageRoutes } from './messages';
 import { replyRoutes } from './replies';
+import { statementRoutes } from './statements';
 import { transferRoutes } from './transfers';
 import { userRoutes } from './users';
 import { xborderRoutes } from './xborder';
@@ -17,6 +19,7 @@ export * from './activity';
 export * from './auth';
 export * from './bills';
 export * from './cards';
+export * from './cases';
 export * from './employerRoutes';
 export * from './errorBody';
 export * from './events';
@@ -24,6 +27,7 @@ export * from './fields';
 export * from './fx';
 export * from './messages';
 export * from './replies';
+export * from './statements';
 export * from './transactions';
 export * from './transfers';
 export * from './users';
@@ -42,6 +46,8 @@ export const routes = {
   ...transferRoutes,
   ...xborderRoutes,
   ...cardRoutes,
+  ...caseRoutes,
+  ...statementRoutes,
   ...employerRoutes,
 };
 

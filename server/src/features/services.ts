@@ -5,6 +5,7 @@ import { activityRoutes } from './activity/routes';
 import { type Auth, createAuth } from './auth/feature';
 import { type Bills, createBills } from './bills/feature';
 import { type Cards, createCards } from './cards/feature';
+import { createCases } from './cases/feature';
 import type { Context } from './context';
 import { enrollmentRoutes } from './enrollment/routes';
 import { createFx, type Fx } from './fx/feature';
@@ -15,6 +16,7 @@ import { createPayouts, type Payouts } from './payouts/feature';
 import { createPayroll, type Payroll } from './payroll/feature';
 import { replyRoutes } from './replies/routes';
 import { createRequests } from './requests/feature';
+import { statementRoutes } from './statements/routes';
 import { createSending } from './transfers/feature';
 import { userRoutes } from './users/routes';
 import { createXborder } from './xborder/feature';
@@ -46,10 +48,11 @@ export async function createServices(context: Context): Promise<Services> {
   const requests = createRequests(context, uses);
   const xborder = createXborder(context, uses);
   const cards = createCards(context);
+  const cases = createCases(context);
   const payroll = createPayroll(context);
 
   // Money that arrives is shown to the features in this order.
-  const features = [...Object.values(uses), accounts, bills, requests, xborder, payroll, cards];
+  const features = [...Object.values(uses), accounts, bills, requests, xborder, payroll, cards, cases];
   followArrivals(
     context,
     features.flatMap(({ follower }) => follower ?? []),
@@ -74,6 +77,8 @@ export async function createServices(context: Context): Promise<Services> {
     ...requests.handlers,
     ...xborder.handlers,
     ...cards.handlers,
+    ...cases.handlers,
+    ...statementRoutes(context),
     ...payroll.handlers,
   };
   return { context, handlers, auth, fx, payouts, bills, cards, payroll };

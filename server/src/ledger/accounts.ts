@@ -13,6 +13,8 @@ export interface AccountRow {
   archived: boolean;
   /** Whether something waits for money to reach it; see arrivals.ts. */
   watched: boolean;
+  /** Of its latest opening balance. */
+  latestMonth: Date | null;
   createdAt: Date;
 }
 
@@ -26,6 +28,7 @@ export const accounts = defineTable<AccountRow>('accounts', {
   goalMinor: 'bigint',
   archived: 'boolean',
   watched: 'boolean',
+  latestMonth: 'timestamptz',
   createdAt: 'timestamptz',
 });
 
@@ -33,7 +36,7 @@ export function openAccountsOf(db: Queryable, userIds: readonly string[]): Promi
   return db.query(`${accounts.select} where user_id = any ($1::uuid[]) and not archived`, [userIds]);
 }
 
-export function toAccount({ watched: _watched, ...row }: AccountRow): Account {
+export function toAccount({ watched: _watched, latestMonth: _latestMonth, ...row }: AccountRow): Account {
   return {
     ...row,
     balanceMinor: Number(row.balanceMinor),

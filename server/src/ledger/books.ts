@@ -8,6 +8,7 @@ import { found, Refusal } from '../refusal';
 import { type AccountRow, accounts, subAccountName } from './accounts';
 import type { Announcement } from './announcements';
 import { arrivals } from './arrivals';
+import { monthOf, openingBalances } from './openingBalances';
 import { type EntryLine, type PostingRow, postings, type WalletLine } from './postings';
 import { type TransactionRow, transactions } from './transactions';
 
@@ -19,7 +20,14 @@ export type NewTransaction = Pick<
 
 type QueuedRows = Map<RowWriter<never>, unknown[]>;
 
-const changeAccounts = accounts.update('id', ['name', 'goalMinor', 'archived', 'watched', 'balanceMinor']);
+const changeAccounts = accounts.update('id', [
+  'name',
+  'goalMinor',
+  'archived',
+  'watched',
+  'latestMonth',
+  'balanceMinor',
+]);
 const changeTransactions = transactions.update('id', ['status', 'creditAccountId', 'amountMinor', 'details']);
 
 function requireFunds(account: Pick<AccountRow, 'balanceMinor' | 'currency'>, neededMinor: bigint): void {
@@ -35,6 +43,7 @@ function requireFunds(account: Pick<AccountRow, 'balanceMinor' | 'currency'>, ne
 export class Books {
   readonly announcements: Announcement[] = [];
 
+  private readonly month: Date;
   private readonly accountsByUser: Map<string, AccountRow[]>;
   /** Not in the database yet. */
   private readonly unopened = new Set<AccountRow>();
@@ -53,6 +62,7 @@ export class Books {
     private readonly lockedWallets: ReadonlyMap<string, WalletStatus>,
     openAccounts: AccountRow[],
   ) {
+    this.month = monthOf(now);
     this.accountsByUser = groupBy(openAccounts, (account) => account.userId);
   }
 
@@ -125,6 +135,7 @@ export class Books {
       balanceMinor: 0n,
       archived: false,
       watched: false,
+      latestMonth: null,
       createdAt: this.now,
     };
     this.append(this.accountsOf(fields.userId), [account]);
@@ -183,7 +194,6 @@ export class Books {
     const entryId = newId();
     const rows = moving.map((line, index): PostingRow => {
       const wallet = 'account' in line;
-      if (wallet) this.moveBalance(line);
       return {
         entryId,
         line: index,
@@ -193,7 +203,7 @@ export class Books {
         employerId: wallet ? null : (line.employerId ?? null),
         currency: wallet ? line.account.currency : line.currency,
         amountMinor: line.amountMinor,
-        createdAt: this.now,
+        createdAt: wallet ? this.moveBalance(line) : this.now,
       };
     });
     this.append(this.posted, rows);
@@ -245,8 +255,18 @@ export class Books {
     await writer.finish();
   }
 
-  private moveBalance({ account, transactionId, amountMinor }: WalletLine): void {
-    this.open(account).balanceMinor += amountMinor;
+  /** Gives the time of the posting. */
+  private moveBalance({ account, transactionId, amountMinor }: WalletLine): Date {
+    this.open(account);
+    if (!account.latestMonth || account.latestMonth < this.month) {
+      account.latestMonth = this.month;
+      this.write(openingBalances.insert, {
+        accountId: account.id,
+        month: this.month,
+        balanceMinor: account.balanceMinor,
+      });
+    }
+    account.balanceMinor += amountMinor;
     const { id: accountId, userId, watched } = account;
     if (amountMinor > 0n && (watched || this.statusOf(userId) === 'closed'))
       this.write(arrivals.insert, {
@@ -257,6 +277,8 @@ export class Books {
         amountMinor,
         createdAt: this.now,
       });
+    // A server whose clock is behind must not add to a month that another has left.
+    return account.latestMonth > this.now ? account.latestMonth : this.now;
   }
 
   private keepAccountNames(transaction: TransactionRow): void {

@@ -1,11 +1,20 @@
 import type { Queryable } from '../../db/database';
 import { auditChecks } from '../../ledger/auditChecks';
 import { cardAudit } from '../cards/audit';
+import { caseAudit } from '../cases/audit';
 import { payoutAudit } from '../payouts/audit';
 import { payrollAudit } from '../payroll/audit';
 import { requestAudit } from '../requests/audit';
+import { statementAudit } from '../statements/audit';
 
-export const AUDIT_CHECKS = auditChecks([payoutAudit, cardAudit, payrollAudit, requestAudit]);
+export const AUDIT_CHECKS = auditChecks([
+  payoutAudit,
+  cardAudit,
+  payrollAudit,
+  requestAudit,
+  caseAudit,
+  statementAudit,
+]);
 
 const MAX_FINDINGS_PER_CHECK = 100;
 

@@ -30,10 +30,7 @@ const employerCode = text(MAX_LENGTH.employerCode)
   .regex(/^[A-Z\d][A-Z\d-]*$/, 'Must be letters, digits and dashes');
 const codeOf = (given: string): string => typed('code', employerCode, given);
 
-/** Compared without case or spaces, so that a second copying of it is still the same. */
-function referenceOf({ reference }: FundingOptions): string {
-  return typed('--reference', text(200), reference.replace(/\s/g, '').toUpperCase());
-}
+const referenceOf = ({ reference }: FundingOptions): string => typed('--reference', text(200), reference);
 
 function dollarsOf(given: string): bigint {
   // The reader drops any currency sign, and pesos or euros must not be booked as dollars.

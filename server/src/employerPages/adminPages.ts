@@ -3,7 +3,7 @@ import csrfProtection from '@fastify/csrf-protection';
 import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
-import { MAX_FILE_BYTES, tooLarge } from '../features/payroll/files/limits';
+import { MAX_FILE_BYTES, tooLarge } from '../features/sheets/limits';
 import type { Payroll } from '../features/payroll/feature';
 import type { Actor } from '../features/payroll/tables';
 import { Refusal } from '../refusal';

@@ -3,7 +3,7 @@ import { MAX_LENGTH } from '@wallet/core/limits';
 import { decimalText, USD } from '@wallet/core/money';
 import { readTypedAmount } from '@wallet/core/typedAmount';
 import { z } from 'zod';
-import { spellDate } from '../features/payroll/files/dates';
+import { spellDate } from '../features/sheets/dates';
 import type { RunSummary } from '../features/payroll/reports';
 import { Refusal } from '../refusal';
 import { goTo, orRetry, pageIn, type Pages, readInput, type Retry, retryOf, type Visit } from './context';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { columnLetter } from '../features/payroll/files/cells';
-import { type Role, ROLE_NAMES, ROLES, rolesOf } from '../features/payroll/files/headings';
-import type { Layout } from '../features/payroll/files/layout';
+import { columnLetter } from '../features/sheets/cells';
+import { type Role, ROLE_NAMES, ROLES, rolesOf } from '../features/sheets/headings';
+import type { Layout } from '../features/sheets/layout';
 import type { FileToReview } from '../features/payroll/reviews';
 import type { Import } from '../features/payroll/tables';
 import { readInput } from './context';

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../clock';
-import { spellDate } from '../features/payroll/files/dates';
+import { spellDate } from '../features/sheets/dates';
 import type { Paged } from '../features/payroll/numberedPage';
 import type { Tally } from '../features/payroll/reports';
 import type { Import, Outcome, ReviewedRow } from '../features/payroll/tables';

@@ -1,7 +1,7 @@
 import * as contractField from '@wallet/core/contract/fields';
 import { MAX_LENGTH } from '@wallet/core/limits';
 import { z } from 'zod';
-import { spellDate } from '../features/payroll/files/dates';
+import { spellDate } from '../features/sheets/dates';
 import type { ListedEntry } from '../features/payroll/roster';
 import {
   goTo,

@@ -1,6 +1,8 @@
 import type { Queryable } from '../../db/database';
 import { newId } from '../../db/ids';
 import { defineTable, indexBy } from '../../db/table';
+import { fundingOf } from '../../ledger/postings';
+import { found, Refusal } from '../../refusal';
 
 export interface EmployerRow {
   id: string;
@@ -56,4 +58,22 @@ export async function addAdministrator(
   const administrator = { id: newId(), employerId, email };
   await administrators.insert(db, [administrator]);
   return administrator;
+}
+
+export async function employerById(db: Queryable, id: string): Promise<EmployerRow> {
+  return found((await db.query<EmployerRow>(`${employers.select} where id = $1`, [id]))[0]);
+}
+
+/** One employer's runs, funding and roster changes take turns under this lock. It is taken after any wallet's. */
+export async function lockEmployer(tx: Queryable, id: string): Promise<EmployerRow> {
+  return found((await tx.query<EmployerRow>(`${employers.select} where id = $1 for no key update`, [id]))[0]);
+}
+
+export async function fundingLeft(db: Queryable, employerId: string): Promise<bigint> {
+  return (await fundingOf(db, [employerId])).get(employerId) ?? 0n;
+}
+
+export function requireContract({ contractActive }: EmployerRow): void {
+  if (!contractActive)
+    throw new Refusal('NOT_ELIGIBLE', 'Your contract has ended, so no payroll can be posted.');
 }

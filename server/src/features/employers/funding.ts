@@ -3,8 +3,8 @@ import { newId } from '../../db/ids';
 import { defineTable } from '../../db/table';
 import type { Books } from '../../ledger/books';
 import { Refusal } from '../../refusal';
-import { type EmployerTerms, fundingLeft, lockEmployer } from '../payroll/employer';
 import { type Desk, logInBooks, withMoneyPath } from '../operator/desk';
+import { type EmployerRow, fundingLeft, lockEmployer } from './employers';
 import { requireEmployer } from './operator';
 
 interface FundingRow {
@@ -16,7 +16,7 @@ interface FundingRow {
 }
 
 interface FundingState {
-  employer: EmployerTerms & { id: string };
+  employer: EmployerRow;
   /** The standing record with this reference, of any employer. */
   recorded: FundingRow | undefined;
   leftMinor: bigint;
@@ -34,6 +34,13 @@ const markReversed = fundings.update('id', ['reversed']);
 const paymentText = (amountMinor: bigint, employer: string): string =>
   amountMinor < 0n ? `${usd(-amountMinor)} back to ${employer}` : `${usd(amountMinor)} from ${employer}`;
 const usd = (amountMinor: bigint): string => moneyText(amountMinor, USD);
+
+/** Compared without case or spaces, so that a second copying of it is still the same. */
+function tidyReference(given: string): string {
+  const reference = given.replace(/\s/g, '').toUpperCase();
+  if (!reference) throw Refusal.ofField('reference', 'Is needed');
+  return reference;
+}
 
 function postFunding(books: Books, employerId: string, amountMinor: bigint): void {
   books.post([
@@ -53,7 +60,7 @@ async function changeFunding(
     money.define({
       wallets: () => [],
       load: async (tx): Promise<FundingState> => ({
-        employer: { id, ...(await lockEmployer(tx, id)) },
+        employer: await lockEmployer(tx, id),
         recorded: (
           await tx.query<FundingRow>(`${fundings.select} where reference = $1 and not reversed`, [reference])
         )[0],
@@ -69,9 +76,10 @@ async function changeFunding(
 export function recordFunding(
   desk: Desk,
   code: string,
-  reference: string,
+  givenReference: string,
   amountMinor: bigint,
 ): Promise<string> {
+  const reference = tidyReference(givenReference);
   return changeFunding(desk, { code, reference }, (books, { employer, recorded, leftMinor }) => {
     if (recorded?.employerId === employer.id && recorded.amountMinor === amountMinor)
       return `${reference} is already recorded, so nothing was added. ${code} has ${usd(leftMinor)}`;
@@ -103,7 +111,8 @@ export function recordFunding(
 }
 
 /** For a record made by mistake, or a payment that the bank took back. */
-export function reverseFunding(desk: Desk, code: string, reference: string): Promise<string> {
+export function reverseFunding(desk: Desk, code: string, givenReference: string): Promise<string> {
+  const reference = tidyReference(givenReference);
   return changeFunding(desk, { code, reference }, (books, { employer, recorded, leftMinor }) => {
     if (recorded?.employerId !== employer.id)
       throw new Refusal('NOT_FOUND', `${code} has no standing funding with the reference ${reference}.`);

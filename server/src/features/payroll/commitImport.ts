@@ -5,7 +5,7 @@ import type { Command, MoneyPath } from '../../ledger/moneyPath';
 import type { Idempotency, Reply } from '../../ledger/replies';
 import { found, Refusal } from '../../refusal';
 import { applyRoster, loadRosterChanges } from './applyRoster';
-import { lockEmployer } from './employer';
+import { lockEmployer } from '../employers/employers';
 import { type AllowDuplicate, type Applied, loadRun, postRun, reviewedWallets } from './postRun';
 import { hasExpired, REVIEW_GONE } from './reviews';
 import { actionBy, type Actor, employerActions, type Import, imports, markCommitted } from './tables';

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { DAY_MS, later } from '../../clock';
 import type { Queryable } from '../../db/database';
-import { spellDate } from './files/dates';
-import { visitInSlices } from './files/slices';
+import { spellDate } from '../sheets/dates';
+import { visitInSlices } from '../sheets/slices';
 import type { Import } from './tables';
 
 const LOOKALIKE_DAYS = 3;

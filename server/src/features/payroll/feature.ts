@@ -2,6 +2,7 @@ import { HOUR_MS } from '../../clock';
 import type { Context } from '../context';
 import type { Feature } from '../handler';
 import { type CommitImport, defineCommitImport } from './commitImport';
+import { wages } from './messages';
 import { Reports } from './reports';
 import { Reviews } from './reviews';
 import { Roster } from './roster';
@@ -29,5 +30,5 @@ export function createPayroll({
     roster: new Roster(db, clock),
     reports: new Reports(db, clock),
   };
-  return { ...payroll, handlers: payrollRoutes(payroll) };
+  return { ...payroll, handlers: payrollRoutes(payroll), messageKinds: [wages] };
 }

@@ -2,12 +2,12 @@ import { moneyText, USD } from '@wallet/core/money';
 import type { Queryable } from '../../db/database';
 import type { RowWriter } from '../../db/table';
 import type { Books } from '../../ledger/books';
-import type { EntryLine } from '../../ledger/postings';
 import { Refusal } from '../../refusal';
 import { ALREADY_PAID, EarlierPayments, lookalikeWarning, paymentKey } from './earlierRuns';
-import { type EmployerTerms, fundingLeft, requireContract } from './employer';
-import { spellDate } from './files/dates';
-import { inSlices, visitInSlices } from './files/slices';
+import { type EmployerRow, fundingLeft, requireContract } from '../employers/employers';
+import { spellDate } from '../sheets/dates';
+import { inSlices, visitInSlices } from '../sheets/slices';
+import { creditWages, sumOf } from './steps';
 import type { Import, Outcome } from './tables';
 
 interface RunRow {
@@ -98,42 +98,11 @@ function requireFunding(fundingMinor: bigint, totalMinor: bigint): void {
   );
 }
 
-const sumOf = (payments: Payment[]): bigint =>
-  payments.reduce((sum, { amountMinor }) => sum + amountMinor, 0n);
-
-function postWages(books: Books, run: Import, employer: EmployerTerms, payments: Payment[]): void {
-  const lines: EntryLine[] = [
-    {
-      house: 'employer_funding',
-      employerId: run.employerId,
-      currency: USD.code,
-      amountMinor: -sumOf(payments),
-    },
-  ];
-  const details = { counterpartyName: employer.name };
-  const wages = payments.map(({ userId, amountMinor, rowNumber }) => {
-    const account = books.balanceIn(userId, USD.code);
-    const transaction = books.draft({
-      userId,
-      type: 'payroll',
-      creditAccountId: account.id,
-      amountMinor,
-      currency: USD.code,
-      counterpartyId: run.employerId,
-      idempotencyKey: `${run.id}:${rowNumber}`,
-      details,
-    });
-    lines.push({ account, transactionId: transaction.id, amountMinor });
-    return transaction;
-  });
-  books.post(lines, wages);
-}
-
 /** Pays a reviewed run, or refuses it whole. */
 export async function postRun(
   books: Books,
   run: Import,
-  employer: EmployerTerms,
+  employer: EmployerRow,
   state: RunState,
   allowDuplicate: AllowDuplicate,
 ): Promise<Applied> {
@@ -164,7 +133,8 @@ export async function postRun(
   requireFunding(state.fundingMinor, totalMinor);
 
   // An entry's postings are written by one statement, so a long run is many entries in one transaction.
-  for await (const slice of inSlices(payments)) postWages(books, run, employer, slice);
+  for await (const slice of inSlices(payments))
+    creditWages(books, { id: run.id, employer, payDate: run.payDate ?? '' }, slice);
 
   await visitInSlices(state.rows, (row) => {
     const outcome = isPaidNow(row) ? 'pay' : repeats.has(row) ? 'alreadyPaid' : row.outcome;

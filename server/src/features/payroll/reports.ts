@@ -1,7 +1,7 @@
 import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import { lookalikeWarning } from './earlierRuns';
-import { employerTerms, type EmployerTerms, fundingLeft } from './employer';
+import { employerById, type EmployerRow, fundingLeft } from '../employers/employers';
 import { type Paged, numberedPage } from './numberedPage';
 import {
   type Actor,
@@ -31,8 +31,8 @@ export class Reports {
     private readonly clock: Clock,
   ) {}
 
-  employer({ employerId }: Actor): Promise<EmployerTerms> {
-    return employerTerms(this.db, employerId);
+  employer({ employerId }: Actor): Promise<EmployerRow> {
+    return employerById(this.db, employerId);
   }
 
   funding({ employerId }: Actor): Promise<bigint> {

@@ -4,9 +4,9 @@ import { moneyText, USD } from '@wallet/core/money';
 import type { Queryable } from '../../db/database';
 import { indexBy } from '../../db/table';
 import { ALREADY_PAID, EarlierPayments, fingerprintOf, paymentKey } from './earlierRuns';
-import { plainWords, quoted } from './files/cells';
-import type { PayrollRow } from './files/payrollRows';
-import { queryInSlices } from './files/slices';
+import { plainWords, quoted } from '../sheets/cells';
+import type { PayrollRow } from '../sheets/payrollRows';
+import { queryInSlices } from './queryInSlices';
 import type { Import, ReviewedRow } from './tables';
 
 interface Claim {

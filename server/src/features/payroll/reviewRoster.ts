@@ -1,9 +1,9 @@
 import { employeeKey } from '@wallet/core/identifiers';
 import type { Queryable } from '../../db/database';
 import { indexBy } from '../../db/table';
-import { spellDate } from './files/dates';
-import type { RosterRow } from './files/rosterRows';
-import { queryInSlices } from './files/slices';
+import { spellDate } from '../sheets/dates';
+import type { RosterRow } from '../sheets/rosterRows';
+import { queryInSlices } from './queryInSlices';
 import { type RosterEntry, SELECT_ENTRIES } from './roster';
 import type { Import, ReviewedRow } from './tables';
 

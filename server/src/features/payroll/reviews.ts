@@ -2,11 +2,11 @@ import { DAY_MS, type Clock, later } from '../../clock';
 import type { Database } from '../../db/database';
 import { newId } from '../../db/ids';
 import { Refusal } from '../../refusal';
-import { employerTerms, requireContract } from './employer';
-import type { FileKind } from './files/headings';
-import type { RowNote } from './files/lines';
-import { type ReadingChoices, readPayrollFile, readRosterFile } from './files/readFile';
-import { queryInSlices } from './files/slices';
+import { employerById, requireContract } from '../employers/employers';
+import type { FileKind } from '../sheets/headings';
+import type { RowNote } from '../sheets/lines';
+import { type ReadingChoices, readPayrollFile, readRosterFile } from '../sheets/readFile';
+import { queryInSlices } from './queryInSlices';
 import { reviewPayroll } from './reviewPayroll';
 import { reviewRoster } from './reviewRoster';
 import {
@@ -172,7 +172,7 @@ export class Reviews {
     file: FileToReview,
   ): Promise<Findings> {
     if (!run.payDate) throw Refusal.ofField('payDate', 'A payroll needs a pay date');
-    requireContract(await employerTerms(this.db, run.employerId));
+    requireContract(await employerById(this.db, run.employerId));
     const { layout, content } = await readPayrollFile(file.bytes, run.payDate, file.choices);
     if (!content) return { layout, warnings: [], rows: [] };
     const { rows, warnings, fingerprint, earlierRunCount } = await reviewPayroll(this.db, run, content.rows);

@@ -3,7 +3,7 @@ import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import { found, Refusal } from '../../refusal';
 import type { RosterEntryRow } from '../employers/rosterEntries';
-import { lockEmployer } from './employer';
+import { lockEmployer } from '../employers/employers';
 import { type Paged, numberedPage } from './numberedPage';
 import { actionBy, type Actor, employerActions } from './tables';
 

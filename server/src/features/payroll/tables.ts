@@ -1,8 +1,8 @@
 import { defineTable } from '../../db/table';
-import type { DateOrder } from './files/dates';
-import type { FileKind } from './files/headings';
-import type { Layout } from './files/layout';
-import type { ReadingChoices } from './files/readFile';
+import type { DateOrder } from '../sheets/dates';
+import type { FileKind } from '../sheets/headings';
+import type { Layout } from '../sheets/layout';
+import type { ReadingChoices } from '../sheets/readFile';
 
 /** Who acts. Every query of this feature is limited to their employer. */
 export interface Actor {

@@ -3,7 +3,7 @@ import { MAX_LENGTH } from '@wallet/core/limits';
 import { readPhone } from '@wallet/core/phone';
 import { plainWords, quoted } from './cells';
 import { type DateOrder, dateStyleOf, readBirthDate } from './dates';
-import { type Line, noteOn, type RowNote } from './lines';
+import { type TableRow, noteOn, type RowNote } from './lines';
 import { readResidence } from './places';
 import { visitInSlices } from './slices';
 
@@ -31,7 +31,7 @@ const NO_LONGER_EMPLOYED =
   /^[tb]$|^(?:\w )?(?:terminated|inactive|dismissed|deceased|retired|baja|inactiv[oa])\b/;
 const NOTHING = /^(?:n\/?a|none|null|[-0() ]+)$/i;
 
-function fullName({ name, firstName, lastName, secondLastName }: Line['texts']): string {
+function fullName({ name, firstName, lastName, secondLastName }: TableRow['texts']): string {
   const family = [lastName, secondLastName].filter(Boolean).join(' ');
   // Beside a column of last names, "Nombre" holds the given names alone.
   const given = firstName || (lastName && name?.includes(lastName) ? '' : name);
@@ -39,7 +39,7 @@ function fullName({ name, firstName, lastName, secondLastName }: Line['texts']):
 }
 
 /** One person's details, from a file or a form. */
-function readPerson(line: Line, order: DateOrder, today: string): RosterRow | { problem: string } {
+function readPerson(line: TableRow, order: DateOrder, today: string): RosterRow | { problem: string } {
   const given = (text = ''): string => (NOTHING.test(text) ? '' : text);
   if (line.fault) return { problem: line.fault };
   if (!line.employeeId) return { problem: 'The employee ID is empty.' };
@@ -79,7 +79,7 @@ function isSamePerson(one: RosterRow, other: RosterRow): boolean {
 }
 
 export async function readRosterRows(
-  lines: Line[],
+  lines: TableRow[],
   today: string,
   dobHeading: string | undefined,
   chosenOrder?: DateOrder,

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../../clock';
+import { DAY_MS } from '../../clock';
 import { type Cell, cellText, plainWords, quoted } from './cells';
 import { visitInSlices } from './slices';
 

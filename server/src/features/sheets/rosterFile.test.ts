@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { EXPECTED, ROSTER_SAMPLES, sampleFile, workbook } from '../testing/sampleFiles';
+import { EXPECTED, ROSTER_SAMPLES, sampleFile, workbook } from '../payroll/testing/sampleFiles';
 import { type ReadingChoices, readRosterFile } from './readFile';
 
 const read = async (file: string | Buffer, choices?: ReadingChoices) =>

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { workbook } from '../testing/sampleFiles';
+import { workbook } from '../payroll/testing/sampleFiles';
 import { MAX_FILE_BYTES, MAX_ROWS } from './limits';
 
 const READER = `

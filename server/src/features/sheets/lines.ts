@@ -14,7 +14,7 @@ export interface RowNote {
 }
 
 /** A row under the header, cut down to the columns that are read. */
-export interface Line {
+export interface TableRow {
   row: number;
   employeeId: string;
   /** The net pay or the date of birth. */
@@ -30,7 +30,7 @@ export interface Line {
   breaksTable?: boolean;
 }
 
-export function noteOn({ row, employeeId }: Line, message: string): RowNote {
+export function noteOn({ row, employeeId }: TableRow, message: string): RowNote {
   return { row, employeeId: employeeId || undefined, message };
 }
 
@@ -56,7 +56,7 @@ function readEmployeeId(cell: Cell | undefined): string {
     .replace(/^(\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.0+)?$/, (_, whole: string) => whole.replaceAll(',', ''));
 }
 
-function totalsLabelOf(cells: Cell[], { employeeId, texts }: Line): string | undefined {
+function totalsLabelOf(cells: Cell[], { employeeId, texts }: TableRow): string | undefined {
   const label = cells.find((cell) => {
     if (typeof cell !== 'string' || !/total|sum/i.test(cell)) return false;
     const text = cellText(cell);
@@ -100,7 +100,7 @@ async function collectLines(
   layout: Layout,
   kind: FileKind,
   watch?: RowWatcher,
-): Promise<Line[]> {
+): Promise<TableRow[]> {
   const { employeeId: idColumn = 0, [ROLES[kind].value]: valueColumn = 0 } = layout.columnOf;
   const otherColumns = ROLES[kind].optional.flatMap((role) => {
     const column = layout.columnOf[role];
@@ -114,14 +114,14 @@ async function collectLines(
   const repeatedOnEachPage = new Set(sheet.head.slice(0, layout.headerRow).map(signature));
   repeatedOnEachPage.delete('\n');
 
-  const lines: Line[] = [];
+  const lines: TableRow[] = [];
   let row = 0;
   for await (const batch of sheet.batches()) {
     for (const cells of batch) {
       row += 1;
       if (row <= layout.headerRow || !cells.some((cell) => cellText(cell))) continue;
       watch?.(cells, row);
-      const line: Line = {
+      const line: TableRow = {
         row,
         employeeId: readEmployeeId(cells[idColumn]),
         value: cells[valueColumn] ?? '',
@@ -168,11 +168,11 @@ export async function readLines(
   kind: FileKind,
   isValue: (cell: Cell) => boolean,
   watch?: RowWatcher,
-): Promise<{ lines: Line[]; leftOut: RowNote[] }> {
+): Promise<{ lines: TableRow[]; leftOut: RowNote[] }> {
   const all = await collectLines(sheet, layout, kind, watch);
   const idsHaveDigits = all.some(({ employeeId }) => ID_WITH_DIGITS.test(employeeId));
 
-  const lines: Line[] = [];
+  const lines: TableRow[] = [];
   const leftOut: RowNote[] = [];
   let people = 0;
   await visitInSlices(all, (line) => {

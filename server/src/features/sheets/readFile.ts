@@ -7,7 +7,7 @@ import { openSheets } from './formats';
 import type { FileKind } from './headings';
 import { findLayout, type Layout, type LayoutChoices } from './layout';
 import { unreadable } from './limits';
-import { type Line, readLines, type RowNote, type RowWatcher } from './lines';
+import { type TableRow, readLines, type RowNote, type RowWatcher } from './lines';
 import { type PayrollRows, readPayrollRows } from './payrollRows';
 import { readRosterRows, type RosterRows } from './rosterRows';
 
@@ -28,7 +28,7 @@ const HIDDEN_ROWS = 'The workbook has rows that are hidden or filtered out. They
 interface RowReader<Content> {
   isValue(cell: Cell): boolean;
   watch?: RowWatcher;
-  read(lines: Line[]): Promise<Content>;
+  read(lines: TableRow[]): Promise<Content>;
 }
 
 async function readFile<Content extends { warnings: string[] }>(

@@ -4,7 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import { analyse } from 'chardet';
 import { CsvError, parse } from 'csv-parse';
 import iconv from 'iconv-lite';
-import { Refusal } from '../../../refusal';
+import { Refusal } from '../../refusal';
 import { HEAD_ROWS, type Sheet } from './cells';
 import { unreadable } from './limits';
 

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, it } from 'vitest';
-import { queryInSlices } from './slices';
+import { queryInSlices } from './queryInSlices';
 
 const ITEMS = Array.from({ length: 9000 }, (_, index) => index);
 

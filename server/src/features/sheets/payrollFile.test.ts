@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
-import { sampleFile, workbook } from '../testing/sampleFiles';
+import { sampleFile, workbook } from '../payroll/testing/sampleFiles';
 import { type ReadingChoices, readPayrollFile } from './readFile';
 
 const read = (file: string | Buffer, choices?: ReadingChoices) =>

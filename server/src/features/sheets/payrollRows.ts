@@ -2,7 +2,7 @@ import { moneyText, USD } from '@wallet/core/money';
 import type { DecimalSeparator } from '@wallet/core/typedAmount';
 import { amountStyleOf, readAmount } from './amounts';
 import { cellText, plainWords, quoted } from './cells';
-import { type Line, noteOn, type RowNote } from './lines';
+import { type TableRow, noteOn, type RowNote } from './lines';
 import { visitInSlices } from './slices';
 
 export interface PayrollRow {
@@ -57,7 +57,7 @@ function totalsProblems(totals: TotalsRow[], sumMinor: bigint, people: number): 
 }
 
 function whyNotPayable(
-  { employeeId, voidMark, texts: { status, currency } }: Line,
+  { employeeId, voidMark, texts: { status, currency } }: TableRow,
   amountMinor: bigint,
 ): string | undefined {
   if (!employeeId) return 'The employee ID is empty.';
@@ -70,7 +70,10 @@ function whyNotPayable(
   return mark && `The payment is marked ${quoted(mark)}. Remove the row.`;
 }
 
-export async function readPayrollRows(lines: Line[], chosenMark?: DecimalSeparator): Promise<PayrollRows> {
+export async function readPayrollRows(
+  lines: TableRow[],
+  chosenMark?: DecimalSeparator,
+): Promise<PayrollRows> {
   const style = chosenMark
     ? { mark: chosenMark, threeDecimals: true }
     : await amountStyleOf(lines.map(({ value }) => value));
@@ -83,7 +86,7 @@ export async function readPayrollRows(lines: Line[], chosenMark?: DecimalSeparat
   let sumMinor = 0n;
   let people = 0;
   let isSumKnown = true;
-  const withoutAmount: Line[] = [];
+  const withoutAmount: TableRow[] = [];
 
   await visitInSlices(lines, (line) => {
     const { row, employeeId, totalsLabel } = line;

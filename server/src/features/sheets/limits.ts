@@ -1,5 +1,5 @@
 import { MAX_UPLOAD_BYTES } from '@wallet/core/limits';
-import { Refusal } from '../../../refusal';
+import { Refusal } from '../../refusal';
 
 export const MAX_FILE_BYTES = MAX_UPLOAD_BYTES;
 export const MAX_ROWS = 200_000;

@@ -1,6 +1,6 @@
 import Fastify from 'fastify';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { MAX_FILE_BYTES } from '../features/payroll/files/limits';
+import { MAX_FILE_BYTES } from '../features/sheets/limits';
 import { PayrollOffice } from '../features/payroll/testing/payrollOffice';
 import { EXPECTED, ROSTER_SAMPLES, sampleFile } from '../features/payroll/testing/sampleFiles';
 import type { Actor } from '../features/payroll/tables';

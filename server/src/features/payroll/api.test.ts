@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { ENGINES } from '../../testing/engines';
 import { Scene } from '../../testing/scene';
 import { ApiEmployer } from './testing/apiEmployer';
-import { MAX_FILE_BYTES } from './files/limits';
+import { MAX_FILE_BYTES } from '../sheets/limits';
 import { EXPECTED, PAID_ONCE, ROSTER_SAMPLES, sampleFile } from './testing/sampleFiles';
 
 const CLEAN = sampleFile('payroll-clean.csv');

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { strToU8, zipSync } from 'fflate';
-import { columnLetter } from '../files/cells';
+import { columnLetter } from '../../sheets/cells';
 
 export function sampleFile(name: string): Buffer {
   return readFileSync(new URL(`../../../../test-data/payroll/${name}`, import.meta.url));

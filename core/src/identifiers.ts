@@ -1,6 +1,8 @@
+import { tidyPasted } from './pasted';
+
 /** An address as it is stored and compared, or undefined if the text is not one. */
 export function readEmail(text: string): string | undefined {
-  const email = text.trim().toLowerCase();
+  const email = tidyPasted(text, 'email');
   return /^[^\s@,;:<>()[\]"\\]+@[^\s@,;:<>()[\]"\\.]+(?:\.[^\s@,;:<>()[\]"\\.]+)+$/.test(email)
     ? email
     : undefined;
@@ -8,15 +10,14 @@ export function readEmail(text: string): string | undefined {
 
 /** Employee IDs are compared without case, outer spaces or leading zeros, which spreadsheets drop. */
 export function employeeKey(employeeId: string): string {
-  return employeeId
-    .trim()
+  return tidyPasted(employeeId)
     .toUpperCase()
     .replace(/^0+(?=.)/, '');
 }
 
-/** Drops spaces and dashes of every kind. Leading zeros stay. */
+/** Drops spaces, dots and dashes of every kind. Leading zeros stay. */
 export function cleanAccountNumber(text: string): string {
-  return text.replace(/[\s\u00ad\u200b-\u200f\u2010-\u2015\u202a-\u202e\u2212-]/g, '').toUpperCase();
+  return tidyPasted(text, 'accountNumber');
 }
 
 export function fitsAccountPattern(accountNumber: string, accountPattern: string): boolean {
@@ -46,12 +47,16 @@ export function idEndingOf(reference: string): string | undefined {
     .padStart(10, '0');
 }
 
-/** "Peña, José" and "José Peña" both give "José P.". */
+const GENERATION = /^(?:jr|sr|ii|iii|iv)\.?$/i;
+
+/** "Peña, José" and "José Peña Jr." both give "José P.". */
 export function maskName(fullName: string): string {
-  const [beforeComma = '', afterComma = ''] = fullName.split(',');
-  const words = (text: string): string[] => text.split(/\s+/).filter(Boolean);
-  const [given = '', ...rest] = words(afterComma.trim() ? afterComma : beforeComma);
-  const family = afterComma.trim() ? words(beforeComma)[0] : rest.at(-1);
+  const [beforeComma = [], afterComma] = tidyPasted(fullName)
+    .split(',')
+    .map((part) => part.split(/\s+/).filter((word) => word && !GENERATION.test(word)))
+    .filter((words) => words.length > 0);
+  const [given = '', ...rest] = afterComma ?? beforeComma;
+  const family = afterComma ? beforeComma[0] : rest.at(-1);
   return family ? `${given} ${[...family][0]}.` : given;
 }
 

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import cases from '../test-data/typed-amounts.json';
-import { amountText, MAX_AMOUNT_MINOR, moneyText } from './money';
+import { MAX_AMOUNT_MINOR, moneyText, USD } from './money';
 import { readTypedAmount } from './typedAmount';
 
 it.each(cases)('reads $text on a device that writes $deviceDecimalSeparator', (example) => {
-  expect(readTypedAmount(example.text, 2, example.deviceDecimalSeparator)).toEqual(
+  expect(readTypedAmount(example.text, USD, example.deviceDecimalSeparator)).toEqual(
     example.refused ? { problem: expect.any(String) } : { amountMinor: BigInt(example.amountMinor) },
   );
 });
@@ -20,15 +20,15 @@ it.each([
   ['1\u202f234,50 €', 2, { amountMinor: 123450n }],
   ['12 34', 2, { problem: 'notANumber' }],
   ['.', 2, { problem: 'notANumber' }],
-  ['$-5', 2, { problem: 'negative' }],
+  ['€-5', 2, { problem: 'negative' }],
 ])('reads %j with %i decimals', (text, decimals, expected) => {
-  expect(readTypedAmount(text, decimals, '.')).toEqual(expected);
+  expect(readTypedAmount(text, { code: 'EUR', decimals }, '.')).toEqual(expected);
 });
 
 it('reads back whatever it writes, on any device', () => {
   fc.assert(
     fc.property(fc.bigInt(0n, MAX_AMOUNT_MINOR), fc.constantFrom('.', ','), (amountMinor, separator) => {
-      expect(readTypedAmount(amountText(amountMinor, { decimals: 2 }), 2, separator)).toEqual({
+      expect(readTypedAmount(moneyText(amountMinor, USD), USD, separator)).toEqual({
         amountMinor,
       });
     }),

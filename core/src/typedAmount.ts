@@ -1,12 +1,31 @@
-import { MAX_AMOUNT_MINOR } from './money';
+import { type Currency, MAX_AMOUNT_MINOR } from './money';
+import { tidyPasted } from './pasted';
 
 export type DecimalSeparator = '.' | ',';
 export type AmountProblem =
-  'empty' | 'notANumber' | 'negative' | 'ambiguous' | 'tooManyDecimals' | 'tooLarge';
-export type TypedAmount = { amountMinor: bigint } | { problem: AmountProblem };
+  'empty' | 'notANumber' | 'negative' | 'ambiguous' | 'tooManyDecimals' | 'tooLarge' | 'otherCurrency';
+/** `named` is the other currency. */
+export type TypedAmount = { amountMinor: bigint } | { problem: AmountProblem; named?: string };
 
 const MAX_TEXT_LENGTH = 64;
-const CURRENCY_SIGN = /^(?:US|MX|CA|C)?[$€£]\s*|\s*[$€£]$/gi;
+/** The currencies that each sign can stand for. */
+const SIGNS: Record<string, string[]> = {
+  $: ['USD', 'MXN', 'CAD'],
+  US$: ['USD'],
+  MX$: ['MXN'],
+  MEX$: ['MXN'],
+  MN: ['MXN'],
+  PESOS: ['MXN'],
+  CA$: ['CAD'],
+  C$: ['CAD'],
+  '€': ['EUR'],
+  '£': ['GBP'],
+};
+const SIGN_OR_CODE = /(?:US|MX|MEX|CA|C)?\$|[€£]|M\.N\.?|PESOS|[A-Z]{3}|MN/.source;
+const MARKS_AROUND = new RegExp(
+  `^\\+?(?:(?:${SIGN_OR_CODE})\\s*){0,2}|(?:\\s*(?:${SIGN_OR_CODE})){1,2}$`,
+  'gi',
+);
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,\s'’])\d{3}(?:\1\d{3})*$/;
 
 function fromParts(whole: string, fraction: string, decimals: number): TypedAmount {
@@ -17,16 +36,27 @@ function fromParts(whole: string, fraction: string, decimals: number): TypedAmou
   return amountMinor > MAX_AMOUNT_MINOR ? { problem: 'tooLarge' } : { amountMinor };
 }
 
-/** Reads an amount as a person types or pastes it. Text that could mean two amounts is refused. */
+/** The first sign or code around the number that cannot mean this currency. */
+function otherCurrencyIn(text: string, code: string): string | undefined {
+  const marks = text.match(MARKS_AROUND)?.join(' ').toUpperCase().match(new RegExp(SIGN_OR_CODE, 'g')) ?? [];
+  const mark = marks.find((each) => !(SIGNS[each.replace(/\./g, '')] ?? [each]).includes(code));
+  const meanings = SIGNS[mark?.replace(/\./g, '') ?? ''];
+  return meanings?.length === 1 ? meanings[0] : mark;
+}
+
+/** Reads an amount as a person types or pastes it. Text that could mean two amounts, or that names another currency, is refused. */
 export function readTypedAmount(
-  text: string,
-  decimals: number,
+  pasted: string,
+  { code, decimals }: Currency,
   deviceSeparator: DecimalSeparator,
 ): TypedAmount {
+  const text = tidyPasted(pasted);
   if (text.length > MAX_TEXT_LENGTH) return { problem: 'tooLarge' };
-  const number = text.trim().replace(CURRENCY_SIGN, '');
-  if (number === '') return { problem: 'empty' };
+  const number = text.replace(MARKS_AROUND, '');
+  if (number === '') return { problem: /[a-z]/i.test(text) ? 'notANumber' : 'empty' };
   if (/^[-−(]/.test(number)) return { problem: 'negative' };
+  const named = otherCurrencyIn(text, code);
+  if (named) return /^[\d.,]/.test(number) ? { problem: 'otherCurrency', named } : { problem: 'notANumber' };
 
   const at = Math.max(number.lastIndexOf('.'), number.lastIndexOf(','));
   if (at < 0) return fromParts(number, '', decimals);

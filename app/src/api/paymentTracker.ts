@@ -61,7 +61,7 @@ export class PaymentTracker {
   constructor(
     userId: string,
     private readonly api: ApiClient,
-    private readonly onOutcome: (outcome: Outcome) => void,
+    private readonly onOutcome: (payment: Payment, outcome: Outcome) => void,
   ) {
     this.storageKey = `wallet.payment.${userId}`;
   }
@@ -157,7 +157,7 @@ export class PaymentTracker {
 
   private settle(payment: Payment, outcome: Outcome): void {
     if (this.stopped) return;
-    this.onOutcome(outcome);
+    this.onOutcome(payment, outcome);
     this.set({ payment, ...outcome });
   }
 

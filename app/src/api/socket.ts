@@ -1,4 +1,4 @@
-import type { Transaction, WalletEvents } from '@wallet/core/contract';
+import type { ChangedPart, Transaction, WalletEvents } from '@wallet/core/contract';
 import { io, type Socket } from 'socket.io-client';
 import { API_ADDRESS } from './address';
 
@@ -12,6 +12,7 @@ interface LiveHandlers {
   onTurnedAway: () => void;
   onTransaction: (transaction: Transaction) => void;
   onRequest: () => void;
+  onChanged: (part: ChangedPart) => void;
 }
 
 /** Listens until the returned function is called. */
@@ -37,6 +38,7 @@ export function listenForEvents(token: string, handlers: LiveHandlers): () => vo
   socket.on('transaction.updated', handlers.onTransaction);
   socket.on('request.created', handlers.onRequest);
   socket.on('request.updated', handlers.onRequest);
+  socket.on('wallet.changed', handlers.onChanged);
 
   return () => {
     clearTimeout(rejoin);

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius, space } from '../theme';
 import { AppText } from './AppText';
+import { Flag } from './Flag';
 import { Tappable } from './Tappable';
 
 const MAX_CHIP_WIDTH = 220;
@@ -9,6 +10,8 @@ const MAX_CHIP_WIDTH = 220;
 export interface Choice<Value> {
   value: Value;
   label: string;
+  /** A currency's or a country's code. */
+  flag?: string;
 }
 
 interface ChipsProps<Value> {
@@ -62,6 +65,7 @@ export function Chips<Value extends string>({
               }}
             >
               <View style={[styles.chip, { maxWidth }, chosen && styles.chosen]}>
+                {choice.flag !== undefined && <Flag of={choice.flag} />}
                 <AppText
                   variant={chosen ? 'label' : 'body'}
                   numberOfLines={1}
@@ -85,6 +89,10 @@ const styles = StyleSheet.create({
   group: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
   end: { justifyContent: 'flex-end' },
   chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
     marginVertical: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: 7,
@@ -93,5 +101,5 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
   },
   chosen: { borderColor: colors.action, backgroundColor: colors.action },
-  text: { fontSize: 13, lineHeight: 18 },
+  text: { flexShrink: 1, fontSize: 13, lineHeight: 18 },
 });

@@ -14,5 +14,5 @@ interface CurrencyChipsProps {
 export function CurrencyChips({ codes, ...chips }: CurrencyChipsProps): ReactNode {
   const { currencies } = useWording();
   const offered = codes ?? currencies.map(({ code }) => code);
-  return <Chips choices={offered.map((code) => ({ value: code, label: code }))} {...chips} />;
+  return <Chips choices={offered.map((code) => ({ value: code, label: code, flag: code }))} {...chips} />;
 }

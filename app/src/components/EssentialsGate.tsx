@@ -28,7 +28,7 @@ export function EssentialsGate({ children }: PropsWithChildren): ReactNode {
     ({ currency }) => essentials && !essentials.wording.currencyOf(currency),
   )?.currency;
   useEffect(() => {
-    if (newCurrency) void refetch(queries, ['GET /config']);
+    if (newCurrency) void refetch(queries, ['/config']);
   }, [newCurrency, queries]);
 
   if (essentials) return <EssentialsContext value={essentials}>{children}</EssentialsContext>;

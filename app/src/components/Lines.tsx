@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCopy } from '../hooks/useCopy';
-import type { Line } from '../text/wording';
+import type { Detail } from '../text/wording';
 import { colors, space } from '../theme';
 import { AppText } from './AppText';
 import { TextLink } from './Button';
@@ -15,7 +15,7 @@ function CopyLink({ text }: { text: string }): ReactNode {
 }
 
 /** Labels on the left and values on the right. A pair too wide for one line takes two. */
-export function Lines({ lines }: { lines: Line[] }): ReactNode {
+export function Lines({ lines }: { lines: Detail[] }): ReactNode {
   return (
     <View style={styles.lines}>
       {lines.map(({ label, value, strong, copyable }) => (

@@ -14,9 +14,11 @@ export function useTypedAmount(text: string, currencyCode: string): TypedAmountS
   const currency = currencyOf(currencyCode);
   // A lone mark is the start of ".50".
   if (!currency || /^[.,]$/.test(text)) return {};
-  const read = readTypedAmount(text, currency.decimals, deviceDecimalSeparator());
+  const read = readTypedAmount(text, currency, deviceDecimalSeparator());
   if ('amountMinor' in read) return read.amountMinor > 0n ? { amountMinor: Number(read.amountMinor) } : {};
   if (read.problem === 'empty') return {};
+  if (read.problem === 'otherCurrency')
+    return { problem: t('errors.amount.otherCurrency', { named: read.named, currency: currency.code }) };
   const problem = read.problem === 'tooManyDecimals' && currency.decimals === 0 ? 'noDecimals' : read.problem;
   return { problem: t(`errors.amount.${problem}`, { currency: currency.code, decimals: currency.decimals }) };
 }

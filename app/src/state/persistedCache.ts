@@ -18,6 +18,7 @@ const KEPT_ROUTES: unknown[] = [
   'GET /requests',
   'GET /payees',
   'GET /card',
+  'GET /messages',
 ] satisfies ReadRoute[];
 
 /** Loads a user's cache from the phone and keeps saving it until `stop`. */

@@ -1,12 +1,10 @@
 import { type InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { RouteInput, RouteName, Transaction } from '@wallet/core/contract';
+import { changedByTransaction, isReadAt, type ReadPath } from './changes';
 
 export type ReadRoute = Extract<RouteName, `GET ${string}`>;
 
 const FRESH_FOR_MS = 10_000;
-
-/** What a movement of money can change. */
-const MONEY_ROUTES: ReadRoute[] = ['GET /accounts', 'GET /transactions', 'GET /alerts', 'GET /requests'];
 
 /** Every query's key starts with its route, which is how events and writes find it. */
 export function readKey<Name extends ReadRoute>(
@@ -39,25 +37,23 @@ export function createQueryCache(): QueryClient {
   return queries;
 }
 
-/** Fetches the routes again, or all of them. A reply already on its way may predate the change, so it is dropped. */
-export async function refetch(queries: QueryClient, routes?: ReadRoute[]): Promise<void> {
-  const filter = routes && {
-    predicate: ({ queryKey }: { queryKey: readonly unknown[] }) => routes.includes(queryKey[0] as ReadRoute),
+/**
+ * Fetches again what is read at these paths, or everything. What is not on screen is only marked as old.
+ * A reply already on its way may predate the change, so it is dropped.
+ */
+export async function refetch(queries: QueryClient, paths?: ReadPath[]): Promise<void> {
+  const filter = paths && {
+    predicate: ({ queryKey }: { queryKey: readonly unknown[] }) =>
+      paths.some((path) => isReadAt(String(queryKey[0]), path)),
   };
   await queries.cancelQueries(filter);
   await queries.invalidateQueries(filter);
 }
 
-export function refetchMoney(queries: QueryClient): void {
-  void refetch(queries, MONEY_ROUTES);
-}
-
 export function takeTransaction(queries: QueryClient, transaction: Transaction): void {
-  queries.setQueryData(readKey('GET /transactions/{id}', { params: { id: transaction.id } }), transaction);
-  void refetch(
-    queries,
-    transaction.type === 'bill' ? [...MONEY_ROUTES, 'GET /payees/{id}/due'] : MONEY_ROUTES,
-  );
+  const key = readKey('GET /transactions/{id}', { params: { id: transaction.id } });
+  queries.setQueryData(key, transaction);
+  void refetch(queries, changedByTransaction(transaction));
 }
 
 /** The newest copy of a transaction in any cached list, paged or not. */

@@ -3,9 +3,10 @@ import { type ApiClient, createApiClient } from '../api/client';
 import { PaymentTracker } from '../api/paymentTracker';
 import { listenForEvents } from '../api/socket';
 import { onForeground } from '../device/foreground';
+import { changedByEvent, changedByWrite } from './changes';
 import { probeServer, watchRequest } from './connectivity';
 import { persistCache } from './persistedCache';
-import { createQueryCache, refetch, refetchMoney, takeTransaction } from './queryCache';
+import { createQueryCache, refetch, takeTransaction } from './queryCache';
 import type { Session } from './savedSession';
 
 /** Everything that belongs to one sign-in. The next gets its own, so nothing in flight can reach it. */
@@ -25,9 +26,10 @@ function keepCurrent(token: string, queries: QueryClient): (() => void)[] {
     listenForEvents(token, {
       onConnect: catchUp,
       onConnectionLost: probeServer,
-      onTurnedAway: () => void refetch(queries, ['GET /me']),
+      onTurnedAway: () => void refetch(queries, ['/me']),
       onTransaction: (transaction) => takeTransaction(queries, transaction),
-      onRequest: () => void refetch(queries, ['GET /requests']),
+      onRequest: () => void refetch(queries, ['/requests']),
+      onChanged: (part) => void refetch(queries, changedByEvent(part)),
     }),
   ];
 }
@@ -40,9 +42,9 @@ export async function openWallet(session: Session, onUnauthorized: () => void): 
     watchRequest,
     onUnauthorized: () => open && onUnauthorized(),
   });
-  const payments = new PaymentTracker(session.userId, api, (outcome) => {
+  const payments = new PaymentTracker(session.userId, api, ({ route }, outcome) => {
     if (outcome.phase === 'paid' && 'timeline' in outcome.reply) takeTransaction(queries, outcome.reply);
-    else refetchMoney(queries);
+    else void refetch(queries, changedByWrite(route));
   });
   const cache = persistCache(queries, session.userId);
   await Promise.allSettled([cache.restored, payments.restore()]);

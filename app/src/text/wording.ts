@@ -57,7 +57,7 @@ export function dotted(...parts: (string | false | undefined)[]): string {
 }
 
 /** One label and value of a quote or a receipt. */
-export interface Line {
+export interface Detail {
   label: string;
   /** Undefined while it is loading. */
   value: string | undefined;

@@ -1,3 +1,4 @@
+import type { BillCategory } from '@wallet/core/contract';
 import type { TextStyle } from 'react-native';
 
 export const colors = {
@@ -14,6 +15,10 @@ export const colors = {
   positive: '#22C55E',
   negative: '#F97373',
   warning: '#F59E0B',
+  electric: '#FBBF24',
+  water: '#38BDF8',
+  gas: '#FB923C',
+  cable: '#A78BFA',
   scrim: 'rgba(0, 0, 0, 0.66)',
 } as const;
 
@@ -21,6 +26,14 @@ export const colors = {
 export const paperColors = { ink: '#111827', muted: '#4B5563', line: '#D1D5DB' } as const;
 
 export type Tone = 'text' | 'muted' | 'link' | 'pill' | 'positive' | 'negative' | 'warning';
+
+/** The colour of an icon: a tone, or a bill's category. */
+export type Tint = Tone | BillCategory;
+
+/** A colour at 12%, as the ground of its icon. */
+export function washOf(tint: Tint): string {
+  return `${colors[tint]}1F`;
+}
 
 export const space = { xs: 4, sm: 8, md: 12, card: 14, gutter: 16, lg: 24 } as const;
 export const radius = { input: 10, card: 14, sheet: 22, pill: 999 } as const;

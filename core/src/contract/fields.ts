@@ -2,6 +2,10 @@ import { z } from 'zod';
 import { readEmail } from '../identifiers';
 import { MAX_LENGTH } from '../limits';
 import { MAX_AMOUNT_MINOR } from '../money';
+import { type PastedKind, tidyPasted } from '../pasted';
+
+/** In characters: for the name around an address, and invisible marks. */
+const ROOM_FOR_WRAPPING = 100;
 
 export const id = z.guid().toLowerCase();
 export const instant = z.iso.datetime();
@@ -9,7 +13,7 @@ export const calendarDate = z.iso.date().refine((date) => date >= '1900', 'Must 
 export const currencyCode = z.string().regex(/^[A-Z]{3}$/, 'Must be an ISO 4217 code');
 export const regionCode = z
   .string()
-  .trim()
+  .overwrite(tidyPasted)
   .toUpperCase()
   .regex(/^[A-Z]{2}$/, 'Must be a two-letter code');
 export const rate = z.string().regex(/^\d+\.\d{8}$/);
@@ -46,12 +50,18 @@ export function text(maxLength: number): z.ZodString {
   return optionalText(maxLength).min(1, 'Must not be empty');
 }
 
-export const email = text(MAX_LENGTH.email)
-  .toLowerCase()
-  .refine(
-    (value) => value.length <= MAX_LENGTH.email && readEmail(value) !== undefined,
-    'Must be an e-mail address',
-  );
+/** An identifier or a code, which may have been pasted. */
+export function pasted(maxLength: number, kind?: PastedKind): z.ZodString {
+  return text(maxLength + ROOM_FOR_WRAPPING)
+    .overwrite((value) => tidyPasted(value, kind))
+    .refine((value) => value !== '', 'Must not be empty')
+    .refine((value) => value.length <= maxLength, `Must have at most ${maxLength} characters`);
+}
+
+export const email = pasted(MAX_LENGTH.email, 'email').refine(
+  (value) => readEmail(value) !== undefined,
+  'Must be an e-mail address',
+);
 
 export const idempotencyKey = z.string().regex(/^[\x20-\x7e]{1,200}$/, 'Must be 1 to 200 ASCII characters');
 

@@ -66,6 +66,7 @@ export const errors = {
     negative: 'Enter an amount above zero.',
     ambiguous: 'This could mean two amounts. Leave out the thousands mark.',
     tooManyDecimals: '{{currency}} has only {{decimals}} decimals.',
+    otherCurrency: 'That amount is in {{named}}. Enter it in {{currency}}.',
     noDecimals: '{{currency}} has no decimals.',
     tooLarge: 'That amount is too large.',
   },

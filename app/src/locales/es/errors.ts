@@ -66,6 +66,7 @@ export const errors = {
     negative: 'Escribe un monto mayor que cero.',
     ambiguous: 'Esto puede leerse como dos montos. Quita el separador de miles.',
     tooManyDecimals: '{{currency}} solo lleva {{decimals}} decimales.',
+    otherCurrency: 'Ese monto está en {{named}}. Escríbelo en {{currency}}.',
     noDecimals: '{{currency}} no lleva decimales.',
     tooLarge: 'El monto es demasiado grande.',
   },

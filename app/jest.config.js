@@ -6,8 +6,10 @@ const project = (platform) => ({
   testEnvironment: '<rootDir>/src/testing/environment.js',
   roots: ['<rootDir>/src'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
-  // uuid is published as ES modules only.
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(uuid|')),
+  // These two are published as ES modules only.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(uuid|country-flag-icons|'),
+  ),
 });
 
 module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -8,13 +8,11 @@ import { Icon } from '../components/Icon';
 import { useOpenRequests, useUser } from '../hooks/resources';
 import { usePages } from '../hooks/usePages';
 import { useRead } from '../hooks/useRead';
-import { BillsScreen } from '../screens/bills/BillsScreen';
-import { CardScreen } from '../screens/card/CardScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { MoveScreen } from '../screens/move/MoveScreen';
 import type { ScreenProps, TabRoutes } from '../screens/routes';
 import { colors, space, typography } from '../theme';
 import type { IconName } from '../theme/icons';
+import { laterScreen } from './laterScreen';
 import { headerLook } from './options';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -72,9 +70,9 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
             ),
           }}
         />
-        <Tab.Screen name="Card" component={CardScreen} />
-        <Tab.Screen name="Move" component={MoveScreen} />
-        <Tab.Screen name="Bills" component={BillsScreen} />
+        <Tab.Screen name="Card" component={laterScreen('Card')} />
+        <Tab.Screen name="Move" component={laterScreen('Move')} />
+        <Tab.Screen name="Bills" component={laterScreen('Bills')} />
       </Tab.Navigator>
     </>
   );

@@ -1,6 +1,6 @@
 import type { Quote } from '@wallet/core/contract';
 import { SPREAD_PERCENT } from '@wallet/core/rates';
-import { type Line, rateLine, type Wording } from './wording';
+import { type Detail, rateLine, type Wording } from './wording';
 
 /** A quote, or the like of one for a payment that needs no exchange. */
 export type PaymentTerms = Pick<Quote, 'from' | 'to' | 'debitMinor' | 'creditMinor' | 'feeMinor'> &
@@ -11,8 +11,8 @@ export function disclosureLines(
   terms: PaymentTerms | undefined,
   { t, money }: Wording,
   creditLabel: string = t('receipt.recipientGets'),
-): { cost: Line[]; delivery: Line[] } {
-  const exchange: Line[] = [
+): { cost: Detail[]; delivery: Detail[] } {
+  const exchange: Detail[] = [
     { label: t('quote.rate'), value: terms?.clientRate && rateLine(terms.from, terms.to, terms.clientRate) },
     {
       label: t('quote.spread', { percent: SPREAD_PERCENT }),

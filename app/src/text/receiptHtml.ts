@@ -1,6 +1,6 @@
 import { paperColors } from '../theme';
 import type { Receipt } from './receipt';
-import type { Line } from './wording';
+import type { Detail } from './wording';
 
 const STYLE = `
   body { font: 13px/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${paperColors.ink}; margin: 32px; }
@@ -18,7 +18,7 @@ function escaped(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-function rowGroup(rows: Line[]): string {
+function rowGroup(rows: Detail[]): string {
   const cells = rows.map(
     ({ label, value = '', strong }) =>
       `<tr><th>${escaped(label)}</th><td>${strong ? `<b>${escaped(value)}</b>` : escaped(value)}</td></tr>`,

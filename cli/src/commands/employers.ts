@@ -22,6 +22,7 @@ const AMOUNT_PROBLEMS: Record<AmountProblem, string> = {
   negative: 'Must be more than zero',
   ambiguous: 'Could mean two amounts. Write it with cents, such as 25,000.00',
   tooManyDecimals: 'Has more than two decimals',
+  otherCurrency: 'is in another currency than USD',
   tooLarge: 'Is too large',
 };
 
@@ -35,7 +36,7 @@ const referenceOf = ({ reference }: FundingOptions): string => typed('--referenc
 function dollarsOf(given: string): bigint {
   // The reader drops any currency sign, and pesos or euros must not be booked as dollars.
   if (!/^\s*(US)?\$?[^a-z$€£]*$/i.test(given)) throw new Error(`amount: ${AMOUNT_PROBLEMS.notANumber}`);
-  const amount = readTypedAmount(given, USD.decimals, '.');
+  const amount = readTypedAmount(given, USD, '.');
   if ('problem' in amount) throw new Error(`amount: ${AMOUNT_PROBLEMS[amount.problem]}`);
   if (amount.amountMinor === 0n) throw new Error(`amount: ${AMOUNT_PROBLEMS.negative}`);
   return amount.amountMinor;

@@ -86,7 +86,7 @@ export const payrollPages: Pages = {
       (retry) => payrollPage(visit, retry),
       async () => {
         const { employeeId, amount, payDate } = readInput(depositForm, visit.request.body);
-        const typed = readTypedAmount(amount, USD.decimals, '.');
+        const typed = readTypedAmount(amount, USD, '.');
         if ('problem' in typed || typed.amountMinor === 0n) {
           throw new Refusal('VALIDATION', 'Enter the net pay as an amount above zero, such as 1234.56.');
         }

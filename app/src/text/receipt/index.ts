@@ -1,7 +1,7 @@
 import type { Transaction } from '@wallet/core/contract';
 import { goesAbroad } from '../payouts';
 import { type StatusTag, summarize } from '../transactionSummary';
-import type { Line } from '../wording';
+import type { Detail } from '../wording';
 import type { ReceiptContext } from './context';
 import { type ReceiptHeading, receiptHeading } from './heading';
 import { receiptSections } from './lines';
@@ -11,7 +11,7 @@ import { type ReceiptStep, receiptSteps } from './steps';
 export interface Receipt extends ReceiptHeading {
   tags: StatusTag[];
   steps: ReceiptStep[];
-  sections: Line[][];
+  sections: Detail[][];
   /** What US remittance rules add for a payment abroad. */
   rights: { title: string; paragraphs: string[] } | undefined;
 }

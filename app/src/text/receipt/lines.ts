@@ -3,15 +3,15 @@ import { shortRateText, SPREAD_PERCENT } from '@wallet/core/rates';
 import { dateText, dateTimeText } from '../dates';
 import { disclosureLines } from '../disclosure';
 import { delivered, goesAbroad, isPayout, type Payout } from '../payouts';
-import { type Line, rateLine } from '../wording';
+import { type Detail, rateLine } from '../wording';
 import { nameOfAccount, type ReceiptContext } from './context';
 
 /** A line, or none when there is no value. */
-function line(label: string, value: string | false | undefined, extra?: Partial<Line>): Line[] {
+function line(label: string, value: string | false | undefined, extra?: Partial<Detail>): Detail[] {
   return value ? [{ label, value, ...extra }] : [];
 }
 
-function payoutFigures(payout: Payout, context: ReceiptContext): Line[][] {
+function payoutFigures(payout: Payout, context: ReceiptContext): Detail[][] {
   const { amountMinor: creditMinor, currency: to } = delivered(payout);
   const { amountMinor: debitMinor, currency: from, rate: clientRate, feeMinor, spreadMinor } = payout;
   const { cost, delivery } = disclosureLines(
@@ -22,7 +22,7 @@ function payoutFigures(payout: Payout, context: ReceiptContext): Line[][] {
   return [cost, delivery];
 }
 
-function conversionFigures(conversion: Transaction, { t, money }: ReceiptContext): Line[] {
+function conversionFigures(conversion: Transaction, { t, money }: ReceiptContext): Detail[] {
   const { amountMinor, currency, rate, midRate, spreadMinor } = conversion;
   const got = delivered(conversion);
   return [
@@ -37,7 +37,7 @@ function conversionFigures(conversion: Transaction, { t, money }: ReceiptContext
   ];
 }
 
-function plainFigures(transaction: Transaction, { t, money }: ReceiptContext): Line[] {
+function plainFigures(transaction: Transaction, { t, money }: ReceiptContext): Detail[] {
   const { type, amountMinor, feeMinor, heldMinor, currency } = transaction;
   return [
     ...line(t('receipt.firstHeld'), heldMinor !== undefined && money(heldMinor, currency)),
@@ -47,7 +47,7 @@ function plainFigures(transaction: Transaction, { t, money }: ReceiptContext): L
   ];
 }
 
-function particulars(transaction: Transaction, context: ReceiptContext): Line[] {
+function particulars(transaction: Transaction, context: ReceiptContext): Detail[] {
   const { t } = context;
   const { debitAccountId, creditAccountId, bill, refund, dateAvailable } = transaction;
   const account = (id?: string): string | undefined => id && nameOfAccount(id, transaction, context);
@@ -69,7 +69,7 @@ function particulars(transaction: Transaction, context: ReceiptContext): Line[] 
   ];
 }
 
-export function receiptSections(transaction: Transaction, context: ReceiptContext): Line[][] {
+export function receiptSections(transaction: Transaction, context: ReceiptContext): Detail[][] {
   if (isPayout(transaction))
     return [particulars(transaction, context), ...payoutFigures(transaction, context)];
   const figures = transaction.type === 'fx' ? conversionFigures : plainFigures;

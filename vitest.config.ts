@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{core,server,sandbox,cli}/src/**/*.test.ts', 'proofs/**/*.test.ts'],
+    include: ['{core,server,sandbox,cli,testkit}/src/**/*.test.ts', 'proofs/**/*.test.ts'],
     globalSetup: 'server/src/testing/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,

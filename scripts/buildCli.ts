@@ -18,7 +18,7 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  // Whatever npm does not install beside the package is inlined, which is @wallet/core.
+  // Whatever npm does not install beside the package is inlined, which is the @wallet packages.
   external: Object.keys(manifest.dependencies),
 });
 chmodSync(outfile, 0o755);

@@ -1,10 +1,9 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { savedClock } from '@wallet/sandbox/savedClock';
 import { type Clock, createLog } from '@wallet/server/basics';
 import { type Database, openPostgres, requireMigrated } from '@wallet/server/database';
 import { z } from 'zod';
-import { movableClock } from '../../sandbox/src/standin/movableClock';
-import { Store } from '../../sandbox/src/standin/store';
 import { dataDir, postgresUrl, readEnvironment } from './environment';
 
 type Work<Result> = (db: Database, clock: Clock) => Promise<Result>;
@@ -20,9 +19,7 @@ async function openSandbox(sandboxFolder: string): Promise<[Database, Clock]> {
     );
   console.error(`DATABASE_URL is not set, so this works on the sandbox in ${sandboxFolder}.`);
   const db = await (await import('@wallet/server/embedded')).openEmbedded(folder);
-  const standInState = new Store(sandboxFolder);
-  standInState.close();
-  return [db, movableClock(standInState)];
+  return [db, savedClock(sandboxFolder)];
 }
 
 async function open(): Promise<[Database, Clock]> {

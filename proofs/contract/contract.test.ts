@@ -2,20 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { errorBody, type RouteName, routes, type RouteSpec } from '@wallet/core/contract';
 import { ERROR_STATUS } from '@wallet/core/errors';
 import { HOOK_PATHS } from '@wallet/server/providers';
+import { SANDBOX_SECRETS } from '@wallet/sandbox/secrets';
+import { type Answer, type Call, outcomeOf, send, signedCall } from '@wallet/testkit';
+import { Scene } from '@wallet/testkit/vitest';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { SANDBOX_SECRETS } from '../../sandbox/src/standin/secrets';
-import { ENGINES } from '../../server/src/testing/engines';
-import { Scene } from '../../server/src/testing/scene';
-import { type Answer, type Call, outcomeOf, send, signedCall } from '../support/http';
-import { signIn } from '../support/people';
-import { EXAMPLES, type Owner } from './examples';
+import { EXAMPLES } from './examples';
+import type { Owner } from './examples/example';
 import { malformed, spoiledFields, type Variant } from './malformed';
 
 const ID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const INTERNALS = /node_modules|\.ts:\d|invalid input syntax|violates|SQLSTATE/i;
 const PARTS = ['params', 'query', 'body'] as const;
 
-const scene = new Scene(ENGINES.at(-1)!);
+const scene = new Scene({ samples: true });
 const tokens: Record<string, string | undefined> = {};
 
 /** Throttles have their own test. Here a 429 would only hide what the route does. */
@@ -58,15 +57,15 @@ async function sweep(variants: Variant[], reply?: RouteSpec['reply']) {
 
 beforeAll(async () => {
   const { backstage } = scene;
-  tokens.demo = await signIn(backstage, 'payroll@demo.example', '/admin/api');
-  tokens.other = await signIn(backstage, 'payroll@other.example', '/admin/api');
-  tokens.unenrolled = await signIn(backstage, 'visitor@example.com');
+  tokens.demo = await backstage.signIn('payroll@demo.example', '/admin/api');
+  tokens.other = await backstage.signIn('payroll@other.example', '/admin/api');
+  tokens.unenrolled = await backstage.signIn('visitor@example.com');
   tokens.signedOut = (await backstage.newUser()).token;
   await backstage.call(tokens.signedOut, 'POST /auth/sign-out');
 });
 
 // No quote runs out, however slow the machine.
-beforeEach(() => scene.stopClockAt(Date.now()));
+beforeEach(() => scene.stopClockAt(scene.now().getTime()));
 
 describe.each(Object.entries(routes) as [RouteName, RouteSpec][])('%s', (route, spec) => {
   async function goodCall(owner: Owner): Promise<Call> {

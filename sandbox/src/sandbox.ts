@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { type Clock, createLog, DEFAULT_RULES } from '@wallet/server/basics';
+import { type Clock, createLog, DEFAULT_RULES, type ServerSettings } from '@wallet/server/basics';
 import { claimForSandbox, type Database, migrate, openPostgres } from '@wallet/server/database';
 import { openEmbedded } from '@wallet/server/embedded';
 import { createServer, type WalletServer } from '@wallet/server';
@@ -15,8 +15,10 @@ export interface SandboxOptions {
   webDir?: string;
   /** Opens the wallet server, and nothing else, to the local network. */
   lan?: boolean;
-  /** Takes the place of the stand-in's clock in the server. */
-  clock?: Clock;
+  /** Makes the server's clock from the stand-in's, which it otherwise shares. */
+  serverClock?: (standInClock: Clock) => Clock;
+  /** In place of the sandbox's own. */
+  settings?: Partial<ServerSettings>;
 }
 
 export interface Sandbox {
@@ -49,7 +51,7 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
     const server = await createServer({
       db,
       log,
-      clock: options.clock ?? standIn.clock,
+      clock: options.serverClock?.(standIn.clock) ?? standIn.clock,
       mailer: standIn.mailer,
       settings: {
         ...DEFAULT_RULES,
@@ -62,6 +64,7 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
         https: false,
         appUrl: options.port === 0 ? undefined : `http://127.0.0.1:${options.port}/app/`,
         webAppDir: options.webDir,
+        ...options.settings,
       },
     });
     started.push(server);

@@ -1,7 +1,5 @@
+import { SAMPLE_ADMINISTRATOR, SAMPLE_HOLDERS, startSandbox, UNCLAIMED_SAMPLES } from '@wallet/sandbox';
 import { z } from 'zod';
-import { SAMPLE_ADMINISTRATOR } from '../../../sandbox/src/sampleData';
-import { SAMPLE_HOLDERS, UNCLAIMED_SAMPLES } from '../../../sandbox/src/sampleWallets';
-import { startSandbox } from '../../../sandbox/src/sandbox';
 import { packagePath } from '../packagePath';
 import { dataDir, port, postgresUrl, readEnvironment } from '../environment';
 import { stopSignal } from '../stopSignal';

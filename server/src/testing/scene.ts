@@ -34,7 +34,7 @@ export class Scene {
         standInPort: 0,
         dataDir,
         databaseUrl: await emptyDatabaseUrl(engine),
-        clock: { now: () => new Date(this.stoppedAtMs ?? Date.now()) },
+        serverClock: () => ({ now: () => new Date(this.stoppedAtMs ?? Date.now()) }),
       });
       this.backstage = new Backstage(this.sandbox.url, this.sandbox.standInUrl);
     });

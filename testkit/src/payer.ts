@@ -1,0 +1,69 @@
+import type { RouteReply, Transaction } from '@wallet/core/contract';
+import { billerWithId } from '@wallet/sandbox/standIn';
+import { found } from '@wallet/server/basics';
+import type { Backstage } from './backstage';
+import { until } from './until';
+import type { User } from './user';
+
+export interface Payer extends User {
+  payee: RouteReply<'POST /payees'>;
+  order: { payeeId: string; accountId: string };
+  /** In the biller's currency, with a quote where it needs one. */
+  pay(amountMinor: number, changes?: object): Promise<Transaction>;
+  /** Gives the id of a bill that the network has taken and holds. */
+  payAndHold(amountMinor: number, changes?: object): Promise<string>;
+  /** Waits for the status, and gives the receipt. */
+  once(id: string, status: Transaction['status']): Promise<Transaction>;
+  cancel(id: string): Promise<Transaction>;
+  /** The ids of Home's alerts. */
+  alerts(): Promise<string[]>;
+}
+
+/** The body that saves a payee at one of the stand-in's billers. */
+export function payeeAt(billerId: string, accountNumber?: string): object {
+  const { country, category, accountExample } = found(billerWithId(billerId));
+  return { country, category, billerId, accountNumber: accountNumber ?? accountExample };
+}
+
+export function stepsOf({ timeline }: Transaction): string[] {
+  return timeline.map(({ step }) => step);
+}
+
+/** A user with one payee and, unless told otherwise, USD 100.00. */
+export async function newPayer(
+  backstage: Backstage,
+  billerId = 'mx-sacmex',
+  accountNumber?: string,
+  usdMinor = 100_00,
+): Promise<Payer> {
+  const user = await backstage.newUser({ usdMinor });
+  const payee = await user.call('POST /payees', { body: payeeAt(billerId, accountNumber) });
+  const order = { payeeId: payee.id, accountId: user.mainAccountId };
+
+  const pay: Payer['pay'] = async (amountMinor, changes) => {
+    const body = { ...order, amountMinor, ...changes };
+    const quote =
+      payee.biller.currency === 'USD' ? undefined : await user.call('POST /bills/quote', { body });
+    return user.call('POST /bills/pay', { body: { ...body, quoteId: quote?.id } });
+  };
+
+  return {
+    ...user,
+    payee,
+    order,
+    pay,
+    async payAndHold(amountMinor, changes) {
+      await backstage.control('PUT /control/bills', { outcome: 'hold' });
+      const { id } = await pay(amountMinor, changes);
+      await until('the bill is submitted', async () => stepsOf(await user.receipt(id)).includes('submitted'));
+      return id;
+    },
+    once: (id, status) =>
+      until(`the payment is ${status}`, async () => {
+        const receipt = await user.receipt(id);
+        return receipt.status === status && receipt;
+      }),
+    cancel: (id) => user.call('POST /bills/{id}/cancel', { params: { id } }),
+    alerts: async () => (await user.call('GET /alerts')).items.map(({ id }) => id),
+  };
+}

@@ -1,0 +1,6 @@
+// The kit tied to Vitest's hooks, so that whatever a test opens ends with it.
+export * from './deployments';
+export * from './engines';
+export * from './localServer';
+export * from './perTest';
+export * from './scene';

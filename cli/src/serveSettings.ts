@@ -2,10 +2,10 @@ import { appConfig } from '@wallet/core/contract';
 import { US_STATES } from '@wallet/core/gate';
 import { readEmail } from '@wallet/core/identifiers';
 import { isKnownCountry } from '@wallet/core/phone';
+import { SANDBOX_SECRETS } from '@wallet/sandbox/secrets';
 import { DEFAULT_RULES, type ServerSettings } from '@wallet/server/basics';
 import type { NotifyingProviderAccess } from '@wallet/server/providers';
 import { z } from 'zod';
-import { SANDBOX_SECRETS } from '../../sandbox/src/standin/secrets';
 import { packagePath } from './packagePath';
 import { port, postgresUrl, readEnvironment, unlessMissing, wholeNumber } from './environment';
 

@@ -2,11 +2,14 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import cases from '../test-data/conversions.json';
 import {
+  changeText,
   crossRate,
   priceExchange,
   rateFromText,
   rateText,
+  readRate,
   readRatio,
+  roughRateText,
   shortRateText,
   worthAtMid,
 } from './rates';
@@ -92,5 +95,27 @@ describe('rate text', () => {
     ['100.10000000', '100.10'],
   ])('shortens %s to %s', (text, short) => {
     expect(shortRateText(text)).toBe(short);
+  });
+});
+
+describe('rates for people', () => {
+  it('are cut for a glance, never rounded up', () => {
+    const rates = ['17.82999999', '0.05499999', '1234.56780000', '0.91080000'];
+    expect(rates.map(roughRateText)).toEqual(['17.82', '0.05499', '1234.56', '0.9108']);
+  });
+
+  it('are compared to a tenth of a percent', () => {
+    expect([1782n, 1740n, 1761n].map((rate) => changeText(rate, 1761n))).toEqual(['1.2%', '1.2%', '0.0%']);
+  });
+
+  it('are read as typed', () => {
+    expect(['18', ' 18.1', '.055', '18.'].map(readRate)).toEqual([
+      18_00000000n,
+      18_10000000n,
+      5500000n,
+      18_00000000n,
+    ]);
+    for (const text of ['', '.', '0', '-1', '1e3', '1,800', '1.123456789'])
+      expect(readRate(text)).toBeUndefined();
   });
 });

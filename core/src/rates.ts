@@ -2,9 +2,12 @@ import { type Currency, decimalText, powerOfTen } from './money';
 
 /** A rate is an integer of 8 decimals: 17.82 is 1_782_000_000n. */
 const RATE_DECIMALS = 8;
-const RATE_SCALE = powerOfTen(RATE_DECIMALS);
+export const RATE_OF_ONE = powerOfTen(RATE_DECIMALS);
 export const SPREAD_PERCENT = 1;
 export const QUOTE_LIFETIME_MS = 30_000;
+/** A rate is judged against its average over so many days. */
+export const USUAL_RATE_DAYS = 30;
+const ROUGH_DIGITS = 4;
 
 /** An exact value from a rate feed, which may have any number of decimals. */
 export interface Ratio {
@@ -44,7 +47,7 @@ export function readRatio(text: string): Ratio | undefined {
 
 /** The mid rate between two currencies given against one base, rounded half up. */
 export function crossRate(fromPerBase: Ratio, toPerBase: Ratio): bigint {
-  const numerator = toPerBase.numerator * fromPerBase.denominator * RATE_SCALE;
+  const numerator = toPerBase.numerator * fromPerBase.denominator * RATE_OF_ONE;
   const denominator = toPerBase.denominator * fromPerBase.numerator;
   return (2n * numerator + denominator) / (2n * denominator);
 }
@@ -53,9 +56,15 @@ export function clientRateOf(midRate: bigint): bigint {
   return (midRate * BigInt(100 - SPREAD_PERCENT)) / 100n;
 }
 
+const distance = (a: bigint, b: bigint): bigint => (a > b ? a - b : b - a);
+
 export function isWithinPercent(rate: bigint, reference: bigint, percent: number): boolean {
-  const move = rate > reference ? rate - reference : reference - rate;
-  return move * 100n <= reference * BigInt(percent);
+  return distance(rate, reference) * 100n <= reference * BigInt(percent);
+}
+
+/** How far a rate is from a reference, either way, rounded half up to a tenth: `1.2%`. */
+export function changeText(rate: bigint, reference: bigint): string {
+  return `${decimalText((distance(rate, reference) * 2000n + reference) / (2n * reference), 1)}%`;
 }
 
 /** The wire form: always 8 decimals. */
@@ -73,8 +82,25 @@ export function shortRateText(text: string): string {
   return text.replace(/(\.\d{2}\d*?)0+$/, '$1');
 }
 
-function minorUnitRatio({ from, to }: Pair, rate: bigint): Ratio {
-  return { numerator: rate * powerOfTen(to.decimals), denominator: RATE_SCALE * powerOfTen(from.decimals) };
+/** The step of a rate's fourth significant digit, or of its second decimal if that is finer. */
+export function roughStep(rate: bigint): bigint {
+  return powerOfTen(Math.min(RATE_DECIMALS - 2, Math.max(0, rate.toString().length - ROUGH_DIGITS)));
+}
+
+/** A wire rate for a glance. It is cut, so it never looks better than it is, or as if a target had been met. */
+export function roughRateText(text: string): string {
+  const rate = rateFromText(text);
+  return shortRateText(rateText(rate - (rate % roughStep(rate))));
+}
+
+/** A rate as a person writes it, with a point and up to 8 decimals. Zero and anything else give undefined. */
+export function readRate(text: string): bigint | undefined {
+  const [, whole, fraction = ''] = /^(\d{0,10})(?:\.(\d{0,8}))?$/.exec(text.trim()) ?? [];
+  return whole === undefined ? undefined : BigInt(whole + fraction.padEnd(RATE_DECIMALS, '0')) || undefined;
+}
+
+function minorUnitRatio({ from, to }: Pick<Pair, 'from' | 'to'>, rate: bigint): Ratio {
+  return { numerator: rate * powerOfTen(to.decimals), denominator: RATE_OF_ONE * powerOfTen(from.decimals) };
 }
 
 function divideUp(dividend: bigint, divisor: bigint): bigint {
@@ -88,11 +114,17 @@ export function worthAtMid(amountMinor: bigint, pair: Pair, rounding: 'down' | '
   return rounding === 'up' ? divideUp(scaled, denominator) : scaled / denominator;
 }
 
+/** What a debit credits at a client rate. */
+export function creditAt(debitMinor: bigint, pair: Pick<Pair, 'from' | 'to'>, clientRate: bigint): bigint {
+  const { numerator, denominator } = minorUnitRatio(pair, clientRate);
+  return (debitMinor * numerator) / denominator;
+}
+
 export function priceExchange(pair: Pair, side: FixedSide, amountMinor: bigint): Price {
   const clientRate = clientRateOf(pair.midRate);
   const { numerator, denominator } = minorUnitRatio(pair, clientRate);
   const debitMinor = side === 'from' ? amountMinor : divideUp(amountMinor * denominator, numerator);
-  const creditMinor = side === 'exactTo' ? amountMinor : (debitMinor * numerator) / denominator;
+  const creditMinor = side === 'exactTo' ? amountMinor : creditAt(debitMinor, pair, clientRate);
   const spreadMinor = worthAtMid(debitMinor, pair, 'down') - creditMinor;
   return { midRate: pair.midRate, clientRate, debitMinor, creditMinor, spreadMinor };
 }

@@ -15,10 +15,21 @@ export const quote = z.object({
   creditMinor: field.minor,
   spreadMinor: field.minor.describe('In the receiving currency'),
   feeMinor: field.minor,
+  feeUsdMinor: field.minor.optional().describe('The same fee in USD, where it is paid in MXN'),
 });
 
 export const ratePoint = z.object({ at: field.instant, midRate: field.rate });
 
+const liveRate = z.object({
+  to: field.currencyCode,
+  midRate: field.rate,
+  clientRate: field.rate,
+  averageRate: field.rate
+    .optional()
+    .describe('The mean client rate of the last 30 days; absent with too little history'),
+});
+
+export type LiveRate = z.infer<typeof liveRate>;
 export type Quote = z.infer<typeof quote>;
 export type RatePoint = z.infer<typeof ratePoint>;
 
@@ -36,6 +47,12 @@ export const fxRoutes = {
     reply: quote,
   },
   'POST /fx/confirm': { ...write, summary: 'Convert on a quote', body: byQuote, reply: transaction },
+  'GET /fx/rates': {
+    ...read,
+    summary: 'The present rates from one currency, to look at; one that is down is left out',
+    query: z.object({ from: field.currencyCode }),
+    reply: field.listOf(liveRate).extend({ asOf: field.instant }),
+  },
   'GET /fx/history': {
     ...read,
     summary: 'Recorded mid rates, newest first',

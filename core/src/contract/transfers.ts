@@ -19,9 +19,21 @@ export const moneyRequest = z.object({
   createdAt: field.instant,
 });
 
+export const lastPayment = field.money.extend({ accountId: field.id.optional(), at: field.instant });
+
+const userPaid = z.object({
+  to: field.id.describe("The user's id, which serves as `to` from now on"),
+  maskedName: z.string(),
+  last: lastPayment,
+});
+
+export type LastPayment = z.infer<typeof lastPayment>;
+export type UserPaid = z.infer<typeof userPaid>;
 export type MoneyRequest = z.infer<typeof moneyRequest>;
 
-const recipient = field.text(MAX_LENGTH.email).describe('A phone number or an e-mail address');
+const recipient = field
+  .text(MAX_LENGTH.email)
+  .describe('A phone number, an e-mail address, or the id of a user paid before');
 const personToPerson = z.object({
   to: recipient,
   amountMinor: field.positiveMinor,
@@ -42,6 +54,11 @@ export const transferRoutes = {
     summary: 'Send to another user',
     body: personToPerson,
     reply: transaction,
+  },
+  'GET /transfers/recipients': {
+    ...read,
+    summary: 'The users paid before, latest first',
+    reply: field.listOf(userPaid),
   },
   'GET /requests': {
     ...read,

@@ -4,6 +4,7 @@ import * as field from './fields';
 import { quote } from './fx';
 import { byQuote, read, write, type RouteTable } from './routeSpec';
 import { transaction } from './transactions';
+import { lastPayment } from './transfers';
 
 export const xborderRecipient = z.object({
   id: field.id,
@@ -13,6 +14,9 @@ export const xborderRecipient = z.object({
   maskedName: z.string(),
 });
 
+const xborderRecipientPaid = xborderRecipient.extend({ last: lastPayment });
+
+export type XBorderRecipientPaid = z.infer<typeof xborderRecipientPaid>;
 export type XBorderRecipient = z.infer<typeof xborderRecipient>;
 
 export const xborderRoutes = {
@@ -22,6 +26,11 @@ export const xborderRoutes = {
     body: z.object({ phone: field.text(MAX_LENGTH.phone) }),
     reply: xborderRecipient,
   },
+  'GET /xborder/recipients': {
+    ...read,
+    summary: 'The people in Mexico paid before, latest first',
+    reply: field.listOf(xborderRecipientPaid),
+  },
   'POST /xborder/quote': {
     ...read,
     summary: 'Price a transfer to Mexico; an amount in MXN is what the recipient gets',
@@ -29,6 +38,9 @@ export const xborderRoutes = {
       recipientId: field.id,
       amountMinor: field.positiveMinor,
       currency: z.enum(['USD', 'MXN']),
+      accountId: field.id
+        .optional()
+        .describe('An account in MXN, to pay with no exchange; by default the main account'),
     }),
     reply: quote,
   },

@@ -4,6 +4,7 @@ import { groupBy } from '../../db/table';
 import { type AccountRow, toAccount } from '../../ledger/accounts';
 import type { Context } from '../context';
 import type { LiveRates } from '../fx/liveRates';
+import type { RateTable } from '../fx/rateTable';
 import type { Handlers } from '../handler';
 
 export function accountRoutes(
@@ -12,13 +13,15 @@ export function accountRoutes(
 ): Handlers<'GET /accounts'> {
   async function totalOf(held: AccountRow[], displayCurrency: string): Promise<AccountList['total']> {
     let totalMinor = 0n;
+    let table: RateTable | undefined;
     for (const [code, group] of groupBy(held, ({ currency }) => currency)) {
       const sumMinor = group.reduce((sum, { balanceMinor }) => sum + balanceMinor, 0n);
       if (code === displayCurrency || sumMinor === 0n) {
         totalMinor += sumMinor;
         continue;
       }
-      const pair = (await rates.current()).findPair(currencies.get(code), currencies.get(displayCurrency));
+      table ??= await rates.withoutDelay();
+      const pair = table.findPair(currencies.get(code), currencies.get(displayCurrency));
       if (!pair) return null;
       totalMinor += worthAtMid(sumMinor, pair, 'down');
     }

@@ -1,11 +1,13 @@
-import { HOUR_MS, later, MINUTE_MS } from '../../clock';
+import { HOUR_MS } from '../../clock';
 import type { Context } from '../context';
 import type { Feature } from '../handler';
 import { HeldRates } from './heldRates';
 import { LiveRates } from './liveRates';
 import { Quoter } from './quotes';
-import { forgetOldSnapshots, recordSnapshots, snapshotsSince } from './rateHistory';
 import { fxRoutes } from './routes';
+import { snapshotTaker } from './snapshots';
+
+const CHECK_EVERY_MS = 1000;
 
 export interface Fx extends Feature<'/fx'> {
   rates: LiveRates;
@@ -13,20 +15,15 @@ export interface Fx extends Feature<'/fx'> {
   quoter: Quoter;
 }
 
-export async function createFx(context: Context): Promise<Fx> {
-  const { db, clock, jobs } = context;
+export function createFx(context: Context): Fx {
   const rates = new LiveRates(context);
   const quoter = new Quoter(context, rates);
-
-  // All of the hour, since the newest snapshot lacks any rate that was down then.
-  for (const snapshot of await snapshotsSince(db, later(clock.now(), -HOUR_MS))) rates.remember(snapshot);
-
-  jobs.every(MINUTE_MS, 'record rates', async () => {
-    await recordSnapshots(db, [{ table: await rates.current(), at: clock.now() }]);
-  });
-  jobs.every(HOUR_MS, 'forget old quotes', async () => {
-    await quoter.forgetOld();
-    await forgetOldSnapshots(db, clock.now());
-  });
-  return { rates, heldRates: new HeldRates(context, rates), quoter, handlers: fxRoutes(context, quoter) };
+  context.jobs.every(CHECK_EVERY_MS, 'record rates', snapshotTaker(context, rates));
+  context.jobs.every(HOUR_MS, 'forget old quotes', () => quoter.forgetOld());
+  return {
+    rates,
+    heldRates: new HeldRates(context, rates),
+    quoter,
+    handlers: fxRoutes(context, rates, quoter),
+  };
 }

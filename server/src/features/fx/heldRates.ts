@@ -1,9 +1,10 @@
 import type { Currency } from '@wallet/core/money';
 import { clientRateOf, isWithinPercent, type Pair, QUOTE_LIFETIME_MS } from '@wallet/core/rates';
+import { later } from '../../clock';
 import type { Context } from '../context';
 import type { LiveRates } from './liveRates';
-import type { DatedRates, RateTable } from './rateTable';
-import { fetchesOfLastMinute } from './recentFetches';
+import type { RateTable } from './rateTable';
+import { fetchesBefore } from './recentFetches';
 import { SharedRead } from './sharedRead';
 
 const AGREE_WITHIN_PERCENT = 1;
@@ -20,13 +21,14 @@ export class RateReading {
   private readonly judged = new Map<string, PlanRate>();
 
   constructor(
-    private readonly present: DatedRates,
+    private readonly present: RateTable,
     private readonly earlier: RateTable[],
+    private readonly expiresAt: Date,
   ) {}
 
   /** A reading is good for as long as a quote is. */
   forPlan(from: Currency, to: Currency, now: Date): PlanRate {
-    if (now.getTime() - this.present.at.getTime() >= QUOTE_LIFETIME_MS) return { state: 'moving' };
+    if (now >= this.expiresAt) return { state: 'moving' };
     const name = `${from.code} ${to.code}`;
     const rate = this.judged.get(name) ?? this.judge(from, to);
     this.judged.set(name, rate);
@@ -34,7 +36,7 @@ export class RateReading {
   }
 
   private judge(from: Currency, to: Currency): PlanRate {
-    const pair = this.present.table.findPair(from, to);
+    const pair = this.present.findPair(from, to);
     if (!pair) return { state: 'down' };
     if (this.earlier.length === 0) return { state: 'moving' };
     let lowest = pair.midRate;
@@ -50,17 +52,23 @@ export class RateReading {
 
 /** Rates for plans. Nobody watches a plan's rate, so one tick must not decide it. */
 export class HeldRates {
-  private readonly shared: SharedRead<RateReading>;
+  private readonly shared: SharedRead<{ at: Date; goodUntil: Date; reading: RateReading }>;
 
-  constructor({ db, clock }: Context, rates: LiveRates) {
-    this.shared = new SharedRead(clock, 1000, async () => {
-      const present = await rates.dated();
-      return new RateReading(present, await fetchesOfLastMinute(db, present.at));
+  constructor({ db, clock, settings }: Context, rates: LiveRates) {
+    this.shared = new SharedRead(clock, async () => {
+      const { at, stampedAt, goodUntil, table } = await rates.fetched();
+      const earlier = stampedAt ? await fetchesBefore(db, at, stampedAt) : [];
+      const nextPoll = later(at, settings.rates.planPollSeconds * 1000);
+      return {
+        at,
+        goodUntil: nextPoll > goodUntil ? nextPoll : goodUntil,
+        reading: new RateReading(table, earlier, later(goodUntil, QUOTE_LIFETIME_MS)),
+      };
     });
   }
 
   /** Call it on every tick while a plan needs a rate, and only then: it paces its own fetches. */
-  read(): Promise<RateReading> {
-    return this.shared.get();
+  async read(): Promise<RateReading> {
+    return (await this.shared.get()).reading;
   }
 }

@@ -11,26 +11,33 @@ import type { Context } from '../context';
 import type { LiveRates } from './liveRates';
 import { type Exchange, exchangeAt } from './pricing';
 
-export interface QuoteRow extends Exchange {
+export interface QuotePrice extends Exchange {
+  feeMinor: bigint;
+  /** What it counts for toward a daily cap, where the debit is not in USD. */
+  worthUsdMinor?: bigint | null;
+}
+
+export interface QuoteRow extends Required<QuotePrice> {
   id: string;
   userId: string;
   purpose: 'fx' | 'bill' | 'xborder';
   fromAccountId: string;
   targetId: string | null;
-  feeMinor: bigint;
   expiresAt: Date;
 }
 
 export type LoadedQuotes = Map<string, QuoteRow & { used: boolean }>;
 
-interface QuoteOrder {
+interface QuoteSubject {
   purpose: QuoteRow['purpose'];
   from: AccountRow;
   targetId: string | null;
+}
+
+interface QuoteOrder extends QuoteSubject {
   toCurrency: string;
   side: FixedSide;
   amountMinor: number;
-  feeMinor?: bigint;
 }
 
 const quotes = defineTable<QuoteRow>('quotes', {
@@ -47,6 +54,7 @@ const quotes = defineTable<QuoteRow>('quotes', {
   creditMinor: 'bigint',
   spreadMinor: 'bigint',
   feeMinor: 'bigint',
+  worthUsdMinor: 'bigint',
   expiresAt: 'timestamptz',
 });
 
@@ -63,21 +71,26 @@ export class Quoter {
   ) {}
 
   async issue(order: QuoteOrder): Promise<Quote> {
-    const { currencies, clock } = this.context;
+    const { currencies } = this.context;
     const [from, to] = [currencies.get(order.from.currency), currencies.get(order.toCurrency, 'toCurrency')];
     if (from.code === to.code)
       throw new Refusal('VALIDATION', `Both sides are in ${to.code}, so there is nothing to quote.`);
 
     const pair = (await this.rates.current()).pair(from, to);
-    const now = clock.now();
+    return this.hold(order, { ...exchangeAt(pair, order.side, BigInt(order.amountMinor)), feeMinor: 0n });
+  }
+
+  /** Makes a quote of a price that was worked out just now. */
+  async hold({ purpose, from, targetId }: QuoteSubject, price: QuotePrice): Promise<Quote> {
+    const now = this.context.clock.now();
     const quote: QuoteRow = {
-      ...exchangeAt(pair, order.side, BigInt(order.amountMinor)),
+      worthUsdMinor: null,
+      ...price,
       id: newId(),
-      userId: order.from.userId,
-      purpose: order.purpose,
-      fromAccountId: order.from.id,
-      targetId: order.targetId,
-      feeMinor: order.feeMinor ?? 0n,
+      userId: from.userId,
+      purpose,
+      fromAccountId: from.id,
+      targetId,
       expiresAt: later(now, QUOTE_LIFETIME_MS),
     };
     await this.store(quote);

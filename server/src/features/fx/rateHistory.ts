@@ -1,60 +1,32 @@
 import type { RouteReply } from '@wallet/core/contract';
-import { rateText } from '@wallet/core/rates';
-import { DAY_MS, later, MINUTE_MS } from '../../clock';
+import { clientRateOf, rateText, USUAL_RATE_DAYS } from '@wallet/core/rates';
+import { DAY_MS, later } from '../../clock';
 import type { Queryable } from '../../db/database';
-import { defineTable } from '../../db/table';
-import { type DatedRates, RateTable } from './rateTable';
+import type { DatedRates } from './rateTable';
+import { snapshotsSince, versionSince } from './snapshots';
 
-export const SNAPSHOT_EVERY_MS = 15 * MINUTE_MS;
-const KEPT_DAYS = 92;
+const LONGEST_CHART_DAYS = 92;
 const MAX_POINTS = 120;
+/** With rates on fewer days than this, nothing can be called usual. */
+const LEAST_DAYS_FOR_AVERAGE = 20;
 
 type Chart = RouteReply<'GET /fx/history'>;
 
-interface SnapshotRow {
-  /** One snapshot is kept per slot, however many servers offer one. */
-  slot: number;
+interface Point {
   at: Date;
-  perBase: Readonly<Record<string, string>>;
+  midRate: bigint;
 }
 
-const snapshots = defineTable<SnapshotRow>('rate_snapshots', {
-  slot: 'integer',
-  at: 'timestamptz',
-  perBase: 'json',
-});
-const insertNew = snapshots.upsert('on conflict do nothing');
-const SINCE = 'where slot >= $1 and at >= $2';
-const slotOf = (at: Date): number => Math.floor(at.getTime() / SNAPSHOT_EVERY_MS);
-
-export async function recordSnapshots(db: Queryable, taken: DatedRates[]): Promise<void> {
-  const rows = taken.map(({ at, table }) => ({ slot: slotOf(at), at, perBase: table.perBase }));
-  await insertNew(
-    db,
-    rows.filter(({ perBase }) => Object.keys(perBase).length > 1),
-  );
-}
-
-/** Oldest first. */
-export async function snapshotsSince(db: Queryable, since: Date): Promise<DatedRates[]> {
-  const rows = await db.query<SnapshotRow>(`${snapshots.select} ${SINCE} order by slot`, [
-    slotOf(since),
-    since,
-  ]);
-  return rows.map(({ at, perBase }) => ({ at, table: new RateTable(perBase) }));
-}
-
-export async function forgetOldSnapshots(db: Queryable, now: Date): Promise<void> {
-  await db.query('delete from rate_snapshots where slot < $1', [slotOf(later(now, -KEPT_DAYS * DAY_MS))]);
-}
-
-function chartOf(recorded: DatedRates[], from: string, to: string): Chart {
-  const points = recorded.reverse().flatMap(({ at, table }) => {
+/** Newest first. */
+function pointsOf(recorded: DatedRates[], from: string, to: string): Point[] {
+  return recorded.toReversed().flatMap(({ at, table }) => {
     const midRate = table.midRate(from, to);
     return midRate === undefined ? [] : [{ at, midRate }];
   });
-  if (points.length === 0) return { items: [] };
+}
 
+function chartOf(points: Point[]): Chart {
+  if (points.length === 0) return { items: [] };
   const low = points.reduce((best, point) => (point.midRate < best.midRate ? point : best));
   const high = points.reduce((best, point) => (point.midRate > best.midRate ? point : best));
   const stride = Math.ceil(points.length / MAX_POINTS);
@@ -67,23 +39,51 @@ function chartOf(recorded: DatedRates[], from: string, to: string): Chart {
   };
 }
 
-/** A month is thousands of snapshots and the same for everyone, so a chart is kept until its snapshots change. */
-export class RateCharts {
-  private readonly drawn = new Map<string, { slots: string; chart: Chart }>();
+function averageOf(points: Point[]): bigint | undefined {
+  const days = new Set(points.map(({ at }) => Math.floor(at.getTime() / DAY_MS)));
+  if (days.size < LEAST_DAYS_FOR_AVERAGE) return undefined;
+  return points.reduce((sum, { midRate }) => sum + clientRateOf(midRate), 0n) / BigInt(points.length);
+}
+
+/** A month is thousands of snapshots and the same for everyone, so what is made of them is kept until they change. */
+class Digests<Digest> {
+  private readonly kept = new Map<string, { version: string; digest: Promise<Digest> }>();
 
   constructor(private readonly db: Queryable) {}
 
-  async get({ from, to, days }: { from: string; to: string; days: number }, now: Date): Promise<Chart> {
-    const spanDays = Math.min(days, KEPT_DAYS);
-    const [name, since] = [`${from} ${to} ${spanDays}`, later(now, -spanDays * DAY_MS)];
-    const [{ slots } = { slots: '' }] = await this.db.query<{ slots: string }>(
-      `select concat_ws(' ', min(slot), max(slot), count(*)) as slots from rate_snapshots ${SINCE}`,
-      [slotOf(since), since],
+  async get(name: string, since: Date, digestOf: (recorded: DatedRates[]) => Digest): Promise<Digest> {
+    const version = await versionSince(this.db, since);
+    const kept = this.kept.get(name);
+    if (kept?.version === version) return kept.digest;
+    const digest = snapshotsSince(this.db, since).then(digestOf);
+    this.kept.set(name, { version, digest });
+    digest.catch(() => this.kept.delete(name));
+    return digest;
+  }
+}
+
+export class RateHistory {
+  private readonly charts: Digests<Chart>;
+  private readonly averages: Digests<Map<string, bigint | undefined>>;
+
+  constructor(db: Queryable) {
+    this.charts = new Digests(db);
+    this.averages = new Digests(db);
+  }
+
+  chart({ from, to, days }: { from: string; to: string; days: number }, now: Date): Promise<Chart> {
+    const spanDays = Math.min(days, LONGEST_CHART_DAYS);
+    return this.charts.get(`${from} ${to} ${spanDays}`, later(now, -spanDays * DAY_MS), (recorded) =>
+      chartOf(pointsOf(recorded, from, to)),
     );
-    const kept = this.drawn.get(name);
-    if (kept?.slots === slots) return kept.chart;
-    const chart = chartOf(await snapshotsSince(this.db, since), from, to);
-    this.drawn.set(name, { slots, chart });
-    return chart;
+  }
+
+  /** The mean client rate of the last 30 days into each currency, where there is enough history. */
+  usualRates(from: string, codes: string[], now: Date): Promise<Map<string, bigint | undefined>> {
+    return this.averages.get(
+      from,
+      later(now, -USUAL_RATE_DAYS * DAY_MS),
+      (recorded) => new Map(codes.map((to) => [to, averageOf(pointsOf(recorded, from, to))])),
+    );
   }
 }

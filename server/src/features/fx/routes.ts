@@ -1,16 +1,19 @@
+import { clientRateOf, rateText } from '@wallet/core/rates';
 import { toTransaction } from '../../ledger/transactions';
 import { Refusal } from '../../refusal';
 import type { Context } from '../context';
 import type { Call, HandlersUnder } from '../handler';
+import type { LiveRates } from './liveRates';
 import { loadQuotes, type Quoter, usableQuote } from './quotes';
-import { RateCharts } from './rateHistory';
+import { RateHistory } from './rateHistory';
 import { convert } from './steps';
 
 export function fxRoutes(
   { db, clock, money, currencies, accounts }: Context,
+  rates: LiveRates,
   quoter: Quoter,
 ): HandlersUnder<'/fx'> {
-  const charts = new RateCharts(db);
+  const history = new RateHistory(db);
   return {
     'POST /fx/quote': async ({ actorId, body }) => {
       const [from, to] = await Promise.all([
@@ -47,10 +50,24 @@ export function fxRoutes(
       },
     }),
 
+    'GET /fx/rates': async ({ query }) => {
+      const from = currencies.get(query.from, 'from').code;
+      const codes = currencies.all.map(({ code }) => code).filter((code) => code !== from);
+      const now = clock.now();
+      const [table, usual] = await Promise.all([rates.current(), history.usualRates(from, codes, now)]);
+      const items = codes.flatMap((to) => {
+        const [midRate, average] = [table.midRate(from, to), usual.get(to)];
+        if (midRate === undefined) return [];
+        const averageRate = average === undefined ? undefined : rateText(average);
+        return { to, midRate: rateText(midRate), clientRate: rateText(clientRateOf(midRate)), averageRate };
+      });
+      return { items, asOf: now.toISOString() };
+    },
+
     'GET /fx/history': ({ query }) => {
       currencies.get(query.from, 'from');
       currencies.get(query.to, 'to');
-      return charts.get(query, clock.now());
+      return history.chart(query, clock.now());
     },
   };
 }

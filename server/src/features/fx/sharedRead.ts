@@ -1,27 +1,32 @@
 import type { Clock } from '../../clock';
 
-/** One read serves everyone who asks while it is under way, or within `reuseMs` of its start. */
-export class SharedRead<Value> {
-  private latest: { startedMs: number; settled: boolean; value: Promise<Value> } | undefined;
+/** One read serves everyone who asks while it is under way, and afterwards until its value's `goodUntil`. */
+export class SharedRead<Value extends { at: Date; goodUntil: Date }> {
+  private underWay: Promise<Value> | undefined;
+  private last: Value | undefined;
 
   constructor(
     private readonly clock: Clock,
-    private readonly reuseMs: number,
     private readonly read: () => Promise<Value>,
   ) {}
 
-  get(): Promise<Value> {
-    const nowMs = this.clock.now().getTime();
-    const ageMs = nowMs - (this.latest?.startedMs ?? 0);
-    if (this.latest && (!this.latest.settled || (ageMs >= 0 && ageMs < this.reuseMs)))
-      return this.latest.value;
+  /** The latest value, however old. */
+  get latest(): Value | undefined {
+    return this.last;
+  }
 
-    const reading = {
-      startedMs: nowMs,
-      settled: false,
-      value: this.read().finally(() => (reading.settled = true)),
-    };
-    this.latest = reading;
-    return reading.value;
+  /** The latest value while it is good. */
+  get good(): Value | undefined {
+    const now = this.clock.now();
+    return this.last && this.last.at <= now && now < this.last.goodUntil ? this.last : undefined;
+  }
+
+  get(): Promise<Value> {
+    const { good } = this;
+    if (good) return Promise.resolve(good);
+    this.underWay ??= this.read()
+      .then((value) => (this.last = value))
+      .finally(() => (this.underWay = undefined));
+    return this.underWay;
   }
 }

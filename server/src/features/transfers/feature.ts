@@ -7,16 +7,17 @@ import { Recipients } from './recipients';
 import { transferRoutes } from './routes';
 import { Transfers } from './transfers';
 
+/** Each takes one quick query, and every transfer makes one. */
+const OPEN_SEARCHES_PER_USER = 250;
+
 export interface Sending extends Feature<'/users' | '/transfers'> {
-  guard: GuessGuard;
   recipients: Recipients;
   transfers: Transfers;
 }
 
 export function createSending(context: Context, { fx }: { fx: Fx }): Sending {
-  const guard = new GuessGuard(context);
-  const recipients = new Recipients(context, guard);
+  const recipients = new Recipients(context, new GuessGuard(context, OPEN_SEARCHES_PER_USER));
   const transfers = new Transfers(context, fx.rates);
   const handlers = transferRoutes(context, recipients, transfers);
-  return { guard, recipients, transfers, handlers, messageKinds: [moneyReceived] };
+  return { recipients, transfers, handlers, messageKinds: [moneyReceived] };
 }

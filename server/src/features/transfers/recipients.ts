@@ -1,10 +1,13 @@
+import { id as idField, type UserPaid } from '@wallet/core/contract';
 import { readEmail } from '@wallet/core/identifiers';
 import { readPhone } from '@wallet/core/phone';
 import { batchedLookup } from '../../db/batcher';
+import { indexBy } from '../../db/table';
 import { Refusal } from '../../refusal';
 import type { Context } from '../context';
 import { type Holder, maskedNameOf, requireOpenGate } from '../users/users';
 import type { GuessGuard } from './guesses';
+import { lastPayments, toLastPayment } from './lastPayments';
 
 /** One side of a transfer, as the other side sees it. */
 export interface Party {
@@ -12,20 +15,25 @@ export interface Party {
   maskedName: string;
 }
 
-type Listed = Pick<Holder, 'id' | 'name' | 'email'> & { address: string };
+type Named = Pick<Holder, 'id' | 'name' | 'email'>;
+type Listed = Named & { address: string };
 
 const HOLDERS_BY_ADDRESS = `
   select email as address, id, name, email from users where email = any ($1::text[]) and employer_id is not null
   union all select phone, id, name, email from users where phone = any ($2::text[])`;
 
+const HOLDER_PAID_BEFORE = `
+  select id, name, email from users where id = $2
+    and exists (select from transactions where user_id = $1 and type = 'p2p_out' and counterparty_id = $2)`;
+
 const STORED_PHONE = /^\+\d+$/;
 const isEmail = (address: string): boolean => address.includes('@');
 
-export function partyOf(user: Pick<Holder, 'id' | 'name' | 'email'>): Party {
+export function partyOf(user: Named): Party {
   return { id: user.id, maskedName: maskedNameOf(user) };
 }
 
-/** Finds other wallet holders by phone number or e-mail address. */
+/** Finds other wallet holders by phone number or e-mail address, or by id if they were paid before. */
 export class Recipients {
   private readonly byAddress = batchedLookup(
     (addresses) =>
@@ -43,17 +51,34 @@ export class Recipients {
 
   async find(sender: Holder, to: string): Promise<Party> {
     requireOpenGate(sender, this.context.settings.gate);
-    const recipient = await this.guard.search(sender, () => this.holderAt(to, sender.residenceCountry));
+    const recipient = await this.guard.search(sender, () => this.holderAt(to, sender));
     if (recipient.id === sender.id)
       throw new Refusal('VALIDATION', 'That is your own wallet.', { field: 'to', reason: 'self' });
     return partyOf(recipient);
   }
 
-  private async holderAt(to: string, homeCountry: string): Promise<Listed | undefined> {
+  /** They are named by id, so that the list gives away no phone or address that the sender did not have. */
+  async paidBy(userId: string): Promise<UserPaid[]> {
+    const { db } = this.context;
+    const payments = await lastPayments(db, userId, 'p2p_out');
+    const holders = await db.query<Named>(
+      `select id, name, email from users where id = any ($1::uuid[]) and wallet_status <> 'closed'`,
+      [payments.map(({ counterpartyId }) => counterpartyId)],
+    );
+    const byId = indexBy(holders, ({ id }) => id);
+    return payments.flatMap((payment) => {
+      const holder = byId.get(payment.counterpartyId ?? '');
+      return holder ? { to: holder.id, maskedName: maskedNameOf(holder), last: toLastPayment(payment) } : [];
+    });
+  }
+
+  private async holderAt(to: string, sender: Holder): Promise<Named | undefined> {
     // Reading a phone number is slow, and one that is written as it is stored needs none.
     const asWritten = STORED_PHONE.test(to) ? await this.byAddress(to) : undefined;
     if (asWritten) return asWritten;
-    const address = isEmail(to) ? readEmail(to) : readPhone(to, homeCountry);
+    const id = isEmail(to) ? undefined : idField.safeParse(to).data;
+    if (id) return (await this.context.db.query<Named>(HOLDER_PAID_BEFORE, [sender.id, id]))[0];
+    const address = isEmail(to) ? readEmail(to) : readPhone(to, sender.residenceCountry);
     if (!address) throw Refusal.ofField('to', 'Must be a phone number or an e-mail address');
     return this.byAddress(address);
   }

@@ -41,6 +41,8 @@ export function transferRoutes(
       maskedName: (await recipients.find(user, body.to)).maskedName,
     }),
 
+    'GET /transfers/recipients': async ({ actorId }) => ({ items: await recipients.paidBy(actorId) }),
+
     'POST /transfers': async (call) =>
       send({
         actorId: call.actorId,

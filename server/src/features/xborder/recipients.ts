@@ -1,4 +1,4 @@
-import type { XBorderRecipient } from '@wallet/core/contract';
+import type { XBorderRecipient, XBorderRecipientPaid } from '@wallet/core/contract';
 import { maskName } from '@wallet/core/identifiers';
 import { readPhone } from '@wallet/core/phone';
 import type { Queryable } from '../../db/database';
@@ -7,6 +7,7 @@ import { defineTable, indexBy } from '../../db/table';
 import { found, Refusal } from '../../refusal';
 import type { Context } from '../context';
 import type { GuessGuard } from '../transfers/guesses';
+import { lastPayments, toLastPayment } from '../transfers/lastPayments';
 import type { Holder } from '../users/users';
 
 const recipients = defineTable<XBorderRecipient>('xborder_recipients', {
@@ -37,6 +38,22 @@ export async function lookUpRecipient(
 
 export async function recipientById(db: Queryable, id: string): Promise<XBorderRecipient | undefined> {
   return (await db.query<XBorderRecipient>(`${recipients.select} where id = $1`, [id]))[0];
+}
+
+/** A number that has passed to someone else is listed once, as last paid. */
+export async function recipientsPaid(db: Queryable, userId: string): Promise<XBorderRecipientPaid[]> {
+  const payments = await lastPayments(db, userId, 'xborder');
+  const rows = await db.query<XBorderRecipient>(`${recipients.select} where id = any ($1::uuid[])`, [
+    payments.map(({ counterpartyId }) => counterpartyId),
+  ]);
+  const byId = indexBy(rows, ({ id }) => id);
+  const byPhone = new Map<string, XBorderRecipientPaid>();
+  for (const payment of payments) {
+    const recipient = byId.get(payment.counterpartyId ?? '');
+    if (recipient && !byPhone.has(recipient.phone))
+      byPhone.set(recipient.phone, { ...recipient, last: toLastPayment(payment) });
+  }
+  return [...byPhone.values()];
 }
 
 export async function recipientsOfQuotes(

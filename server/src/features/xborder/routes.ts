@@ -1,101 +1,48 @@
 import { XBORDER_FEE_MINOR } from '@wallet/core/limits';
 import { USD } from '@wallet/core/money';
-import { HOUR_MS, later, operatorDay } from '../../clock';
-import type { Queryable } from '../../db/database';
+import type { AccountRow } from '../../ledger/accounts';
 import { toTransaction } from '../../ledger/transactions';
-import { found, ownedBy } from '../../refusal';
+import { found, ownedBy, Refusal } from '../../refusal';
 import type { Context } from '../context';
-import { figuresOf } from '../fx/pricing';
-import { loadQuotes, type Quoter, usableQuote } from '../fx/quotes';
+import type { Fx } from '../fx/feature';
+import { loadQuotes, usableQuote } from '../fx/quotes';
 import type { Call, HandlersUnder } from '../handler';
-import { startPayout } from '../payouts/payouts';
 import type { GuessGuard } from '../transfers/guesses';
-import { requireMinimum, requireWithinCap } from '../transfers/sendingLimits';
+import { requireMinimum } from '../transfers/sendingLimits';
 import { requireOpenGate } from '../users/users';
-import { lookUpRecipient, recipientById, recipientsOfQuotes } from './recipients';
+import { priceFromDollars, priceFromPesos } from './pricing';
+import { lookUpRecipient, recipientById, recipientsOfQuotes, recipientsPaid } from './recipients';
+import { recentlySent, sendToMexico } from './steps';
 
-/** A day has 25 hours when the clocks go back. */
-const LONGEST_DAY_MS = 25 * HOUR_MS;
+const PESOS = 'MXN';
 
-interface Sent {
-  userId: string;
-  amountMinor: bigint;
-  createdAt: Date;
-}
+const isMain = ({ kind, currency }: AccountRow): boolean => kind === 'main' && currency === USD.code;
 
-/** A transfer that failed or came back no longer counts toward the cap. */
-function recentlySent(db: Queryable, userIds: string[], now: Date): Promise<Sent[]> {
-  return db.query(
-    `select payouts.user_id as "userId", transactions.amount_minor as "amountMinor", payouts.created_at as "createdAt"
-     from payouts join transactions using (id)
-     where payouts.user_id = any ($1::uuid[]) and payouts.created_at > $2
-       and network = 'partner' and status in ('pending', 'completed')`,
-    [userIds, later(now, -LONGEST_DAY_MS)],
-  );
-}
-
-function sentOn(day: string, userId: string, recent: Sent[]): bigint {
-  return recent
-    .filter((sent) => sent.userId === userId && operatorDay(sent.createdAt) === day)
-    .reduce((total, { amountMinor }) => total + amountMinor, 0n);
+function payingAccount(
+  held: AccountRow[],
+  { accountId, currency }: Call<'POST /xborder/quote'>['body'],
+): AccountRow {
+  const account = found(held.find((each) => (accountId ? each.id === accountId : isMain(each))));
+  if (isMain(account)) return account;
+  if (account.currency !== PESOS)
+    throw Refusal.ofField('accountId', 'Must be the main account or an account in MXN');
+  if (currency !== PESOS) throw Refusal.ofField('currency', 'From an account in MXN, give the amount in MXN');
+  return account;
 }
 
 export function xborderRoutes(
   context: Context,
-  quoter: Quoter,
+  { rates, quoter }: Fx,
   guard: GuessGuard,
 ): HandlersUnder<'/xborder'> {
   const { db, clock, money, currencies, settings, accounts } = context;
-
-  const send = money.define({
-    load: (tx, calls: Call<'POST /xborder/send'>[]) =>
-      Promise.all([
-        loadQuotes(tx, calls),
-        recipientsOfQuotes(
-          tx,
-          calls.map(({ body }) => body.quoteId),
-        ),
-        recentlySent(
-          tx,
-          calls.map(({ actorId }) => actorId),
-          clock.now(),
-        ),
-      ]),
-    decide({ user, body, idempotency }, books, [quotes, recipients, recent]) {
-      requireOpenGate(user, settings.gate);
-      const quote = usableQuote(quotes, { id: body.quoteId, userId: user.id, purpose: 'xborder' }, books.now);
-      const today = operatorDay(books.now);
-      requireWithinCap('xborder', sentOn(today, user.id, recent), quote.debitMinor);
-
-      const { id, phone, maskedName, partnerUserRef } = found(recipients.get(quote.targetId ?? ''));
-      const terms = figuresOf(quote);
-      const transfer = {
-        ...terms,
-        userId: user.id,
-        type: 'xborder',
-        debitAccountId: quote.fromAccountId,
-        feeMinor: quote.feeMinor,
-        quoteId: quote.id,
-        counterpartyId: id,
-        idempotencyKey: idempotency.key,
-        details: {
-          ...terms.details,
-          counterpartyName: maskedName,
-          recipientPhone: phone,
-          dateAvailable: today,
-        },
-      } as const;
-      return toTransaction(
-        startPayout(books, transfer, { network: 'partner', destination: { partnerUserRef } }),
-      );
-    },
-  });
-
   return {
     'POST /xborder/lookup': async ({ user, body }) => {
       requireOpenGate(user, settings.gate);
       return lookUpRecipient(context, guard, user, body.phone);
     },
+
+    'GET /xborder/recipients': async ({ actorId }) => ({ items: await recipientsPaid(db, actorId) }),
 
     'POST /xborder/quote': async ({ user, body }) => {
       requireOpenGate(user, settings.gate);
@@ -104,18 +51,50 @@ export function xborderRoutes(
         accounts.all(user.id),
       ]);
       const targetId = ownedBy(user.id, recipient).id;
+      const order = { purpose: 'xborder', from: payingAccount(held, body), targetId } as const;
       requireMinimum(body.amountMinor, currencies.get(body.currency));
-      return quoter.issue({
-        purpose: 'xborder',
-        from: found(held.find(({ kind, currency }) => kind === 'main' && currency === USD.code)),
-        targetId,
-        toCurrency: 'MXN',
-        side: body.currency === USD.code ? 'from' : 'exactTo',
-        amountMinor: body.amountMinor,
-        feeMinor: BigInt(XBORDER_FEE_MINOR),
-      });
+
+      const [table, pesos, amountMinor] = [
+        await rates.current(),
+        currencies.get(PESOS),
+        BigInt(body.amountMinor),
+      ];
+      if (isMain(order.from))
+        return quoter.hold(order, priceFromDollars(table, pesos, { ...body, amountMinor }));
+      const quote = await quoter.hold(order, priceFromPesos(table, pesos, amountMinor));
+      return { ...quote, feeUsdMinor: XBORDER_FEE_MINOR };
     },
 
-    'POST /xborder/send': send,
+    'POST /xborder/send': money.define({
+      load: (tx, calls: Call<'POST /xborder/send'>[]) =>
+        Promise.all([
+          loadQuotes(tx, calls),
+          recipientsOfQuotes(
+            tx,
+            calls.map(({ body }) => body.quoteId),
+          ),
+          recentlySent(
+            tx,
+            calls.map(({ actorId }) => actorId),
+            clock.now(),
+          ),
+        ]),
+      decide({ user, body, idempotency }, books, [quotes, recipients, recent]) {
+        requireOpenGate(user, settings.gate);
+        const quote = usableQuote(
+          quotes,
+          { id: body.quoteId, userId: user.id, purpose: 'xborder' },
+          books.now,
+        );
+        const terms = {
+          userId: user.id,
+          fromAccountId: quote.fromAccountId,
+          recipient: found(recipients.get(quote.targetId ?? '')),
+          price: quote,
+          origin: { idempotencyKey: idempotency.key, quoteId: quote.id },
+        };
+        return toTransaction(sendToMexico(books, terms, recent));
+      },
+    }),
   };
 }

@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 import { addCardCommands } from './usage/cards';
 import { addEmployerCommands } from './usage/employers';
 import { addPayoutCommands } from './usage/payouts';
+import { addRateCommands } from './usage/rates';
 import { addUserCommands } from './usage/users';
 
 export function addOperatorCommands(program: Command): void {
@@ -9,6 +10,7 @@ export function addOperatorCommands(program: Command): void {
   addUserCommands(program);
   addCardCommands(program);
   addPayoutCommands(program);
+  addRateCommands(program);
   program
     .command('log')
     .description("Show the operators' latest changes.")

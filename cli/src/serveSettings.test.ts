@@ -24,7 +24,7 @@ test('defaults to loopback, HTTPS, no proxy, no web app and the Illinois licence
       https: true,
       proxyHops: 0,
       webAppDir: undefined,
-      rateMaxAgeSeconds: 120,
+      rates: { maxAgeSeconds: 120, reuseSeconds: 1, maxMovePercent: 10 },
       gate: { licensedStates: ['IL'], prohibitedCountries: ['CU', 'IR', 'KP'] },
     },
   });

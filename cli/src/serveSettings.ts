@@ -4,7 +4,7 @@ import { readEmail } from '@wallet/core/identifiers';
 import { isKnownCountry } from '@wallet/core/phone';
 import { SANDBOX_SECRETS } from '@wallet/sandbox/secrets';
 import { DEFAULT_RULES, type ServerSettings } from '@wallet/server/basics';
-import type { NotifyingProviderAccess } from '@wallet/server/providers';
+import { KEY_PLACE, type NotifyingProviderAccess } from '@wallet/server/providers';
 import { z } from 'zod';
 import { packagePath } from './packagePath';
 import { port, postgresUrl, readEnvironment, unlessMissing, wholeNumber } from './environment';
@@ -81,9 +81,11 @@ const serveEnvironment = z.object({
   APP_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) address' }).optional(),
   RATES_URL: providerUrl,
   RATES_API_KEY: apiKey,
+  RATES_KEY_IN: z.string().regex(KEY_PLACE, 'must be bearer, token, header:NAME or query:NAME').optional(),
   BILLERS_URL: providerUrl,
   BILLERS_API_KEY: apiKey,
   BILLERS_SIGNING_SECRET: signingSecret,
+  PARTNER_NAME: z.string().optional(),
   PARTNER_URL: providerUrl,
   PARTNER_API_KEY: apiKey,
   PARTNER_SIGNING_SECRET: signingSecret,
@@ -102,7 +104,10 @@ const serveEnvironment = z.object({
     DEFAULT_RULES.gate.licensedStates,
   ),
   PROHIBITED_COUNTRIES: codes('country', isKnownCountry).default(DEFAULT_RULES.gate.prohibitedCountries),
-  RATE_MAX_AGE_SECONDS: wholeNumber(1, 86_400).default(DEFAULT_RULES.rateMaxAgeSeconds),
+  RATE_MAX_AGE_SECONDS: wholeNumber(1, 86_400).default(DEFAULT_RULES.rates.maxAgeSeconds),
+  RATE_REUSE_SECONDS: wholeNumber(1, 60).default(DEFAULT_RULES.rates.reuseSeconds),
+  RATE_MAX_MOVE_PERCENT: wholeNumber(1, 100).default(DEFAULT_RULES.rates.maxMovePercent),
+  RATE_PLAN_POLL_SECONDS: wholeNumber(1, 30).default(DEFAULT_RULES.rates.planPollSeconds),
   REGULATORS: regulators.default(DEFAULT_RULES.regulators),
   MAX_REQUESTS_IN_FLIGHT: wholeNumber(1, 100_000).optional(),
   DRAIN_SECONDS: wholeNumber(0, 300).default(5),
@@ -127,13 +132,20 @@ export function readServeSettings(environment: NodeJS.ProcessEnv): ServeSettings
       port: env.PORT,
       secret: env.SERVER_SECRET,
       providers: {
-        rates: { url: env.RATES_URL, apiKey: env.RATES_API_KEY },
+        rates: { url: env.RATES_URL, apiKey: env.RATES_API_KEY, keyIn: env.RATES_KEY_IN },
         billers: notifying('BILLERS'),
         partner: notifying('PARTNER'),
         issuer: notifying('ISSUER'),
       },
       gate: { licensedStates: env.LICENSED_STATES, prohibitedCountries: env.PROHIBITED_COUNTRIES },
-      rateMaxAgeSeconds: env.RATE_MAX_AGE_SECONDS,
+      rates: {
+        ...DEFAULT_RULES.rates,
+        maxAgeSeconds: env.RATE_MAX_AGE_SECONDS,
+        reuseSeconds: env.RATE_REUSE_SECONDS,
+        maxMovePercent: env.RATE_MAX_MOVE_PERCENT,
+        planPollSeconds: env.RATE_PLAN_POLL_SECONDS,
+      },
+      partnerName: env.PARTNER_NAME,
       appUrl: env.APP_URL,
       operator: { name: env.OPERATOR_NAME, contact: env.OPERATOR_CONTACT },
       regulators: env.REGULATORS,

@@ -52,6 +52,7 @@ export class Stage {
       mailer: { send: async ({ to, text }) => void (/\b\d{8}\b/.test(text) && newestMail.set(to, text)) },
       settings: {
         ...DEFAULT_RULES,
+        rates: { ...DEFAULT_RULES.rates, maxMovePercent: 25, totalWaitMs: 60_000 },
         host: '127.0.0.1',
         port: 0,
         secret: SANDBOX_SECRETS.serverSecret,

@@ -55,6 +55,9 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
       mailer: standIn.mailer,
       settings: {
         ...DEFAULT_RULES,
+        // Rates are set by hand here, cost nothing to fetch, and are slow only when this very process is.
+        rates: { ...DEFAULT_RULES.rates, maxMovePercent: 25, planPollSeconds: 1, totalWaitMs: 5000 },
+        partnerName: 'Monedero Demo',
         host: options.lan ? '0.0.0.0' : '127.0.0.1',
         port: options.port,
         secret: SANDBOX_SECRETS.serverSecret,

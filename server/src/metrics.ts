@@ -16,6 +16,11 @@ const BACKLOG = {
     'Events of the card issuer that could not be booked in full',
     'count(*) from card_conflicts',
   ],
+  rates_down: [
+    'Currencies whose rate was missing or refused in the latest fetch',
+    `count(*) from currencies, (select per_base from rate_fetches order by seq desc limit 1) as latest
+     where code <> 'USD' and per_base ->> code is null`,
+  ],
   mail_waiting: [
     'Mails not sent yet',
     `count(*) + (select count(*) from messages where mail in ('urgent', 'waiting')) from outgoing_mail`,

@@ -2,6 +2,19 @@ import type { AppConfig } from '@wallet/core/contract';
 import type { GateRules } from '@wallet/core/gate';
 import type { ProviderSettings } from './providers/types';
 
+interface RateRules {
+  /** How old the feed's stamp may be. */
+  maxAgeSeconds: number;
+  /** How long one fetch serves new quotes. */
+  reuseSeconds: number;
+  /** A rate further than this from its reference counts as down. */
+  maxMovePercent: number;
+  /** How often rates are fetched while a plan waits for one. */
+  planPollSeconds: number;
+  /** How long the total of a user's balances waits for a slow feed. */
+  totalWaitMs: number;
+}
+
 export interface ServerSettings {
   host: string;
   port: number;
@@ -9,7 +22,9 @@ export interface ServerSettings {
   secret: string;
   providers: ProviderSettings;
   gate: GateRules;
-  rateMaxAgeSeconds: number;
+  rates: RateRules;
+  /** The app that people in Mexico receive money in. */
+  partnerName?: string | undefined;
   operator: AppConfig['operator'];
   regulators: AppConfig['regulators'];
   /** How many proxies stand in front of the server and add to `X-Forwarded-For`. */
@@ -26,7 +41,7 @@ export interface ServerSettings {
 
 export const DEFAULT_RULES = {
   gate: { licensedStates: ['IL'], prohibitedCountries: ['CU', 'IR', 'KP'] },
-  rateMaxAgeSeconds: 120,
+  rates: { maxAgeSeconds: 120, reuseSeconds: 1, maxMovePercent: 10, planPollSeconds: 20, totalWaitMs: 300 },
   regulators: [
     {
       name: 'Illinois Department of Financial and Professional Regulation',

@@ -40,6 +40,8 @@ export const transaction = z.object({
   midRate: field.rate.optional(),
   spreadMinor: field.minor.optional().describe('In the counter currency'),
   feeMinor: field.minor,
+  feeUsdMinor: field.minor.optional().describe('The same fee in USD, where it was paid in MXN'),
+  worthUsdMinor: field.minor.optional().describe('What pesos sent to Mexico count for toward the daily cap'),
   heldMinor: field.minor.optional().describe('What was first held for a purchase that settled for less'),
   note: z.string().optional(),
   counterpartyId: field.id.optional().describe('The other user, the employer, the payee or the recipient'),

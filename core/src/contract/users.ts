@@ -6,6 +6,7 @@ import { read, write, type RouteTable } from './routeSpec';
 export const appConfig = z.object({
   currencies: z.array(z.object({ code: field.currencyCode, decimals: z.int() })),
   operator: z.object({ name: z.string(), contact: z.string() }),
+  partnerName: z.string().optional().describe('The app that people in Mexico receive money in'),
   regulators: z.array(z.object({ name: z.string(), contact: z.string() })),
 });
 

@@ -32,7 +32,6 @@ export class Weather {
     billers: { outcome: 'hold', delayMs: 0 },
     partner: { outcome: 'hold', delayMs: 0 },
   };
-  private readonly accepted = new Map<Code, { rate: bigint; at: number }>();
 
   constructor(private readonly random: Random) {}
 
@@ -50,7 +49,7 @@ export class Weather {
     this.offered = { ...Object.fromEntries(moved), USD: USUAL.USD };
     if (random.percent(20)) {
       const code = random.oneOf(['MXN', 'CAD', 'JPY']);
-      this.offered[code] = random.oneOf([undefined, 0n, USUAL[code] * 2n, (USUAL[code] * 13n) / 10n]);
+      this.offered[code] = random.oneOf([undefined, 0n, USUAL[code] * 2n, (USUAL[code] * 3n) / 2n]);
     }
     this.networks = { billers: this.anyBehaviour(), partner: this.anyBehaviour() };
   }
@@ -74,16 +73,12 @@ export class Weather {
     this.day = inChicago.format(this.now);
   }
 
-  /** A rate that is missing, zero, or over 25% from the last one accepted in the past hour counts as down. */
+  /** References stay within 10% of the usual rates, so the guard's 25% takes every ordinary rate and no outlier. */
   judgeRates(): void {
     this.feed = {};
     for (const code of this.source === 'up' ? CODES : []) {
-      const [rate, last] = [this.offered[code], this.accepted.get(code)];
-      if (!rate) continue;
-      if (last && this.now - last.at <= HOUR && (rate * 4n > last.rate * 5n || rate * 4n < last.rate * 3n))
-        continue;
-      this.feed[code] = rate;
-      this.accepted.set(code, { rate, at: this.now });
+      const rate = this.offered[code];
+      if (rate && rate * 10n <= USUAL[code] * 11n) this.feed[code] = rate;
     }
   }
 

@@ -2,6 +2,7 @@
 export * from '../providers/connect';
 export * from '../providers/protocol';
 export * from '../providers/providerClient';
+export * from '../providers/rateSourceKey';
 export * from '../providers/signatures';
 export * from '../providers/smtpMailer';
 export * from '../providers/types';

@@ -40,7 +40,7 @@ export async function createServices(context: Context): Promise<Services> {
   jobs.every(HOUR_MS, 'forget old counts', () => throttles.forgetOld());
 
   const auth = createAuth(context);
-  const fx = await createFx(context);
+  const fx = createFx(context);
   const payouts = createPayouts(context);
   const uses = { auth, fx, payouts, sending: createSending(context, { fx }) };
   const accounts = createAccounts(context, uses);

@@ -1,5 +1,6 @@
-import { Pool } from 'undici';
+import { type Dispatcher, Pool } from 'undici';
 import type { z } from 'zod';
+import { withKey } from './rateSourceKey';
 import { type ProviderAccess, ProviderError } from './types';
 
 /** For calls that someone is waiting on while typing. */
@@ -19,6 +20,7 @@ interface Call<Reply> {
   reference?: string;
   timeoutMs?: number;
   readJson?: (text: string) => unknown;
+  onStatus?: (status: number, headers: Dispatcher.ResponseData['headers']) => void;
 }
 
 interface RawReply {
@@ -29,13 +31,14 @@ interface RawReply {
 /** JSON over kept-alive connections to one provider. Every failure is a `ProviderError`. */
 export class ProviderClient {
   private readonly address: URL;
+  private readonly keyHeaders: Record<string, string>;
   private readonly pool: Pool;
 
   constructor(
     private readonly name: string,
-    private readonly access: ProviderAccess,
+    access: ProviderAccess,
   ) {
-    this.address = new URL(access.url);
+    ({ address: this.address, headers: this.keyHeaders } = withKey(access));
     // No cap on connections: undici does not time a request out while it waits in the pool's queue.
     this.pool = new Pool(this.address.origin, {
       maxResponseSize: MAX_REPLY_BYTES,
@@ -66,17 +69,18 @@ export class ProviderClient {
     const { signal } = deadline;
     const timer = setTimeout(() => deadline.abort(), call.timeoutMs ?? USUAL_TIMEOUT_MS);
     try {
-      const { statusCode, body } = await this.pool.request({
+      const { statusCode, headers, body } = await this.pool.request({
         method: call.method,
         path: (call.path ? pathname.replace(/\/$/, '') + call.path : pathname) + search,
         headers: {
           accept: 'application/json',
-          authorization: `Bearer ${this.access.apiKey}`,
+          ...this.keyHeaders,
           ...(call.body && { 'content-type': 'application/json' }),
         },
         body: call.body && JSON.stringify(call.body),
         signal,
       });
+      call.onStatus?.(statusCode, headers);
       return { status: statusCode, text: await body.text() };
     } catch (error) {
       const { code = 'unknown cause' } = error as { code?: string };

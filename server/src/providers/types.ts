@@ -6,8 +6,9 @@ export class ProviderError extends Error {}
 
 export interface ProviderAccess {
   url: string;
-  /** Sent as a bearer token. */
   apiKey: string;
+  /** `bearer` (the default), `token`, `header:NAME` or `query:NAME`. */
+  keyIn?: string | undefined;
 }
 
 export interface NotifyingProviderAccess extends ProviderAccess {

@@ -12,6 +12,7 @@ export function userRoutes({ db, money, currencies, settings }: Context): Handle
       Promise.resolve({
         currencies: currencies.all,
         operator: settings.operator,
+        partnerName: settings.partnerName,
         regulators: settings.regulators,
       }),
 

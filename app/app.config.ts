@@ -29,6 +29,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.VIBRATE',
+      'android.permission.READ_MEDIA_IMAGES',
     ],
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: PAGE_COLOR },
@@ -37,6 +38,8 @@ const config: ExpoConfig = {
   extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
   plugins: [
     '@react-native-community/datetimepicker',
+    // Built with the iOS 27 SDK, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-secure-store',
     'expo-status-bar',

@@ -3,8 +3,7 @@ import type { MoneyRequest, RouteInput, StoredReply, Transaction } from '@wallet
 import { v4 as newKey } from 'uuid';
 import type { ApiClient } from './client';
 import { ApiError, errorFromReply, hasCode, isFinalRefusal } from './errors';
-
-const LOOK_UP_EVERY_MS = 3_000;
+import { LOOK_UP_EVERY_MS } from './storedReply';
 
 export type MoneyRoute =
   | 'POST /fx/confirm'

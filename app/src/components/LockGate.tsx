@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { onBackButton } from '../device/backButton';
 import { useSubmit } from '../hooks/useSubmit';
 import { useAppLock, useCovered } from '../state/AppLock';
 import { useSession } from '../state/SessionProvider';
@@ -17,6 +18,8 @@ function Locked(): ReactNode {
   useEffect(() => {
     Keyboard.dismiss();
     ask();
+    // Back would otherwise close the screens under the cover.
+    return onBackButton(() => BackHandler.exitApp());
   }, []);
 
   return (

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { announce } from '../device/announce';
+import { FadeIn } from '../device/FadeIn';
 import { useErrorText } from '../hooks/useErrorText';
 import { colors, radius, space, type Tone } from '../theme';
 import type { IconName } from '../theme/icons';
@@ -16,6 +17,8 @@ interface NoticeProps {
   icon?: IconName;
   /** Shows a spinner in place of the icon. */
   busy?: boolean;
+  /** The detail matters as much as the title, and is set as large and as bright. */
+  stressDetail?: boolean;
   actions?: Action[];
 }
 
@@ -26,11 +29,13 @@ export function Notice({
   tone = 'warning',
   icon = 'alert-circle',
   busy,
+  stressDetail,
   actions = [],
 }: NoticeProps): ReactNode {
-  useEffect(() => announce(title), [title]);
+  const spoken = stressDetail ? `${title}. ${detail}` : title;
+  useEffect(() => announce(spoken), [spoken]);
   return (
-    <View style={[styles.notice, { borderColor: colors[tone] }]}>
+    <FadeIn style={[styles.notice, { borderColor: colors[tone] }]}>
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
@@ -40,14 +45,14 @@ export function Notice({
         <View role="alert" aria-live="polite" style={styles.words}>
           <AppText variant="strong">{title}</AppText>
           {detail !== undefined && (
-            <AppText variant="meta" tone="muted">
+            <AppText variant={stressDetail ? 'body' : 'meta'} tone={stressDetail ? 'text' : 'muted'}>
               {detail}
             </AppText>
           )}
         </View>
         <PillButtons actions={actions} style={styles.actions} />
       </View>
-    </View>
+    </FadeIn>
   );
 }
 

@@ -14,6 +14,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSubmit } from '../hooks/useSubmit';
 import { useOnline } from '../state/connectivity';
+import { finger } from '../state/finger';
 import { refetch } from '../state/queryCache';
 import { useSession } from '../state/SessionProvider';
 import { colors, space } from '../theme';
@@ -45,6 +46,7 @@ export function Screen({ footer, refreshable, list, children }: ScreenProps): Re
 
   const scrollProps: ScrollViewProps = {
     keyboardShouldPersistTaps: 'handled',
+    onTouchMove: finger.moved,
     contentContainerStyle: [styles.content, !footer && { paddingBottom: bottomInset + space.gutter }],
     refreshControl:
       refreshable && canPull ? (

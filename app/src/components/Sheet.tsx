@@ -1,11 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '../device/motion';
 import { useCovered } from '../state/AppLock';
+import { SheetTurns, SheetTurnsContext, useSheetTurn } from '../state/sheetTurns';
 import { colors, COLUMN_WIDTH, radius, space } from '../theme';
 import { AppText } from './AppText';
 import { Footer } from './Footer';
+import { Tappable } from './Tappable';
 
 interface SheetProps extends PropsWithChildren {
   open: boolean;
@@ -19,13 +22,16 @@ interface SheetProps extends PropsWithChildren {
   footer: ReactNode;
 }
 
-/** The one bottom sheet, for confirming and for picking. It hides while its screen is covered by another. */
+/** The one bottom sheet, for confirming and for picking. It hides while its screen is covered by another, or a later sheet is open. */
 export function Sheet({ open, onClose, title, subtitle, header, footer, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   // A native Modal would show above the app lock's cover.
   const covered = useCovered();
-  if (!open || !focused || covered) return null;
+  const shown = useSheetTurn(open && focused && !covered);
+  const [turnsInside] = useState(() => new SheetTurns());
+  const reducedMotion = useReducedMotion();
+  if (!shown) return null;
   const heading = (
     <View>
       <AppText variant="headline" role="heading">
@@ -43,33 +49,35 @@ export function Sheet({ open, onClose, title, subtitle, header, footer, children
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={reducedMotion ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top + space.lg }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            header !== undefined && styles.tall,
-            { paddingBottom: Math.max(insets.bottom, space.gutter) },
-          ]}
+      <SheetTurnsContext value={turnsInside}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.backdrop, { paddingTop: insets.top + space.lg }]}
         >
-          <View style={styles.handle} />
-          {header !== undefined && heading}
-          {header}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {header === undefined && heading}
-            {children}
-          </ScrollView>
-          <Footer>{footer}</Footer>
-        </View>
-      </KeyboardAvoidingView>
+          <Tappable label="" aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              header !== undefined && styles.tall,
+              { paddingBottom: Math.max(insets.bottom, space.gutter) },
+            ]}
+          >
+            <View style={styles.handle} />
+            {header !== undefined && heading}
+            {header}
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {header === undefined && heading}
+              {children}
+            </ScrollView>
+            <Footer>{footer}</Footer>
+          </View>
+        </KeyboardAvoidingView>
+      </SheetTurnsContext>
     </Modal>
   );
 }

@@ -1,21 +1,29 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, Text } from 'react-native';
 import { calendarDateOf, noonOn } from '../text/dates';
 import { colors, opacity, typography } from '../theme';
-import type { DateInputProps } from './dateInputProps';
+import { type DateInputProps, EARLIEST_DATE } from './dateInputProps';
 
-const FIRST_SHOWN = '1990-01-01';
-
-/** Picks a past calendar date. It goes in and out by local parts, so no time zone can shift the day. */
-export function DateInput({ label, value, valueText, language, onChange, style }: DateInputProps): ReactNode {
+/** Picks a calendar date. It goes in and out by local parts, so no time zone can shift the day. */
+export function DateInput(props: DateInputProps): ReactNode {
+  const { label, value, valueText, language, onChange, style, min = EARLIEST_DATE } = props;
+  const { max = calendarDateOf(new Date()), firstShown = max } = props;
   const [open, setOpen] = useState(false);
-  // Android's picker is a dialog that opens again on every render while mounted; iOS's stays in the form.
-  const isDialog = Platform.OS === 'android';
+  const picker = {
+    mode: 'date',
+    display: 'spinner',
+    value: noonOn(value || firstShown),
+    minimumDate: noonOn(min),
+    maximumDate: noonOn(max),
+    onValueChange: (_: unknown, picked: Date) => onChange(calendarDateOf(picked)),
+  } as const;
 
   function toggle(): void {
     Keyboard.dismiss();
-    if (!isDialog && !value) onChange(FIRST_SHOWN);
+    // Android's picker is a dialog, which as a component would open again on every render. iOS's stays in the form.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
+    if (!value) onChange(firstShown);
     setOpen(!open);
   }
 
@@ -30,22 +38,7 @@ export function DateInput({ label, value, valueText, language, onChange, style }
       >
         <Text style={[typography.input, { color: value ? colors.text : colors.muted }]}>{valueText}</Text>
       </Pressable>
-      {open && (
-        <DateTimePicker
-          mode="date"
-          display="spinner"
-          themeVariant="dark"
-          locale={language}
-          value={noonOn(value || FIRST_SHOWN)}
-          minimumDate={noonOn('1900-01-01')}
-          maximumDate={new Date()}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_, picked) => {
-            setOpen(!isDialog);
-            onChange(calendarDateOf(picked));
-          }}
-        />
-      )}
+      {open && <DateTimePicker {...picker} themeVariant="dark" locale={language} />}
     </>
   );
 }

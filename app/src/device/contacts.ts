@@ -1,4 +1,5 @@
-import { Contact, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
+import { getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
+import { presentContactPickerAsync } from 'expo-contacts/legacy';
 import type { ContactsAccess, PickedContact } from './contactsAccess';
 
 function accessOf({ granted, canAskAgain }: { granted: boolean; canAskAgain: boolean }): ContactsAccess {
@@ -10,14 +11,17 @@ export const addressBook = {
   access: async (): Promise<ContactsAccess> => accessOf(await getPermissionsAsync()),
   askForAccess: async (): Promise<ContactsAccess> => accessOf(await requestPermissionsAsync()),
 
-  /** Opens the phone's own picker and reads that one contact. Undefined if it is closed. */
+  /**
+   * Opens the phone's own picker. Undefined if it is closed. `Contact.presentPicker` gives only an id, which iOS will
+   * not read under limited access; this older call gives what was picked.
+   */
   async pick(): Promise<PickedContact | undefined> {
-    const contact = await Contact.presentPicker();
+    const contact = await presentContactPickerAsync();
     if (!contact) return undefined;
-    const [phones, emails] = await Promise.all([contact.getPhones(), contact.getEmails()]);
+    const { phoneNumbers = [], emails = [] } = contact;
     return {
-      phones: phones.flatMap(({ number }) => number || []),
-      emails: emails.flatMap(({ address }) => address || []),
+      phones: phoneNumbers.flatMap(({ number }) => number || []),
+      emails: emails.flatMap(({ email }) => email || []),
     };
   },
 };

@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import { printToFileAsync } from 'expo-print';
@@ -39,14 +40,19 @@ it('contacts gives the filled-in details of the one picked, or nothing', async (
   expect(await addressBook.pick()).toEqual({ phones: ['312 555 0101'], emails: ['luis@example.com'] });
 });
 
-it('DateInput gives a calendar date, and closes the dialog on Android', async () => {
+it('DateInput gives a calendar date, from a dialog that Android opens by a call', async () => {
   const onChange = jest.fn();
   render(
     <DateInput label="Born" value="1988-04-19" valueText="" language="en" onChange={onChange} style={{}} />,
   );
   const picker = () => screen.UNSAFE_queryByType('DateTimePicker');
   fireEvent.press(screen.getByRole('button', { name: 'Born' }));
-  await act(async () => picker().props.onValueChange({}, new Date(1990, 11, 31, 23, 30)));
+  await act(async () =>
+    (onIos ? picker().props : DateTimePickerAndroid.open.mock.calls[0][0]).onValueChange(
+      {},
+      new Date(1990, 11, 31, 23, 30),
+    ),
+  );
   expect(onChange.mock.calls).toEqual([['1990-12-31']]);
   expect(picker() !== null).toBe(onIos);
 });
@@ -82,11 +88,11 @@ it('screenLock counts a passcode, leaves it as the fallback, and takes a cancel 
   expect(await screenLock.isSet()).toBe(false);
 });
 
-it('sharePdf prints the page to a file and shares that file', async () => {
-  await sharePdf('<p>Paid</p>', 'Receipt');
+it('sharePdf shares the printed page under a name that people can read', async () => {
+  await sharePdf('<p>Paid</p>', 'Receipt 7K4Q/92MD');
   expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>Paid</p>' });
   expect(shareAsync).toHaveBeenCalledWith(
-    'file:///receipt.pdf',
+    'file:///cache/Print/Receipt 7K4Q 92MD.pdf',
     expect.objectContaining({ mimeType: 'application/pdf' }),
   );
 });

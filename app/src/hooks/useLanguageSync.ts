@@ -1,17 +1,24 @@
 import type { User } from '@wallet/core/contract';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useOnline } from '../state/connectivity';
-import { useLanguage } from '../state/language';
+import { followAccountLanguage, setUnsavedLanguage, useUnsavedLanguage } from '../state/language';
 import { useWrite } from './useWrite';
 
-/** E-mails use the server's copy of the language, so it follows the app's. */
+/** The account's language decides its mail, so only a choice by the user changes it, never a phone's setting. */
 export function useLanguageSync(user: User | undefined): void {
-  const language = useLanguage();
+  const unsaved = useUnsavedLanguage();
   const online = useOnline();
   const { run, busy } = useWrite('PATCH /me');
   const tried = useRef<string>(undefined);
-  const wanted = online && user && user.language !== language ? language : undefined;
+  const saved = user?.language;
+  const wanted = online && saved && saved !== unsaved ? unsaved : undefined;
   const save = useEffectEvent(run);
+
+  useEffect(() => {
+    if (!saved || busy) return;
+    if (unsaved === saved) setUnsavedLanguage(undefined);
+    else if (!unsaved) followAccountLanguage(saved);
+  }, [saved, unsaved, busy]);
 
   useEffect(() => {
     if (busy || tried.current === wanted) return;

@@ -15,7 +15,7 @@ export interface MoneyActionState {
   locked: boolean;
   /** Locked or offline. */
   disabled: boolean;
-  /** The server's definite refusal. */
+  /** The server's definite refusal, until there is another quote. */
   error: unknown;
   clearError: () => void;
 }
@@ -50,12 +50,13 @@ export function useMoneyAction<Name extends MoneyRoute>(
   const key = useRef<string>(undefined);
   const lastSent = useRef<{ key: string; request: string }>(undefined);
   const [sentKey, setSentKey] = useState<string>();
-  const [error, setError] = useState<unknown>();
+  const [refusal, setRefusal] = useState<{ error: unknown; quoteId: string | undefined }>();
+  const quoteId = quote?.quote?.id;
 
   useEffect(() => {
     if (!open) return undefined;
     key.current = newKey();
-    return () => setError(undefined);
+    return () => setRefusal(undefined);
   }, [open]);
 
   // An outcome that arrives while the user is elsewhere is left for the notice there.
@@ -70,7 +71,7 @@ export function useMoneyAction<Name extends MoneyRoute>(
       if (isFinalRefusal(latest.error)) key.current = newKey();
       payments.acknowledge();
       if (quote && hasCode(latest.error, 'QUOTE_EXPIRED')) quote.markExpired();
-      else setError(latest.error);
+      else setRefusal({ error: latest.error, quoteId });
     }
   });
   useEffect(() => payments.subscribe(() => takeOutcome()), [payments]);
@@ -85,7 +86,7 @@ export function useMoneyAction<Name extends MoneyRoute>(
     if (lastSent.current?.key === key.current && lastSent.current.request !== request) key.current = newKey();
     lastSent.current = { key: key.current, request };
     const payment = { key: key.current, route, input, amountMinor, currency };
-    setError(undefined);
+    setRefusal(undefined);
     setSentKey(payment.key);
     void payments.send(payment);
   }
@@ -95,7 +96,7 @@ export function useMoneyAction<Name extends MoneyRoute>(
     busy: tracked?.phase === 'sending' && tracked.payment.key === sentKey,
     locked: tracked !== undefined,
     disabled: tracked !== undefined || !online,
-    error,
-    clearError: () => setError(undefined),
+    error: refusal?.quoteId === quoteId ? refusal?.error : undefined,
+    clearError: () => setRefusal(undefined),
   };
 }

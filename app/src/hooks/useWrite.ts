@@ -1,16 +1,17 @@
 import type { KeyedRouteName, RouteInput, RouteReply } from '@wallet/core/contract';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { v4 as newKey } from 'uuid';
-import { isFinalRefusal } from '../api/errors';
+import { ApiError, isFinalRefusal } from '../api/errors';
 import type { MoneyRoute } from '../api/paymentTracker';
+import { watchForReply } from '../api/storedReply';
 import { changedByWrite } from '../state/changes';
 import { refetch } from '../state/queryCache';
 import { useWallet } from '../state/SessionProvider';
 import { type Submission, useSubmit } from './useSubmit';
 
 /**
- * A keyed write that moves no money. Running it again with the same input after an unknown outcome reuses the key.
- * It stays busy until what it changed has been fetched again.
+ * A keyed write that moves no money. It stays busy until what it changed has been fetched again. After an unknown
+ * outcome, running it with the same input reuses the key, and it ends by itself once the server has a reply for that key.
  */
 export function useWrite<Name extends Exclude<KeyedRouteName, MoneyRoute>>(
   name: Name,
@@ -18,18 +19,26 @@ export function useWrite<Name extends Exclude<KeyedRouteName, MoneyRoute>>(
 ): Submission<RouteInput<Name>> {
   const { api, queries } = useWallet();
   const unanswered = useRef<{ request: string; key: string }>(undefined);
+  const [lost, setLost] = useState<{ input: RouteInput<Name>; key: string }>();
 
-  return useSubmit(async (input) => {
+  const submission = useSubmit(async (input: RouteInput<Name>) => {
     const request = JSON.stringify(input);
     if (unanswered.current?.request !== request) unanswered.current = { request, key: newKey() };
-    const reply = await api.write(name, input, unanswered.current.key).catch((error: unknown) => {
-      if (isFinalRefusal(error)) {
-        unanswered.current = undefined;
-        void refetch(queries, changedByWrite(name));
-      }
+    const { key } = unanswered.current;
+    setLost(undefined);
+    const reply = await api.write(name, input, key).catch((error: unknown) => {
+      if (isFinalRefusal(error)) unanswered.current = undefined;
+      if (!(error instanceof ApiError) || error.status >= 500) setLost({ input, key });
+      void refetch(queries, changedByWrite(name));
       throw error;
     });
     unanswered.current = undefined;
     await Promise.all([onDone?.(reply), refetch(queries, changedByWrite(name))]);
   });
+
+  // Under a key that has its reply, sending again only fetches that reply.
+  const collect = useEffectEvent(submission.run);
+  useEffect(() => lost && watchForReply(api, lost.key, () => collect(lost.input)), [api, lost]);
+
+  return submission;
 }

@@ -4,6 +4,7 @@ import { Unloaded } from '../components/Unloaded';
 import { useAccounts } from '../hooks/resources';
 import { useSubmit } from '../hooks/useSubmit';
 import { useOnline } from '../state/connectivity';
+import { fetchSpanish } from '../state/language';
 import type * as LaterScreens from './laterScreens';
 import { screenSource } from './screenSource';
 
@@ -11,12 +12,12 @@ type Name = keyof typeof LaterScreens;
 
 const standIns = new Map<Name, ComponentType<object>>();
 
-/** Fetches the other screens once Home has its balances, so that they open at once, and offline too. */
+/** Fetches the other screens and Spanish once Home has its balances, so that they open at once, and offline too. */
 export function FetchLaterScreens(): ReactNode {
   const wanted = useAccounts().data !== undefined;
   const online = useOnline();
   useEffect(() => {
-    if (wanted && online) screenSource.load().catch(() => undefined);
+    if (wanted && online) void Promise.allSettled([screenSource.load(), fetchSpanish()]);
   }, [wanted, online]);
   return null;
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { en } from '../locales/en';
 import { es } from '../locales/es';
 import { saveSession } from '../state/savedSession';
-import { fakeServer } from '../testing/fakeServer';
+import { fakeServer, refusal } from '../testing/fakeServer';
 import { aCard, aRequest, aTransfer } from '../testing/people';
 import { phone } from '../testing/phone';
 import { aBiller, accountList, anAccount, aPayee, aQuote } from '../testing/records';
@@ -65,6 +65,7 @@ describe.each([
   });
 
   it('draws Enrollment', async () => {
+    fakeServer({ 'GET /me': refusal('NOT_ENROLLED') });
     await saveSession({ token: 'token-ana', userId: 'user-ana', enrolled: false });
     await startApp();
     await expectWhole(words.enrollment.intro);

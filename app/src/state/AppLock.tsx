@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, type PropsWithChildren, type ReactNode, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hideFromSwitcher } from '../device/appSwitcher';
 import { onBackground, onForeground } from '../device/foreground';
 import { screenLock } from '../device/screenLock';
 import { startStopwatch } from '../device/stopwatch';
@@ -9,7 +10,7 @@ import { useWallet } from './SessionProvider';
 /** Long enough to pick a contact or copy a number in another app. */
 const GRACE_MS = 30_000;
 
-/** `away`: in the background, where it is covered so that the app switcher shows no balance. */
+/** `away`: in the background, where it is covered until it is known for how long. */
 type Phase = 'off' | 'open' | 'away' | 'locked';
 
 interface AppLock {
@@ -49,6 +50,9 @@ export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
     return () => stops.forEach((stop) => stop());
   }, []);
 
+  const enabled = phase !== undefined && phase !== 'off';
+  useEffect(() => (enabled ? hideFromSwitcher() : undefined), [enabled]);
+
   // Only its owner can remove a phone's screen lock, and there is then nothing left to ask for.
   const isOwner = async (): Promise<boolean> =>
     !(await screenLock.isSet()) || screenLock.confirmOwner(t('profile.lock.prompt'), t('common.cancel'));
@@ -57,10 +61,10 @@ export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
     if (await isOwner()) setPhase('open');
   }
 
-  async function setEnabled(enabled: boolean): Promise<void> {
+  async function setEnabled(on: boolean): Promise<void> {
     if (!(await isOwner())) return;
-    await (enabled ? AsyncStorage.setItem(storageKey, 'on') : AsyncStorage.removeItem(storageKey));
-    setPhase(enabled ? 'open' : 'off');
+    await (on ? AsyncStorage.setItem(storageKey, 'on') : AsyncStorage.removeItem(storageKey));
+    setPhase(on ? 'open' : 'off');
   }
 
   return phase && <AppLockContext value={{ phase, unlock, setEnabled }}>{children}</AppLockContext>;

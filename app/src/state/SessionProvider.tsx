@@ -8,6 +8,7 @@ import {
   useMemo,
   useState,
 } from 'react';
+import { onForeground } from '../device/foreground';
 import { watchConnectivity } from './connectivity';
 import { type SessionState, SessionStore } from './sessionStore';
 import type { Wallet } from './wallet';
@@ -22,6 +23,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const value = useMemo(() => ({ state, signIn: store.signIn, signOut: store.signOut }), [state, store]);
 
   useEffect(watchConnectivity, []);
+  useEffect(() => onForeground(store.resumeIfUnreadable), [store]);
   useEffect(() => {
     void store.resume();
     return () => void store.close();

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { eraseSharedPdfs } from '../device/sharePdf';
 import { tokenStore } from '../device/tokenStore';
 
 const HOLDER_KEY = 'wallet.session';
 export const CACHE_KEY_PREFIX = 'wallet.cache.';
+export const AWAITED_CODE_KEY = 'wallet.awaitedCode';
 
 export interface Session {
   token: string;
@@ -10,26 +12,31 @@ export interface Session {
   enrolled: boolean;
 }
 
-async function removeCaches(): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove([HOLDER_KEY, ...keys.filter((key) => key.startsWith(CACHE_KEY_PREFIX))]);
+async function removeCaches(exceptOf?: string): Promise<void> {
+  const caches = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(CACHE_KEY_PREFIX));
+  await AsyncStorage.multiRemove(caches.filter((key) => key !== CACHE_KEY_PREFIX + exceptOf));
 }
 
-/** Removes the token and every cached figure. Either half alone is enough to end the session. */
+/** Removes the token, every cached figure and shared PDFs. Without the token or its holder the session has ended. */
 export async function eraseSession(): Promise<void> {
-  await Promise.allSettled([tokenStore.remove(), removeCaches()]);
+  await Promise.allSettled([
+    tokenStore.remove(),
+    AsyncStorage.removeItem(HOLDER_KEY),
+    removeCaches(),
+    eraseSharedPdfs(),
+  ]);
 }
 
 /**
- * A session needs both its token and its holder's record. The iOS keychain outlives a reinstall and the record
- * does not; after a restore to another phone the record is there and the keystore throws.
+ * A session needs both its token and its holder's record: the iOS keychain outlives a reinstall and the record does
+ * not. Storage that cannot be read erases nothing, since iOS can start the app while the phone is locked.
  */
-export async function loadSession(): Promise<Session | undefined> {
+export async function loadSession(): Promise<Session | 'unreadable' | undefined> {
   try {
     const [token, holder] = await Promise.all([tokenStore.read(), AsyncStorage.getItem(HOLDER_KEY)]);
     if (token && holder) return { ...(JSON.parse(holder) as Omit<Session, 'token'>), token };
   } catch {
-    // Unreadable storage is the same as none.
+    return 'unreadable';
   }
   await eraseSession();
   return undefined;
@@ -37,6 +44,12 @@ export async function loadSession(): Promise<Session | undefined> {
 
 /** If the phone cannot store it, the session lasts until the app is closed. */
 export async function saveSession({ token, userId, enrolled }: Session): Promise<void> {
+  // A session that could not be read has left its files.
+  await Promise.allSettled([
+    AsyncStorage.removeItem(AWAITED_CODE_KEY),
+    removeCaches(userId),
+    eraseSharedPdfs(),
+  ]);
   try {
     await AsyncStorage.removeItem(HOLDER_KEY);
     await tokenStore.save(token);

@@ -1,9 +1,12 @@
 import { createApiClient } from '../api/client';
+import { setUnsavedLanguage } from './language';
 import { eraseSession, loadSession, saveSession, type Session } from './savedSession';
 import { openWallet, type Wallet } from './wallet';
 
 export type SessionState =
-  { status: 'starting' } | { status: 'signedOut'; expired: boolean } | { status: 'signedIn'; wallet: Wallet };
+  | { status: 'starting' }
+  | { status: 'signedOut'; expired: boolean; unreadable?: boolean }
+  | { status: 'signedIn'; wallet: Wallet };
 
 /** Who is signed in. Changes run one after another, so a sign-out's erasing cannot overtake the next sign-in. */
 export class SessionStore {
@@ -15,9 +18,15 @@ export class SessionStore {
   resume(): Promise<void> {
     return this.change(async () => {
       const session = await loadSession();
-      return session ? this.open(session) : { status: 'signedOut', expired: false };
+      if (typeof session === 'object') return this.open(session);
+      return { status: 'signedOut', expired: false, unreadable: session === 'unreadable' };
     });
   }
+
+  /** The keychain may answer now that the phone is unlocked. */
+  readonly resumeIfUnreadable = (): void => {
+    if (this.state.status === 'signedOut' && this.state.unreadable) void this.resume();
+  };
 
   readonly signIn = (session: Session): Promise<void> =>
     this.change(async () => {
@@ -43,12 +52,17 @@ export class SessionStore {
   private end(expired: boolean): Promise<void> {
     return this.change(async () => {
       await eraseSession();
+      setUnsavedLanguage(undefined);
       return { status: 'signedOut', expired };
     });
   }
 
   private async open(session: Session): Promise<SessionState> {
-    return { status: 'signedIn', wallet: await openWallet(session, () => void this.end(true)) };
+    const wallet = await openWallet(session, {
+      onUnauthorized: () => void this.end(true),
+      onEnrolled: () => void this.signIn({ ...session, enrolled: true }),
+    });
+    return { status: 'signedIn', wallet };
   }
 
   private change(next: () => Promise<SessionState>): Promise<void> {

@@ -34,7 +34,17 @@ function keepCurrent(token: string, queries: QueryClient): (() => void)[] {
   ];
 }
 
-export async function openWallet(session: Session, onUnauthorized: () => void): Promise<Wallet> {
+/** The reply to enrolling may have been lost, or the user may have enrolled on another phone. */
+function watchForEnrollment(api: ApiClient, onEnrolled: () => void): (() => void)[] {
+  const ask = (): void => void api.call('GET /me', {}).then(onEnrolled, () => undefined);
+  ask();
+  return [onForeground(ask), onlineManager.subscribe((online) => online && ask())];
+}
+
+export async function openWallet(
+  session: Session,
+  { onUnauthorized, onEnrolled }: Record<'onUnauthorized' | 'onEnrolled', () => void>,
+): Promise<Wallet> {
   let open = true;
   const queries = createQueryCache();
   const api = createApiClient({
@@ -49,7 +59,9 @@ export async function openWallet(session: Session, onUnauthorized: () => void): 
   const cache = persistCache(queries, session.userId);
   await Promise.allSettled([cache.restored, payments.restore()]);
   await queries.invalidateQueries();
-  const stops = session.enrolled ? keepCurrent(session.token, queries) : [];
+  const stops = session.enrolled
+    ? keepCurrent(session.token, queries)
+    : watchForEnrollment(api, () => open && onEnrolled());
 
   function close(): void {
     open = false;

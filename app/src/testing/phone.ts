@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 
 const networkListeners = new Set();
 const appStateListeners = new Set();
+const backListeners = new Set();
 
 const asNew = () => ({
   keychain: new Map(),
@@ -16,6 +17,10 @@ const asNew = () => ({
   hasScreenLock: true,
   /** Whether the face, finger or passcode given is the owner's. */
   heldByOwner: true,
+  hiddenInSwitcher: false,
+  files: new Set(),
+  /** As a list, it holds what waits for a closed sheet to be gone. */
+  dismissals: undefined,
 });
 
 /** The parts of a phone that a test can change. */
@@ -34,6 +39,18 @@ export const phone = {
 
   async setAppState(state) {
     await act(async () => [...appStateListeners].forEach((listener) => listener(state)));
+  },
+
+  /** Android's Back. Says whether the app took it. */
+  async pressBack() {
+    let taken;
+    await act(async () => void (taken = [...backListeners].reverse().some((listener) => listener())));
+    return taken;
+  },
+
+  addBackListener(_event, listener) {
+    backListeners.add(listener);
+    return { remove: () => backListeners.delete(listener) };
   },
 
   addAppStateListener(_event, listener) {
@@ -72,15 +89,53 @@ export const contacts = {
       phone.contactsPermission = { granted: phone.allowsContacts, canAskAgain: false };
     return phone.contactsPermission;
   }),
-  Contact: {
-    presentPicker: jest.fn(
-      async () =>
-        phone.pickedContact && {
-          getPhones: async () => phone.pickedContact.phones.map((number) => ({ id: 'phone', number })),
-          getEmails: async () => phone.pickedContact.emails.map((address) => ({ id: 'email', address })),
-        },
-    ),
-  },
+};
+
+export const legacyContacts = {
+  presentContactPickerAsync: jest.fn(
+    async () =>
+      phone.pickedContact && {
+        phoneNumbers: phone.pickedContact.phones.map((number) => ({ number })),
+        emails: phone.pickedContact.emails.map((email) => ({ email })),
+      },
+  ),
+};
+
+export const print = {
+  printToFileAsync: jest.fn(async () => {
+    const uri = 'file:///cache/Print/0a1b2c3d.pdf';
+    phone.files.add(uri);
+    return { uri };
+  }),
+};
+
+class Path {
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join('/');
+  }
+  get exists() {
+    return [...phone.files].some((uri) => uri.startsWith(this.uri));
+  }
+  delete() {
+    phone.files = new Set([...phone.files].filter((uri) => !uri.startsWith(this.uri)));
+  }
+  async move({ uri }) {
+    this.delete();
+    phone.files.add((this.uri = uri));
+  }
+}
+
+export const fileSystem = { File: Path, Directory: Path, Paths: { cache: 'file:///cache' } };
+
+export const screenCapture = {
+  enableAppSwitcherProtectionAsync: jest.fn(async () => void (phone.hiddenInSwitcher = true)),
+  disableAppSwitcherProtectionAsync: jest.fn(async () => void (phone.hiddenInSwitcher = false)),
+  preventScreenCaptureAsync: jest.fn(async () => void (phone.hiddenInSwitcher = true)),
+  allowScreenCaptureAsync: jest.fn(async () => void (phone.hiddenInSwitcher = false)),
+};
+
+export const modals = {
+  afterDismissal: (proceed) => (phone.dismissals ? phone.dismissals.push(proceed) : proceed()),
 };
 
 export const localAuthentication = {

@@ -2,7 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 import { phone } from './phone';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -13,13 +13,21 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@react-native-community/netinfo', () => require('./phone').netInfo);
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { apiUrl: 'https://wallet.test' } } }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getLocales: () => [require('./phone').phone.locale] }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///receipt.pdf' })) }));
+jest.mock('expo-print', () => require('./phone').print);
+jest.mock('expo-file-system', () => require('./phone').fileSystem);
+jest.mock('expo-screen-capture', () => require('./phone').screenCapture);
+jest.mock('expo-contacts/legacy', () => require('./phone').legacyContacts);
+jest.mock('../device/modals', () => require('./phone').modals);
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-contacts', () => require('./phone').contacts);
 jest.mock('expo-local-authentication', () => require('./phone').localAuthentication);
@@ -42,6 +50,7 @@ beforeEach(async () => {
   jest.clearAllMocks();
   phone.reset();
   AppState.addEventListener = phone.addAppStateListener;
+  BackHandler.addEventListener = phone.addBackListener;
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

@@ -37,6 +37,7 @@ export function washOf(tint: Tint): string {
 
 export const space = { xs: 4, sm: 8, md: 12, card: 14, gutter: 16, lg: 24 } as const;
 export const radius = { input: 10, card: 14, sheet: 22, pill: 999 } as const;
+export const FADE_MS = 200;
 export const TOUCH_TARGET = 44;
 export const COLUMN_WIDTH = 480;
 export const opacity = { pressed: 0.65, disabled: 0.45 } as const;

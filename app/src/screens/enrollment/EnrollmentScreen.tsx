@@ -1,23 +1,23 @@
 import { MAX_LENGTH } from '@wallet/core/limits';
+import { tidyPasted } from '@wallet/core/pasted';
 import { type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasCode } from '../../api/errors';
 import { AppText } from '../../components/AppText';
 import { Button, TextLink } from '../../components/Button';
-import { Field, inputBorder, inputBox } from '../../components/Field';
+import { DateField } from '../../components/DateField';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { PhoneField } from '../../components/PhoneField';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
-import { DateInput } from '../../device/DateInput';
 import { EssentialsContext } from '../../hooks/resources';
 import { useWrite } from '../../hooks/useWrite';
-import { useLanguage } from '../../state/language';
+import { setUnsavedLanguage, useLanguage } from '../../state/language';
 import { useSession, useWallet } from '../../state/SessionProvider';
-import { dateText } from '../../text/dates';
 import type { ScreenProps } from '../routes';
 import { ResidenceFields } from './ResidenceFields';
 
+const LIKELY_BIRTH = '1990-01-01';
 const BLANK = {
   employerCode: '',
   employeeId: '',
@@ -45,12 +45,14 @@ export function EnrollmentScreen({ navigation }: ScreenProps<'Enrollment' | 'Cha
     }),
   });
   const [submitted, setSubmitted] = useState(false);
-  const { run, busy, error, clearError } = useWrite('POST /enroll', () =>
-    session.enrolled ? navigation.goBack() : signIn({ ...session, enrolled: true }),
-  );
+  const { run, busy, error, clearError } = useWrite('POST /enroll', () => {
+    if (session.enrolled) return navigation.goBack();
+    setUnsavedLanguage(language);
+    return signIn({ ...session, enrolled: true });
+  });
 
   const inUs = form.residenceCountry === 'US';
-  const missing = CHECKED.filter((name) => !form[name].trim() && (inUs || name !== 'residenceState'));
+  const missing = CHECKED.filter((name) => !tidyPasted(form[name]) && (inUs || name !== 'residenceState'));
   const refused = CHECKED.find((name) => hasCode(error, 'VALIDATION') && error.details.field === name);
   const problemWith = (name: Checked): string | undefined =>
     (submitted && missing.includes(name)) || refused === name ? t(`enrollment.problems.${name}`) : undefined;
@@ -76,6 +78,7 @@ export function EnrollmentScreen({ navigation }: ScreenProps<'Enrollment' | 'Cha
               tone="negative"
               title={t('errors.codes.NOT_ELIGIBLE')}
               detail={t('enrollment.notEligibleHelp')}
+              stressDetail
             />
           ) : refused || (submitted && missing.length > 0) ? (
             <AppText variant="meta" tone="negative" align="center">
@@ -111,16 +114,13 @@ export function EnrollmentScreen({ navigation }: ScreenProps<'Enrollment' | 'Cha
         value={form.employeeId}
         onChangeText={edit('employeeId')}
       />
-      <Field label={t('enrollment.dob')} error={problemWith('dob')}>
-        <DateInput
-          label={t('enrollment.dob')}
-          language={language}
-          value={form.dob}
-          valueText={form.dob ? dateText(t, form.dob, { withYear: true }) : t('common.choose')}
-          onChange={edit('dob')}
-          style={{ ...inputBox, ...inputBorder(problemWith('dob')) }}
-        />
-      </Field>
+      <DateField
+        label={t('enrollment.dob')}
+        error={problemWith('dob')}
+        firstShown={LIKELY_BIRTH}
+        value={form.dob}
+        onChange={edit('dob')}
+      />
       {!holder && (
         <>
           <ResidenceFields

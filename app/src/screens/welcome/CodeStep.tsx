@@ -1,8 +1,11 @@
 import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_MINUTES } from '@wallet/core/limits';
+import { tidyPasted } from '@wallet/core/pasted';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { hasCode } from '../../api/errors';
 import { Button, TextLink } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useErrorText } from '../../hooks/useErrorText';
@@ -14,13 +17,19 @@ import { WelcomeHeading } from './WelcomeHeading';
 
 const CODE_MASK = Array.from({ length: SIGN_IN_CODE_DIGITS }, () => /\d/);
 
+/** The address has had all its codes for now. The last one still works. */
+export const isOutOfCodes = (error: unknown): boolean =>
+  hasCode(error, 'RATE_LIMITED') && error.details.field === 'email';
+
 interface CodeStepProps {
+  /** Why no code was sent on the way here. */
+  refusal: unknown;
   email: string;
   requestCode: (email: string) => Promise<unknown>;
   onBack: () => void;
 }
 
-export function CodeStep({ email, requestCode, onBack }: CodeStepProps): ReactNode {
+export function CodeStep({ email, refusal, requestCode, onBack }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { signIn } = useSession();
@@ -33,6 +42,7 @@ export function CodeStep({ email, requestCode, onBack }: CodeStepProps): ReactNo
     setCode('');
     setResent(true);
   });
+  const outOfCodes = [resend.error, !resent && refusal].find(isOutOfCodes);
   const complete = code.length === SIGN_IN_CODE_DIGITS;
 
   return (
@@ -44,12 +54,12 @@ export function CodeStep({ email, requestCode, onBack }: CodeStepProps): ReactNo
       <WelcomeHeading
         icon="mail"
         title={t('welcome.codeTitle')}
-        detail={t('welcome.codeDetail', { email, digits: SIGN_IN_CODE_DIGITS })}
+        detail={t('welcome.codeDetail', { email: tidyPasted(email, 'email'), digits: SIGN_IN_CODE_DIGITS })}
       />
       <TextField
         label={t('welcome.code')}
         hint={t(resent ? 'welcome.codeResent' : 'welcome.codeHint', { minutes: SIGN_IN_CODE_MINUTES })}
-        error={errorText(verify.error ?? resend.error)}
+        error={errorText(verify.error ?? (outOfCodes ? undefined : resend.error))}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
@@ -66,6 +76,9 @@ export function CodeStep({ email, requestCode, onBack }: CodeStepProps): ReactNo
         <TextLink label={t('welcome.resend')} disabled={resend.busy} onPress={resend.run} />
         <TextLink label={t('welcome.changeEmail')} onPress={onBack} />
       </View>
+      {outOfCodes !== undefined && (
+        <Notice tone="link" icon="mail" title={t('welcome.useLastCode')} detail={errorText(outOfCodes)} />
+      )}
     </Screen>
   );
 }

@@ -7,11 +7,13 @@ import { Button } from '../../components/Button';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
+import { useBackStep } from '../../hooks/useBackStep';
 import { useSubmit } from '../../hooks/useSubmit';
 import { publicApi } from '../../state/connectivity';
 import { useLanguage } from '../../state/language';
 import { useSession } from '../../state/SessionProvider';
-import { CodeStep } from './CodeStep';
+import { CodeStep, isOutOfCodes } from './CodeStep';
+import { useAwaitedCode } from './useAwaitedCode';
 import { WelcomeHeading } from './WelcomeHeading';
 
 export function WelcomeScreen(): ReactNode {
@@ -20,18 +22,30 @@ export function WelcomeScreen(): ReactNode {
   const { state } = useSession();
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState(false);
-  const [sentTo, setSentTo] = useState<string>();
+  const { known, sentTo, setSentTo } = useAwaitedCode();
   const requestCode = (email: string): Promise<unknown> =>
-    publicApi.call('POST /auth/request', { body: { email, language } });
-  const send = useSubmit((email: string) => requestCode(email).then(() => setSentTo(email)));
+    publicApi.call('POST /auth/request', { body: { email, language } }).then(() => setSentTo(email));
+  const send = useSubmit((email: string) =>
+    requestCode(email).catch((error: unknown) => {
+      if (isOutOfCodes(error)) setSentTo(email);
+      throw error;
+    }),
+  );
+  function changeAddress(): void {
+    send.clearError();
+    setSentTo(undefined);
+  }
+  useBackStep(sentTo !== undefined, changeAddress);
 
+  if (!known) return null;
   if (sentTo)
-    return <CodeStep email={sentTo} requestCode={requestCode} onBack={() => setSentTo(undefined)} />;
+    return <CodeStep email={sentTo} requestCode={requestCode} refusal={send.error} onBack={changeAddress} />;
 
   function submit(): void {
     const email = readEmail(typed);
     setProblem(!email);
-    if (email) send.run(email);
+    // The server tidies it, after looking for an account under the very text.
+    if (email) send.run(typed.trim().toLowerCase());
   }
 
   return (

@@ -1,0 +1,2 @@
+/** A browser has no lock, and no say in its tab switcher. */
+export const hideFromSwitcher = (): (() => void) => () => undefined;

@@ -26,7 +26,7 @@ test('paying waits while the phone is offline, and works when it is back', async
 
   await page.context().setOffline(false);
   await app.button('Pay USD 28.06').click();
-  await expect(app.text('You paid MXN 500.00')).toBeVisible();
+  await expect(app.text('SACMEX has MXN 500.00')).toBeVisible();
   expect(await ana.balances()).toEqual({ USD: 43194 });
 });
 
@@ -72,7 +72,7 @@ test('with rates down a bill in the same currency is paid', async ({ app, backst
   await app.open(ana);
   await reviewBill(app);
   await app.button('Pay USD 64.10').click();
-  await expect(app.text('You paid USD 64.10')).toBeVisible();
+  await expect(app.text('Peoples Gas has USD 64.10')).toBeVisible();
   await expect(app.text('Your rights')).toHaveCount(0);
   expect(await ana.balances()).toEqual({ USD: 39590 });
 });

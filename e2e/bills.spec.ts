@@ -45,7 +45,7 @@ test('a completed bill has the remittance notices, on screen and in its PDF', as
   await payWaterBill(app);
   await expect(app.text(/^Expected by /)).toBeVisible();
   await ana.settleBill('complete');
-  await expect(app.text('You paid MXN 500.00')).toBeVisible();
+  await expect(app.text('SACMEX has MXN 500.00')).toBeVisible();
   await expect(app.button('Cancel payment')).toHaveCount(0);
 
   await app.button('Share').click();
@@ -136,7 +136,7 @@ test('with the biller network down a bill waits, and is paid when it is back', a
   await expect(app.text('Sending to SACMEX')).toBeVisible();
 
   await backstage.control('PUT /control/bills', { outcome: 'complete', delayMs: 0 });
-  await expect(app.text('You paid MXN 500.00')).toBeVisible({ timeout: 60_000 });
+  await expect(app.text('SACMEX has MXN 500.00')).toBeVisible({ timeout: 60_000 });
   expect(await ana.balances()).toEqual({ USD: 43194 });
 });
 
@@ -144,7 +144,7 @@ test("a bill whose network's reply and notice are both lost is paid once", async
   await backstage.control('PUT /control/bills', { outcome: 'silent' });
   await reviewBill(app);
   await app.button('Pay USD 28.06').click();
-  await expect(app.text('You paid MXN 500.00')).toBeVisible({ timeout: 60_000 });
+  await expect(app.text('SACMEX has MXN 500.00')).toBeVisible({ timeout: 60_000 });
   const { items } = await backstage.control('GET /control/payments');
   expect(items.filter((each) => each.destination.accountNumber === ana.payee.accountNumber)).toHaveLength(1);
 });
@@ -160,7 +160,7 @@ test('a bill that settles while the phone is offline catches up on reconnecting'
   await expect(status(page)).toHaveText('Pending');
 
   await page.context().setOffline(false);
-  await expect(app.text('You paid MXN 500.00')).toBeVisible();
+  await expect(app.text('SACMEX has MXN 500.00')).toBeVisible();
   await app.button('Done').click();
   await expect(app.button(/^SACMEX.*Completed$/)).toBeVisible();
 });

@@ -40,7 +40,12 @@ export function TransactionsCard({
       {online && <FieldError message={errorText(error)} />}
       {data.items.length === 0 && <EmptyNote {...empty} />}
       {data.items.map((transaction) => (
-        <TransactionRow key={transaction.id} transaction={transaction} {...rowOf?.(transaction)} />
+        <TransactionRow
+          key={transaction.id}
+          transaction={transaction}
+          accountId={filter?.accountId}
+          {...rowOf?.(transaction)}
+        />
       ))}
     </Card>
   );

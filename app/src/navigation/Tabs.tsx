@@ -1,7 +1,7 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HeaderLink } from '../components/HeaderLink';
 import { Icon } from '../components/Icon';
@@ -9,6 +9,7 @@ import { useOpenRequests, useUser } from '../hooks/resources';
 import { usePages } from '../hooks/usePages';
 import { useRead } from '../hooks/useRead';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { InboxBell } from '../screens/home/InboxBell';
 import type { ScreenProps, TabRoutes } from '../screens/routes';
 import { colors, space, typography } from '../theme';
 import type { IconName } from '../theme/icons';
@@ -66,7 +67,10 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
               <HeaderLink label={t('titles.Profile')} onPress={() => navigation.navigate('Profile')} />
             ),
             headerRight: () => (
-              <HeaderLink label={activityLabel} onPress={() => navigation.navigate('Activity')} />
+              <View style={styles.links}>
+                <InboxBell />
+                <HeaderLink label={activityLabel} onPress={() => navigation.navigate('Activity')} />
+              </View>
             ),
           }}
         />
@@ -80,6 +84,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
 
 const styles = StyleSheet.create({
   headerSide: { paddingHorizontal: space.gutter },
+  links: { flexDirection: 'row', alignItems: 'center' },
   bar: { backgroundColor: colors.card },
   label: { ...typography.tag, fontWeight: 'normal' },
 });

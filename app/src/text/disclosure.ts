@@ -1,10 +1,17 @@
 import type { Quote } from '@wallet/core/contract';
+import { USD } from '@wallet/core/money';
 import { SPREAD_PERCENT } from '@wallet/core/rates';
 import { type Detail, rateLine, type Wording } from './wording';
 
 /** A quote, or the like of one for a payment that needs no exchange. */
 export type PaymentTerms = Pick<Quote, 'from' | 'to' | 'debitMinor' | 'creditMinor' | 'feeMinor'> &
-  Partial<Pick<Quote, 'clientRate' | 'spreadMinor'>>;
+  Partial<Pick<Quote, 'clientRate' | 'spreadMinor' | 'feeUsdMinor'>>;
+
+/** A fee that is set in dollars and paid in pesos is shown in both. */
+function feeText({ feeMinor, feeUsdMinor, from }: PaymentTerms, money: Wording['money']): string {
+  const fee = money(feeMinor, from);
+  return feeUsdMinor === undefined ? fee : `${fee} (${money(feeUsdMinor, USD.code)})`;
+}
 
 /** The figures that US remittance rules ask for, under their names. Without terms each is still loading. */
 export function disclosureLines(
@@ -22,7 +29,7 @@ export function disclosureLines(
   return {
     cost: [
       { label: t('quote.transferAmount'), value: terms && money(terms.debitMinor, terms.from) },
-      { label: t('quote.transferFees'), value: terms && money(terms.feeMinor, terms.from) },
+      { label: t('quote.transferFees'), value: terms && feeText(terms, money) },
       {
         label: t('common.total'),
         value: terms && money(BigInt(terms.debitMinor) + BigInt(terms.feeMinor), terms.from),
@@ -30,7 +37,7 @@ export function disclosureLines(
       },
     ],
     delivery: [
-      ...(terms ? exchange.filter(({ value }) => value) : exchange),
+      ...(terms ? exchange.filter(({ value }) => value && terms.from !== terms.to) : exchange),
       { label: creditLabel, value: terms && money(terms.creditMinor, terms.to), strong: true },
     ],
   };

@@ -4,13 +4,14 @@ import { daysFromToday } from './dates';
 /** Money that leaves through an outside network, and so can be pending, cancelled or sent back. */
 export type Payout = Transaction & { type: 'bill' | 'xborder' };
 
+/** An adjustment has the type of the payment that it corrects, but goes through no network. */
 export function isPayout(transaction: Transaction): transaction is Payout {
-  return transaction.type === 'bill' || transaction.type === 'xborder';
+  return !transaction.adjustment && (transaction.type === 'bill' || transaction.type === 'xborder');
 }
 
 /** US remittance rules cover what is paid to another country. */
-export function goesAbroad({ type, bill }: Transaction): boolean {
-  return type === 'xborder' || (bill !== undefined && bill.country !== 'US');
+export function goesAbroad(transaction: Transaction): boolean {
+  return isPayout(transaction) && transaction.bill?.country !== 'US';
 }
 
 export function hasStep({ timeline }: Transaction, wanted: TimelineStep['step']): boolean {

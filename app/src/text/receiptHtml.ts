@@ -27,16 +27,17 @@ function rowGroup(rows: Detail[]): string {
 }
 
 export function receiptHtml(receipt: Receipt, title: string, language: string): string {
-  const { rights } = receipt;
+  const { confirmation, help } = receipt;
+  const confirmed = confirmation ? [{ ...confirmation, strong: true }] : [];
   const steps = receipt.steps.map(({ label, when }) => ({ label, value: when }));
   return [
     `<!doctype html><html lang="${escaped(language)}"><head><meta charset="utf-8">`,
     `<title>${escaped(title)}</title><style>${STYLE}</style></head><body>`,
     `<header>${escaped(title)}</header><h1>${escaped(receipt.headline)}</h1><p>${escaped(receipt.detail)}</p>`,
     `<p><b>${escaped(receipt.tags.map(({ label }) => label).join(' · '))}</b></p>`,
-    `<table>${[...receipt.sections, steps].map(rowGroup).join('')}</table>`,
-    rights ? `<h2>${escaped(rights.title)}</h2>` : '',
-    ...(rights?.paragraphs ?? []).map((text) => `<p><small>${escaped(text)}</small></p>`),
+    `<table>${[confirmed, ...receipt.sections, steps].map(rowGroup).join('')}</table>`,
+    `<h2>${escaped(help.title)}</h2>`,
+    ...help.paragraphs.map((text) => `<p><small>${escaped(text)}</small></p>`),
     '</body></html>',
   ].join('');
 }

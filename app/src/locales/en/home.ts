@@ -7,11 +7,5 @@ export const home = {
   convert: 'Convert',
   payBill: 'Pay bill',
   latest: 'Latest',
-  alerts: {
-    failed: 'Your payment to {{name}} did not go through',
-    reversed: 'Your payment to {{name}} was sent back',
-    dismiss: 'Dismiss',
-    more: 'More unseen notices: {{number}}',
-  },
   noneHint: 'Your wages will show here on payday.',
 };

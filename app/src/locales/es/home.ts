@@ -7,11 +7,5 @@ export const home = {
   convert: 'Convertir',
   payBill: 'Pagar',
   latest: 'Recientes',
-  alerts: {
-    failed: 'Tu pago a {{name}} no se realizó',
-    reversed: 'Tu pago a {{name}} fue devuelto',
-    dismiss: 'Cerrar',
-    more: 'Más avisos sin ver: {{number}}',
-  },
   noneHint: 'Tu sueldo aparecerá aquí el día de pago.',
 };

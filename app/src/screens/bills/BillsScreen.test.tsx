@@ -39,7 +39,7 @@ it.each([
     'GET /payees/{id}/due': { due: dueIn(0) },
     'GET /transactions': { items: [aBill({ counterAmountMinor })] },
   });
-  await screen.findByLabelText(/^CFE · MXN .* Pending$/);
+  await screen.findByLabelText(/^CFE · Mamá · MXN .* Pending$/);
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 });
 
@@ -57,11 +57,11 @@ it.each([
   ['a pull', () => act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh())],
 ])('shows a refund after %s', async (_, catchUp) => {
   const server = await openBills({ 'GET /transactions': { items: [aBill()] } });
-  await screen.findByLabelText(/^CFE · MXN 500.00 .* Pending$/);
+  await screen.findByLabelText(/^CFE · Mamá · MXN 500.00 .* Pending$/);
   const failed = refunded(aBill(), 'REJECTED');
   server.replies['GET /transactions'] = ({ query }) => ({ items: query.status ? [] : [failed] });
   await catchUp(server, failed);
-  expect(await screen.findByLabelText(/^CFE · MXN 500.00 .* Failed · Refunded$/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^CFE · Mamá · MXN 500.00 .* Failed · Refunded$/)).toBeOnTheScreen();
 });
 
 it.each([true, false])('marks sample billers, and no others: %s', async (sample) => {

@@ -7,7 +7,7 @@ import { TransactionsCard } from '../../components/TransactionsCard';
 import { useAccounts } from '../../hooks/resources';
 import { useOnline } from '../../state/connectivity';
 import { Balances } from './Balances';
-import { FailureAlerts } from './FailureAlerts';
+import { FailedPayments } from './FailedPayments';
 import { Overview } from './Overview';
 
 const LATEST_COUNT = 5;
@@ -20,7 +20,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen refreshable>
       <PaymentNotice />
-      <FailureAlerts />
+      <FailedPayments />
       {online && <ErrorNotice error={accounts.error} onRetry={accounts.refetch} />}
       <Overview accounts={accounts.data} outdated={online && accounts.isError} />
       {accounts.data && <Balances accounts={accounts.data.items} />}

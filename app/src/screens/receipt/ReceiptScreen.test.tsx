@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { fakeServer } from '../../testing/fakeServer';
+import { fakeServer, refusal } from '../../testing/fakeServer';
 import { aTransaction } from '../../testing/records';
-import { goTo, press, renderApp } from '../../testing/renderApp';
+import { goTo, press, renderApp, type } from '../../testing/renderApp';
 
 async function openReceipt(transaction) {
   const server = fakeServer({ 'GET /transactions/{id}': transaction });
@@ -60,4 +60,32 @@ it('opens offline from a list that holds it', async () => {
   server.reachable = false;
   await goTo('Receipt', { id: 'transaction-1' });
   expect(screen.getByText('You got MXN 1,782.00')).toBeOnTheScreen();
+});
+
+it('reports a problem, keeps what was typed through a failure, and follows the case to its answer', async () => {
+  const server = await openReceipt(aTransaction());
+  const opened = { id: 'case-1', reference: 'H3TD-41XB', status: 'open', answerBy: '2099-01-22' };
+  server.replies['POST /cases'] = refusal('UNAVAILABLE');
+  await press(/^Report a problem/);
+  await press('Something else', 'radio');
+  await press('Send report');
+  await screen.findByText(/^Say in a few words/);
+  await type('Tell us more', 'Wrong day');
+  await press('Send report');
+  await screen.findByText(/not available right now/);
+
+  Object.assign(server.replies, { 'POST /cases': opened, 'GET /cases': { items: [opened] } });
+  await press('Send report');
+  await screen.findByText('Case H3TD-41XB · we answer by Jan 22, 2099');
+  expect(server.sent('POST /cases').at(-1).body).toEqual({
+    transactionId: 'transaction-1',
+    reason: 'other',
+    note: 'Wrong day',
+  });
+  await waitFor(() => expect(screen.queryByText('Report a problem')).not.toBeOnTheScreen());
+
+  server.replies['GET /cases'] = { items: [{ ...opened, status: 'closed', reply: 'It arrived.' }] };
+  await server.emit('wallet.changed', 'cases');
+  expect(await screen.findByText('It arrived.')).toBeOnTheScreen();
+  expect(screen.getByText('Report a problem')).toBeOnTheScreen();
 });

@@ -4,38 +4,34 @@ import { LinkInHeader } from '../../components/HeaderLink';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Unloaded } from '../../components/Unloaded';
-import { sharePdf } from '../../device/sharePdf';
 import { useTransaction } from '../../hooks/resources';
 import { useReceiptContext } from '../../hooks/useReceiptContext';
-import { useSubmit } from '../../hooks/useSubmit';
 import { useOnline } from '../../state/connectivity';
 import { useLanguage } from '../../state/language';
 import { isCancelling, isPayout } from '../../text/payouts';
 import { describeReceipt } from '../../text/receipt';
-import { receiptHtml } from '../../text/receiptHtml';
-import { dotted } from '../../text/wording';
 import type { ScreenProps } from '../routes';
 import { CancelSheet } from './CancelSheet';
-import { ReceiptBody } from './ReceiptBody';
-import { useMarkSeen } from './useMarkSeen';
+import { FollowUp } from './FollowUp';
+import { ProofSheet } from './ProofSheet';
+import { ReceiptBody, ReceiptHelp, ReceiptTop } from './ReceiptBody';
 import { useNextSteps } from './useNextSteps';
+import { useReadMessages } from './useReadMessages';
+import { useShareReceipt } from './useShareReceipt';
 
 export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): ReactNode {
   const context = useReceiptContext();
-  const { t, config } = context;
+  const { t } = context;
   const language = useLanguage();
   const online = useOnline();
   const { data: transaction, error, refetch } = useTransaction(route.params.id);
   const receipt = transaction && describeReceipt(transaction, context);
   const payout = transaction && isPayout(transaction) ? transaction : undefined;
-  const [askingToCancel, setAskingToCancel] = useState(false);
+  const [sheet, setSheet] = useState<'cancel' | 'proof'>();
+  const closeSheet = (): void => setSheet(undefined);
   const [firstStep, secondStep] = useNextSteps(transaction, navigation);
-  useMarkSeen(transaction);
-
-  const share = useSubmit(async () => {
-    const title = dotted(config.operator.name, `${t('titles.Receipt')} ${transaction?.reference}`);
-    if (receipt) await sharePdf(receiptHtml(receipt, title, language), title);
-  });
+  const share = useShareReceipt(transaction);
+  useReadMessages(transaction);
 
   return (
     <Screen
@@ -43,6 +39,9 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
       footer={
         <>
           {firstStep && <Button {...firstStep} />}
+          {payout?.bill && payout.status === 'completed' && (
+            <Button label={t('receipt.proof.action')} onPress={() => setSheet('proof')} />
+          )}
           <Button
             variant="secondary"
             {...(secondStep ?? { label: t('common.done'), onPress: navigation.goBack })}
@@ -53,17 +52,31 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
               variant="danger"
               label={t('receipt.cancel.action')}
               disabled={!online}
-              onPress={() => setAskingToCancel(true)}
+              onPress={() => setSheet('cancel')}
             />
           )}
         </>
       }
     >
-      <LinkInHeader label={t('receipt.share')} disabled={!receipt || share.busy} onPress={share.run} />
+      <LinkInHeader
+        label={t('receipt.share')}
+        disabled={!receipt || share.busy}
+        onPress={() => share.run(language)}
+      />
       {share.error !== undefined && <Notice tone="negative" title={t('receipt.shareFailed')} />}
-      {receipt && online && <ErrorNotice error={error} onRetry={refetch} />}
-      {receipt ? <ReceiptBody receipt={receipt} /> : <Unloaded error={error} onRetry={refetch} />}
-      {payout && askingToCancel && <CancelSheet payout={payout} onClose={() => setAskingToCancel(false)} />}
+      {transaction && receipt ? (
+        <>
+          {online && <ErrorNotice error={error} onRetry={refetch} />}
+          <ReceiptTop receipt={receipt} />
+          <ReceiptBody receipt={receipt} completed={transaction.status === 'completed'} />
+          <FollowUp transaction={transaction} />
+          <ReceiptHelp {...receipt.help} />
+        </>
+      ) : (
+        <Unloaded error={error} onRetry={refetch} />
+      )}
+      {payout && sheet === 'cancel' && <CancelSheet payout={payout} onClose={closeSheet} />}
+      {payout && sheet === 'proof' && <ProofSheet payment={payout} onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { printToFileAsync } from 'expo-print';
 import { AppState } from 'react-native';
 import { fakeServer, noReply, refusal } from '../../testing/fakeServer';
+import { aMessage, inboxOf } from '../../testing/messages';
 import { phone } from '../../testing/phone';
 import { aBill, aPayee, refunded, steps } from '../../testing/records';
 import { press, renderApp } from '../../testing/renderApp';
@@ -85,18 +87,35 @@ it.each([
   expect(await screen.findByDisplayValue(value)).toBe(screen.getByLabelText(field));
 });
 
-it('marks a failure as seen only once the app is in front', async () => {
-  const server = await openReceipt(aBill(), { 'DELETE /alerts/{id}': {} });
+it("marks a failure's message as read only once the app is in front", async () => {
+  const server = await openReceipt(aBill());
   const failed = refunded(aBill(), 'REJECTED');
   AppState.currentState = 'background';
-  server.replies['GET /alerts'] = { items: [failed] };
+  Object.assign(server.replies, inboxOf(aMessage()));
+  await server.emit('wallet.changed', 'messages');
   await server.emit('transaction.updated', failed);
-  await screen.findByText('Dismiss', { includeHiddenElements: true });
-  expect(server.sent('DELETE /alerts/{id}')).toEqual([]);
+  await screen.findByText('Mark read', { includeHiddenElements: true });
+  expect(server.sent('POST /messages/read')).toEqual([]);
 
   AppState.currentState = 'active';
   await phone.setAppState('active');
   await waitFor(() =>
-    expect(server.sent('DELETE /alerts/{id}')).toMatchObject([{ params: { id: 'bill-1' } }]),
+    expect(server.sent('POST /messages/read')).toMatchObject([{ body: { ids: ['message-1'] } }]),
   );
+});
+
+it("shares a proof in the other language, with the payer's name and both numbers, and no balance", async () => {
+  const bill = { ...aBill().bill, accountNumber: '003456789012' };
+  await openReceipt(aBill({ status: 'completed', bill, payerName: 'Ana Torres', confirmation: '48215907' }));
+  await press('Copy number');
+  expect(setStringAsync).toHaveBeenCalledWith('48215907');
+  await press('Share proof of payment');
+  await press('Español', 'radio');
+  await press('Share PDF');
+
+  await waitFor(() => expect(printToFileAsync).toHaveBeenCalled());
+  const { html } = printToFileAsync.mock.calls.at(-1)[0];
+  expect(html).toMatch(/lang="es".*CFE ya tiene MXN 500.00.*48215907.*Pagado por.*Ana Torres.*003456789012/s);
+  expect(html).not.toContain('460.00');
+  expect(screen.getByText('CFE has MXN 500.00')).toBeOnTheScreen();
 });

@@ -32,6 +32,20 @@ it.each([
     outgoing('card', 'Shop', { amountMinor: 7500, heldMinor: 10000 }),
     ['You spent USD 75.00', 'Shop charged less than it held, so USD 25.00 is back in Main.', 'USD 100.00'],
   ],
+  [
+    outgoing('card', 'Shop', { amountMinor: 4800, heldMinor: 4000 }),
+    [
+      'Shop charged USD 8.00 more than it held, as with a tip.',
+      'Charged on top',
+      /^Contact .* help@wallet.test/,
+    ],
+  ],
+  [outgoing('p2p_out', 'Luis P.', { debitAccountName: 'Old name' }), ['Old name']],
+  [
+    outgoing('payroll', 'Acme', { adjustment: 'wageReversal', note: 'Paid twice', correctsId: 'wage' }),
+    ['USD 100.00 of wages was taken back', 'Paid twice', 'The transaction that this corrects'],
+  ],
+  [{ ...incoming('bill', 'CFE'), adjustment: 'credit' }, ['We credited you USD 100.00', 'Questions?']],
   [refunded(held, 'VOIDED', 'reversed'), ['USD 100.00 is back in Main', 'Shop cancelled this purchase.']],
   [
     refunded(held, 'EXPIRED', 'reversed'),
@@ -43,10 +57,10 @@ it.each([
     aBill({ dateAvailable: '2020-01-07' }),
     [/^This is taking longer than usual/, 'Was expected by Jan 7, 2020'],
   ],
-  [aBill(arrived), ['You paid MXN 500.00', 'CFE confirmed this payment.']],
+  [aBill(arrived), ['CFE has MXN 500.00', 'Paid for Mamá']],
   [
     aBill({ ...arrived, timeline: steps('created', 'cancel_requested', 'completed') }),
-    ['You paid MXN 500.00', /^It reached CFE before it could be cancelled/],
+    ['CFE has MXN 500.00', /^It reached CFE before it could be cancelled/],
   ],
   [
     refunded(aBill(arrived), 'RETURNED', 'reversed'),
@@ -54,6 +68,15 @@ it.each([
   ],
   [refunded(aBill(), 'OPERATOR'), [/could not confirm that it arrived. Ask CFE before you pay again.$/]],
   [aBill({ ...toMexico, ...arrived }), ['MXN 500.00 has arrived', 'USD 2.99', 'USD 31.05']],
+  [
+    outgoing('xborder', 'Rosa M.', {
+      currency: 'MXN',
+      feeMinor: 5382,
+      feeUsdMinor: 299,
+      recipientPhone: '+525512345678',
+    }),
+    ['MXN 53.82 (USD 2.99)', 'MXN 153.82', '+52 55 1234 5678'],
+  ],
   [
     refunded(aBill(toMexico), 'ACCOUNT_NOT_FOUND'),
     ['USD 31.05 is back in Main', 'No wallet was found for this phone number.'],

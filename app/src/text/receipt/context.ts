@@ -7,18 +7,24 @@ export interface ReceiptContext extends Wording {
   config: AppConfig;
 }
 
-/** Deleted sub-accounts are not listed, so only a move, which records the name, can still give it. */
+/** An account's name as it was at the time. Older records lack it, and deleted sub-accounts are not listed. */
 export function nameOfAccount(
-  id: string | undefined,
-  { counterpartyId, counterpartyName }: Transaction,
+  side: 'debit' | 'credit' | 'refund',
+  transaction: Transaction,
   { accounts, accountName, t }: ReceiptContext,
 ): string {
+  const { refund, counterpartyId, counterpartyName } = transaction;
+  const [id, nameThen] =
+    side === 'refund'
+      ? [refund?.accountId, refund?.accountName]
+      : [transaction[`${side}AccountId`], transaction[`${side}AccountName`]];
+  if (nameThen !== undefined) return nameThen;
   const account = accounts?.find((each) => each.id === id);
   if (account) return accountName(account);
   return (id === counterpartyId && counterpartyName) || t('receipt.yourWallet');
 }
 
-/** What most sentences about a transaction name: the other party, the total, and the account that it left. */
+/** What most sentences about a transaction name: the other party, the total, and the account that it left or reached. */
 export function blanksOf(
   transaction: Transaction,
   context: ReceiptContext,
@@ -27,6 +33,6 @@ export function blanksOf(
   return {
     name: transaction.counterpartyName ?? kind,
     amount: total,
-    account: nameOfAccount(transaction.debitAccountId, transaction, context),
+    account: nameOfAccount(transaction.debitAccountId ? 'debit' : 'credit', transaction, context),
   };
 }

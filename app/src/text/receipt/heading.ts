@@ -1,15 +1,20 @@
 import type { Transaction } from '@wallet/core/contract';
+import type { Tint } from '../../theme';
 import type { IconName } from '../../theme/icons';
 import { delivered, hasStep, isCancelling, isLate, isPayout, type Payout } from '../payouts';
 import { summarize } from '../transactionSummary';
+import { dotted } from '../wording';
 import { blanksOf, nameOfAccount, type ReceiptContext } from './context';
 
 /** Answers "is it paid, and if not, where is my money?". */
 export interface ReceiptHeading {
   icon: IconName;
+  tint: Tint | undefined;
   headline: string;
   detail: string;
 }
+
+const DONE = { icon: 'check', tint: 'positive' } as const;
 
 type Refund = NonNullable<Transaction['refund']>;
 
@@ -21,13 +26,25 @@ function refundHeading(transaction: Transaction, refund: Refund, context: Receip
   const why = t(`receipt.reasons.${reason}`, blanksOf(transaction, context));
   return {
     icon: 'rotate-ccw',
+    tint: 'link',
     headline: t('receipt.moneyBack', {
       amount: money(refund.amountMinor, refund.currency),
-      account: nameOfAccount(refund.accountId, transaction, context),
+      account: nameOfAccount('refund', transaction, context),
     }),
     // The operator stops a payment whose outcome is unknown, so the biller may have it after all.
     detail: type === 'bill' && reason !== 'OPERATOR' ? `${why} ${t('receipt.billUnpaid')}` : why,
   };
+}
+
+function arrivalDetail(payout: Payout, context: ReceiptContext): string {
+  const { t } = context;
+  const { bill, planId } = payout;
+  if (!bill?.beneficiaryName && !planId)
+    return t(`receipt.details.${payout.type}`, blanksOf(payout, context));
+  return dotted(
+    bill?.beneficiaryName && t('receipt.details.paidFor', { name: bill.beneficiaryName }),
+    planId && summarize(payout, context).kind,
+  );
 }
 
 function payoutHeading(payout: Payout, context: ReceiptContext): ReceiptHeading {
@@ -38,6 +55,7 @@ function payoutHeading(payout: Payout, context: ReceiptContext): ReceiptHeading 
   if (isCancelling(payout)) {
     return {
       icon: 'clock',
+      tint: 'warning',
       headline: t('receipt.headlines.cancelling'),
       detail: t('receipt.details.cancelling', blanks),
     };
@@ -45,14 +63,17 @@ function payoutHeading(payout: Payout, context: ReceiptContext): ReceiptHeading 
   if (payout.status === 'pending') {
     return {
       icon: 'clock',
+      tint: 'warning',
       headline: t('receipt.headlines.onItsWay', { amount }),
       detail: t(isLate(payout) ? 'receipt.details.late' : 'receipt.details.onItsWay', blanks),
     };
   }
   return {
-    icon: 'check',
-    headline: t(`receipt.headlines.${payout.type}`, { amount }),
-    detail: t(`receipt.details.${hasStep(payout, 'cancel_requested') ? 'tooLate' : payout.type}`, blanks),
+    ...DONE,
+    headline: t(`receipt.headlines.${payout.type}`, { ...blanks, amount }),
+    detail: hasStep(payout, 'cancel_requested')
+      ? t('receipt.details.tooLate', blanks)
+      : arrivalDetail(payout, context),
   };
 }
 
@@ -63,17 +84,26 @@ function cardWords(purchase: Transaction, context: ReceiptContext): [headline: s
   if (!debitAccountId)
     return [t('receipt.headlines.gotBack', blanks), t('receipt.details.refundFrom', blanks)];
   if (status === 'pending') return [t('receipt.headlines.held', blanks), t('receipt.details.held', blanks)];
+  const overMinor = amountMinor - (heldMinor ?? amountMinor);
+  const difference = { ...blanks, amount: money(Math.abs(overMinor), currency) };
   return [
     t('receipt.headlines.spent', blanks),
-    heldMinor
-      ? t('receipt.details.settledForLess', { ...blanks, amount: money(heldMinor - amountMinor, currency) })
-      : t('receipt.details.at', blanks),
+    overMinor === 0
+      ? t('receipt.details.at', blanks)
+      : t(`receipt.details.${overMinor > 0 ? 'settledForMore' : 'settledForLess'}`, difference),
   ];
 }
 
 function plainWords(transaction: Transaction, context: ReceiptContext): [headline: string, detail: string] {
   const { t, money } = context;
   const blanks = blanksOf(transaction, context);
+  const { adjustment } = transaction;
+  if (adjustment) {
+    return [
+      t(`receipt.adjustments.${adjustment}.headline`, blanks),
+      t(`receipt.adjustments.${adjustment}.detail`, blanks),
+    ];
+  }
   switch (transaction.type) {
     case 'card':
       return cardWords(transaction, context);
@@ -82,7 +112,7 @@ function plainWords(transaction: Transaction, context: ReceiptContext): [headlin
     case 'p2p_in':
       return [t('receipt.headlines.got', blanks), t('receipt.details.from', blanks)];
     case 'internal': {
-      const to = nameOfAccount(transaction.creditAccountId, transaction, context);
+      const to = nameOfAccount('credit', transaction, context);
       return [
         t('receipt.headlines.moved', blanks),
         t('receipt.details.between', { from: blanks.account, to }),
@@ -99,9 +129,10 @@ function plainWords(transaction: Transaction, context: ReceiptContext): [headlin
 }
 
 export function receiptHeading(transaction: Transaction, context: ReceiptContext): ReceiptHeading {
-  const { icon, undone } = summarize(transaction, context);
+  const { icon, tint, undone } = summarize(transaction, context);
   if (undone && transaction.refund) return refundHeading(transaction, transaction.refund, context);
   if (isPayout(transaction)) return payoutHeading(transaction, context);
   const [headline, detail] = plainWords(transaction, context);
-  return { icon: transaction.type === 'fx' ? 'check' : icon, headline, detail };
+  const converted = transaction.type === 'fx' && !transaction.adjustment;
+  return { ...(converted ? DONE : { icon, tint }), headline, detail };
 }

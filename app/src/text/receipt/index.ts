@@ -2,21 +2,26 @@ import type { Transaction } from '@wallet/core/contract';
 import { goesAbroad } from '../payouts';
 import { type StatusTag, summarize } from '../transactionSummary';
 import type { Detail } from '../wording';
-import type { ReceiptContext } from './context';
+import { blanksOf, type ReceiptContext } from './context';
 import { type ReceiptHeading, receiptHeading } from './heading';
 import { receiptSections } from './lines';
 import { type ReceiptStep, receiptSteps } from './steps';
 
-/** All that a receipt says. The screen and the PDF both show exactly this. */
+/** All that a receipt says. The screen and the PDF both show exactly this, and it holds no balance. */
 export interface Receipt extends ReceiptHeading {
   tags: StatusTag[];
+  /** The network's number for a payment that it has and has not sent back. */
+  confirmation: { label: string; value: string; hint: string } | undefined;
   steps: ReceiptStep[];
   sections: Detail[][];
-  /** What US remittance rules add for a payment abroad. */
-  rights: { title: string; paragraphs: string[] } | undefined;
+  /** Whom to ask, with what US remittance rules add for a payment abroad. */
+  help: { title: string; paragraphs: string[] };
 }
 
-function remittanceRights({ t, config: { operator, regulators } }: ReceiptContext): Receipt['rights'] {
+function helpOf(transaction: Transaction, { t, config }: ReceiptContext): Receipt['help'] {
+  const { operator, regulators } = config;
+  if (!goesAbroad(transaction))
+    return { title: t('receipt.help.title'), paragraphs: [t('receipt.help.contact', operator)] };
   return {
     title: t('receipt.rights.title'),
     paragraphs: [
@@ -29,11 +34,20 @@ function remittanceRights({ t, config: { operator, regulators } }: ReceiptContex
 }
 
 export function describeReceipt(transaction: Transaction, context: ReceiptContext): Receipt {
+  const { confirmation, status } = transaction;
   return {
     ...receiptHeading(transaction, context),
     tags: summarize(transaction, context).tags,
+    confirmation:
+      confirmation && status === 'completed'
+        ? {
+            label: context.t('receipt.confirmation'),
+            value: confirmation,
+            hint: context.t('receipt.confirmationHint', blanksOf(transaction, context)),
+          }
+        : undefined,
     steps: receiptSteps(transaction, context),
     sections: receiptSections(transaction, context),
-    rights: goesAbroad(transaction) ? remittanceRights(context) : undefined,
+    help: helpOf(transaction, context),
   };
 }

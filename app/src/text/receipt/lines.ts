@@ -1,4 +1,5 @@
 import type { Transaction } from '@wallet/core/contract';
+import { phoneText } from '@wallet/core/phoneText';
 import { shortRateText, SPREAD_PERCENT } from '@wallet/core/rates';
 import { dateText, dateTimeText } from '../dates';
 import { disclosureLines } from '../disclosure';
@@ -13,9 +14,16 @@ function line(label: string, value: string | false | undefined, extra?: Partial<
 
 function payoutFigures(payout: Payout, context: ReceiptContext): Detail[][] {
   const { amountMinor: creditMinor, currency: to } = delivered(payout);
-  const { amountMinor: debitMinor, currency: from, rate: clientRate, feeMinor, spreadMinor } = payout;
+  const {
+    amountMinor: debitMinor,
+    currency: from,
+    rate: clientRate,
+    feeMinor,
+    feeUsdMinor,
+    spreadMinor,
+  } = payout;
   const { cost, delivery } = disclosureLines(
-    { from, to, debitMinor, creditMinor, feeMinor, clientRate, spreadMinor },
+    { from, to, debitMinor, creditMinor, feeMinor, feeUsdMinor, clientRate, spreadMinor },
     context,
     payout.refund && context.t(`receipt.undelivered.${payout.type}`),
   );
@@ -39,27 +47,42 @@ function conversionFigures(conversion: Transaction, { t, money }: ReceiptContext
 
 function plainFigures(transaction: Transaction, { t, money }: ReceiptContext): Detail[] {
   const { type, amountMinor, feeMinor, heldMinor, currency } = transaction;
+  const overMinor = amountMinor - (heldMinor ?? amountMinor);
   return [
     ...line(t('receipt.firstHeld'), heldMinor !== undefined && money(heldMinor, currency)),
-    ...line(t('receipt.givenBack'), heldMinor !== undefined && money(heldMinor - amountMinor, currency)),
+    ...line(
+      t(overMinor > 0 ? 'receipt.chargedOnTop' : 'receipt.givenBack'),
+      overMinor !== 0 && money(Math.abs(overMinor), currency),
+    ),
     ...line(t('common.amount'), money(amountMinor, currency), { strong: true }),
     ...line(t('common.fee'), type === 'p2p_out' && money(feeMinor, currency)),
   ];
 }
 
 function particulars(transaction: Transaction, context: ReceiptContext): Detail[] {
-  const { t } = context;
-  const { debitAccountId, creditAccountId, bill, refund, dateAvailable } = transaction;
-  const account = (id?: string): string | undefined => id && nameOfAccount(id, transaction, context);
+  const { t, money } = context;
+  const {
+    debitAccountId,
+    creditAccountId,
+    bill,
+    refund,
+    dateAvailable,
+    payDate,
+    creditedMinor,
+    recipientPhone,
+  } = transaction;
   return [
+    ...line(t('receipt.paidBy'), transaction.payerName),
     ...line(t('receipt.recipient'), isPayout(transaction) && transaction.counterpartyName),
     ...line(t('receipt.for'), bill?.beneficiaryName),
-    ...line(t('receipt.accountNumber'), bill && `••${bill.accountLast4}`),
-    ...line(t('common.phone'), transaction.recipientPhone),
-    ...line(t('receipt.from'), account(debitAccountId)),
+    ...line(t('receipt.accountNumber'), bill && (bill.accountNumber ?? `••${bill.accountLast4}`)),
+    ...line(t('common.phone'), recipientPhone && phoneText(recipientPhone)),
+    ...line(t('receipt.from'), debitAccountId && nameOfAccount('debit', transaction, context)),
     // After a refund the credited account is only where the money came back to.
-    ...line(t('receipt.to'), !refund && account(creditAccountId)),
+    ...line(t('receipt.to'), !refund && creditAccountId && nameOfAccount('credit', transaction, context)),
     ...line(t('common.note'), transaction.note),
+    ...line(t('receipt.credited'), Boolean(creditedMinor) && money(creditedMinor ?? 0, transaction.currency)),
+    ...line(t('receipt.payDate'), payDate && dateText(t, payDate, { withYear: true })),
     ...line(t('receipt.date'), dateTimeText(t, transaction.createdAt, { withYear: true })),
     ...line(
       t('receipt.dateAvailable'),
@@ -72,6 +95,6 @@ function particulars(transaction: Transaction, context: ReceiptContext): Detail[
 export function receiptSections(transaction: Transaction, context: ReceiptContext): Detail[][] {
   if (isPayout(transaction))
     return [particulars(transaction, context), ...payoutFigures(transaction, context)];
-  const figures = transaction.type === 'fx' ? conversionFigures : plainFigures;
+  const figures = transaction.type === 'fx' && !transaction.adjustment ? conversionFigures : plainFigures;
   return [figures(transaction, context), particulars(transaction, context)];
 }

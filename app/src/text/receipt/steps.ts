@@ -15,12 +15,12 @@ export interface ReceiptStep {
 type StepName = TimelineStep['step'];
 
 const MARKS: Record<StepName, Pick<ReceiptStep, 'icon' | 'tone'>> = {
-  created: { icon: 'check-circle', tone: 'positive' },
-  submitted: { icon: 'check-circle', tone: 'positive' },
+  created: { icon: 'check', tone: 'positive' },
+  submitted: { icon: 'check', tone: 'positive' },
   cancel_requested: { icon: 'slash', tone: 'muted' },
-  completed: { icon: 'check-circle', tone: 'positive' },
-  failed: { icon: 'x-circle', tone: 'negative' },
-  reversed: { icon: 'x-circle', tone: 'negative' },
+  completed: { icon: 'check', tone: 'positive' },
+  failed: { icon: 'x', tone: 'negative' },
+  reversed: { icon: 'x', tone: 'negative' },
   refunded: { icon: 'rotate-ccw', tone: 'link' },
 };
 
@@ -56,7 +56,7 @@ function awaited(transaction: Transaction, context: ReceiptContext): Pick<Receip
 /** Empty for the kinds of transaction that finish at once. */
 export function receiptSteps(transaction: Transaction, context: ReceiptContext): ReceiptStep[] {
   const { type, status, debitAccountId, timeline } = transaction;
-  const isPurchase = type === 'card' && debitAccountId !== undefined;
+  const isPurchase = type === 'card' && debitAccountId !== undefined && !transaction.adjustment;
   if (!isPayout(transaction) && !isPurchase) return [];
   const past = timeline.map(({ step, at }) => ({
     ...MARKS[step],

@@ -5,7 +5,7 @@ import { chooseLanguage, useLanguage } from '../state/language';
 import { Chips, type Choice } from './Chips';
 
 /** Each language under its own name. */
-const LANGUAGES: Choice<Language>[] = [
+export const LANGUAGES: Choice<Language>[] = [
   { value: 'en', label: 'English' },
   { value: 'es', label: 'Español' },
 ];

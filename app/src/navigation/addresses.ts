@@ -10,6 +10,7 @@ const ADDRESSES: Record<AddressedScreen, string> = {
   Activity: 'activity',
   ChangeEmployer: 'profile/employer',
   Convert: 'convert',
+  Inbox: APP_PATHS.inbox,
   Mexico: 'mexico',
   PayBill: 'bills/pay/:payeeId',
   Payee: 'bills/payee/:payeeId?',

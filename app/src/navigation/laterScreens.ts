@@ -6,6 +6,7 @@ export { PayeeScreen as Payee } from '../screens/bills/PayeeScreen';
 export { CardScreen as Card } from '../screens/card/CardScreen';
 export { ConvertScreen as Convert } from '../screens/convert/ConvertScreen';
 export { EnrollmentScreen as ChangeEmployer } from '../screens/enrollment/EnrollmentScreen';
+export { InboxScreen as Inbox } from '../screens/inbox/InboxScreen';
 export { MexicoScreen as Mexico } from '../screens/move/MexicoScreen';
 export { MoveScreen as Move } from '../screens/move/MoveScreen';
 export { RequestScreen as Request } from '../screens/move/RequestScreen';

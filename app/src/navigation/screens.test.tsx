@@ -17,6 +17,7 @@ const walletScreens = (words) => ({
   Convert: [words.quote.midRate],
   Receipt: ['7K4Q-92MD', { id: 'transaction-1' }],
   Activity: [words.requests.decline],
+  Inbox: [words.inbox.none],
   Profile: [words.profile.lock.label],
   ChangeEmployer: [words.enrollment.introAgain],
   Send: [words.move.pickContact],

@@ -16,6 +16,7 @@ export type StackRoutes = {
   Convert: undefined;
   Receipt: { id: string };
   Activity: { accountId?: string; type?: TransactionType } | undefined;
+  Inbox: undefined;
   Profile: undefined;
   /** Enrollment again, to claim a roster entry with another employer. */
   ChangeEmployer: undefined;

@@ -3,11 +3,11 @@ import type { ChangedPart, KeyedRouteName, Transaction, TransactionType } from '
 /** A GET route's path, such as `/accounts`. With `/*` it also means the routes below it. */
 export type ReadPath = `/${string}`;
 
-const MONEY: ReadPath[] = ['/accounts', '/transactions', '/alerts', '/statement'];
+const MONEY: ReadPath[] = ['/accounts', '/transactions', '/statement'];
 
 /** What each `wallet.changed` event makes old. */
 const BY_EVENT: Record<ChangedPart, ReadPath[]> = {
-  messages: ['/messages', '/alerts'],
+  messages: ['/messages'],
   payees: ['/payees'],
   plans: ['/plans/*', '/payees'],
   card: ['/card/*'],
@@ -27,11 +27,9 @@ const BY_TRANSACTION: Partial<Record<TransactionType, ReadPath[]>> = {
 
 /** A write changes what is read below the first part of its own path. These change more. */
 const BY_WRITE: Record<string, ReadPath[]> = {
-  alerts: ['/messages'],
-  bills: [...MONEY, '/payees/*'],
+  bills: [...MONEY, '/transactions/*', '/payees/*'],
   enroll: ['/me'],
   me: ['/accounts'],
-  messages: ['/alerts'],
   payees: ['/plans/*'],
   plans: [...MONEY, '/payees'],
   'sub-accounts': [...MONEY, '/plans/*'],

@@ -14,7 +14,6 @@ const KEPT_ROUTES: unknown[] = [
   'GET /me',
   'GET /accounts',
   'GET /transactions',
-  'GET /alerts',
   'GET /requests',
   'GET /payees',
   'GET /card',

@@ -59,8 +59,8 @@ export function takeTransaction(queries: QueryClient, transaction: Transaction):
 /** The newest copy of a transaction in any cached list, paged or not. */
 export function listedTransaction(queries: QueryClient, id: string): Transaction | undefined {
   type Page = { items: Transaction[] };
-  return (['GET /transactions', 'GET /alerts'] satisfies ReadRoute[])
-    .flatMap((route) => queries.getQueriesData<Page | InfiniteData<Page>>({ queryKey: [route] }))
+  return queries
+    .getQueriesData<Page | InfiniteData<Page>>({ queryKey: ['GET /transactions'] })
     .flatMap(([, data]) => (data && 'pages' in data ? data.pages : (data ?? [])))
     .flatMap(({ items }) => items.filter((item) => item.id === id))
     .reduce<Transaction | undefined>(newerOf, undefined);

@@ -8,6 +8,7 @@ import { dates } from './dates';
 import { enrollment } from './enrollment';
 import { errors } from './errors';
 import { home } from './home';
+import { inbox } from './inbox';
 import { move } from './move';
 import { payment } from './payment';
 import { profile } from './profile';
@@ -31,6 +32,7 @@ export const en = {
   enrollment,
   errors,
   home,
+  inbox,
   move,
   payment,
   profile,

@@ -9,6 +9,7 @@ export const titles = {
   Convert: 'Convert',
   Receipt: 'Receipt',
   Activity: 'Activity',
+  Inbox: 'Inbox',
   Profile: 'Profile',
   ChangeEmployer: 'New employer',
   Send: 'Send to user',

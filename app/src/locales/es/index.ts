@@ -9,6 +9,7 @@ import { dates } from './dates';
 import { enrollment } from './enrollment';
 import { errors } from './errors';
 import { home } from './home';
+import { inbox } from './inbox';
 import { move } from './move';
 import { payment } from './payment';
 import { profile } from './profile';
@@ -32,6 +33,7 @@ export const es: typeof en = {
   enrollment,
   errors,
   home,
+  inbox,
   move,
   payment,
   profile,

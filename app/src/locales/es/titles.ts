@@ -9,6 +9,7 @@ export const titles = {
   Convert: 'Convertir',
   Receipt: 'Comprobante',
   Activity: 'Actividad',
+  Inbox: 'Avisos',
   Profile: 'Perfil',
   ChangeEmployer: 'Nuevo empleador',
   Send: 'Enviar a un usuario',

@@ -54,6 +54,7 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactNode {
           renderItem={({ item, index }) => (
             <DayRow
               transaction={item}
+              accountId={filter.accountId}
               firstOfDay={dayOf(items?.[index - 1]) !== dayOf(item)}
               lastOfDay={dayOf(items?.[index + 1]) !== dayOf(item)}
             />

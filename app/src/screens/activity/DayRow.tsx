@@ -4,21 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TransactionRow } from '../../components/TransactionRow';
 import { useWording } from '../../hooks/resources';
-import { dayText, timeText } from '../../text/dates';
-import { summarize } from '../../text/transactionSummary';
-import { dotted } from '../../text/wording';
+import { dayText } from '../../text/dates';
 import { colors, radius, space } from '../../theme';
 
 interface DayRowProps {
   transaction: Transaction;
+  /** The account being listed, if it is one. */
+  accountId: string | undefined;
   firstOfDay: boolean;
   lastOfDay: boolean;
 }
 
 /** One slice of a day's card. Rows are drawn one by one, so that a long day is virtualized too. */
-export const DayRow = memo(function DayRow({ transaction, firstOfDay, lastOfDay }: DayRowProps): ReactNode {
+export const DayRow = memo(function DayRow({
+  transaction,
+  accountId,
+  firstOfDay,
+  lastOfDay,
+}: DayRowProps): ReactNode {
   const wording = useWording();
-  const { kind, title } = summarize(transaction, wording);
   return (
     <>
       {firstOfDay && (
@@ -27,11 +31,7 @@ export const DayRow = memo(function DayRow({ transaction, firstOfDay, lastOfDay 
         </AppText>
       )}
       <View style={[styles.slice, firstOfDay && styles.top, lastOfDay && styles.bottom]}>
-        <TransactionRow
-          transaction={transaction}
-          subtitle={dotted(kind !== title && kind, timeText(transaction.createdAt))}
-          first={firstOfDay}
-        />
+        <TransactionRow transaction={transaction} accountId={accountId} when="time" first={firstOfDay} />
       </View>
     </>
   );

@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{core,server,sandbox,cli,testkit}/src/**/*.test.ts', 'proofs/**/*.test.ts'],
-    globalSetup: 'server/src/testing/globalSetup.ts',
+    globalSetup: 'testkit/src/vitest/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -7,8 +7,7 @@ import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { Backstage } from '../e2e/support/backstage';
+import { Backstage, until } from '@wallet/testkit';
 import { runNpm } from './run.js';
 
 const folder = mkdtempSync(join(tmpdir(), 'payroll-wallet-package-'));
@@ -29,14 +28,6 @@ async function twoFreePorts() {
   return ports;
 }
 
-async function waitUntil(what: string, check: () => Promise<boolean>) {
-  const deadline = Date.now() + 120_000;
-  while (!(await check())) {
-    assert.ok(Date.now() < deadline, `Gave up waiting until ${what}`);
-    await sleep(200);
-  }
-}
-
 async function startSandbox() {
   const [PORT, STANDIN_PORT] = await twoFreePorts();
   const sandbox = spawn(command, ['sandbox'], {
@@ -47,7 +38,7 @@ async function startSandbox() {
   const exit = once(sandbox, 'exit');
   stopSandbox = () => (sandbox.kill(), exit);
   backstage = new Backstage(`http://127.0.0.1:${PORT}`, `http://127.0.0.1:${STANDIN_PORT}`);
-  await waitUntil('the sandbox answers', async () => {
+  await until('the sandbox answers', async () => {
     assert.equal(sandbox.exitCode, null, 'The sandbox ended');
     return (await fetch(`${backstage.url}/health`).catch(() => undefined))?.ok === true;
   });
@@ -106,10 +97,7 @@ test('takes wages, converts them, pays a bill in Mexico, and keeps it all over a
     amountMinor: 32_000,
   });
   assert.equal(bill.status, 'pending');
-  await waitUntil(
-    'the bill completes',
-    async () => (await ana.transactions('bill'))[0].status === 'completed',
-  );
+  await until('the bill completes', async () => (await ana.transactions('bill'))[0].status === 'completed');
 
   await stopSandbox?.();
   await startSandbox();

@@ -1,27 +1,16 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { Command } from 'commander';
-import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { Backstage } from '../../e2e/support/backstage';
-import { startSandbox } from '../../sandbox/src/sandbox';
-import { ledgerFaults } from '../../server/src/testing/ledgerFaults';
-import { addOperatorCommands } from './operatorCommands';
-import { runCli } from './testing/cli';
+import { ACCOUNT_NUMBER, ledgerFaults, payWaterBill, runCli } from '@wallet/testkit';
 import {
-  ACCOUNT_NUMBER,
+  eventually,
+  onPostgres,
   openSocket,
-  payWaterBill,
-  POSTGRES,
+  scratchFolder,
+  scratchSandbox,
   sharedDeployment,
-  until,
-} from './testing/scenes';
-
-function scratchFolder() {
-  const folder = mkdtempSync(path.join(tmpdir(), 'wallet-cli-'));
-  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
-  return folder;
-}
+} from '@wallet/testkit/vitest';
+import { Command } from 'commander';
+import { afterEach, expect, test, vi } from 'vitest';
+import { addOperatorCommands } from './operatorCommands';
 
 test('a command with no database says so, and makes none', async () => {
   const { code, stderr } = await runCli(['audit'], { DATA_DIR: scratchFolder() });
@@ -29,10 +18,8 @@ test('a command with no database says so, and makes none', async () => {
 });
 
 test('commands wait for a sandbox to be stopped, then work on its data and by its clock', async () => {
-  const DATA_DIR = scratchFolder();
-  const sandbox = await startSandbox({ port: 0, standInPort: 0, dataDir: DATA_DIR });
-  onTestFinished(() => sandbox.close());
-  const backstage = new Backstage(sandbox.url, sandbox.standInUrl);
+  const sandbox = await scratchSandbox({ engine: 'embedded' });
+  const [{ backstage }, DATA_DIR] = [sandbox, sandbox.storage.dataDir];
   await backstage.control('PUT /control/bills', { outcome: 'hold' });
   const user = await backstage.newUser({ usdMinor: 50_00 });
   const payoutId = await payWaterBill(user);
@@ -43,7 +30,7 @@ test('commands wait for a sandbox to be stopped, then work on its data and by it
     stderr: expect.stringContaining('Stop the sandbox'),
   });
 
-  await sandbox.close();
+  await sandbox.stop();
   expect((await runCli(['payout', 'list'], { DATA_DIR })).stdout).toContain(payoutId);
   expect(await runCli(['audit'], { DATA_DIR })).toMatchObject({
     code: 2,
@@ -51,7 +38,7 @@ test('commands wait for a sandbox to be stopped, then work on its data and by it
   });
 }, 300_000);
 
-describe.each(POSTGRES)("the operator's commands, beside a server on %s", () => {
+onPostgres("the operator's commands, beside a server", () => {
   const site = sharedDeployment();
   const newUser = (usdMinor = 0) => site.server.backstage.newUser({ usdMinor });
   const control = (route, body?) => site.server.backstage.control(route, body);
@@ -68,12 +55,7 @@ describe.each(POSTGRES)("the operator's commands, beside a server on %s", () => 
     return printed.mock.calls.join('\n');
   }
 
-  async function signIn(prefix, email) {
-    const { backstage } = site.server;
-    await backstage.call(undefined, `POST ${prefix}/auth/request`, { body: { email } });
-    const body = { email, code: await backstage.codeFor(email) };
-    return (await backstage.call(undefined, `POST ${prefix}/auth/verify`, { body })).token;
-  }
+  const signIn = (prefix, email) => site.server.backstage.signIn(email, prefix);
 
   afterEach(async () => {
     vi.unstubAllEnvs();
@@ -167,7 +149,7 @@ describe.each(POSTGRES)("the operator's commands, beside a server on %s", () => 
     await run(`user set-email ${user.email} New@Example.com`, ...WHY);
 
     const me = (token) => site.server.backstage.call(token, 'GET /me');
-    await until(() => expect(socket.connected).toBe(false));
+    await eventually(() => expect(socket.connected).toBe(false));
     for (const token of [user.token, tokenWithoutWallet]) await expect(me(token)).rejects.toThrow('401');
     expect(await me(await signIn('', 'new@example.com'))).toMatchObject({ id: user.id });
     await expect(me(await signIn('', user.email))).rejects.toThrow('NOT_ENROLLED');
@@ -207,7 +189,7 @@ describe.each(POSTGRES)("the operator's commands, beside a server on %s", () => 
     await expect(user.call('PATCH /card', { body: { status: 'active' } })).rejects.toThrow('CARD_CLOSED');
     expect(await run(`user show ${user.id}`)).toMatch(/Card +\d{4}, closed\nSessions +1/);
     await run(`user end-sessions ${user.phone}`, ...WHY);
-    await until(() => expect(socket.connected).toBe(false));
+    await eventually(() => expect(socket.connected).toBe(false));
     await expect(user.balances()).rejects.toThrow('401');
   });
 
@@ -228,13 +210,15 @@ describe.each(POSTGRES)("the operator's commands, beside a server on %s", () => 
     expect(await run(`payout refund ${unpaidId}`, ...WHY)).toContain('no money moved');
     expect(await run(`payout complete ${paidId} --reason`, 'Paid\u001b[2J')).toContain('now completed');
     expect([await paid.balances(), await unpaid.balances()]).toEqual([{ USD: 0 }, { USD: 10_00 }]);
-    await until(() => expect(statuses).toContain('failed'));
+    await eventually(() => expect(statuses).toContain('failed'));
     expect(await run('log --last 1')).toMatch(
       new RegExp(`${paidId} is now completed\nReason +Paid\\?\\[2J$`),
     );
 
-    await until(() => control(`POST /control/payments/${paidId}/notice`, { status: 'rejected' }));
-    await until(async () => expect(await run('payout list')).toMatch(/completed\nNetwork says +rejected/));
+    await eventually(() => control(`POST /control/payments/${paidId}/notice`, { status: 'rejected' }));
+    await eventually(async () =>
+      expect(await run('payout list')).toMatch(/completed\nNetwork says +rejected/),
+    );
   });
 
   test('the log cannot be changed', async () => {

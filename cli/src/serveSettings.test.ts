@@ -1,7 +1,7 @@
+import { SANDBOX_SECRETS } from '@wallet/sandbox/secrets';
+import { freshSecrets, serveEnvironment } from '@wallet/testkit';
 import { expect, test } from 'vitest';
-import { SANDBOX_SECRETS } from '../../sandbox/src/standin/secrets';
 import { readServeSettings } from './serveSettings';
-import { freshSecrets, serveEnvironment } from './testing/serve';
 
 const provider = {
   url: 'https://provider.example/v1',

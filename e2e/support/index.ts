@@ -1,7 +1,6 @@
 import { test as base, expect } from '@playwright/test';
+import { type Backstage, TestSandbox } from '@wallet/testkit';
 import { AppPage } from './app';
-import type { Backstage } from './backstage';
-import { startPrivateSandbox } from './sandbox';
 
 export { expect };
 
@@ -9,7 +8,7 @@ export const test = base.extend<{ app: AppPage }, { backstage: Backstage }>({
   backstage: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const sandbox = await startPrivateSandbox();
+      const sandbox = await TestSandbox.start({ app: true, samples: true });
       await use(sandbox.backstage);
       await sandbox.close();
     },

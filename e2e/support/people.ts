@@ -1,6 +1,6 @@
 import { later, MINUTE_MS, operatorDay } from '@wallet/server/basics';
+import type { Backstage } from '@wallet/testkit';
 import type { AppPage } from './app';
-import type { Backstage } from './backstage';
 
 /** Ana, with USD 500.00, and Luis, who is shown to others as "Luis M.". */
 export async function anaAndLuis(backstage: Backstage, ana = {}) {

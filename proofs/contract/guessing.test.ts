@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, describe, expect, test } from 'vitest';
-import { POSTGRES, sharedDeployment } from '../../cli/src/testing/scenes';
-import { atOnce, tally } from '../../server/src/testing/races';
-import { type Call, outcomeOf, send } from '../support/http';
-import { signIn } from '../support/people';
+import { atOnce, type Call, outcomeOf, send, tally } from '@wallet/testkit';
+import { onPostgres, sharedDeployment } from '@wallet/testkit/vitest';
+import { beforeAll, expect, test } from 'vitest';
 
-describe.each(POSTGRES)('guessing, spread over two servers on %s', () => {
+onPostgres('guessing, spread over two servers', () => {
   const deployment = sharedDeployment();
   const urls: string[] = [];
   beforeAll(async () => void urls.push(deployment.server.url, (await deployment.serve()).url));
@@ -60,13 +58,13 @@ describe.each(POSTGRES)('guessing, spread over two servers on %s', () => {
     const guesses = (token: string, times: number, employeeId?: string) =>
       burst(times, (index) => enrolling(token, `1970-01-${10 + index}`, employeeId));
 
-    const first = await signIn(backstage, 'first@example.com');
+    const first = await backstage.signIn('first@example.com');
     expect(await guesses(first, 20)).toEqual({ NOT_ELIGIBLE: 5, RATE_LIMITED: 15 });
     expect(await burst(2, () => enrolling(first, hired.dob))).toEqual({ RATE_LIMITED: 2 });
 
-    const second = await signIn(backstage, 'second@example.com');
+    const second = await backstage.signIn('second@example.com');
     expect(await guesses(second, 5, ` ${hired.employeeId.toLowerCase()}`)).toEqual({ NOT_ELIGIBLE: 5 });
-    const third = await signIn(backstage, email);
+    const third = await backstage.signIn(email);
     expect(await burst(2, () => enrolling(third, hired.dob))).toEqual({ RATE_LIMITED: 2 });
   });
 

@@ -1,7 +1,7 @@
 import type { RouteSpec } from '@wallet/core/contract';
 import { routeTarget } from '@wallet/core/routeTarget';
+import type { Call } from '@wallet/testkit';
 import type { z } from 'zod';
-import type { Call } from '../support/http';
 
 export interface Variant {
   label: string;

@@ -2,13 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { createLog } from '@wallet/server/basics';
 import { type Database, openPostgres } from '@wallet/server/database';
-import {
-  freePort,
-  type LocalPostgres,
-  requirePostgres,
-  startPostgres,
-} from '../../server/src/testing/localPostgres';
-import { until } from '../support/until';
+import { freePort, type LocalPostgres, requirePostgres, startPostgres, until } from '@wallet/testkit';
 
 function signal(pid: number, name: NodeJS.Signals): void {
   try {
@@ -106,7 +100,7 @@ export class Cluster {
   /** PostgreSQL refuses to start while a process of the last run still holds its shared memory. */
   private async launch(folder: string, ...options: string[]): Promise<void> {
     const start = (): Promise<unknown> => this.control(folder, 'start', `--log=${folder}.log`, ...options);
-    await until(`PostgreSQL starts in ${folder}`, () => start().catch(() => undefined), 200);
+    await until(`PostgreSQL starts in ${folder}`, () => start().catch(() => undefined), { everyMs: 200 });
   }
 
   private control(folder: string, action: string, ...options: string[]): Promise<unknown> {

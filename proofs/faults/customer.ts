@@ -3,8 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Quote, RouteName, RouteReply, Transaction } from '@wallet/core/contract';
 import { decimalText } from '@wallet/core/money';
 import { HOOK_PATHS } from '@wallet/server/providers';
-import { bodyOf, type Input, outcomeOf, signedCall } from '../support/http';
-import type { User } from '../support/people';
+import { bodyOf, type Input, outcomeOf, signedCall, type User } from '@wallet/testkit';
 import type { Random } from '../support/random';
 import type { HttpLink } from './httpLink';
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomInt, randomUUID } from 'node:crypto';
-import { type Answer, type Call, outcomeOf, send } from '../support/http';
+import { type Answer, type Call, outcomeOf, send, until } from '@wallet/testkit';
 import { Tally } from '../support/tally';
-import { until } from '../support/until';
 
 const RETRY_AFTER_MS = 100;
+const GIVE_UP_AFTER_MS = 360_000;
 
 export interface Delivery extends Answer {
   /** The server that answered, and when it was asked. */
@@ -47,6 +47,9 @@ export class HttpLink {
       this.tally.add(`tried again after ${answer ? outcomeOf(answer) : 'a broken connection'}`);
       return undefined;
     };
-    return until(`${call.route} is answered`, tryOnce, RETRY_AFTER_MS);
+    return until(`${call.route} is answered`, tryOnce, {
+      everyMs: RETRY_AFTER_MS,
+      withinMs: GIVE_UP_AFTER_MS,
+    });
   }
 }

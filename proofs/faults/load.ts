@@ -1,9 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Backstage } from '../../e2e/support/backstage';
-import { SAMPLE_ADMINISTRATOR } from '../../sandbox/src/sampleData';
-import { signIn } from '../support/people';
+import { type Backstage, until } from '@wallet/testkit';
 import { Random } from '../support/random';
-import { until } from '../support/until';
 import { Customer, FIRST_WAGES_MINOR, type Surroundings } from './customer';
 import type { HttpLink } from './httpLink';
 
@@ -39,7 +36,7 @@ export class Load {
     issuerSecret: string,
     plan: LoadPlan,
   ): Promise<Load> {
-    const administratorToken = await signIn(backstage, SAMPLE_ADMINISTRATOR, '/admin/api');
+    const administratorToken = (await backstage.administrator()).token;
     const around: Surroundings = { link, issuerSecret, administratorToken };
     const customers: Customer[] = [];
     while (customers.length < plan.customers) {

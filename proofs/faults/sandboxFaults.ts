@@ -1,43 +1,27 @@
-import assert from 'node:assert/strict';
-import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { Backstage } from '../../e2e/support/backstage';
-import { SANDBOX_SECRETS } from '../../sandbox/src/standin/secrets';
-import { packagePath } from '../../cli/src/packagePath';
+import { SANDBOX_SECRETS } from '@wallet/sandbox/secrets';
+import { Backstage, newStorage, startSandboxProcess, type Storage } from '@wallet/testkit';
 import { assertAuditIsClean } from '../support/audit';
-import { until } from '../support/until';
 import { HttpLink } from './httpLink';
 import { Load, type LoadPlan } from './load';
 import { judge, networkPayments } from './verdict';
 
 /** Gives a function that kills it. */
-async function startSandboxProcess(dataDir: string, link: HttpLink): Promise<() => Promise<void>> {
-  const child = fork(packagePath('server/src/testing/sandboxProcess.ts'), [dataDir], {
-    execArgv: ['--import', 'tsx'],
-    env: { PATH: process.env.PATH },
-  });
-  const ended = once(child, 'exit');
-  const urls: string[] = [];
-  child.on('message', (url: string) => urls.push(url));
-  await until('the sandbox listens', () => urls.length === 2 || child.exitCode !== null);
-  assert.equal(child.exitCode, null, 'The sandbox did not start');
-  [link.origins, link.standInUrl] = [urls.slice(0, 1), String(urls[1])];
-  return async () => {
+async function start(storage: Storage, link: HttpLink): Promise<() => Promise<void>> {
+  const backstage = new Backstage('', '');
+  const { kill } = await startSandboxProcess(storage, backstage);
+  [link.origins, link.standInUrl] = [[backstage.url], backstage.standInUrl];
+  return () => {
     [link.origins, link.standInUrl] = [[], ''];
-    child.kill('SIGKILL');
-    await ended;
-    assert.equal(child.exitCode, null, 'The sandbox had ended by itself');
+    return kill();
   };
 }
 
 /** The same load on the embedded database, where a kill takes the server, its database and the stand-in at once. */
-export async function runSandboxFaults(
-  dataDir: string,
-  kills: number,
-  plan: LoadPlan,
-): Promise<Record<string, number>> {
+export async function runSandboxFaults(kills: number, plan: LoadPlan): Promise<Record<string, number>> {
+  const storage = await newStorage('employers', 'embedded');
   const link = new HttpLink();
-  let kill = await startSandboxProcess(dataDir, link);
+  let kill = await start(storage, link);
   try {
     const samples = await networkPayments(link);
     const backstage = new Backstage(String(link.origins[0]), link.standInUrl);
@@ -45,14 +29,15 @@ export async function runSandboxFaults(
     for (let done = 0; done < kills; done += 1) {
       await load.progress(4 * plan.customers);
       await kill();
-      kill = await startSandboxProcess(dataDir, link);
+      kill = await start(storage, link);
     }
     await load.finish();
     await judge(load.customers, link, samples);
+    await kill();
+    await assertAuditIsClean({ DATA_DIR: storage.dataDir });
   } finally {
     link.hangUp();
-    await kill();
+    await kill().finally(() => storage.remove());
   }
-  await assertAuditIsClean({ DATA_DIR: dataDir });
   return link.tally.sorted();
 }

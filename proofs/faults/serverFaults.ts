@@ -1,12 +1,16 @@
 import assert from 'node:assert/strict';
 import type { Transaction } from '@wallet/core/contract';
+import {
+  Backstage,
+  type Deployment,
+  type ServeProcess,
+  startDeployment,
+  startServe,
+  until,
+} from '@wallet/testkit';
 import { io } from 'socket.io-client';
-import { type Deployment, startDeployment } from '../../cli/src/testing/deployment';
-import { type ServeProcess, startServe } from '../../cli/src/testing/serve';
-import { Backstage } from '../../e2e/support/backstage';
 import { assertAuditIsClean } from '../support/audit';
 import { Random } from '../support/random';
-import { until } from '../support/until';
 import type { Cluster } from './cluster';
 import type { Customer } from './customer';
 import { HttpLink } from './httpLink';

@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
 import type { Transaction } from '@wallet/core/contract';
-import type { ListedPayment } from '../../sandbox/src/standin/payments';
+import type { ListedPayment } from '@wallet/sandbox/standIn';
+import { balancesByName, bodyOf, until } from '@wallet/testkit';
 import { wholeHistory } from '../support/history';
-import { bodyOf } from '../support/http';
-import { balancesByName } from '../support/people';
-import { until } from '../support/until';
 import type { Acknowledged, Customer } from './customer';
 import type { HttpLink } from './httpLink';
 
@@ -72,11 +70,10 @@ export async function judge(customers: Customer[], link: HttpLink, earlier?: AtN
         ]
       );
     };
-    const [history, atNetwork] = await until(
-      `the payouts of ${user.email} end as the network's did`,
-      ended,
-      1000,
-    );
+    const [history, atNetwork] = await until(`the payouts of ${user.email} end as the network's did`, ended, {
+      everyMs: 1000,
+      withinMs: 360_000,
+    });
     assertSameMovements(history, acknowledged);
     assert.deepEqual(
       balancesByName(await customer.must('GET /accounts')),

@@ -4,14 +4,11 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { createLog } from '@wallet/server/basics';
 import { openPostgres } from '@wallet/server/database';
-import { describe, expect, onTestFinished, test } from 'vitest';
-import { POSTGRES, sharedDeployment } from '../../cli/src/testing/scenes';
-import { packagePath } from '../../cli/src/packagePath';
-import { emptyDatabaseUrl } from '../../server/src/testing/engines';
-import { findPostgres } from '../../server/src/testing/localPostgres';
-import { Line } from '../faults/httpLink';
+import { findPostgres, ROOT } from '@wallet/testkit';
+import { onPostgres, scratchFolder, scratchStorage, sharedDeployment } from '@wallet/testkit/vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { HttpLink } from '../faults/httpLink';
 import { Load } from '../faults/load';
-import { scratchFolder } from '../support/databases';
 import { expectKnownWallet } from './expectKnownWallet';
 import { makeKnownWallet } from './knownWallet';
 
@@ -19,13 +16,13 @@ const FROM_SOURCE = 'payroll-wallet() { (cd "$ROOT" && "$NODE" --import tsx cli/
 
 /** The runbook's own block of commands that starts with this program. */
 function documented(program: string) {
-  const blocks = readFileSync(packagePath('docs/operations/runbook.md'), 'utf8').split(/^```.*\n/m);
+  const blocks = readFileSync(path.join(ROOT, 'docs/operations/runbook.md'), 'utf8').split(/^```.*\n/m);
   const found = blocks.filter((block) => block.startsWith(`${program} `));
   expect(found).toHaveLength(1);
   return found[0];
 }
 
-describe.each(POSTGRES)('backup and restore on %s', (engine) => {
+onPostgres('backup and restore', () => {
   const deployment = sharedDeployment();
 
   test(
@@ -34,11 +31,11 @@ describe.each(POSTGRES)('backup and restore on %s', (engine) => {
     async () => {
       const { server, options, standIn } = deployment;
       const { billers, issuer } = options.providers;
-      const restoredUrl = String(await emptyDatabaseUrl(engine));
+      const restoredUrl = (await scratchStorage('empty', 'postgres')).databaseUrl;
       const cwd = scratchFolder();
       const env = {
         PATH: [findPostgres(), process.env.PATH].filter(Boolean).join(path.delimiter),
-        ROOT: packagePath('.'),
+        ROOT,
         NODE: process.execPath,
         DATABASE_URL: options.databaseUrl,
         NEW_DATABASE_URL: restoredUrl,
@@ -50,10 +47,10 @@ describe.each(POSTGRES)('backup and restore on %s', (engine) => {
         });
 
       const known = await makeKnownWallet(server.backstage);
-      const line = Object.assign(new Line(), { origins: [server.url], standInUrl: standIn.url });
-      onTestFinished(() => line.hangUp());
+      const link = Object.assign(new HttpLink(), { origins: [server.url], standInUrl: standIn.url });
+      onTestFinished(() => link.hangUp());
       const plan = { seed: 'backup', customers: 6, outages: false };
-      const load = await Load.start(server.backstage, line, issuer.signingSecret, plan);
+      const load = await Load.start(server.backstage, link, issuer.signingSecret, plan);
       await load.progress(20);
       await follow('pg_dump');
       await load.finish();

@@ -1,9 +1,6 @@
 import assert from 'node:assert/strict';
 import { type Transaction, transactionType } from '@wallet/core/contract';
-import type { Backstage } from '../../e2e/support/backstage';
-import { type Answer, bodyOf, type Call, send } from '../support/http';
-import type { User } from '../support/people';
-import { until } from '../support/until';
+import { type Answer, type Backstage, bodyOf, type Call, send, until, type User } from '@wallet/testkit';
 
 /** Worked out by hand from the steps below, at MXN 18.00 to the dollar. */
 const BALANCES = { USD: 668_01, MXN: 1782_00, Rent: 150_00 };
@@ -15,7 +12,7 @@ export interface KnownWallet {
   token: string;
   balances: Record<string, number>;
   reads: Record<string, object>;
-  storedKeys: { call: Call; answer: Answer }[];
+  storedKeys: { call: Call; answer: Pick<Answer, 'status' | 'text'> }[];
   pendingBill: { id: string; amountMinor: number };
   openRequest: { id: string; amountMinor: number };
 }
@@ -99,7 +96,8 @@ export async function makeKnownWallet(backstage: Backstage): Promise<KnownWallet
   for (const [key, sentMinor] of Object.entries({ sent: 40_00, refused: 2000_00 })) {
     const body = { to: friend.phone, amountMinor: sentMinor, currency: 'USD' };
     const call = { route: 'POST /transfers', token, key, body };
-    storedKeys.push({ call, answer: await send(backstage.url, call) });
+    const { status, text } = await send(backstage.url, call);
+    storedKeys.push({ call, answer: { status, text } });
   }
 
   assert.deepEqual(await user.balances(), BALANCES);

@@ -1,11 +1,9 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { startSandbox } from '@wallet/sandbox';
+import { Backstage, type LocalPostgres, requirePostgres, startPostgres } from '@wallet/testkit';
 import { format, resolveConfig } from 'prettier';
 import manifest from '#manifest' with { type: 'json' };
-import { Backstage } from '../../e2e/support/backstage';
-import { startSandbox } from '../../sandbox/src/sandbox';
-import { packagePath } from '../../cli/src/packagePath';
-import { type LocalPostgres, requirePostgres, startPostgres } from '../../server/src/testing/localPostgres';
 import { type KnownWallet, makeKnownWallet } from './knownWallet';
 
 /** Comments, empty lines, psql's own commands, and a setting that older servers lack. */
@@ -29,7 +27,7 @@ async function fill({ url: databaseUrl, folder }: LocalPostgres): Promise<KnownW
   }
 }
 
-const stem = packagePath(`proofs/release/dumps/${manifest.version}`);
+const stem = path.join(import.meta.dirname, 'dumps', manifest.version);
 const postgres = await startPostgres(requirePostgres(), ['fsync = off']);
 try {
   const known = await fill(postgres);

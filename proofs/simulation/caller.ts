@@ -1,8 +1,16 @@
 import assert from 'node:assert/strict';
 import type { RouteName, RouteReply } from '@wallet/core/contract';
-import { type Answer, bodyOf, type Call, type Input, outcomeOf, send, sendAndHangUp } from '../support/http';
+import {
+  type Answer,
+  bodyOf,
+  type Call,
+  type Input,
+  outcomeOf,
+  send,
+  sendAndHangUp,
+  until,
+} from '@wallet/testkit';
 import type { Random } from '../support/random';
-import { until } from '../support/until';
 import { type Actor, DAY } from './model/wallet';
 import type { Stage } from './stage';
 

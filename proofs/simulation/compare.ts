@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import type { Transaction } from '@wallet/core/contract';
-import type { ListedPayment } from '../../sandbox/src/standin/payments';
+import type { ListedPayment } from '@wallet/sandbox/standIn';
 import { wholeHistory } from '../support/history';
 import type { Group } from './group';
 import type { Account, Row } from './model/wallet';

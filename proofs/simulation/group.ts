@@ -1,4 +1,4 @@
-import { addFundedEmployer } from '../../server/src/testing/fundedEmployer';
+import { addFundedEmployer } from '@wallet/testkit';
 import type { Random } from '../support/random';
 import { assertHas, Caller } from './caller';
 import { type Account, type Actor, type Payout, type Purchase, type Request, Wallet } from './model/wallet';
@@ -53,7 +53,6 @@ export class Group {
     await addFundedEmployer(stage.db, {
       name: `Employer ${index}`,
       code: employerCode,
-      email: administrator.email,
       fundingMinor: FUNDING_MINOR,
     });
 

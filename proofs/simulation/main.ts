@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 import { createLog } from '@wallet/server/basics';
 import { openPostgres } from '@wallet/server/database';
+import { requirePostgres, startPostgres } from '@wallet/testkit';
 import { z } from 'zod';
-import { requirePostgres, startPostgres } from '../../server/src/testing/localPostgres';
 import { simulate } from './simulate';
 
 const { values } = parseArgs({

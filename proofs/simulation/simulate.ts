@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import type { Database } from '@wallet/server/database';
-import { ledgerFaults } from '../../server/src/testing/ledgerFaults';
+import { ledgerFaults } from '@wallet/testkit';
 import { Random } from '../support/random';
 import { compareBalances, compareHistories, compareWithNetworks } from './compare';
 import { Group } from './group';

@@ -1,13 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { migrate } from '@wallet/server/database';
+import { scratchDatabase } from '@wallet/testkit/vitest';
 import { expect, test } from 'vitest';
-import { ENGINES } from '../../server/src/testing/engines';
-import { emptyDatabase } from '../support/databases';
 import { simulate } from './simulate';
 
 const SLOW_MACHINE = { timeout: 900_000 };
-const FASTEST = ENGINES.at(-1)!;
 
 /** What the run must meet, or it would pass without having shown much. */
 const MUST_MEET = [
@@ -48,21 +45,21 @@ const MUST_MEET = [
   }).flatMap(([route, outcomes]) => outcomes.map((outcome) => `${route}: ${outcome}`)),
 ];
 
-test(`4,000 operations on ${FASTEST} agree with the model`, SLOW_MACHINE, async () => {
+test('4,000 operations agree with the model', SLOW_MACHINE, async () => {
   const plan = { seed: '7', operations: 4000, groups: 12, roundLength: 10 };
-  const { counts } = await simulate(await emptyDatabase(FASTEST), plan);
+  const { counts } = await simulate(await scratchDatabase('migrated'), plan);
   expect(MUST_MEET.filter((event) => !counts[event])).toEqual([]);
 });
 
-if (FASTEST !== 'embedded')
-  test('300 operations on embedded agree with the model', SLOW_MACHINE, async () => {
-    const plan = { seed: 'embedded', operations: 300, groups: 3, roundLength: 10 };
-    expect((await simulate(await emptyDatabase('embedded'), plan)).operations).toBeGreaterThanOrEqual(300);
-  });
+test('300 operations on embedded agree with the model', SLOW_MACHINE, async () => {
+  const plan = { seed: 'embedded', operations: 300, groups: 3, roundLength: 10 };
+  expect(
+    (await simulate(await scratchDatabase('migrated', 'embedded'), plan)).operations,
+  ).toBeGreaterThanOrEqual(300);
+});
 
 test('a cent that appears in a balance is noticed', SLOW_MACHINE, async () => {
-  const db = await emptyDatabase(FASTEST);
-  await migrate(db);
+  const db = await scratchDatabase('migrated');
   await db.transaction((tx) =>
     tx.script(`
       create function add_a_cent() returns trigger language plpgsql as

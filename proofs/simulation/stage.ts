@@ -1,11 +1,10 @@
+import { SANDBOX_SECRETS } from '@wallet/sandbox/secrets';
+import { type StandIn, startStandIn } from '@wallet/sandbox/standIn';
 import { createLog, DEFAULT_RULES } from '@wallet/server/basics';
 import { batchedLookup, type Database, DatabaseUnavailable, migrate } from '@wallet/server/database';
 import { createServer, type WalletServer } from '@wallet/server';
-import { SANDBOX_SECRETS } from '../../sandbox/src/standin/secrets';
-import { type StandIn, startStandIn } from '../../sandbox/src/standin/standIn';
-import { bodyOf, send } from '../support/http';
+import { bodyOf, send, until } from '@wallet/testkit';
 import { Tally } from '../support/tally';
-import { until } from '../support/until';
 import { CODES, pointed } from './model/prices';
 import type { Payout } from './model/wallet';
 import type { Behaviour, Weather } from './model/weather';

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { type Environment, runCli } from '../../cli/src/testing/cli';
+import { type Environment, runCli } from '@wallet/testkit';
 
 /** Runs the operator's own command. */
 export async function assertAuditIsClean(env: Environment): Promise<void> {

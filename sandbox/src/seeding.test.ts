@@ -1,8 +1,7 @@
+import { ledgerFaults } from '@wallet/testkit';
+import { scratchStorage } from '@wallet/testkit/vitest';
 import { expect, test } from 'vitest';
-import { emptyDatabaseUrl, ENGINES } from '../../server/src/testing/engines';
-import { ledgerFaults } from '../../server/src/testing/ledgerFaults';
 import { startSandbox } from './sandbox';
-import { scratchFolder } from './standin/testing/connectedStandIn';
 
 /** Every step of seeding reads the clock, so one that breaks cuts the seeding short at that step. */
 function clockThatBreaksAfter(readings) {
@@ -19,16 +18,14 @@ test(
   'seeding that is cut short again and again ends with each sample once',
   { timeout: 180_000 },
   async () => {
-    const options = {
-      port: 0,
-      standInPort: 0,
-      dataDir: scratchFolder(),
-      databaseUrl: await emptyDatabaseUrl(ENGINES.at(-1)),
-    };
+    const options = { ...(await scratchStorage('empty')), port: 0, standInPort: 0 };
     const cutShort = (error) => void expect(error.message).toMatch(/Cut short|INTERNAL/);
     let cuts = 0;
     for (let sandbox; !sandbox; cuts += 1) {
-      sandbox = await startSandbox({ ...options, clock: clockThatBreaksAfter(cuts * cuts) }).catch(cutShort);
+      sandbox = await startSandbox({
+        ...options,
+        serverClock: () => clockThatBreaksAfter(cuts * cuts),
+      }).catch(cutShort);
       await sandbox?.close();
     }
     expect(cuts).toBeGreaterThan(5);

@@ -5,6 +5,7 @@ import { Backstage } from './backstage';
 import type { Environment } from './cli';
 import { addFundedEmployer } from './employers';
 import { startSmtp } from './localSmtp';
+import { untilBillersAreListed } from './payer';
 import { freshSecrets, type ServeOptions, type ServeProcess, startServe } from './serve';
 
 export interface Deployment {
@@ -43,6 +44,7 @@ export async function startDeployment(databaseUrl: string): Promise<Deployment> 
       const server = await startServe({ ...options, env });
       servers.unshift(server);
       standIn.notifyAt(servers.map(({ url }) => url));
+      await untilBillersAreListed(db);
       return { ...server, backstage: new Backstage(server.url, standIn.url) };
     },
     async close() {

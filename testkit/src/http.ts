@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { request as openRequest } from 'node:http';
+import { type IncomingHttpHeaders, request as openRequest } from 'node:http';
 import type { ErrorBody } from '@wallet/core/contract';
 import { type RouteParts, routeTarget } from '@wallet/core/routeTarget';
 import { Webhook } from 'standardwebhooks';
@@ -26,6 +26,8 @@ export interface Answer<Body = unknown> {
   body: Body & Partial<ErrorBody>;
   /** `OK`, or the refusal's code. */
   outcome: string;
+  /** Not enumerable, so that two answers that say the same are equal. */
+  headers?: IncomingHttpHeaders;
 }
 
 const agent = new Agent();
@@ -55,7 +57,8 @@ export async function send<Body = unknown>(origin: string, call: Call): Promise<
   const text = await stream.text();
   const isJson = text !== '' && String(headers['content-type']).includes('json');
   const body = (isJson ? JSON.parse(text) : {}) as Answer<Body>['body'];
-  return { status, text, body, outcome: status === 200 ? 'OK' : (body.code ?? String(status)) };
+  const outcome = status === 200 ? 'OK' : (body.code ?? String(status));
+  return Object.defineProperty({ status, text, body, outcome }, 'headers', { value: headers });
 }
 
 /** Sends the whole request and closes the connection, so the server may or may not act on it. */

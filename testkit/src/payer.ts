@@ -1,6 +1,7 @@
 import type { RouteReply, Transaction } from '@wallet/core/contract';
 import { billerWithId } from '@wallet/sandbox/standIn';
 import { found } from '@wallet/server/basics';
+import type { Queryable } from '@wallet/server/database';
 import type { Backstage } from './backstage';
 import { until } from './until';
 import type { User } from './user';
@@ -66,4 +67,22 @@ export async function newPayer(
     cancel: (id) => user.call('POST /bills/{id}/cancel', { params: { id } }),
     alerts: async () => (await user.call('GET /alerts')).items.map(({ id }) => id),
   };
+}
+
+export const ACCOUNT_NUMBER = '2134567890124471';
+
+/** Pays MXN 178.20 of a water bill, for USD 10.00, and gives the transaction's id. */
+export async function payWaterBill(user: User): Promise<string> {
+  const payee = await user.call('POST /payees', { body: payeeAt('mx-sacmex', ACCOUNT_NUMBER) });
+  const body = { payeeId: payee.id, accountId: user.mainAccountId, amountMinor: 178_20 };
+  const { id: quoteId } = await user.call('POST /bills/quote', { body });
+  return (await user.call('POST /bills/pay', { body: { ...body, quoteId, allowDuplicate: true } })).id;
+}
+
+/** A new server copies the catalog in the background. */
+export async function untilBillersAreListed(db: Queryable): Promise<void> {
+  await until(
+    'the billers are listed',
+    async () => (await db.query('select from billers limit 1')).length > 0,
+  );
 }

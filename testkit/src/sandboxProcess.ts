@@ -23,7 +23,13 @@ export async function startSandboxProcess(
     if (name !== 'Console') continue;
     backstage.standInUrl = address;
     child.stdout.resume();
-    return { kill: async () => void (child.kill('SIGKILL'), await ended) };
+    return {
+      async kill() {
+        child.kill('SIGKILL');
+        await ended;
+        if (child.exitCode !== null) throw new Error('The sandbox had ended by itself');
+      },
+    };
   }
   throw new Error('The sandbox ended before it listened');
 }

@@ -2,10 +2,14 @@ import { type Sandbox, type SandboxOptions, startSandbox } from '@wallet/sandbox
 import { createServer, type WalletServer } from '@wallet/server';
 import type { Database } from '@wallet/server/database';
 import { Backstage } from './backstage';
+import { untilBillersAreListed } from './payer';
+import { WEB_DIR } from './root';
 import type { Engine, Storage } from './storage';
 import { newStorage } from './templates';
 
-export interface TestSandboxOptions extends Pick<SandboxOptions, 'settings' | 'webDir'> {
+export interface TestSandboxOptions extends Pick<SandboxOptions, 'settings'> {
+  /** Serves the app's web build, which must have been made. */
+  app?: boolean;
   engine?: Engine;
   /** With the sample wallets and the month of rates. Otherwise there are only the two employers. */
   samples?: boolean;
@@ -34,6 +38,7 @@ export class TestSandbox {
       await storage.remove();
       throw error;
     });
+    await untilBillersAreListed(sandbox.db);
     return sandbox;
   }
 
@@ -57,13 +62,13 @@ export class TestSandbox {
   /** Starts again on the same data and new ports. */
   async restart(): Promise<void> {
     await this.stop();
-    const { settings, webDir } = this.options;
+    const { settings, app } = this.options;
     this.running = await startSandbox({
       ...this.storage,
       port: 0,
       standInPort: 0,
       settings,
-      webDir,
+      webDir: app ? WEB_DIR : undefined,
       serverClock: (clock) => ({
         now: () => (this.stoppedAtMs === undefined ? clock.now() : new Date(this.stoppedAtMs)),
       }),

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { type Answer, bodyOf, signedCall } from '../../support/http';
+import { type Answer, bodyOf, signedCall } from '@wallet/testkit';
 import type { Group } from '../group';
 import { DAY } from '../model/wallet';
 

@@ -1,5 +1,5 @@
 import type { Quote } from '@wallet/core/contract';
-import type { Input } from '../../support/http';
+import type { Input } from '@wallet/testkit';
 import { assertHas, type Refusals } from '../caller';
 import type { Group } from '../group';
 import { type Code, type Price, priceOf, type Typed } from '../model/prices';

@@ -1,6 +1,6 @@
 import { hasValidSignature } from '@wallet/server/providers';
+import { localServer, replyWith } from '@wallet/testkit/vitest';
 import { describe, expect, it, vi } from 'vitest';
-import { localServer, replyWith } from '../../../server/src/providers/testing/localServer';
 import { CATALOG } from './catalog';
 import { billOrder, CFE, connectedStandIn } from './testing/connectedStandIn';
 

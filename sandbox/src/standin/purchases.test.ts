@@ -1,5 +1,5 @@
+import { replyWith } from '@wallet/testkit/vitest';
 import { expect, it } from 'vitest';
-import { replyWith } from '../../../server/src/providers/testing/localServer';
 import { connectedStandIn } from './testing/connectedStandIn';
 
 const details = { issuerRef: 'card-1', amountMinor: 4_120, merchant: 'Grocery store' };

@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import { appendFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { connectProviders } from '@wallet/server/providers';
+import { replyWith, scratchFolder } from '@wallet/testkit/vitest';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { replyWith } from '../../../server/src/providers/testing/localServer';
 import { Store } from './store';
-import { billOrder, CFE, connectedStandIn, scratchFolder } from './testing/connectedStandIn';
+import { billOrder, CFE, connectedStandIn } from './testing/connectedStandIn';
 
 describe('rates', () => {
   it('can be set, added, dropped and taken down', async () => {

@@ -1,12 +1,11 @@
+import { atOnce } from '@wallet/testkit';
+import { onBothEngines, Scene } from '@wallet/testkit/vitest';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
-import { ENGINES } from '../testing/engines';
-import { atOnce } from '../testing/races';
-import { Scene } from '../testing/scene';
+import { expect, test } from 'vitest';
 import { Throttles } from './throttles';
 
-describe.each(ENGINES)('the database on %s', (engine) => {
-  const scene = new Scene(engine);
+onBothEngines('the database', (engine) => {
+  const scene = new Scene({ engine });
 
   test('any text, number, time, id or flag in a list reads back as it was written', async () => {
     const awkward = fc.constantFrom('NULL', '"', '\\', '{', '}', ',', ' ', '\n', "'", 'ñ', '😀', '$&');
@@ -19,7 +18,7 @@ describe.each(ENGINES)('the database on %s', (engine) => {
       flag: fc.option(fc.boolean()),
     });
     const roundTrip = fc.asyncProperty(fc.array(row), async (rows) => {
-      const read = await scene.sandbox.db.query(
+      const read = await scene.db.query(
         `select * from unnest($1::text[], $2::bigint[], $3::timestamptz[], $4::uuid[], $5::integer[], $6::boolean[])
          as given (text, amount, at, id, line, flag)`,
         ['text', 'amount', 'at', 'id', 'line', 'flag'].map((field) => rows.map((each) => each[field])),
@@ -36,7 +35,7 @@ describe.each(ENGINES)('the database on %s', (engine) => {
     ['bigint', 1.5],
     ['integer', 2 ** 31],
   ])('a list of %s refuses %s', async (type, value) => {
-    await expect(scene.sandbox.db.query(`select $1::${type}[]`, [[value]])).rejects.toThrow();
+    await expect(scene.db.query(`select $1::${type}[]`, [[value]])).rejects.toThrow();
   });
 
   test('a write that leaves with its commit is kept whole, or fails the transaction with its own error', async () => {
@@ -56,7 +55,7 @@ describe.each(ENGINES)('the database on %s', (engine) => {
 
   test('servers that count ahead share one limit, which opens again with the next window', async () => {
     let now = new Date();
-    const servers = [0, 1].map(() => new Throttles(scene.sandbox.db, { now: () => now }));
+    const servers = [0, 1].map(() => new Throttles(scene.db, { now: () => now }));
     const rule = { name: 'test', limit: 90, windowMs: 60_000 };
     const admitted = async (calls) => {
       const take = (turn) =>

@@ -1,19 +1,15 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { scratchStorage } from '@wallet/testkit/vitest';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { openEmbedded } from './embedded';
 
-function scratchFolder() {
-  const folder = fs.mkdtempSync(path.join(tmpdir(), 'wallet-embedded-'));
-  onTestFinished(() => fs.rmSync(folder, { recursive: true, force: true }));
-  return folder;
-}
+const emptyFolder = async () => path.join((await scratchStorage('empty', 'embedded')).dataDir, 'database');
 
 test('each commit syncs the write-ahead log to disk before it returns', async () => {
-  const folder = scratchFolder();
+  const folder = await emptyFolder();
   const db = await openEmbedded(folder);
   onTestFinished(() => db.close());
   await db.query('create table notes (number integer)');
@@ -31,8 +27,8 @@ test('each commit syncs the write-ahead log to disk before it returns', async ()
 });
 
 test('a second process is refused though the first has long stalled, and after kill -9 every acknowledged commit is there', async () => {
-  const folder = scratchFolder();
-  const writer = fork(new URL('../testing/embeddedWriterProcess.ts', import.meta.url), [folder], {
+  const folder = await emptyFolder();
+  const writer = fork(new URL('testing/embeddedWriterProcess.ts', import.meta.url), [folder], {
     execArgv: ['--import', 'tsx'],
   });
   onTestFinished(() => void writer.kill('SIGKILL'));

@@ -4,17 +4,16 @@ import { MAX_FILE_BYTES } from '../features/sheets/limits';
 import { PayrollOffice } from '../features/payroll/testing/payrollOffice';
 import { EXPECTED, ROSTER_SAMPLES, sampleFile } from '../features/payroll/testing/sampleFiles';
 import type { Actor } from '../features/payroll/tables';
-import { ENGINES } from '../testing/engines';
 import { adminPages } from './adminPages';
 import { dollars } from './parts';
 
-describe.each(ENGINES)("the employer's pages on %s", (engine) => {
+describe("the employer's pages", () => {
   const app = Fastify();
   const sessions = new Map<string, Actor>();
   let office: PayrollOffice;
 
   beforeAll(async () => {
-    office = await PayrollOffice.open(engine);
+    office = await PayrollOffice.open();
     const signIn = {
       requestCode: async () => undefined,
       verifyCode: async (_: string, code: string) => code,

@@ -1,11 +1,12 @@
 import { routes } from '@wallet/core/contract';
+import { send } from '@wallet/testkit';
+import { Scene } from '@wallet/testkit/vitest';
 import { expect, test } from 'vitest';
-import { Scene } from '../testing/scene';
 
-const scene = new Scene('embedded');
+const scene = new Scene();
 
 test('/openapi.json lists every route of the contract, and the server serves each', async () => {
-  const { paths } = await (await fetch(`${scene.sandbox.url}/openapi.json`)).json();
+  const { paths } = (await send(scene.sandbox.url, { route: 'GET /openapi.json' })).body;
   const listed = Object.keys(paths).flatMap((path) =>
     Object.keys(paths[path]).map((method) => `${method.toUpperCase()} ${path}`),
   );

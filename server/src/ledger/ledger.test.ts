@@ -1,13 +1,12 @@
+import { ledgerFaults } from '@wallet/testkit';
+import { onBothEngines, Scene } from '@wallet/testkit/vitest';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { newId } from '../db/ids';
-import { ENGINES } from '../testing/engines';
-import { ledgerFaults } from '../testing/ledgerFaults';
-import { Scene } from '../testing/scene';
 
-describe.each(ENGINES)('the ledger on %s', (engine) => {
-  const scene = new Scene(engine);
-  const query = (sql, params?) => scene.sandbox.db.query(sql, params);
+onBothEngines('the ledger', (engine) => {
+  const scene = new Scene({ engine, samples: true });
+  const query = (sql, params?) => scene.db.query(sql, params);
 
   test('the database refuses a negative balance', async () => {
     await expect(query('update accounts set balance_minor = -1')).rejects.toThrow('balance_minor_check');
@@ -54,7 +53,7 @@ describe.each(ENGINES)('the ledger on %s', (engine) => {
           const quote = await user.call('POST /fx/quote', {
             body: { ...amount, fromAccountId: account.id, toCurrency: others[to % others.length] },
           });
-          const { outcome } = await scene.confirm(user, quote);
+          const { outcome } = await user.confirm(quote);
           outcomes.add(outcome);
           if (outcome !== 'OK') return;
           expected[quote.from] -= quote.debitMinor;
@@ -63,7 +62,7 @@ describe.each(ENGINES)('the ledger on %s', (engine) => {
         await Promise.all(orders.map(convert));
       }
       expect(await user.balances()).toEqual(expected);
-      expect(await ledgerFaults(scene.sandbox.db)).toEqual([]);
+      expect(await ledgerFaults(scene.db)).toEqual([]);
     }
 
     await fc.assert(fc.asyncProperty(rounds, play), { seed: 1, numRuns: 12, endOnFailure: true });

@@ -1,7 +1,7 @@
+import { CATALOG } from '@wallet/sandbox/standIn';
+import { localServer, replyWith, type Responder } from '@wallet/testkit/vitest';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { CATALOG } from '../../../sandbox/src/standin/catalog';
 import { connectProviders } from './connect';
-import { type Answer, localServer, replyWith } from './testing/localServer';
 import { ProviderError, type Providers } from './types';
 
 const API_KEY = 'secret-key';
@@ -14,7 +14,7 @@ const order = {
   destination: { billerId: 'mx-cfe', accountNumber: ACCOUNT },
 };
 
-async function connectTo(answer: Answer, path = '') {
+async function connectTo(answer: Responder, path = '') {
   const { url, received } = await localServer(answer);
   const access = { url: url + path, apiKey: API_KEY, signingSecret: '' };
   const providers = connectProviders({ rates: access, billers: access, partner: access, issuer: access });
@@ -37,7 +37,7 @@ function callEverything({ rates, billers, partner, issuer }: Providers) {
 }
 
 describe('a faulty provider', () => {
-  const faults: Record<string, Answer> = {
+  const faults: Record<string, Responder> = {
     'never answers': () => undefined,
     'drips its reply for ever': (response) => {
       const drip = setInterval(() => response.write(' '), 100);

@@ -3,4 +3,6 @@ export * from './deployments';
 export * from './engines';
 export * from './localServer';
 export * from './perTest';
+export * from './plantFaults';
 export * from './scene';
+export * from './waiting';

@@ -12,9 +12,6 @@ import { until } from '../until';
 
 type Network = 'billers' | 'partner';
 
-/** For `expect.poll`. */
-export const PATIENTLY = { timeout: 30_000, interval: 40 };
-
 /** A sandbox for the tests of one file or `describe`. After each, the controls are reset and the ledger is audited. */
 export class Scene {
   sandbox!: TestSandbox;
@@ -66,10 +63,10 @@ export class Scene {
   }
 
   /** What was mailed to the address besides sign-in codes, once nothing waits to be sent. */
-  async mailsTo(email: string): Promise<ReceivedMail[]> {
+  async mailsTo(email: string, subject = /./): Promise<ReceivedMail[]> {
     const unsent = `select id from outgoing_mail union all select id from messages where mail in ('urgent', 'waiting')`;
     await until('all mail is sent', async () => (await this.db.query(unsent)).length === 0);
-    return (await this.backstage.mails(email)).filter(({ code }) => !code);
+    return (await this.backstage.mails(email)).filter((mail) => !mail.code && subject.test(mail.subject));
   }
 
   /** Posts a notice as a network would, and gives the status of the answer. */

@@ -1,10 +1,7 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { connectProviders, type PayoutOrder } from '@wallet/server/providers';
-import { request } from 'undici';
+import { send } from '@wallet/testkit';
+import { localServer, replyWith, type Responder } from '@wallet/testkit/vitest';
 import { onTestFinished } from 'vitest';
-import { type Answer, localServer, replyWith } from '../../../../server/src/providers/testing/localServer';
 import { startStandIn } from '../standIn';
 
 export const CFE = { billerId: 'mx-cfe', accountNumber: '123456789012' };
@@ -13,14 +10,8 @@ export function billOrder(reference: string, changes: Partial<PayoutOrder> = {})
   return { reference, amountMinor: 10_000, currency: 'MXN', destination: CFE, ...changes };
 }
 
-export function scratchFolder(): string {
-  const folder = mkdtempSync(join(tmpdir(), 'standin-'));
-  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
-  return folder;
-}
-
 /** The stand-in, the real clients, and a recorder in place of the wallet's server. */
-export async function connectedStandIn(options: { stateDir?: string; wallet?: Answer } = {}) {
+export async function connectedStandIn(options: { stateDir?: string; wallet?: Responder } = {}) {
   const wallet = await localServer(options.wallet ?? replyWith({ approved: true }));
   const standIn = await startStandIn({ port: 0, stateDir: options.stateDir });
   standIn.notifyAt([wallet.url]);
@@ -35,12 +26,8 @@ export async function connectedStandIn(options: { stateDir?: string; wallet?: An
     notices: () => wallet.received.map(({ body }) => JSON.parse(body) as unknown),
     async control(call: string, body?: object, headers: Record<string, string> = {}) {
       const [method, path] = call.split(' ');
-      const reply = await request(`${standIn.url}/control${path}`, {
-        method,
-        headers: { 'content-type': 'application/json', ...headers },
-        body: JSON.stringify(body),
-      });
-      return { httpStatus: reply.statusCode, ...((await reply.body.json()) as Record<string, unknown>) };
+      const reply = await send(standIn.url, { route: `${method} /control${path}`, body, headers });
+      return { httpStatus: reply.status, ...reply.body };
     },
   };
 }

@@ -1,15 +1,14 @@
+import { atOnce, tally } from '@wallet/testkit';
+import { Scene } from '@wallet/testkit/vitest';
 import { describe, expect, test } from 'vitest';
-import { ENGINES } from '../../testing/engines';
-import { atOnce, tally } from '../../testing/races';
-import { Scene } from '../../testing/scene';
 
-describe.each(ENGINES)('sub-accounts on %s', (engine) => {
-  const scene = new Scene(engine);
+describe('sub-accounts', () => {
+  const scene = new Scene();
   const open = (user, name) =>
     user.call('POST /sub-accounts', { body: { name, currency: 'USD', goalMinor: 50_00 } });
   const move = (user, { id }, direction, amountMinor) =>
-    scene.send(user, 'POST /sub-accounts/{id}/move', { direction, amountMinor }, undefined, { id });
-  const remove = (user, { id }) => scene.send(user, 'DELETE /sub-accounts/{id}', {}, undefined, { id });
+    user.attempt('POST /sub-accounts/{id}/move', { body: { direction, amountMinor }, params: { id } });
+  const remove = (user, { id }) => user.attempt('DELETE /sub-accounts/{id}', { params: { id } });
 
   test('one is filled, renamed, emptied and only then deleted', async () => {
     const ana = await scene.backstage.newUser({ usdMinor: 30_00 });
@@ -21,7 +20,7 @@ describe.each(ENGINES)('sub-accounts on %s', (engine) => {
     expect(await patch({ goalMinor: null })).not.toHaveProperty('goalMinor');
     expect(await ana.balances()).toEqual({ USD: 20_00, Home: 10_00 });
 
-    expect(JSON.parse((await remove(ana, rent)).text).message).toBe('Move funds out first');
+    expect((await remove(ana, rent)).body.message).toBe('Move funds out first');
     await move(ana, rent, 'out', 10_00);
     expect((await remove(ana, rent)).outcome).toBe('OK');
     expect((await move(ana, rent, 'in', 1_00)).outcome).toBe('NOT_FOUND');
@@ -32,7 +31,7 @@ describe.each(ENGINES)('sub-accounts on %s', (engine) => {
   test('a race cannot make an eleventh', async () => {
     const ana = await scene.backstage.newUser();
     const answers = await atOnce(15, (turn) =>
-      scene.send(ana, 'POST /sub-accounts', { name: `S${turn}`, currency: 'EUR' }),
+      ana.attempt('POST /sub-accounts', { body: { name: `S${turn}`, currency: 'EUR' } }),
     );
     expect(tally(answers)).toEqual({ OK: 10, LIMIT: 5 });
   });

@@ -1,17 +1,17 @@
+import { Scene } from '@wallet/testkit/vitest';
 import { describe, expect, test, vi } from 'vitest';
 import { ProviderError } from '../../providers/types';
-import { ENGINES } from '../../testing/engines';
-import { Scene } from '../../testing/scene';
 
-describe.each(ENGINES)('a sign-in code on %s', (engine) => {
-  const scene = new Scene(engine);
+describe('a sign-in code', () => {
+  const scene = new Scene();
 
   async function requestCode(email) {
-    await scene.send(undefined, 'POST /auth/request', { email });
+    await scene.backstage.attempt(undefined, 'POST /auth/request', { body: { email } });
     const code = await scene.backstage.codeFor(email);
     const typo = `${(Number(code[0]) + 1) % 10}${code.slice(1)}`;
     const enter = async (typed) =>
-      (await scene.send(undefined, 'POST /auth/verify', { email, code: typed })).outcome;
+      (await scene.backstage.attempt(undefined, 'POST /auth/verify', { body: { email, code: typed } }))
+        .outcome;
     return { code, typo, enter };
   }
 
@@ -25,12 +25,14 @@ describe.each(ENGINES)('a sign-in code on %s', (engine) => {
   });
 
   test('that could not be mailed does not count toward the five an hour', async () => {
-    const down = vi
-      .spyOn(scene.sandbox.server.services.context.mailer, 'send')
-      .mockRejectedValue(new ProviderError('down'));
+    const down = vi.spyOn(scene.services.context.mailer, 'send').mockRejectedValue(new ProviderError('down'));
     for (let tried = 0; tried < 6; tried += 1)
       expect(
-        (await scene.send(undefined, 'POST /auth/request', { email: 'outage@example.com' })).status,
+        (
+          await scene.backstage.attempt(undefined, 'POST /auth/request', {
+            body: { email: 'outage@example.com' },
+          })
+        ).status,
       ).toBe(503);
     down.mockRestore();
     const { code, enter } = await requestCode('outage@example.com');

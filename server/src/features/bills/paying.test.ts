@@ -1,10 +1,9 @@
 import { MAX_PAYEES } from '@wallet/core/limits';
+import { newPayer, payeeAt } from '@wallet/testkit';
+import { Scene } from '@wallet/testkit/vitest';
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../clock';
-import { ENGINES } from '../../testing/engines';
-import { Scene } from '../../testing/scene';
 import { arrivalDate } from './billRules';
-import { newPayer, payeeAt } from './testing/payer';
 
 test.each([
   ['2027-01-06T18:00:00Z', 1, '2027-01-07'],
@@ -14,26 +13,24 @@ test.each([
   expect(arrivalDate(new Date(paidAt), days)).toBe(date);
 });
 
-describe.each(ENGINES)('payees and paying on %s', (engine) => {
-  const scene = new Scene(engine);
+describe('payees and paying', () => {
+  const scene = new Scene();
   const control = (route, body) => scene.backstage.control(route, body);
   const tryToPay = async (payer, amountMinor, changes, key) => {
-    const answer = await scene.send(
-      payer,
-      'POST /bills/pay',
-      { ...payer.order, amountMinor, ...changes },
+    const answer = await payer.attempt('POST /bills/pay', {
+      body: { ...payer.order, amountMinor, ...changes },
       key,
-    );
-    return JSON.parse(answer.text);
+    });
+    return answer.body;
   };
   const dueOf = async (payer) => (await payer.call('GET /payees/{id}/due', { params: payer.payee })).due;
 
   test('a biller that has left the catalog is not paid', async () => {
     const payer = await newPayer(scene.backstage);
     const before = await payer.balances();
-    await scene.sandbox.db.query('update billers set listed = false where id = $1', [payer.payee.billerId]);
+    await scene.db.query('update billers set listed = false where id = $1', [payer.payee.billerId]);
     const refusal = await tryToPay(payer, 10_00);
-    await scene.sandbox.db.query('update billers set listed = true');
+    await scene.db.query('update billers set listed = true');
     expect([refusal.code, await payer.balances()]).toEqual(['BILLER_GONE', before]);
   });
 
@@ -104,7 +101,7 @@ describe.each(ENGINES)('payees and paying on %s', (engine) => {
     const payer = await newPayer(scene.backstage, 'us-comed');
     const answers = await Promise.all(
       Array.from({ length: MAX_PAYEES }, (_, n) =>
-        scene.send(payer, 'POST /payees', payeeAt('us-comed', `${1e9 + n}`)),
+        payer.attempt('POST /payees', { body: payeeAt('us-comed', `${1e9 + n}`) }),
       ),
     );
     expect(answers.map(({ outcome }) => outcome).filter((outcome) => outcome !== 'OK')).toEqual(['LIMIT']);

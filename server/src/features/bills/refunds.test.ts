@@ -1,21 +1,14 @@
+import { newPayer, stepsOf } from '@wallet/testkit';
+import { PATIENTLY, Scene } from '@wallet/testkit/vitest';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { later, MINUTE_MS } from '../../clock';
-import { ENGINES } from '../../testing/engines';
-import { Scene } from '../../testing/scene';
-import {
-  mailsTo,
-  newPayer,
-  PATIENTLY,
-  sendNotice,
-  skipBackOff,
-  stepsOf,
-  takenByNetwork,
-} from './testing/payer';
 
-describe.each(ENGINES)('how a bill ends on %s', (engine) => {
-  const scene = new Scene(engine);
+const PAYOUT_MAIL = /^(Your (payment|transfer)|Tu pago)/;
+
+describe('how a bill ends', () => {
+  const scene = new Scene();
   const control = (route, body) => scene.backstage.control(route, body);
-  const query = (sql, params) => scene.sandbox.db.query(sql, params);
+  const query = (sql, params) => scene.db.query(sql, params);
 
   /** MXN 500.00, paid from USD 100.00 and held by the network. */
   async function pendingBill() {
@@ -28,28 +21,28 @@ describe.each(ENGINES)('how a bill ends on %s', (engine) => {
   test('a rejected bill refunds exactly the debit, once, after the rate has moved', async () => {
     const { id, payer } = await pendingBill();
     await control('PUT /control/rates', { rates: { MXN: '20.00' } });
-    expect((await scene.quote(payer, 1_00)).creditMinor).toBe(19_80);
+    expect((await payer.quote(1_00)).creditMinor).toBe(19_80);
 
     await control(`POST /control/payments/${id}/reject`);
     await payer.once(id, 'failed');
-    const repeats = [1, 2, 3].map(() => sendNotice(scene, { reference: id, status: 'rejected' }));
+    const repeats = [1, 2, 3].map(() => scene.sendNotice({ reference: id, status: 'rejected' }));
     expect(await Promise.all(repeats)).toEqual([200, 200, 200]);
 
     expect(await payer.balances()).toEqual({ USD: 100_00 });
     expect(await payer.transactions('bill')).toMatchObject([
       { failureReason: 'ACCOUNT_NOT_FOUND', refund: { amountMinor: 28_06, currency: 'USD' } },
     ]);
-    expect(await mailsTo(scene, payer.email)).toHaveLength(1);
+    expect(await scene.mailsTo(payer.email, PAYOUT_MAIL)).toHaveLength(1);
   });
 
   test('an unsigned, stale or misdirected notice is refused and changes nothing', async () => {
     const { id, payer } = await pendingBill();
-    const send = (signing) => sendNotice(scene, { reference: id, status: 'rejected' }, signing);
+    const send = (signing) => scene.sendNotice({ reference: id, status: 'rejected' }, signing);
     expect(await send({ signer: 'nobody' })).toBe(401);
     expect(await send({ signer: 'partner' })).toBe(401);
     expect(await send({ signedAt: later(new Date(), -6 * MINUTE_MS) })).toBe(401);
     expect(await send({ hook: 'partner' })).toBe(404);
-    expect(await sendNotice(scene, { reference: 'no-such-bill', status: 'rejected' })).toBe(404);
+    expect(await scene.sendNotice({ reference: 'no-such-bill', status: 'rejected' })).toBe(404);
     expect(await payer.receipt(id)).toMatchObject({ status: 'pending' });
     expect(await payer.balances()).toEqual({ USD: 71_94 });
 
@@ -75,7 +68,7 @@ describe.each(ENGINES)('how a bill ends on %s', (engine) => {
     const { id, payer } = await pendingBill();
     await control(`POST /control/payments/${id}/${step}`);
     const receipt = await payer.once(id, status);
-    const report = () => sendNotice(scene, { reference: id, status: reported });
+    const report = () => scene.sendNotice({ reference: id, status: reported });
     expect([await report(), await report()]).toEqual([200, 200]);
 
     expect(await payer.receipt(id)).toEqual(receipt);
@@ -90,10 +83,10 @@ describe.each(ENGINES)('how a bill ends on %s', (engine) => {
     const stranger = await newPayer(scene.backstage);
     await expect(stranger.cancel(id)).rejects.toThrow('NOT_FOUND');
     expect(await payer.cancel(id)).toMatchObject({ status: 'failed', failureReason: 'CANCELLED' });
-    expect(await takenByNetwork(scene.backstage, id)).toMatchObject([{ status: 'cancelled' }]);
+    expect(await scene.backstage.payments(id)).toMatchObject([{ status: 'cancelled' }]);
     expect(await payer.balances()).toEqual({ USD: 100_00 });
     expect(await payer.alerts()).toEqual([]);
-    expect(await mailsTo(scene, payer.email)).toEqual([]);
+    expect(await scene.mailsTo(payer.email, PAYOUT_MAIL)).toEqual([]);
 
     const paid = await payer.payAndHold(500_00);
     await control(`POST /control/payments/${paid}/complete`);
@@ -108,21 +101,21 @@ describe.each(ENGINES)('how a bill ends on %s', (engine) => {
     expect(await payer.balances()).toEqual({ USD: 71_94 });
 
     await control('PUT /control/bills', { outcome: 'hold' });
-    await skipBackOff(scene, 'payouts');
+    await scene.skipBackOff('payouts');
     expect(await payer.once(id, 'failed')).toMatchObject({ failureReason: 'CANCELLED' });
     expect(await payer.balances()).toEqual({ USD: 100_00 });
   });
 
   test("a bill that the network cancels by itself is not called the user's cancel", async () => {
     const { id, payer } = await pendingBill();
-    await sendNotice(scene, { reference: id, status: 'cancelled' });
+    await scene.sendNotice({ reference: id, status: 'cancelled' });
     expect(await payer.receipt(id)).toMatchObject({ status: 'failed', failureReason: 'REJECTED' });
     expect(await payer.alerts()).toEqual([id]);
   });
 
   test('after a long outage a bill is sent under one reference, and polled within 15 seconds', async () => {
     const payer = await newPayer(scene.backstage);
-    const submit = vi.spyOn(scene.sandbox.server.services.context.providers.billers, 'submit');
+    const submit = vi.spyOn(scene.services.context.providers.billers, 'submit');
     onTestFinished(() => submit.mockRestore());
     await control('PUT /control/bills', { outcome: 'down' });
     const { id, externalRef } = await payer.pay(500_00);
@@ -131,7 +124,7 @@ describe.each(ENGINES)('how a bill ends on %s', (engine) => {
 
     await query('update payouts set attempts = 50 where id = $1', [id]);
     await control('PUT /control/bills', { outcome: 'hold' });
-    await skipBackOff(scene, 'payouts');
+    await scene.skipBackOff('payouts');
     await expect.poll(async () => stepsOf(await payer.receipt(id)), PATIENTLY).toContain('submitted');
     const soon = `select next_attempt_at < now() + interval '14 seconds' as soon from payouts where id = $1`;
     expect(await query(soon, [id])).toEqual([{ soon: true }]);
@@ -139,7 +132,7 @@ describe.each(ENGINES)('how a bill ends on %s', (engine) => {
     await control(`POST /control/payments/${id}/complete`);
     await payer.once(id, 'completed');
     expect(new Set(submit.mock.calls.map(([{ reference }]) => reference))).toEqual(new Set([externalRef]));
-    expect(await takenByNetwork(scene.backstage, externalRef)).toHaveLength(1);
+    expect(await scene.backstage.payments(externalRef)).toHaveLength(1);
     expect(await payer.balances()).toEqual({ USD: 71_94 });
   });
 
@@ -147,13 +140,11 @@ describe.each(ENGINES)('how a bill ends on %s', (engine) => {
     const payer = await newPayer(scene.backstage);
     await control('PUT /control/bills', { outcome: 'silent' });
     const { id } = await payer.pay(500_00);
-    await expect
-      .poll(() => takenByNetwork(scene.backstage, id), PATIENTLY)
-      .toMatchObject([{ status: 'completed' }]);
+    await expect.poll(() => scene.backstage.payments(id), PATIENTLY).toMatchObject([{ status: 'completed' }]);
     const soon = `select next_attempt_at < now() + interval '14 seconds' as soon from payouts where id = $1`;
     expect(await query(soon, [id])).toEqual([{ soon: true }]);
 
-    await skipBackOff(scene, 'payouts');
+    await scene.skipBackOff('payouts');
     expect(stepsOf(await payer.once(id, 'completed'))).toEqual(['created', 'submitted', 'completed']);
     expect(await payer.balances()).toEqual({ USD: 71_94 });
   });
@@ -175,7 +166,7 @@ describe.each(ENGINES)('how a bill ends on %s', (engine) => {
 
     expect((await payer.once(id, 'reversed')).refund).toMatchObject({ accountId: payer.mainAccountId });
     expect(await payer.balances()).toEqual({ USD: 100_00 });
-    const [mail] = await mailsTo(scene, payer.email);
+    const [mail] = await scene.mailsTo(payer.email, PAYOUT_MAIL);
     expect(mail.subject).toBe('Your payment to ComEd was returned');
     expect(mail.text).toContain('USD 40.00 is back in your main account.');
   });
@@ -183,10 +174,10 @@ describe.each(ENGINES)('how a bill ends on %s', (engine) => {
   test('a failure stays an alert until it is seen', async () => {
     const { id, payer } = await pendingBill();
     expect(await payer.alerts()).toEqual([]);
-    await sendNotice(scene, { reference: id, status: 'rejected' });
+    await scene.sendNotice({ reference: id, status: 'rejected' });
     expect(await payer.alerts()).toEqual([id]);
     await payer.call('DELETE /alerts/{id}', { params: { id } });
-    await sendNotice(scene, { reference: id, status: 'rejected' });
+    await scene.sendNotice({ reference: id, status: 'rejected' });
     expect(await payer.alerts()).toEqual([]);
   });
 
@@ -209,7 +200,7 @@ describe.each(ENGINES)('how a bill ends on %s', (engine) => {
     await control(`POST /control/payments/${id}/reject`);
     const { reference } = await payer.once(id, 'failed');
 
-    const mails = await mailsTo(scene, payer.email);
+    const mails = await scene.mailsTo(payer.email, PAYOUT_MAIL);
     expect(mails).toMatchObject([{ subject }]);
     for (const part of [why, moneyBack, reference]) expect(mails[0].text).toContain(part);
     expect(mails[0].text).not.toContain(payer.payee.accountNumber);
@@ -225,7 +216,7 @@ describe.each(ENGINES)('how a bill ends on %s', (engine) => {
     await user.call('POST /xborder/send', { body: { quoteId: quote.id } });
     await expect.poll(() => user.transactions('xborder'), PATIENTLY).toMatchObject([{ status: 'failed' }]);
 
-    const [{ subject, text }] = await mailsTo(scene, user.email);
+    const [{ subject, text }] = await scene.mailsTo(user.email, PAYOUT_MAIL);
     expect(subject).toBe(`Your transfer to ${recipient.maskedName} did not go through`);
     expect(text).toContain('The payment was not accepted.');
     expect(text).toContain('USD 102.99 is back in your main account.');
@@ -233,15 +224,15 @@ describe.each(ENGINES)('how a bill ends on %s', (engine) => {
 
   test('a mail that cannot be sent is sent later, once', async () => {
     const { id, payer } = await pendingBill();
-    await mailsTo(scene, payer.email);
-    const send = vi.spyOn(scene.sandbox.server.services.context.mailer, 'send');
+    await scene.mailsTo(payer.email, PAYOUT_MAIL);
+    const send = vi.spyOn(scene.services.context.mailer, 'send');
     onTestFinished(() => send.mockRestore());
     send.mockRejectedValueOnce(new Error('The mail server is down'));
-    await sendNotice(scene, { reference: id, status: 'rejected' });
+    await scene.sendNotice({ reference: id, status: 'rejected' });
     await expect.poll(() => send.mock.calls, PATIENTLY).toHaveLength(1);
     expect(await query('select attempts from outgoing_mail')).toEqual([{ attempts: 1 }]);
 
-    await skipBackOff(scene, 'outgoing_mail');
-    expect(await mailsTo(scene, payer.email)).toHaveLength(1);
+    await scene.skipBackOff('outgoing_mail');
+    expect(await scene.mailsTo(payer.email, PAYOUT_MAIL)).toHaveLength(1);
   });
 });

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { atOnce } from '@wallet/testkit';
+import { Scene } from '@wallet/testkit/vitest';
 import { describe, expect, test } from 'vitest';
-import { ENGINES } from '../../testing/engines';
-import { atOnce } from '../../testing/races';
-import { Scene } from '../../testing/scene';
 import { latestCardConflicts } from './conflicts';
 
-describe.each(ENGINES)('the card on %s', (engine) => {
-  const scene = new Scene(engine);
-  const issuer = () => scene.sandbox.server.services.cards.purchases;
+describe('the card', () => {
+  const scene = new Scene();
+  const issuer = () => scene.services.cards.purchases;
 
   async function holder(usdMinor) {
     const user = await scene.backstage.newUser({ usdMinor });
@@ -49,7 +48,7 @@ describe.each(ENGINES)('the card on %s', (engine) => {
     const ana = await holder(100_00);
     await ana.call('PATCH /card', { body: { status: 'frozen' } });
     expect(await ana.buy(1_00)).toMatchObject({ approved: false, reason: 'FROZEN' });
-    expect((await scene.confirm(ana, await scene.quote(ana, 10_00))).outcome).toBe('OK');
+    expect((await ana.confirm(await ana.quote(10_00))).outcome).toBe('OK');
     await ana.call('PATCH /card', { body: { status: 'active' } });
     expect(await ana.buy(90_01)).toMatchObject({ approved: false, reason: 'INSUFFICIENT_FUNDS' });
     expect((await atOnce(6, () => ana.buy(40_00))).filter(({ approved }) => approved)).toHaveLength(2);
@@ -57,15 +56,15 @@ describe.each(ENGINES)('the card on %s', (engine) => {
 
   test('a closed card declines, and cannot be unfrozen or revealed', async () => {
     const ana = await holder(100_00);
-    await scene.sandbox.db.query(`update cards set status = 'closed' where id = $1`, [ana.card.id]);
+    await scene.db.query(`update cards set status = 'closed' where id = $1`, [ana.card.id]);
     expect(await ana.buy(1_00)).toMatchObject({ approved: false, reason: 'CLOSED' });
-    expect((await scene.send(ana, 'PATCH /card', { status: 'active' })).outcome).toBe('CARD_CLOSED');
-    expect((await scene.send(ana, 'POST /card/reveal', {})).outcome).toBe('CARD_CLOSED');
+    expect((await ana.attempt('PATCH /card', { body: { status: 'active' } })).outcome).toBe('CARD_CLOSED');
+    expect((await ana.attempt('POST /card/reveal')).outcome).toBe('CARD_CLOSED');
   });
 
   test('the number is passed through and no reply is stored', async () => {
     const [ana, key] = [await holder(0), randomUUID()];
-    const { number } = JSON.parse((await scene.send(ana, 'POST /card/reveal', {}, key)).text);
+    const { number } = (await ana.attempt('POST /card/reveal', { key })).body;
     expect(number).toMatch(new RegExp(`^\\d{12}${ana.card.last4}$`));
     await expect(ana.call('GET /operations/{key}', { params: { key } })).rejects.toThrow('NOT_FOUND');
   });
@@ -74,7 +73,7 @@ describe.each(ENGINES)('the card on %s', (engine) => {
     const ana = await holder(100_00);
     await step(await ana.buy(10_00), 'void');
     const forgotten = await ana.buy(20_00);
-    scene.stopClockAt(Date.now() + 7 * 86_400_000 + 1000);
+    scene.stopClockAt(scene.now().getTime() + 7 * 86_400_000 + 1000);
     await expect.poll(() => ana.balances(), { timeout: 20_000 }).toEqual({ USD: 100_00 });
     await step(forgotten, 'settle');
     await step(forgotten, 'refund');
@@ -102,7 +101,7 @@ describe.each(ENGINES)('the card on %s', (engine) => {
     await issuer().takeEvent({ ...refund, refundId: randomUUID(), amountMinor: 26_01 });
     expect(await ana.balances()).toEqual({ USD: 74_00 });
 
-    const kept = (await latestCardConflicts(scene.sandbox.db, 50)).filter(({ userId }) => userId === ana.id);
+    const kept = (await latestCardConflicts(scene.db, 50)).filter(({ userId }) => userId === ana.id);
     expect(kept.map(({ event, amountMinor }) => `${event} ${amountMinor}`).sort()).toEqual([
       'refund 2601',
       'settle 9900',

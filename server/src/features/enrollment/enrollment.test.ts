@@ -1,28 +1,25 @@
+import { Scene } from '@wallet/testkit/vitest';
 import { describe, expect, test } from 'vitest';
-import { ENGINES } from '../../testing/engines';
-import { Scene } from '../../testing/scene';
 
-describe.each(ENGINES)('enrolling on %s', (engine) => {
-  const scene = new Scene(engine);
+describe('enrolling', () => {
+  const scene = new Scene();
   const enroll = (user, hired, changes = {}) =>
-    scene.send(user, 'POST /enroll', { ...hired, residenceCountry: 'US', residenceState: 'IL', ...changes });
+    user.attempt('POST /enroll', {
+      body: { ...hired, residenceCountry: 'US', residenceState: 'IL', ...changes },
+    });
 
-  async function signIn(email) {
-    await scene.send(undefined, 'POST /auth/request', { email });
-    const code = await scene.backstage.codeFor(email);
-    return JSON.parse((await scene.send(undefined, 'POST /auth/verify', { email, code })).text);
-  }
+  const signIn = (email) => scene.backstage.client(email);
 
   test("a holder cannot also claim a colleague's entry, but can once their own is gone", async () => {
     const [ana, twin] = [await scene.backstage.newUser(), await scene.backstage.hire()];
     expect((await enroll(ana, twin)).outcome).toBe('NOT_ELIGIBLE');
-    await scene.sandbox.db.query('delete from roster_entries where claimed_by = $1', [ana.id]);
+    await scene.db.query('delete from roster_entries where claimed_by = $1', [ana.id]);
     expect((await enroll(ana, twin)).outcome).toBe('OK');
   });
 
   test("strangers' guesses lock out strangers, and not the address on the roster", async () => {
     const hired = await scene.backstage.hire();
-    await scene.sandbox.db.query('update roster_entries set email = $1 where employee_id = $2', [
+    await scene.db.query('update roster_entries set email = $1 where employee_id = $2', [
       hired.email,
       hired.employeeId,
     ]);

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { defaultEngine, newPayer } from '@wallet/testkit';
+import { Scene } from '@wallet/testkit/vitest';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { ProviderError } from '../../providers/types';
-import { ENGINES } from '../../testing/engines';
-import { Scene } from '../../testing/scene';
-import { newPayer } from '../bills/testing/payer';
 import { PayoutLifecycle } from './lifecycle';
 import { ScriptedNetwork } from './testing/scriptedNetwork';
 
@@ -29,18 +28,18 @@ const anyStep = fc.oneof(
   { weight: 3, arbitrary: fc.tuple(fc.constant('notify'), which, which) },
 );
 
-describe.each(ENGINES)('notices, polls and a cancel in any order on %s', (engine) => {
-  const scene = new Scene(engine);
+describe('notices, polls and a cancel in any order', () => {
+  const scene = new Scene();
   let payer;
   beforeAll(async () => {
     payer = await newPayer(scene.backstage, 'us-comed');
     await scene.backstage.payWages(payer, 500_00);
-    await scene.sandbox.server.services.context.jobs.stop();
+    await scene.services.context.jobs.stop();
   });
 
   /** Pays a bill, and gives the steps that can befall it. Each ends when all work is done or waits on the network. */
   async function stage() {
-    const { context } = scene.sandbox.server.services;
+    const { context } = scene.services;
     const { id } = await payer.pay(AMOUNT_MINOR, { allowDuplicate: true });
     const network = new ScriptedNetwork(id);
     const [work, faults] = [new Map(), []];
@@ -153,7 +152,7 @@ describe.each(ENGINES)('notices, polls and a cancel in any order on %s', (engine
         fc.asyncProperty(fc.array(anyStep, { minLength: 4, maxLength: 20, size: 'max' }), async (steps) => {
           endings.add(await play([['work'], ...steps]));
         }),
-        { seed: 20270106, numRuns: engine === 'embedded' ? 40 : 120 },
+        { seed: 20270106, numRuns: defaultEngine() === 'embedded' ? 40 : 120 },
       );
       expect([...endings].sort()).toEqual(Object.keys(STATUS_IN_WALLET).sort());
     },

@@ -1,24 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { newPayer } from '@wallet/testkit';
+import { PATIENTLY, Scene } from '@wallet/testkit/vitest';
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, later } from '../../clock';
-import { ENGINES } from '../../testing/engines';
-import { Scene } from '../../testing/scene';
-import {
-  mailsTo,
-  newPayer,
-  PATIENTLY,
-  sendNotice,
-  skipBackOff,
-  takenByNetwork,
-} from '../bills/testing/payer';
 import { decidePayout, payoutsNeedingOperator } from './operator';
 
-describe.each(ENGINES)("the operator's payouts on %s", (engine) => {
-  const scene = new Scene(engine);
-  const query = (sql, params) => scene.sandbox.db.query(sql, params);
+const PAYOUT_MAIL = /^(Your (payment|transfer)|Tu pago)/;
+
+describe("the operator's payouts", () => {
+  const scene = new Scene();
+  const query = (sql, params) => scene.db.query(sql, params);
   // Each call has lanes of its own, as a separate process would.
   const resolvePayout = ({ payoutId, outcome, reason }) =>
-    decidePayout({ ...scene.sandbox.server.services.context, operator: 'Test', reason }, payoutId, outcome);
+    decidePayout({ ...scene.services.context, operator: 'Test', reason }, payoutId, outcome);
 
   /** MXN 500.00, paid from USD 100.00 and held by the network. */
   async function heldBill() {
@@ -34,10 +28,10 @@ describe.each(ENGINES)("the operator's payouts on %s", (engine) => {
     return {
       id,
       payer,
-      notify: (status) => sendNotice(scene, { reference: id, status }),
+      notify: (status) => scene.sendNotice({ reference: id, status }),
       resolve: async (outcome) => (await resolvePayout({ payoutId: id, outcome, reason: 'Ticket 7' })).effect,
-      listed: async (now = new Date()) =>
-        (await payoutsNeedingOperator(scene.sandbox.db, now)).find((payout) => payout.id === id),
+      listed: async (now = scene.now()) =>
+        (await payoutsNeedingOperator(scene.db, now)).find((payout) => payout.id === id),
       books: async () => ({
         status: (await payer.receipt(id)).status,
         ...(await payer.balances()),
@@ -70,15 +64,15 @@ describe.each(ENGINES)("the operator's payouts on %s", (engine) => {
     expect(effects.sort()).toEqual(['refunded', 'unchanged', 'unchanged']);
     await expect(resolve('complete')).rejects.toThrow('has been refunded');
 
-    await skipBackOff(scene, 'payouts');
+    await scene.skipBackOff('payouts');
     await expect
       .poll(() => query('select stage from payouts where id = $1', [id]), PATIENTLY)
       .toEqual([{ stage: 'ended' }]);
-    expect(await takenByNetwork(scene.backstage, id)).toMatchObject([{ status: 'cancelled' }]);
+    expect(await scene.backstage.payments(id)).toMatchObject([{ status: 'cancelled' }]);
     expect(await books()).toEqual({ status: 'failed', USD: 100_00, paidOut: 0 });
     expect(await payer.receipt(id)).toMatchObject({ failureReason: 'OPERATOR' });
     expect(await listed()).toBeUndefined();
-    expect(await mailsTo(scene, payer.email)).toMatchObject([
+    expect(await scene.mailsTo(payer.email, PAYOUT_MAIL)).toMatchObject([
       { text: expect.stringContaining('We stopped') },
     ]);
   });

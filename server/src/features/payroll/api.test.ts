@@ -1,6 +1,5 @@
+import { Scene } from '@wallet/testkit/vitest';
 import { describe, expect, it } from 'vitest';
-import { ENGINES } from '../../testing/engines';
-import { Scene } from '../../testing/scene';
 import { ApiEmployer } from './testing/apiEmployer';
 import { MAX_FILE_BYTES } from '../sheets/limits';
 import { EXPECTED, PAID_ONCE, ROSTER_SAMPLES, sampleFile } from './testing/sampleFiles';
@@ -8,8 +7,8 @@ import { EXPECTED, PAID_ONCE, ROSTER_SAMPLES, sampleFile } from './testing/sampl
 const CLEAN = sampleFile('payroll-clean.csv');
 const sum = (balances) => Object.values(balances).reduce((total, minor) => total + minor, 0);
 
-describe.each(ENGINES)("the employer's API on %s", (engine) => {
-  const scene = new Scene(engine);
+describe("the employer's API", () => {
+  const scene = new Scene();
   const join = (options?) => ApiEmployer.join(scene.sandbox, options);
 
   it.each(Object.entries(EXPECTED.payroll))('gives the expected answer for %s', async (name, expected) => {

@@ -2,7 +2,6 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../clock';
 import { type Database, DatabaseUnavailable } from '../../db/database';
 import { newId } from '../../db/ids';
-import { ENGINES } from '../../testing/engines';
 import { reviewOverApi } from './importCalls';
 import { PayrollOffice } from './testing/payrollOffice';
 import { PAID_ONCE, sampleFile } from './testing/sampleFiles';
@@ -10,9 +9,9 @@ import type { Actor } from './tables';
 
 const CLEAN = sampleFile('payroll-clean.csv');
 
-describe.each(ENGINES)('payroll on %s', (engine) => {
+describe('payroll', () => {
   let office: PayrollOffice;
-  beforeAll(async () => void (office = await PayrollOffice.open(engine)));
+  beforeAll(async () => void (office = await PayrollOffice.open()));
   afterAll(() => office.close());
 
   const review = (actor: Actor, file: Buffer | string, query = {}) =>

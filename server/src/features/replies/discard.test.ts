@@ -1,19 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { atOnce } from '@wallet/testkit';
+import { Scene } from '@wallet/testkit/vitest';
 import { describe, expect, test } from 'vitest';
-import { ENGINES } from '../../testing/engines';
-import { atOnce } from '../../testing/races';
-import { Scene } from '../../testing/scene';
 
 const DISCARD = 'POST /operations/{key}/discard';
 
-describe.each(ENGINES)('discarding a key on %s', (engine) => {
-  const scene = new Scene(engine);
+describe('discarding a key', () => {
+  const scene = new Scene();
   const people = async () => [
     await scene.backstage.newUser({ usdMinor: 500_00 }),
     await scene.backstage.newUser(),
   ];
   const send = (from, to, key) =>
-    scene.send(from, 'POST /transfers', { to: to.email, amountMinor: 10_00, currency: 'USD' }, key);
+    from.attempt('POST /transfers', { body: { to: to.email, amountMinor: 10_00, currency: 'USD' }, key });
   const discard = (user, key) => user.call(DISCARD, { params: { key } });
 
   test('a transfer that arrives afterwards moves nothing', async () => {
@@ -46,7 +45,7 @@ describe.each(ENGINES)('discarding a key on %s', (engine) => {
   test("it leaves another user's key alone, and cannot discard its own", async () => {
     const [[ana, luis], key] = [await people(), randomUUID()];
     await discard(luis, key);
-    expect((await scene.send(ana, DISCARD, {}, key, { key })).outcome).toBe('VALIDATION');
+    expect((await ana.attempt(DISCARD, { key, params: { key } })).outcome).toBe('VALIDATION');
     expect((await send(ana, luis, key)).outcome).toBe('OK');
   });
 });

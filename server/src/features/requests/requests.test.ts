@@ -1,15 +1,13 @@
+import { atOnce, tally } from '@wallet/testkit';
+import { Scene } from '@wallet/testkit/vitest';
 import { describe, expect, test } from 'vitest';
-import { ENGINES } from '../../testing/engines';
-import { atOnce, tally } from '../../testing/races';
-import { Scene } from '../../testing/scene';
 
-describe.each(ENGINES)('requests on %s', (engine) => {
-  const scene = new Scene(engine);
+describe('requests', () => {
+  const scene = new Scene();
   const newUser = (usdMinor = 0, rest = {}) => scene.backstage.newUser({ usdMinor, ...rest });
   const ask = (from, to, amountMinor = 25_00) =>
     from.call('POST /requests', { body: { to: to.phone, amountMinor, currency: 'USD', note: 'Gas' } });
-  const answer = (user, action, { id }) =>
-    scene.send(user, `POST /requests/{id}/${action}`, {}, undefined, { id });
+  const answer = (user, action, { id }) => user.attempt(`POST /requests/{id}/${action}`, { params: { id } });
   const listed = async (user, query = {}) => (await user.call('GET /requests', { query })).items;
 
   test('paying closes the request and moves the money', async () => {
@@ -18,7 +16,7 @@ describe.each(ENGINES)('requests on %s', (engine) => {
     expect(request).toMatchObject({ status: 'open', fromName: 'Ana T.', toName: 'Luis P.' });
     expect(await listed(luis, { status: 'open' })).toEqual([request]);
 
-    const paid = JSON.parse((await answer(luis, 'pay', request)).text);
+    const paid = (await answer(luis, 'pay', request)).body;
     expect(paid).toMatchObject({ status: 'paid', transactionId: (await luis.transactions('p2p_out'))[0].id });
     expect(await listed(ana)).toEqual([paid]);
     expect([await ana.balances(), await luis.balances()]).toEqual([{ USD: 25_00 }, { USD: 75_00 }]);
@@ -37,7 +35,7 @@ describe.each(ENGINES)('requests on %s', (engine) => {
     for (const [user, action] of wrong)
       expect((await answer(user, action, request)).outcome).toBe('NOT_FOUND');
     expect(await listed(stranger)).toEqual([]);
-    expect(JSON.parse((await answer(ana, 'cancel', request)).text).status).toBe('cancelled');
+    expect((await answer(ana, 'cancel', request)).body.status).toBe('cancelled');
     expect((await answer(luis, 'pay', request)).outcome).toBe('REQUEST_CLOSED');
   });
 
@@ -46,7 +44,7 @@ describe.each(ENGINES)('requests on %s', (engine) => {
     const request = await ask(ana, texan);
     await expect(ask(texan, ana)).rejects.toThrow('P2P_BLOCKED');
     expect((await answer(texan, 'pay', request)).outcome).toBe('P2P_BLOCKED');
-    expect(JSON.parse((await answer(texan, 'decline', request)).text).status).toBe('declined');
+    expect((await answer(texan, 'decline', request)).body.status).toBe('declined');
   });
 
   test('a request stays open when funds or the daily cap fall short', async () => {
@@ -94,7 +92,7 @@ describe.each(ENGINES)('requests on %s', (engine) => {
     const [ana, luis] = [await newUser(), await newUser()];
     const received = await ask(luis, ana);
     const body = { to: luis.email, amountMinor: 1_00, currency: 'USD' };
-    expect(tally(await atOnce(52, () => scene.send(ana, 'POST /requests', body)))).toEqual({
+    expect(tally(await atOnce(52, () => ana.attempt('POST /requests', { body })))).toEqual({
       OK: 50,
       LIMIT: 2,
     });

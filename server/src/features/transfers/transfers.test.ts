@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { atOnce, tally } from '@wallet/testkit';
+import { Scene } from '@wallet/testkit/vitest';
 import { describe, expect, test } from 'vitest';
 import { operatorDay } from '../../clock';
-import { ENGINES } from '../../testing/engines';
-import { atOnce, tally } from '../../testing/races';
-import { Scene } from '../../testing/scene';
 
 test.each([
   ['2027-01-07T05:59:59.999Z', '2027-01-06'],
@@ -14,11 +13,11 @@ test.each([
   expect(operatorDay(new Date(time))).toBe(day);
 });
 
-describe.each(ENGINES)('sending to a user on %s', (engine) => {
-  const scene = new Scene(engine);
+describe('sending to a user', () => {
+  const scene = new Scene();
   const newUser = (usdMinor = 0, rest = {}) => scene.backstage.newUser({ usdMinor, ...rest });
   const send = (from, to, amountMinor, { currency = 'USD', key = undefined } = {}) =>
-    scene.send(from, 'POST /transfers', { to: to.email ?? to, amountMinor, currency }, key);
+    from.attempt('POST /transfers', { body: { to: to.email ?? to, amountMinor, currency }, key });
 
   test('is free and instant, and each side sees only the masked name of the other', async () => {
     const [ana, luis] = [await newUser(500_00), await newUser(0, { name: 'Peña, Luis' })];
@@ -45,8 +44,8 @@ describe.each(ENGINES)('sending to a user on %s', (engine) => {
     expect((await send(ana, luis, 1_00, { currency: 'XXX' })).outcome).toBe('VALIDATION');
     expect((await send(ana, 'nobody@example.com', 1_00)).outcome).toBe('RECIPIENT_NOT_FOUND');
     expect((await send(ana, 'call me', 1_00)).outcome).toBe('VALIDATION');
-    expect(JSON.parse((await send(ana, ana, 1_00)).text).details.reason).toBe('self');
-    expect(JSON.parse((await send(texan, ana, 1_00)).text)).toEqual({
+    expect((await send(ana, ana, 1_00)).body.details.reason).toBe('self');
+    expect((await send(texan, ana, 1_00)).body).toEqual({
       code: 'P2P_BLOCKED',
       message: 'Transfers to other users are not available where you live.',
     });
@@ -56,9 +55,9 @@ describe.each(ENGINES)('sending to a user on %s', (engine) => {
 
   test('another currency counts toward the cap at the mid rate, rounded up, until midnight in Chicago', async () => {
     const [ana, luis] = [await newUser(9000_00), await newUser()];
-    await scene.confirm(ana, await scene.quote(ana, 100_00));
+    await ana.confirm(await ana.quote(100_00));
     expect((await send(ana, luis, 18_01, { currency: 'MXN' })).outcome).toBe('OK');
-    expect(JSON.parse((await send(ana, luis, 2499_00)).text).details).toEqual({
+    expect((await send(ana, luis, 2499_00)).body.details).toEqual({
       reason: 'dailyCap',
       limitMinor: 2500_00,
       remainingMinor: 2498_99,
@@ -66,14 +65,14 @@ describe.each(ENGINES)('sending to a user on %s', (engine) => {
     });
     expect((await send(ana, luis, 2498_99)).outcome).toBe('OK');
     expect((await send(ana, luis, 1_00)).outcome).toBe('LIMIT');
-    scene.stopClockAt(Date.now() + 25 * 3_600_000);
+    scene.stopClockAt(scene.now().getTime() + 25 * 3_600_000);
     expect((await send(ana, luis, 2500_00)).outcome).toBe('OK');
     expect(await luis.balances()).toEqual({ USD: 4998_99, MXN: 18_01 });
   });
 
   test('with rates down dollars still move, and a repeat of a send in pesos gets its first answer', async () => {
     const [ana, luis, key] = [await newUser(500_00), await newUser(), randomUUID()];
-    await scene.confirm(ana, await scene.quote(ana, 100_00));
+    await ana.confirm(await ana.quote(100_00));
     const first = await send(ana, luis, 50_00, { currency: 'MXN', key });
     await scene.backstage.control('PUT /control/rates', { down: true });
     expect(await send(ana, luis, 50_00, { currency: 'MXN', key })).toEqual({ ...first, status: 200 });
@@ -96,9 +95,8 @@ describe.each(ENGINES)('sending to a user on %s', (engine) => {
 
   test('a burst of guesses cannot outrun the count of misses', async () => {
     const [ana, luis] = [await newUser(), await newUser()];
-    const searcher = (await scene.sandbox.server.services.auth.sessions.user(ana.token)).user;
-    const lookUp = (to) =>
-      scene.sandbox.server.services.handlers['POST /users/lookup']({ user: searcher, body: { to } });
+    const searcher = (await scene.services.auth.sessions.user(ana.token)).user;
+    const lookUp = (to) => scene.services.handlers['POST /users/lookup']({ user: searcher, body: { to } });
     const guesses = Array.from({ length: 60 }, (_, turn) => `+1773555${1000 + turn}`);
     const answers = await Promise.allSettled([...guesses, luis.phone].map(lookUp));
     expect(answers.at(-1).reason.code).toBe('RATE_LIMITED');
@@ -107,7 +105,7 @@ describe.each(ENGINES)('sending to a user on %s', (engine) => {
   test('after 30 misses even a right number is refused, but a repeated key is answered', async () => {
     const [ana, luis, key] = [await newUser(50_00), await newUser(), randomUUID()];
     const first = await send(ana, luis, 1_00, { key });
-    const lookUp = (to) => scene.send(ana, 'POST /users/lookup', { to });
+    const lookUp = (to) => ana.attempt('POST /users/lookup', { body: { to } });
     expect(tally(await atOnce(32, (turn) => lookUp(`+1773555${1000 + turn}`)))).toEqual({
       RECIPIENT_NOT_FOUND: 30,
       RATE_LIMITED: 2,

@@ -1,16 +1,15 @@
+import { atOnce, tally } from '@wallet/testkit';
+import { Scene } from '@wallet/testkit/vitest';
 import { describe, expect, test } from 'vitest';
-import { ENGINES } from '../../testing/engines';
-import { atOnce, tally } from '../../testing/races';
-import { Scene } from '../../testing/scene';
 
-describe.each(ENGINES)('sending to Mexico on %s', (engine) => {
-  const scene = new Scene(engine);
+describe('sending to Mexico', () => {
+  const scene = new Scene();
   const lookUp = (user, phone = '55 1234 5678') => user.call('POST /xborder/lookup', { body: { phone } });
   const quote = async (user, amountMinor, currency = 'USD') =>
     user.call('POST /xborder/quote', {
       body: { recipientId: (await lookUp(user)).id, amountMinor, currency },
     });
-  const send = (user, { id }) => scene.send(user, 'POST /xborder/send', { quoteId: id });
+  const send = (user, { id }) => user.attempt('POST /xborder/send', { body: { quoteId: id } });
   const ending = (user) =>
     expect.poll(async () => (await user.transactions('xborder'))[0], { timeout: 20_000 });
 
@@ -28,7 +27,7 @@ describe.each(ENGINES)('sending to Mexico on %s', (engine) => {
     await expect(lookUp(await scene.backstage.newUser({ state: 'TX' }))).rejects.toThrow('P2P_BLOCKED');
 
     const body = { recipientId: recipient.id, amountMinor: 10_00, currency: 'USD' };
-    expect((await scene.send(await scene.backstage.newUser(), 'POST /xborder/quote', body)).outcome).toBe(
+    expect((await (await scene.backstage.newUser()).attempt('POST /xborder/quote', { body })).outcome).toBe(
       'NOT_FOUND',
     );
   });
@@ -44,8 +43,8 @@ describe.each(ENGINES)('sending to Mexico on %s', (engine) => {
       feeMinor: 2_99,
       spreadMinor: 5_08,
     });
-    expect((await scene.confirm(ana, offer)).outcome).toBe('NOT_FOUND');
-    const { externalRef } = JSON.parse((await send(ana, offer)).text);
+    expect((await ana.confirm(offer)).outcome).toBe('NOT_FOUND');
+    const { externalRef } = (await send(ana, offer)).body;
 
     await ending(ana).toMatchObject({ status: 'completed', amountMinor: 28_06, feeMinor: 2_99 });
     expect(await ana.balances()).toEqual({ USD: 0 });
@@ -63,7 +62,7 @@ describe.each(ENGINES)('sending to Mexico on %s', (engine) => {
 
     await scene.backstage.control('PUT /control/partner', { outcome: 'hold' });
     expect((await send(ana, await quote(ana, 2990_00))).outcome).toBe('OK');
-    expect(JSON.parse((await send(ana, await quote(ana, 9_01))).text).details).toMatchObject({
+    expect((await send(ana, await quote(ana, 9_01))).body.details).toMatchObject({
       reason: 'dailyCap',
       remainingMinor: 9_00,
     });

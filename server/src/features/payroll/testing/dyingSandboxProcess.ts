@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { startSandbox } from '../../../../../sandbox/src/sandbox';
+import { startSandbox } from '@wallet/sandbox';
 
 // Tells its parent the server's address, then dies by SIGKILL at the named moment of the first post.
 const [dataDir = '', moment, databaseUrl] = process.argv.slice(2);

@@ -1,16 +1,11 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { newStorage, type Storage } from '@wallet/testkit';
 import { later } from '../../../clock';
 import type { Database } from '../../../db/database';
-import { openEmbedded } from '../../../db/embedded';
 import { newId } from '../../../db/ids';
-import { migrate } from '../../../db/migrate';
-import { openPostgres } from '../../../db/postgres';
 import { Jobs } from '../../../jobs';
 import { MoneyPath } from '../../../ledger/moneyPath';
 import { createLog } from '../../../log';
-import { emptyDatabaseUrl } from '../../../testing/engines';
 import { createPayroll, type Payroll } from '../feature';
 import { sampleFile } from './sampleFiles';
 import type { Actor } from '../tables';
@@ -24,17 +19,14 @@ export class PayrollOffice {
 
   private constructor(
     readonly db: Database,
-    private readonly folder: string,
+    private readonly storage: Storage,
   ) {
     this.payroll = this.anotherServer();
   }
 
-  static async open(engine: string): Promise<PayrollOffice> {
-    const folder = mkdtempSync(join(tmpdir(), 'payroll-'));
-    const url = await emptyDatabaseUrl(engine);
-    const db = url ? openPostgres(url, log) : await openEmbedded(folder);
-    await migrate(db);
-    return new PayrollOffice(db, folder);
+  static async open(): Promise<PayrollOffice> {
+    const storage = await newStorage('migrated');
+    return new PayrollOffice(await storage.open(), storage);
   }
 
   anotherServer(db = this.db, jobs = new Jobs(log)): Payroll {
@@ -101,6 +93,6 @@ export class PayrollOffice {
 
   async close(): Promise<void> {
     await this.db.close();
-    rmSync(this.folder, { recursive: true });
+    await this.storage.remove();
   }
 }

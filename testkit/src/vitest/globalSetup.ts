@@ -1,4 +1,4 @@
-import { findPostgres, startPostgres } from './localPostgres';
+import { findPostgres, startPostgres } from '../localPostgres';
 
 /** Gives the database tests a PostgreSQL server as TEST_DATABASE_URL, unless that names one already. */
 export default async function providePostgres(): Promise<(() => Promise<void>) | undefined> {

@@ -1,4 +1,4 @@
-import { openEmbedded } from '../db/embedded';
+import { openEmbedded } from '../embedded';
 
 // Commits numbered rows until it is killed, and tells its parent of each commit.
 const db = await openEmbedded(String(process.argv[2]));

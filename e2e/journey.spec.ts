@@ -1,28 +1,19 @@
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { expect, test } from '@playwright/test';
-import { startSandbox } from '../sandbox/src/sandbox';
+import { ROOT, TestSandbox } from '@wallet/testkit';
 import { AppPage } from './support/app';
-import { Backstage } from './support/backstage';
 import { quoteHundredDollars } from './support/convert';
 
-const ROOT = join(import.meta.dirname, '..');
 const ADMINISTRATOR = 'payroll@demo.example';
 const EMPLOYEE = 'jose.pena@example.com';
 
 test('wages go from a payroll file to a water bill in Mexico, and survive a restart', async ({
   page,
   browser,
-}, testInfo) => {
+}) => {
   test.setTimeout(240_000);
-  const start = () =>
-    startSandbox({
-      port: 0,
-      standInPort: 0,
-      dataDir: testInfo.outputPath('data'),
-      webDir: resolve(process.env.WEB_DIR ?? join(ROOT, 'dist/web')),
-    });
-  let sandbox = await start();
-  const backstage = new Backstage(sandbox.url, sandbox.standInUrl);
+  const sandbox = await TestSandbox.start({ app: true, samples: true, engine: 'embedded' });
+  const { backstage } = sandbox;
   const app = new AppPage(page, sandbox.url);
   const office = await browser.newPage();
   const officeButton = (name: string) => office.getByRole('button', { name });
@@ -111,9 +102,8 @@ test('wages go from a payroll file to a water bill in Mexico, and survive a rest
         ...JSON.parse(localStorage.getItem('wallet.session')),
         token: localStorage.getItem('wallet.token'),
       }));
-      await sandbox.close();
       // A new port is a new origin, so nothing below can come from the app's cache.
-      sandbox = await start();
+      await sandbox.restart();
       const reopened = new AppPage(page, sandbox.url);
       await reopened.open({ id: userId, token });
       await expect(reopened.balance('USD')).toContainText('USD 812.40');

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import type { Transaction } from '@wallet/core/contract';
+import type { Backstage } from '@wallet/testkit';
 import type { AppPage } from './app';
-import type { Backstage } from './backstage';
 
 let accountsMade = 0;
 

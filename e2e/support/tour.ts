@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { expect } from '@playwright/test';
+import type { Backstage } from '@wallet/testkit';
 import type { AppPage } from './app';
-import type { Backstage } from './backstage';
 import { userWithPayee } from './bills';
 import { askFor, buyWithCard, openRent } from './people';
 

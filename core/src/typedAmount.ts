@@ -56,7 +56,13 @@ export function readTypedAmount(
   if (number === '') return { problem: /[a-z]/i.test(text) ? 'notANumber' : 'empty' };
   if (/^[-−(]/.test(number)) return { problem: 'negative' };
   const named = otherCurrencyIn(text, code);
-  if (named) return /^[\d.,]/.test(number) ? { problem: 'otherCurrency', named } : { problem: 'notANumber' };
+  if (named) {
+    // Three small letters are more likely a slip than a currency.
+    const isCurrency = text.includes(named) || Object.values(SIGNS).flat().includes(named);
+    return isCurrency && /^[\d.,]/.test(number)
+      ? { problem: 'otherCurrency', named }
+      : { problem: 'notANumber' };
+  }
 
   const at = Math.max(number.lastIndexOf('.'), number.lastIndexOf(','));
   if (at < 0) return fromParts(number, '', decimals);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_LENGTH } from '../limits';
+import { tidyPasted } from '../pasted';
 import * as field from './fields';
 import { byId, read, write, type RouteTable } from './routeSpec';
 import { transaction } from './transactions';
@@ -27,7 +28,9 @@ export const accountList = z.object({
 export type Account = z.infer<typeof account>;
 export type AccountList = z.infer<typeof accountList>;
 
-const accountName = field.text(MAX_LENGTH.accountName);
+const accountName = field
+  .text(MAX_LENGTH.accountName)
+  .refine((name) => tidyPasted(name) !== '', 'Must not be empty');
 
 export const accountRoutes = {
   'GET /accounts': { ...read, summary: 'Balances and their total', reply: accountList },

@@ -1,9 +1,23 @@
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { Refusal } from '../refusal';
+import { sendRefusal } from './errors';
 
 /** The script, fonts and images carry a hash in their names, so a browser need never ask for them again. */
 const NAMED_BY_CONTENT = /^[^?]*[.-][0-9a-f]{32}[.@]/;
+
+const FILE_NAME = /^[^?]*\./;
+
+/** Any address that is not a file's is a screen's, which the app itself reads. */
+async function filesAndScreens(scope: FastifyInstance, { root }: { root: string }): Promise<void> {
+  await scope.register(fastifyStatic, { root });
+  scope.setNotFoundHandler((request, reply) =>
+    ['GET', 'HEAD'].includes(request.method) && !FILE_NAME.test(request.url)
+      ? reply.sendFile('index.html')
+      : sendRefusal(reply, new Refusal('NOT_FOUND')),
+  );
+}
 
 /** Serves the app's web build at `/app`. */
 export async function webApp(scope: FastifyInstance, { root }: { root: string }): Promise<void> {
@@ -16,6 +30,6 @@ export async function webApp(scope: FastifyInstance, { root }: { root: string })
     if (reply.statusCode < 400 && NAMED_BY_CONTENT.test(request.url))
       reply.header('cache-control', 'public, max-age=31536000, immutable');
   });
-  await scope.register(fastifyStatic, { root, prefix: '/app', redirect: true });
-  scope.get('/', (_request, reply) => reply.redirect('/app/'));
+  await scope.register(filesAndScreens, { root, prefix: '/app' });
+  for (const path of ['/', '/app']) scope.get(path, (_request, reply) => reply.redirect('/app/'));
 }

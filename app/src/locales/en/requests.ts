@@ -1,6 +1,6 @@
 export const requests = {
   askTitle: 'Ask {{name}} to pay',
-  askDetail: 'They can pay or decline it for {{days}} days.',
+  askDetail: 'It stays open for {{days}} days. They may decline it, or live where it cannot be paid.',
   send: 'Send request',
   sent: 'Request sent to {{name}}',
   open: 'Open requests',

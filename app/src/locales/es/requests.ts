@@ -1,6 +1,6 @@
 export const requests = {
   askTitle: 'Solicitar a {{name}}',
-  askDetail: 'Tiene {{days}} días para pagarla o rechazarla.',
+  askDetail: 'Queda abierta {{days}} días. La persona puede rechazarla, o vivir donde no se puede pagar.',
   send: 'Enviar solicitud',
   sent: 'Solicitud enviada a {{name}}',
   open: 'Solicitudes abiertas',

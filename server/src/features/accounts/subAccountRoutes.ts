@@ -1,5 +1,7 @@
 import { MAX_SUB_ACCOUNTS } from '@wallet/core/limits';
+import { tidyPasted } from '@wallet/core/pasted';
 import { toAccount } from '../../ledger/accounts';
+import type { Books } from '../../ledger/books';
 import { toTransaction } from '../../ledger/transactions';
 import { Refusal } from '../../refusal';
 import type { Context } from '../context';
@@ -8,6 +10,13 @@ import { move, subAccount } from './steps';
 
 const goalOf = (goalMinor: number | null | undefined): bigint | null =>
   goalMinor ? BigInt(goalMinor) : null;
+
+const nameKey = (name: string): string => tidyPasted(name).normalize().replace(/\s+/g, ' ').toLowerCase();
+
+function requireFreeName(books: Books, userId: string, name: string): void {
+  if (books.accountsOf(userId).some((account) => nameKey(account.name) === nameKey(name)))
+    throw Refusal.withDetails('NAME_TAKEN', { field: 'name' });
+}
 
 export function subAccountRoutes({ money, currencies }: Context): HandlersUnder<'/sub-accounts'> {
   return {
@@ -19,6 +28,7 @@ export function subAccountRoutes({ money, currencies }: Context): HandlersUnder<
             reason: 'subAccounts',
           });
         }
+        requireFreeName(books, actorId, body.name);
         const account = books.newAccount({
           userId: actorId,
           kind: 'sub',
@@ -34,6 +44,8 @@ export function subAccountRoutes({ money, currencies }: Context): HandlersUnder<
       decide(call: Call<'PATCH /sub-accounts/{id}'>, books) {
         const account = subAccount(books, call.actorId, call.params.id);
         const { name = account.name, goalMinor } = call.body;
+        // An account keeps its own name, even one that it shares.
+        if (nameKey(name) !== nameKey(account.name)) requireFreeName(books, call.actorId, name);
         return toAccount(
           books.change(account, {
             name,

@@ -11,11 +11,11 @@ export const requestReceived: MessageKind<Money & { from: string; fromUserId: st
   words: {
     en: (facts, say) => ({
       title: `${facts.from} asks for ${say.money(facts)}`,
-      body: 'Nothing is paid unless you agree. Pay or decline it in Activity.',
+      body: 'Nothing is paid unless you agree. You can answer it in Activity.',
     }),
     es: (facts, say) => ({
       title: `${facts.from} te pide ${say.money(facts)}`,
-      body: 'No se paga nada si no aceptas. Paga o rechaza la solicitud en Actividad.',
+      body: 'No se paga nada si no aceptas. Puedes responder en Actividad.',
     }),
   },
 };

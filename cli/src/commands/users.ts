@@ -7,6 +7,7 @@ import {
   describeHolder,
   endSessions,
   residenceText,
+  walletsSharingAddresses,
 } from '@wallet/server/operator';
 import { withDatabase } from '../database';
 import { type ChangeOptions, makeChange, printRecords, typed } from '../desk';
@@ -26,6 +27,19 @@ export async function show(who: string): Promise<void> {
       Sessions: String(holder.sessions),
     },
   ]);
+}
+
+export async function listSharedAddresses(): Promise<void> {
+  const wallets = await withDatabase(walletsSharingAddresses);
+  printRecords(
+    wallets.map(({ id, name, email, phone }) => ({
+      Id: id,
+      Name: name ?? '',
+      'E-mail': email.replace(/[^ -~]/gu, (character) => `<U+${character.codePointAt(0)?.toString(16)}>`),
+      Phone: phone ?? '',
+    })),
+    'No two wallets share an address.',
+  );
 }
 
 export function setEmail(who: string, address: string, options: ChangeOptions): Promise<void> {

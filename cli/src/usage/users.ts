@@ -10,6 +10,12 @@ export function addUserCommands(program: Command): void {
     .description("Show a wallet holder's details.")
     .argument(...USER)
     .action(async (who) => (await users()).show(who));
+  user
+    .command('shared-addresses')
+    .description(
+      'List wallets whose e-mail addresses differ only in invisible characters. Use set-email with an id.',
+    )
+    .action(async () => (await users()).listSharedAddresses());
   changeWithReason(user, 'set-email', 'Change the e-mail address, and end every session.')
     .argument(...USER)
     .argument('<email>')

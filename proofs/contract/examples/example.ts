@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { RouteName } from '@wallet/core/contract';
 import type { Backstage, Input, User } from '@wallet/testkit';
 
@@ -19,7 +20,7 @@ export const toFriend = ({ friend }: Owner): Example => ({
   body: { to: friend.phone, amountMinor: 5_00, currency: 'USD', note: 'Lunch' },
 });
 export const subAccount = ({ user }: Owner, currency = 'USD'): Named =>
-  named(user.call('POST /sub-accounts', { body: { name: 'Rent', currency } }));
+  named(user.call('POST /sub-accounts', { body: { name: `Rent ${randomUUID().slice(0, 8)}`, currency } }));
 
 export async function signInAttempt(
   { backstage }: Owner,

@@ -4,11 +4,12 @@ import { CODES } from '../model/prices';
 import type { Account, Wallet } from '../model/wallet';
 
 const MOST_OPEN = 10;
+let named = 0;
 
 async function open({ caller, random }: Group, wallet: Wallet): Promise<void> {
   const currency = random.oneOf(['USD', random.oneOf(CODES)]);
   const full = wallet.accounts.filter(({ kind, deleted }) => kind === 'sub' && !deleted).length >= MOST_OPEN;
-  const body = { name: 'Savings', currency, goalMinor: random.oneOf([undefined, 500_00]) };
+  const body = { name: `Savings ${(named += 1)}`, currency, goalMinor: random.oneOf([undefined, 500_00]) };
   const opened = await caller.write(wallet, 'POST /sub-accounts', { body }, { 'LIMIT subAccounts': full });
   if (opened) wallet.accounts.push({ id: opened.id, kind: 'sub', currency, balanceMinor: 0 });
 }

@@ -11,3 +11,4 @@ export * from '../features/fx/snapshots';
 export * from '../features/operator/desk';
 export * from '../features/payouts/operator';
 export * from '../features/users/operator';
+export * from '../features/users/sharedAddresses';

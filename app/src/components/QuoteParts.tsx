@@ -6,12 +6,13 @@ import { hasCode } from '../api/errors';
 import { announce } from '../device/announce';
 import { useWording } from '../hooks/resources';
 import type { LiveQuote } from '../hooks/useLiveQuote';
-import type { Wording } from '../text/wording';
+import { rateLine, type Wording } from '../text/wording';
 import { space, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { TextLink } from './Button';
 import { ErrorNotice } from './Notice';
 import { ProgressBar } from './ProgressBar';
+import { Skeleton } from './Skeleton';
 
 const RUNNING_OUT_SECONDS = 5;
 
@@ -76,6 +77,24 @@ export function QuoteProblem({ live }: { live: LiveQuote }): ReactNode {
   if (live.status === 'offline') return <AppText tone="muted">{t('quote.offline')}</AppText>;
   const needsOtherAmount = hasCode(live.error, 'LIMIT', 'VALIDATION');
   return <ErrorNotice error={live.error} onRetry={needsOtherAmount ? undefined : live.refresh} />;
+}
+
+/** The rate and its countdown, or why there is none. Put it in the footer, so that it stays beside the button. */
+export function QuoteBar({ live, locked }: { live: LiveQuote; locked: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { status, quote } = live;
+  if (!quote && status !== 'loading') return <QuoteProblem live={live} />;
+  return (
+    <QuoteCountdown live={live} locked={locked}>
+      {quote ? (
+        <AppText variant="strong" tone={status === 'expired' ? 'muted' : 'text'}>
+          {quote.from === quote.to ? t('quote.noExchange') : rateLine(quote.from, quote.to, quote.clientRate)}
+        </AppText>
+      ) : (
+        <Skeleton width={140} />
+      )}
+    </QuoteCountdown>
+  );
 }
 
 const styles = StyleSheet.create({

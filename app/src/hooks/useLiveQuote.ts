@@ -65,7 +65,8 @@ export function useLiveQuote<Name extends QuoteRoute>(
   const { api } = useWallet();
   const online = useOnline();
   const bodyText = JSON.stringify(body) as string | undefined;
-  const typed = useMemo(() => ({ bodyText }), [bodyText]);
+  // Going offline ends a request too, so that no rate from before comes back.
+  const typed = useMemo(() => ({ bodyText, online }), [bodyText, online]);
   const [refreshed, setRefreshed] = useState<{ of: object; previous?: Quote }>();
   const refreshing = refreshed?.of === typed ? refreshed : undefined;
   const request = refreshing ?? typed;
@@ -97,7 +98,7 @@ export function useLiveQuote<Name extends QuoteRoute>(
   }, [api, route, bodyText, request, answer, online, settled, delayMs]);
 
   const secondsLeft = useSecondsLeft(answer?.msLeft);
-  const quote = online ? answer?.quote : undefined;
+  const quote = answer?.quote;
 
   function status(): LiveQuote['status'] {
     if (!online) return 'offline';

@@ -10,6 +10,12 @@ export const quote = {
   expiredDetail: 'This one has expired. No money moved.',
   refresh: 'Refresh quote',
   offline: 'A live rate needs a connection. It will appear once you are back online.',
+  noExchange: 'No exchange, no spread',
+  trend: {
+    above: '{{percent}} above the {{days}}-day average',
+    below: '{{percent}} below the {{days}}-day average',
+    level: 'At the {{days}}-day average',
+  },
   change: {
     same: 'Same as the last quote',
     getMore: 'Better than before: you get {{amount}} more',

@@ -10,6 +10,12 @@ export const quote = {
   expiredDetail: 'Esta ya venció. No se movió dinero.',
   refresh: 'Actualizar cotización',
   offline: 'Para cotizar necesitas conexión. El tipo de cambio aparecerá en cuanto vuelva.',
+  noExchange: 'Sin cambio ni margen',
+  trend: {
+    above: '{{percent}} arriba del promedio de {{days}} días',
+    below: '{{percent}} abajo del promedio de {{days}} días',
+    level: 'En el promedio de {{days}} días',
+  },
   change: {
     same: 'Igual que la cotización anterior',
     getMore: 'Mejor que antes: recibes {{amount}} más',

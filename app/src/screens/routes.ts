@@ -20,9 +20,11 @@ export type StackRoutes = {
   Profile: undefined;
   /** Enrollment again, to claim a roster entry with another employer. */
   ChangeEmployer: undefined;
-  Send: undefined;
+  /** With a person paid before, whose `to` is their id. */
+  Send: { person?: { to: string; maskedName: string }; amountMinor?: number; currency?: string } | undefined;
   Request: undefined;
-  Mexico: undefined;
+  /** With a phone, it is looked up at once. */
+  Mexico: { phone?: string; amountMinor?: number; currency?: string; accountId?: string } | undefined;
   SubAccounts: undefined;
   SubAccount: { id: string };
   /** Adds a payee, or edits the one named. `billerId` preselects the biller of a new one. */

@@ -50,6 +50,10 @@ export function fakeServer(replies = {}) {
       'GET /cases': { items: [] },
       'GET /requests': { items: [] },
       'GET /payees': { items: [] },
+      'GET /fx/rates': {
+        items: [{ to: 'MXN', midRate: '18.00000000', clientRate: '17.82000000' }],
+        asOf: '2027-01-06T18:00:00.000Z',
+      },
       'GET /fx/history': { items: [] },
       'POST /auth/sign-out': {},
       ...replies,

@@ -35,6 +35,7 @@ export const BILL_EXAMPLES = {
   'PATCH /payees/{id}': async (owner) => ({ ...(await payee(owner)), body: { beneficiaryName: 'Rosa' } }),
   'DELETE /payees/{id}': payee,
   'GET /payees/{id}/due': payee,
+  'GET /bills/summary': (owner) => payee(owner).then(none),
   'POST /bills/quote': bill,
   'POST /bills/pay': quotedBill,
   'POST /bills/{id}/cancel': pendingBill,

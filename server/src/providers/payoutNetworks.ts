@@ -1,4 +1,4 @@
-import { amountDue, biller } from '@wallet/core/contract';
+import { amountDue, type Biller, biller } from '@wallet/core/contract';
 import { z } from 'zod';
 import { partnerUser, payoutState, UNKNOWN } from './protocol';
 import { type ProviderClient, QUICK_TIMEOUT_MS } from './providerClient';
@@ -13,10 +13,11 @@ function compiles(pattern: string): boolean {
   }
 }
 
-const catalog = z
-  .object({ items: z.array(biller.refine(({ accountPattern }) => compiles(accountPattern))) })
-  .transform(({ items }) => items)
-  .refine((items) => new Set(items.map(({ id }) => id)).size === items.length);
+const catalog = z.object({ items: z.array(z.unknown()) });
+const usableBiller = biller.refine(
+  ({ accountPattern, minMinor, maxMinor }) => compiles(accountPattern) && minMinor <= maxMinor,
+);
+const named = biller.pick({ id: true });
 
 const unknownReference = z.object({ code: z.literal(UNKNOWN.reference), reference: z.string() });
 const unknownAccount = z.object({ code: z.literal(UNKNOWN.account) });
@@ -59,8 +60,21 @@ function payoutNetwork(client: ProviderClient): PayoutNetwork {
 export function billerNetwork(client: ProviderClient): BillerNetwork {
   return {
     ...payoutNetwork(client),
-    catalog: () =>
-      client.ask({ purpose: 'fetching the catalog', method: 'GET', path: '/catalog', reply: catalog }),
+    async catalog(onLeftOut) {
+      const { items } = await client.ask({
+        purpose: 'fetching the catalog',
+        method: 'GET',
+        path: '/catalog',
+        reply: catalog,
+      });
+      const usable = new Map<string, Biller>();
+      items.forEach((item, position) => {
+        const { data } = usableBiller.safeParse(item);
+        if (data && !usable.has(data.id)) usable.set(data.id, data);
+        else onLeftOut?.({ position, id: named.safeParse(item).data?.id });
+      });
+      return [...usable.values()];
+    },
     amountDue: (billerId, accountNumber) =>
       client.find(
         {

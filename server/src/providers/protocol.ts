@@ -8,6 +8,8 @@ export const payoutState = z.object({
   status: z.enum(['pending', 'completed', 'rejected', 'returned', 'cancelled']),
   /** Why it was rejected or returned: `ACCOUNT_NOT_FOUND`, `AMOUNT_REFUSED`, or a code of the network's own. */
   reason: contract.text(64).optional().catch(undefined),
+  /** What the biller or the partner knows a completed payment by. */
+  confirmation: contract.text(64).optional().catch(undefined),
 });
 
 export const payoutOrder = z.object({

@@ -1,11 +1,15 @@
 import { type Dispatcher, Pool } from 'undici';
 import type { z } from 'zod';
 import { withKey } from './rateSourceKey';
-import { type ProviderAccess, ProviderError } from './types';
+import { type ProviderAccess, ProviderBusy, ProviderError } from './types';
 
 /** For calls that someone is waiting on while typing. */
 export const QUICK_TIMEOUT_MS = 2_000;
-const USUAL_TIMEOUT_MS = 5_000;
+export const USUAL_TIMEOUT_MS = 5_000;
+const MAX_OPEN_CALLS = 1024;
+const SHORTEST_REST_MS = 1_000;
+/** A wrong header must not stop every payment for days. */
+const LONGEST_REST_MS = 3_600_000;
 const MAX_REPLY_BYTES = 8 * 1024 * 1024;
 
 interface Call<Reply> {
@@ -25,7 +29,16 @@ interface Call<Reply> {
 
 interface RawReply {
   status: number;
+  retryAfter: string | string[] | undefined;
   text: string;
+}
+
+/** `Retry-After` is a number of seconds or a date. A 429 without it still asks for a pause. */
+function restAskedMs(status: number, retryAfter: string | string[] | undefined): number | undefined {
+  if (status !== 429 && !(status === 503 && retryAfter)) return undefined;
+  const text = String(retryAfter).trim();
+  const askedMs = /^\d+$/.test(text) ? Number(text) * 1000 : Date.parse(text) - Date.now();
+  return Math.min(Math.max(askedMs || 0, SHORTEST_REST_MS), LONGEST_REST_MS);
 }
 
 /** JSON over kept-alive connections to one provider. Every failure is a `ProviderError`. */
@@ -33,6 +46,8 @@ export class ProviderClient {
   private readonly address: URL;
   private readonly keyHeaders: Record<string, string>;
   private readonly pool: Pool;
+  private openCalls = 0;
+  private restsUntilMs = 0;
 
   constructor(
     private readonly name: string,
@@ -63,6 +78,19 @@ export class ProviderClient {
   }
 
   private async exchange(call: Call<unknown>): Promise<RawReply> {
+    const restMs = this.restsUntilMs - performance.now();
+    if (restMs > 0) throw this.busy(call, 'waits, as the provider asked', restMs);
+    if (this.openCalls >= MAX_OPEN_CALLS)
+      throw this.busy(call, 'found too many calls open', SHORTEST_REST_MS);
+    this.openCalls += 1;
+    const raw = await this.send(call).finally(() => (this.openCalls -= 1));
+    const askedMs = restAskedMs(raw.status, raw.retryAfter);
+    if (askedMs === undefined) return raw;
+    this.restsUntilMs = Math.max(this.restsUntilMs, performance.now() + askedMs);
+    throw this.busy(call, `got status ${raw.status}`, askedMs);
+  }
+
+  private async send(call: Call<unknown>): Promise<RawReply> {
     const { pathname, search } = this.address;
     // AbortSignal.timeout would keep its timer for the full time after every call.
     const deadline = new AbortController();
@@ -81,7 +109,7 @@ export class ProviderClient {
         signal,
       });
       call.onStatus?.(statusCode, headers);
-      return { status: statusCode, text: await body.text() };
+      return { status: statusCode, retryAfter: headers['retry-after'], text: await body.text() };
     } catch (error) {
       const { code = 'unknown cause' } = error as { code?: string };
       throw this.failure(call, signal.aborted ? 'timed out' : `got no whole reply (${code})`);
@@ -106,6 +134,10 @@ export class ProviderClient {
       throw this.failure(call, 'got a reply about another reference');
     }
     return reply;
+  }
+
+  private busy(call: Call<unknown>, problem: string, retryAfterMs: number): ProviderBusy {
+    return new ProviderBusy(this.failure(call, problem).message, retryAfterMs);
   }
 
   private failure({ purpose }: Call<unknown>, problem: string): ProviderError {

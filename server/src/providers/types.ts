@@ -4,6 +4,16 @@ import type { IssuedCard, PartnerUser, PayoutOrder, PayoutState } from './protoc
 /** A timeout, an error status or a reply that does not fit the protocol. It says nothing about the outcome. */
 export class ProviderError extends Error {}
 
+/** The provider has asked to be left alone, or has all the calls that it may have. Nothing was done. */
+export class ProviderBusy extends ProviderError {
+  constructor(
+    message: string,
+    readonly retryAfterMs: number,
+  ) {
+    super(message);
+  }
+}
+
 export interface ProviderAccess {
   url: string;
   apiKey: string;
@@ -43,7 +53,8 @@ export interface PayoutNetwork {
 }
 
 export interface BillerNetwork extends PayoutNetwork {
-  catalog(): Promise<Biller[]>;
+  /** An entry that does not fit the protocol is left out, and named to `onLeftOut`. */
+  catalog(onLeftOut?: (entry: { position: number; id?: string | undefined }) => void): Promise<Biller[]>;
   /** Undefined if the network does not know. */
   amountDue(billerId: string, accountNumber: string): Promise<AmountDue | undefined>;
 }

@@ -15,8 +15,10 @@ const saveBillers = defineTable<{ id: string; listed: boolean; position: number;
 );
 
 /** Copies the network's catalog, so that payees can be added and paid while the network is down. */
-export async function copyCatalog({ db, providers }: Context): Promise<void> {
-  const catalog = await providers.billers.catalog();
+export async function copyCatalog({ db, providers, log }: Context): Promise<void> {
+  const catalog = await providers.billers.catalog((entry) =>
+    log.warn(entry, 'a biller does not fit the protocol, and is left out'),
+  );
   // An empty catalog is the network's fault, and would stop every payment until the next copy.
   if (catalog.length === 0) return;
   await db.transaction(async (tx) => {

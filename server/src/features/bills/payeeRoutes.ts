@@ -1,66 +1,52 @@
 import type { Biller } from '@wallet/core/contract';
-import { cleanAccountNumber, fitsAccountPattern } from '@wallet/core/identifiers';
-import { MAX_PAYEES } from '@wallet/core/limits';
-import { newId } from '../../db/ids';
-import { Refusal } from '../../refusal';
+import type { Queryable } from '../../db/database';
+import { ownedBy, Refusal } from '../../refusal';
 import type { Context } from '../context';
 import type { Call, HandlersUnder } from '../handler';
 import { listedBillers } from './catalog';
-import { amountDueOf, ownPayee, payees, payeesOf, type SavedPayee, toPayee } from './payees';
+import type { BillHooks } from './hooks';
+import type { LookUps } from './lookUps';
+import { loadPayeeBook, positionsOf } from './payeeBook';
+import { addPayee, billerAccountAt, changePayee, loadPayeeState, removePayee } from './payeeChanges';
+import { payeesById } from './payees';
+import { toPayee, toStanding } from './standing';
 
-const savePayee = payees.update('id', ['accountNumber', 'beneficiaryName', 'removed']);
+type WithAccount = { actorId: string; billerAccount?: string | undefined };
+type Adding = Call<'POST /payees'> & WithAccount & { biller: Biller | undefined };
 
-function accountNumberFor(biller: Biller, typed: string): string {
-  const accountNumber = cleanAccountNumber(typed);
-  if (fitsAccountPattern(accountNumber, biller.accountPattern)) return accountNumber;
-  const message = `${biller.name} account numbers look like ${biller.accountExample}.`;
-  throw new Refusal('ACCOUNT_NUMBER_INVALID', message, { field: 'accountNumber' });
-}
-
-function twinOf(
-  saved: SavedPayee[],
-  { id, userId, billerId, accountNumber }: SavedPayee,
-): SavedPayee | undefined {
-  return saved.find(
-    (other) =>
-      other.id !== id &&
-      other.userId === userId &&
-      other.billerId === billerId &&
-      other.accountNumber === accountNumber,
-  );
-}
-
-export function payeeRoutes(context: Context): HandlersUnder<'/payees' | '/billers'> {
-  const { db, money } = context;
+export function payeeRoutes(
+  context: Context,
+  lookUps: LookUps,
+  hooks: BillHooks,
+): HandlersUnder<'/payees' | '/billers'> {
+  const { db, clock, money } = context;
+  const load = (tx: Queryable, calls: WithAccount[]): ReturnType<typeof loadPayeeState> =>
+    loadPayeeState(tx, calls, hooks, clock.now());
 
   const add = money.define({
-    load: (tx, calls: (Call<'POST /payees'> & { catalog: Biller[] })[]) => payeesOf(tx, calls),
-    decide({ actorId, body, catalog }, books, saved) {
-      const biller = catalog.find(
-        ({ id, country, category }) =>
-          id === body.billerId && country === body.country && category === body.category,
-      );
+    load: (tx, calls: Adding[]) => load(tx, calls),
+    decide({ actorId, body, biller }, books, state) {
       if (!biller) throw Refusal.ofField('billerId', 'Is not a biller of that country and category');
-      const payee: SavedPayee = {
-        id: newId(),
-        userId: actorId,
-        billerId: biller.id,
-        accountNumber: accountNumberFor(biller, body.accountNumber),
-        beneficiaryName: body.beneficiaryName || null,
-        removed: false,
-        createdAt: books.now,
-        biller,
-        listed: true,
-      };
-      const twin = twinOf(saved, payee);
-      if (twin) return { ...toPayee(twin), alreadySaved: true };
-      if (saved.filter(({ userId }) => userId === actorId).length >= MAX_PAYEES) {
-        throw new Refusal('LIMIT', `You can save up to ${MAX_PAYEES} payees.`, { reason: 'payees' });
-      }
-      books.write(payees.insert, payee);
-      return toPayee(payee);
+      return addPayee(books, { ...body, userId: actorId, biller }, state);
     },
   });
+
+  const change = money.define({
+    load: (tx, calls: (Call<'PATCH /payees/{id}'> & WithAccount)[]) => load(tx, calls),
+    decide: ({ actorId, params, body }, books, state) =>
+      changePayee(books, { ...body, ...params, userId: actorId }, state),
+  });
+
+  /** Looks the account up before it is saved, so that the reply has its standing. */
+  async function lookedUp(
+    userId: string,
+    biller: Biller | undefined,
+    typed: string,
+  ): Promise<string | undefined> {
+    const billerAccount = biller && billerAccountAt(biller, typed);
+    if (billerAccount) await lookUps.forUser(userId, { billerAccount });
+    return billerAccount;
+  }
 
   return {
     'GET /billers': async ({ query }) => ({
@@ -69,33 +55,55 @@ export function payeeRoutes(context: Context): HandlersUnder<'/payees' | '/bille
           (query.country ?? country) === country && (query.category ?? category) === category,
       ),
     }),
-    'GET /payees': async (call) => ({ items: (await payeesOf(db, [call])).map(toPayee) }),
-    'POST /payees': async (call) => add({ ...call, catalog: await listedBillers(context) }),
 
-    'PATCH /payees/{id}': money.define({
-      load: (tx, calls: Call<'PATCH /payees/{id}'>[]) => payeesOf(tx, calls),
-      decide({ actorId, params, body }, books, saved) {
-        const payee = { ...ownPayee(saved, actorId, params.id) };
-        if (body.accountNumber !== undefined)
-          payee.accountNumber = accountNumberFor(payee.biller, body.accountNumber);
-        if (body.beneficiaryName !== undefined) payee.beneficiaryName = body.beneficiaryName || null;
-        const twin = twinOf(saved, payee);
-        if (twin) throw Refusal.withDetails('DUPLICATE_PAYEE', { existingId: twin.id });
-        books.write(savePayee, payee);
-        return toPayee(payee);
-      },
-    }),
+    'GET /payees': async ({ actorId }) => {
+      const now = clock.now();
+      const [positions, planned] = await Promise.all([
+        positionsOf(db, actorId, now),
+        hooks.planned(db, [actorId]),
+      ]);
+      return { items: positions.map((position) => toPayee(position, planned, now)) };
+    },
+
+    'POST /payees': async (call) => {
+      const { actorId, body } = call;
+      const biller = (await listedBillers(context)).find(
+        ({ id, country, category }) =>
+          id === body.billerId && country === body.country && category === body.category,
+      );
+      return add({ ...call, biller, billerAccount: await lookedUp(actorId, biller, body.accountNumber) });
+    },
+
+    'PATCH /payees/{id}': async (call) => {
+      const { actorId, params, body } = call;
+      const [payee] = await payeesById(db, [params.id]);
+      if (payee?.userId !== actorId) return change(call);
+      const typed = body.accountNumber ?? payee.accountNumber;
+      return change({ ...call, billerAccount: await lookedUp(actorId, payee.biller, typed) });
+    },
 
     'DELETE /payees/{id}': money.define({
-      load: (tx, calls: Call<'DELETE /payees/{id}'>[]) => payeesOf(tx, calls),
-      decide({ actorId, params }, books, saved) {
-        books.write(savePayee, { ...ownPayee(saved, actorId, params.id), removed: true });
+      load: (tx, calls: Call<'DELETE /payees/{id}'>[]) => load(tx, calls),
+      decide({ actorId, params }, books, state) {
+        removePayee(books, actorId, params.id, state);
         return {};
       },
     }),
 
-    'GET /payees/{id}/due': async (call) => ({
-      due: await amountDueOf(context, ownPayee(await payeesOf(db, [call]), call.actorId, call.params.id)),
-    }),
+    'GET /payees/{id}/due': async ({ actorId, params: { id: payeeId } }) => {
+      const [saved] = await payeesById(db, [payeeId]);
+      const asked = await lookUps.forUser(actorId, ownedBy(actorId, saved));
+      const now = clock.now();
+      const [payeeBook, planned] = await Promise.all([
+        loadPayeeBook(db, [{ payeeId }], now),
+        hooks.planned(db, [actorId]),
+      ]);
+      const position = payeeBook.position(actorId, payeeId, now);
+      return toStanding(
+        asked ? position : { ...position, payee: { ...position.payee, lookup: 'failed' } },
+        planned,
+        now,
+      );
+    },
   };
 }

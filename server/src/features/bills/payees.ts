@@ -1,11 +1,10 @@
-import type { AmountDue, Biller, Payee } from '@wallet/core/contract';
+import type { Biller } from '@wallet/core/contract';
 import type { Queryable } from '../../db/database';
 import { defineTable } from '../../db/table';
-import { ProviderError } from '../../providers/types';
 import { ownedBy } from '../../refusal';
-import type { Context } from '../context';
+import type { Sightings } from './sightings';
 
-interface PayeeRow {
+export interface PayeeRow {
   id: string;
   userId: string;
   billerId: string;
@@ -15,7 +14,12 @@ interface PayeeRow {
   createdAt: Date;
 }
 
-export type SavedPayee = PayeeRow & { biller: Biller; listed: boolean };
+export interface SavedPayee extends PayeeRow, Sightings {
+  billerAccount: string;
+  biller: Biller;
+  listed: boolean;
+  payerName: string | null;
+}
 
 export const payees = defineTable<PayeeRow>('payees', {
   id: 'uuid',
@@ -27,14 +31,17 @@ export const payees = defineTable<PayeeRow>('payees', {
   createdAt: 'timestamptz',
 });
 
-const SAVED = `select ${payees.columns}, record as biller, listed from payees join billers on billers.id = biller_id
+export const SIGHTINGS = 'lookup, looked_up_at as "lookedUpAt", unclear_since as "unclearSince", seen';
+
+const SAVED = `
+  select ${payees.columns}, biller_account as "billerAccount", record as biller, listed, ${SIGHTINGS},
+    (select name from users where users.id = user_id) as "payerName"
+  from payees join billers on billers.id = biller_id left join biller_accounts on biller_accounts.id = biller_account
   where not removed`;
 
 /** Newest first. */
-export function payeesOf(db: Queryable, callers: { actorId: string }[]): Promise<SavedPayee[]> {
-  return db.query(`${SAVED} and user_id = any ($1::uuid[]) order by payees.id desc`, [
-    callers.map(({ actorId }) => actorId),
-  ]);
+export function payeesOf(db: Queryable, userIds: string[]): Promise<SavedPayee[]> {
+  return db.query(`${SAVED} and user_id = any ($1::uuid[]) order by payees.id desc`, [userIds]);
 }
 
 export function payeesById(db: Queryable, ids: string[]): Promise<SavedPayee[]> {
@@ -46,29 +53,4 @@ export function ownPayee(saved: SavedPayee[], userId: string, payeeId: string): 
     userId,
     saved.find(({ id }) => id === payeeId),
   );
-}
-
-/** Null if the network does not know or does not answer, which never blocks paying. */
-export async function amountDueOf({ providers }: Context, payee: SavedPayee): Promise<AmountDue | null> {
-  try {
-    const due = await providers.billers.amountDue(payee.billerId, payee.accountNumber);
-    return due?.currency === payee.biller.currency ? due : null;
-  } catch (error) {
-    if (error instanceof ProviderError) return null;
-    throw error;
-  }
-}
-
-export function toPayee({ id, userId, billerId, accountNumber, beneficiaryName, biller }: SavedPayee): Payee {
-  const { country, category } = biller;
-  return {
-    id,
-    userId,
-    country,
-    category,
-    billerId,
-    accountNumber,
-    beneficiaryName: beneficiaryName ?? undefined,
-    biller,
-  };
 }

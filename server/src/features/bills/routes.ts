@@ -2,18 +2,23 @@ import { batchedLookup } from '../../db/batcher';
 import { toTransaction } from '../../ledger/transactions';
 import { ownedBy, Refusal } from '../../refusal';
 import type { Context } from '../context';
-import { type LoadedQuotes, loadQuotes, type Quoter, type QuoteRow, usableQuote } from '../fx/quotes';
+import type { Fx } from '../fx/feature';
+import { type LoadedQuotes, loadQuotes, type QuoteRow, usableQuote } from '../fx/quotes';
 import type { Call, HandlersUnder } from '../handler';
 import type { PayoutLifecycle } from '../payouts/lifecycle';
 import { requireBillerTakes } from './billRules';
-import { amountDueOf, payeesById } from './payees';
-import { type BillTerms, loadBillState, payBill } from './steps';
+import type { BillHooks } from './hooks';
+import type { LookUps } from './lookUps';
+import { loadPayeeBook, positionsOf } from './payeeBook';
+import { payeesById } from './payees';
+import { type BillTerms, payBill } from './steps';
+import { comingPayments, summarize } from './summary';
 
-type Paying = Call<'POST /bills/pay'> & Pick<BillTerms, 'lookedUp'>;
+type Paying = Call<'POST /bills/pay'>;
 
-function termsOf({ actorId, body, idempotency, lookedUp }: Paying): BillTerms {
+function termsOf({ actorId, body, idempotency }: Paying): BillTerms {
   const origin = { idempotencyKey: idempotency.key, quoteId: body.quoteId ?? null };
-  return { ...body, userId: actorId, amountMinor: BigInt(body.amountMinor), lookedUp, origin };
+  return { ...body, userId: actorId, amountMinor: BigInt(body.amountMinor), origin };
 }
 
 function quoteFor({ actorId, body }: Paying, quotes: LoadedQuotes, now: Date): QuoteRow | undefined {
@@ -30,10 +35,14 @@ function quoteFor({ actorId, body }: Paying, quotes: LoadedQuotes, now: Date): Q
 
 export function billRoutes(
   context: Context,
-  quoter: Quoter,
-  lifecycle: PayoutLifecycle,
+  {
+    fx,
+    lifecycle,
+    lookUps,
+    hooks,
+  }: { fx: Fx; lifecycle: PayoutLifecycle; lookUps: LookUps; hooks: BillHooks },
 ): HandlersUnder<'/bills'> {
-  const { db, clock, money, accounts } = context;
+  const { db, clock, money, accounts, currencies } = context;
 
   const findPayee = batchedLookup(
     (ids) => payeesById(db, ids),
@@ -42,9 +51,21 @@ export function billRoutes(
 
   const pay = money.define({
     load: (tx, calls: Paying[]) =>
-      Promise.all([loadQuotes(tx, calls), loadBillState(tx, calls.map(termsOf), clock.now())]),
-    decide: (call, books, [quotes, state]) =>
-      toTransaction(payBill(books, { ...termsOf(call), exchange: quoteFor(call, quotes, books.now) }, state)),
+      Promise.all([
+        loadQuotes(tx, calls),
+        loadPayeeBook(
+          tx,
+          calls.map(({ body }) => body),
+          clock.now(),
+        ),
+      ]),
+    decide(call, books, [quotes, payeeBook]) {
+      // What is someone else's is not found, whatever the quote says.
+      payeeBook.payee(call.actorId, call.body.payeeId);
+      books.account(call.actorId, call.body.accountId);
+      const exchange = quoteFor(call, quotes, books.now);
+      return toTransaction(payBill(books, { ...termsOf(call), exchange }, payeeBook));
+    },
   });
 
   return {
@@ -53,7 +74,7 @@ export function billRoutes(
       const payee = ownedBy(call.actorId, await findPayee(payeeId));
       requireBillerTakes(payee, amountMinor, null);
       const from = await accounts.one(call.actorId, accountId);
-      return quoter.issue({
+      return fx.quoter.issue({
         purpose: 'bill',
         from,
         targetId: payeeId,
@@ -65,11 +86,27 @@ export function billRoutes(
 
     'POST /bills/pay': async (call) => {
       const payee = await findPayee(call.body.payeeId);
-      if (payee?.userId !== call.actorId || payee.biller.partial) return pay(call);
-      return pay({
-        ...call,
-        lookedUp: { accountNumber: payee.accountNumber, due: await amountDueOf(context, payee) },
-      });
+      if (payee?.userId === call.actorId && !payee.biller.partial) await lookUps.forUser(call.actorId, payee);
+      return pay(call);
+    },
+
+    'GET /bills/summary': async ({ actorId, user: { displayCurrency } }) => {
+      const now = clock.now();
+      const [positions, planned, held] = await Promise.all([
+        positionsOf(db, actorId, now),
+        hooks.planned(db, [actorId]),
+        accounts.all(actorId),
+      ]);
+      const coming = comingPayments(positions, planned, now);
+      const needsRates =
+        coming.length > 0 && [...coming, ...held].some(({ currency }) => currency !== displayCurrency);
+      const rates = needsRates ? await fx.rates.current() : undefined;
+      return {
+        ...summarize(coming, held, displayCurrency, (from, to) =>
+          rates?.findPair(currencies.get(from), currencies.get(to)),
+        ),
+        unknownCount: positions.filter(({ leftMinor }) => leftMinor === null).length,
+      };
     },
 
     'POST /bills/{id}/cancel': ({ actorId, params, idempotency }) =>

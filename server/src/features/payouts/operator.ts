@@ -92,8 +92,7 @@ async function loadStandings(tx: Queryable, commands: PayoutCommand[]): Promise<
 
 function settleAsPaid(books: Books, { payout, payment }: LoadedPayout, standing: Standing): Effect {
   if (payment.status === 'pending') {
-    moveToStage(books, payout, 'ended');
-    complete(books, payment);
+    complete(books, { payout, payment });
     return 'completed';
   }
   if (payment.status === 'completed' || standing.writtenOff) return 'unchanged';

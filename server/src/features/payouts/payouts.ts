@@ -1,5 +1,5 @@
+import { DAY_MS, later } from '../../clock';
 import type { Queryable } from '../../db/database';
-import { type JobTable, restartedBackOff } from '../../db/dueRows';
 import { defineTable, tableWriter } from '../../db/table';
 import type { Books, NewTransaction } from '../../ledger/books';
 import { deliveredBy, linesBetween } from '../../ledger/postings';
@@ -22,7 +22,7 @@ export interface PayoutRow {
   createdAt: Date;
 }
 
-export type PayoutStage = Pick<PayoutRow, 'id' | 'stage'>;
+type PayoutStage = Pick<PayoutRow, 'id' | 'stage'>;
 
 export const payouts = defineTable<PayoutRow>('payouts', {
   id: 'uuid',
@@ -35,19 +35,25 @@ export const payouts = defineTable<PayoutRow>('payouts', {
   createdAt: 'timestamptz',
 });
 
-export const UNFINISHED_PAYOUTS: JobTable = {
-  name: 'payouts',
-  columns: payouts.columns,
-  unfinished: `stage <> 'ended'`,
-  firstRetrySeconds: 3,
-  longestRetrySeconds: 300,
-};
+export const FIRST_RETRY_SECONDS = 3;
+/** After these many days a completed payout is asked about again, in case the notice of its return was lost. */
+const RECHECK_DAYS = [1, 7, 30];
 
-const saveStage = tableWriter<PayoutStage>(
+export function nextRecheck(completedAt: Date, now: Date): Date | null {
+  return RECHECK_DAYS.map((days) => later(completedAt, days * DAY_MS)).find((at) => at > now) ?? null;
+}
+
+const saveStage = tableWriter<PayoutStage & { recheckAt: Date | null }>(
   'payouts',
-  `update payouts set stage = ($2::text[])[array_position($1::uuid[], id)], ${restartedBackOff(UNFINISHED_PAYOUTS)}
-     where id = any ($1::uuid[])`,
-  (rows) => [rows.map(({ id }) => id), rows.map(({ stage }) => stage)],
+  `update payouts set stage = given.stage, recheck_at = given.recheck_at, attempts = 1,
+     calling_until = case when given.stage <> 'ended' then calling_until end,
+     next_attempt_at = now() + make_interval(secs => case given.stage when 'ended' then 0 else ${FIRST_RETRY_SECONDS} end)
+   from unnest($1::uuid[], $2::text[], $3::timestamptz[]) as given (id, stage, recheck_at) where payouts.id = given.id`,
+  (rows) => [
+    rows.map(({ id }) => id),
+    rows.map(({ stage }) => stage),
+    rows.map(({ recheckAt }) => recheckAt),
+  ],
 );
 
 export function payoutsById(db: Queryable, ids: string[]): Promise<PayoutRow[]> {
@@ -55,14 +61,48 @@ export function payoutsById(db: Queryable, ids: string[]): Promise<PayoutRow[]> 
 }
 
 /** A new stage starts its back-off afresh, so a long outage before it does not delay the first poll or a cancel. */
-export function moveToStage(books: Books, payout: PayoutStage, stage: PayoutRow['stage']): void {
-  if (payout.stage !== stage) books.write(saveStage, { id: payout.id, stage });
+export function moveToStage(
+  books: Books,
+  payout: PayoutStage,
+  stage: PayoutRow['stage'],
+  recheckAt: Date | null = null,
+): void {
+  if (payout.stage !== stage) books.write(saveStage, { id: payout.id, stage, recheckAt });
+}
+
+const bringForward = tableWriter<{ id: string; now: Date }>(
+  'payouts',
+  `update payouts set attempts = 0, next_attempt_at = now(), recheck_at = case when stage = 'ended' then asked.at end
+   from unnest($1::uuid[], $2::timestamptz[]) as asked (id, at) where payouts.id = asked.id`,
+  (rows) => [rows.map(({ id }) => id), rows.map(({ now }) => now)],
+);
+
+/** Has the network asked about this transaction at once, whether or not it has ended. Any other id changes nothing. */
+export function askNetworkAgain(books: Books, transactionId: string): void {
+  books.write(bringForward, { id: transactionId, now: books.now });
+}
+
+/** Payments belong to a biller and a full account number. The database makes the same key. */
+export function billerAccountOf({
+  billerId,
+  accountNumber,
+}: {
+  billerId: string;
+  accountNumber: string;
+}): string {
+  return `${billerId}:${accountNumber}`;
+}
+
+/** A biller's id may hold a colon; an account number cannot. */
+export function partsOfBillerAccount(billerAccount: string): { billerId: string; accountNumber: string } {
+  const colon = billerAccount.lastIndexOf(':');
+  return { billerId: billerAccount.slice(0, colon), accountNumber: billerAccount.slice(colon + 1) };
 }
 
 /** A message that asks for a payment is settled by one to the same payee or recipient, or to the same account. */
 export function paidTopic(whom: string | PayoutRow['destination']): string {
   if (typeof whom === 'string') return `paid:${whom}`;
-  return paidTopic('billerId' in whom ? `${whom.billerId}:${whom.accountNumber}` : whom.partnerUserRef);
+  return paidTopic('billerId' in whom ? billerAccountOf(whom) : whom.partnerUserRef);
 }
 
 export function topicsOf(

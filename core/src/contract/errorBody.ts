@@ -10,10 +10,14 @@ export const errorBody = z.object({
       field: z.string().describe('The input that was refused'),
       reason: z.enum(ERROR_REASONS),
       limitMinor: field.minor.describe('The minimum, maximum, cap or amount due'),
-      remainingMinor: field.minor.describe('What is left of a daily cap'),
+      remainingMinor: field.minor.describe('What is left of a daily cap, or of a bill'),
       shortMinor: field.minor.describe('By how much the funds fall short'),
       currency: field.currencyCode.describe('The currency of the amounts here'),
       existingId: field.id.describe('The earlier payment or payee that this one repeats'),
+      duplicate: z
+        .enum(['onItsWay', 'cancelling', 'justPaid', 'moreThanLeft'])
+        .describe('Why a bill payment needs a second confirmation'),
+      earlierMinor: field.minor.describe('The amount of the earlier payment'),
       at: field.instant.describe('When the earlier payment was made'),
       retryAfterSeconds: z.int(),
     })

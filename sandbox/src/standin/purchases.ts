@@ -12,10 +12,14 @@ import { newestFirst, type Store, type Table } from './store';
 export interface Purchase extends PurchaseQuestion {
   status: 'asking' | 'declined' | 'approved' | 'settled' | 'voided';
   reason?: PurchaseAnswer['reason'] | 'NO_ANSWER';
+  /** In all. */
   settledMinor?: number;
+  /** What has settled in parts, by `settlementId`. */
+  parts?: [settlementId: string, amountMinor: number][];
   refundedMinor?: number;
 }
 
+type Details = Omit<PurchaseQuestion, 'reference'>;
 type Step = Purchase & { delivered: boolean };
 
 function answerIn(reply = ''): PurchaseAnswer | undefined {
@@ -46,7 +50,7 @@ export class Purchases {
     return newestFirst(this.table);
   }
 
-  async attempt(details: Omit<PurchaseQuestion, 'reference'>): Promise<Purchase & { approved: boolean }> {
+  async attempt(details: Details): Promise<Purchase & { approved: boolean }> {
     const question = { reference: `purchase-${randomUUID()}`, ...details };
     const asking = this.save({ ...question, status: 'asking' });
     const answer = answerIn(await this.notifier.call('purchaseQuestion', question));
@@ -56,37 +60,56 @@ export class Purchases {
     return { approved: purchase.status === 'approved', ...purchase };
   }
 
-  /** Settling again repeats the event. */
-  settle(reference: string, askedMinor?: number): Promise<Step> {
-    const purchase = this.inStatus(reference, ['approved', 'settled'], 'settled');
-    const amountMinor = askedMinor ?? purchase.settledMinor ?? purchase.amountMinor;
-    if (amountMinor > purchase.amountMinor)
-      throw conflict('A purchase settles for at most the approved amount');
-    if (amountMinor !== (purchase.settledMinor ?? amountMinor)) {
-      throw conflict('That purchase has settled for another amount');
-    }
+  /** Settles without asking, as a merchant that was offline does. */
+  async force(details: Details): Promise<Step & { approved: boolean }> {
+    const { reference } = this.save({ reference: `purchase-${randomUUID()}`, ...details, status: 'settled' });
+    return { approved: true, ...(await this.settle(reference, {})) };
+  }
+
+  /**
+   * Takes any amount, whatever became of the hold. A new `settlementId` is a further part. A known one, or none for
+   * a second time, sends that settlement again, with another amount if one is given.
+   */
+  settle(reference: string, given: { amountMinor?: number; settlementId?: string }): Promise<Step> {
+    const purchase = this.answered(reference);
+    const { issuerRef, merchant, settledMinor = 0, parts = [] } = purchase;
+    const { settlementId } = given;
+    const inPartsMinor = parts.reduce((sum, [, minor]) => sum + minor, 0);
+    const earlierMinor = settlementId ? new Map(parts).get(settlementId) : settledMinor - inPartsMinor;
+    const restMinor = purchase.amountMinor - settledMinor;
+    const amountMinor = given.amountMinor ?? (earlierMinor || restMinor);
+    if (amountMinor <= 0) throw conflict('All of that purchase has settled. Give an amount');
+    const event = { type: 'settle', reference, amountMinor, settlementId, issuerRef, merchant } as const;
+    if (earlierMinor) return this.step(purchase, event);
     return this.step(
-      { ...purchase, status: 'settled', settledMinor: amountMinor },
-      { type: 'settle', reference, amountMinor },
+      {
+        ...purchase,
+        status: 'settled',
+        settledMinor: settledMinor + amountMinor,
+        parts: settlementId ? [...parts, [settlementId, amountMinor]] : purchase.parts,
+      },
+      event,
     );
   }
 
+  /** After parts have settled, it releases the rest of the hold. */
   void(reference: string): Promise<Step> {
-    const purchase = this.inStatus(reference, ['approved', 'voided'], 'voided');
-    return this.step({ ...purchase, status: 'voided' }, { type: 'void', reference });
+    const purchase = this.answered(reference);
+    const { status, parts } = purchase;
+    if (status === 'declined' || (status === 'settled' && !parts))
+      throw conflict(`A purchase that is ${status} cannot be voided`);
+    return this.step({ ...purchase, status: parts ? status : 'voided' }, { type: 'void', reference });
   }
 
-  /** Each call is a refund of its own, by default of all that is left. */
+  /** Each call is a refund of its own, of any amount, by default all that has settled and is not refunded yet. */
   refund(reference: string, askedMinor?: number): Promise<Step> {
-    const purchase = this.inStatus(reference, ['settled'], 'refunded');
-    const { settledMinor = 0, refundedMinor = 0 } = purchase;
+    const purchase = this.answered(reference);
+    const { issuerRef, merchant, settledMinor = 0, refundedMinor = 0 } = purchase;
     const amountMinor = askedMinor ?? settledMinor - refundedMinor;
-    if (amountMinor === 0 || refundedMinor + amountMinor > settledMinor) {
-      throw conflict('Refunds add up to at most the settled amount');
-    }
+    if (amountMinor <= 0) throw conflict('Nothing of that purchase is left to refund. Give an amount');
     return this.step(
       { ...purchase, refundedMinor: refundedMinor + amountMinor },
-      { type: 'refund', reference, refundId: `refund-${randomUUID()}`, amountMinor },
+      { type: 'refund', reference, refundId: `refund-${randomUUID()}`, amountMinor, issuerRef, merchant },
     );
   }
 
@@ -96,11 +119,9 @@ export class Purchases {
     return this.step({ ...purchase, status: 'voided', reason: 'NO_ANSWER' }, { type: 'void', reference });
   }
 
-  private inStatus(reference: string, allowed: Purchase['status'][], action: string): Purchase {
+  private answered(reference: string): Purchase {
     const purchase = found(this.table.rows.get(reference), 'purchase');
-    if (!allowed.includes(purchase.status)) {
-      throw conflict(`A purchase that is ${purchase.status} cannot be ${action}`);
-    }
+    if (purchase.status === 'asking') throw conflict('The wallet has not answered about that purchase yet');
     return purchase;
   }
 

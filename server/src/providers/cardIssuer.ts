@@ -1,9 +1,12 @@
 import { z } from 'zod';
-import { issuedCard } from './protocol';
+import { cardSecrets, issuedCard } from './protocol';
 import type { ProviderClient } from './providerClient';
 import type { CardIssuer } from './types';
 
-const cardNumber = z.object({ number: z.string().regex(/^\d{12,19}$/) }).transform(({ number }) => number);
+const anyReply = z.unknown().transform(() => undefined);
+
+const pathOf = (issuerRef: string, action: string): string =>
+  `/cards/${encodeURIComponent(issuerRef)}/${action}`;
 
 export function cardIssuer(client: ProviderClient): CardIssuer {
   return {
@@ -15,12 +18,27 @@ export function cardIssuer(client: ProviderClient): CardIssuer {
         body: { holderId },
         reply: issuedCard,
       }),
-    revealNumber: (issuerRef) =>
+    revealCard: (issuerRef) =>
       client.ask({
         purpose: 'revealing a card number',
         method: 'POST',
-        path: `/cards/${encodeURIComponent(issuerRef)}/number`,
-        reply: cardNumber,
+        path: pathOf(issuerRef, 'number'),
+        reply: cardSecrets,
+      }),
+    closeCard: (issuerRef) =>
+      client.ask({
+        purpose: 'closing a card',
+        method: 'POST',
+        path: pathOf(issuerRef, 'close'),
+        reply: anyReply,
+      }),
+    replaceCard: (issuerRef, replacementId) =>
+      client.ask({
+        purpose: 'replacing a card',
+        method: 'POST',
+        path: pathOf(issuerRef, 'replacement'),
+        body: { replacementId },
+        reply: issuedCard,
       }),
   };
 }

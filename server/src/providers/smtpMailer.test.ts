@@ -1,14 +1,15 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { atOnce } from '@wallet/testkit';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
 import { smtpMailer } from './smtpMailer';
-import { ProviderError } from './types';
+import { MailRefused, ProviderError } from './types';
 
 const mail = { to: 'ana@example.com', subject: 'Your code', text: 'Tu código es 12345678' };
 
-async function mailServer(options: SMTPServerOptions = {}) {
+async function mailServer(options: SMTPServerOptions = {}, query = '') {
   const received: { user: unknown; recipients: string[]; source: string }[] = [];
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -28,8 +29,10 @@ async function mailServer(options: SMTPServerOptions = {}) {
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   onTestFinished(() => new Promise<void>((resolve) => server.close(resolve)));
-  const url = `smtp://wallet:p%40ss@127.0.0.1:${(listener.address() as AddressInfo).port}`;
-  return { received, mailer: smtpMailer({ url, from: 'Wallet <wallet@example.com>' }) };
+  const url = `smtp://wallet:p%40ss@127.0.0.1:${(listener.address() as AddressInfo).port}${query}`;
+  const mailer = smtpMailer({ url, from: 'Wallet <wallet@example.com>' });
+  onTestFinished(() => mailer.close());
+  return { received, mailer };
 }
 
 it('signs in and delivers', async () => {
@@ -47,16 +50,42 @@ it('keeps a line break in the subject from starting a header', async () => {
   expect(received[0].source).not.toMatch(/^Bcc:/m);
 });
 
-it('reports a refusal without the address', async () => {
-  const { mailer } = await mailServer({
-    onRcptTo: ({ address }, _session, done) => done(new Error(`No mailbox for ${address}`)),
-  });
+const refuseWith = (responseCode) => (_given, _session, done) =>
+  done(Object.assign(new Error(`No mailbox for ${mail.to}`), { responseCode }));
+
+it.each([
+  ['onRcptTo', 550, MailRefused],
+  ['onRcptTo', 451, ProviderError],
+  ['onMailFrom', 550, ProviderError],
+])('tells a final refusal from one that may pass, without the address: %s %i', async (step, code, Kind) => {
+  const { mailer } = await mailServer({ [step]: refuseWith(code) });
   await expect(mailer.send(mail)).rejects.toStrictEqual(
-    new ProviderError('Mail server: sending failed (EENVELOPE 550)'),
+    new Kind(`Mail server: sending failed (EENVELOPE ${code})`),
   );
 });
 
+it.each([
+  [500, 50],
+  [10, 2],
+])('delivers %i codes at once to a server that takes %i connections', async (codes, maxClients) => {
+  const { mailer, received } = await mailServer({ maxClients });
+  await atOnce(codes, () => mailer.send(mail, { urgent: true }));
+  expect(received).toHaveLength(codes);
+});
+
+it('sends a code while other mail is stuck', async () => {
+  let free;
+  const freed = new Promise((resolve) => (free = resolve));
+  const { mailer } = await mailServer({
+    onRcptTo: ({ address }, _session, done) => (address === mail.to ? done() : void freed.then(() => done())),
+  });
+  const stuck = atOnce(30, () => mailer.send({ ...mail, to: 'slow@example.com' }));
+  await expect(mailer.send(mail, { urgent: true })).resolves.toBeUndefined();
+  free();
+  await stuck;
+});
+
 it('gives up on a server that never greets', async () => {
-  const { mailer } = await mailServer({ onConnect: () => undefined });
+  const { mailer } = await mailServer({ onConnect: () => undefined }, '?greetingTimeout=100');
   await expect(mailer.send(mail)).rejects.toThrow('ETIMEDOUT');
 });

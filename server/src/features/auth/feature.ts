@@ -1,11 +1,12 @@
 import { HOUR_MS } from '../../clock';
 import type { Context } from '../context';
 import type { Feature } from '../handler';
-import { authRoutes } from './routes';
+import { newSignIn } from './messages';
+import { type AuthPaths, authRoutes } from './routes';
 import { Sessions } from './sessions';
 import { SignIn } from './signIn';
 
-export interface Auth extends Feature<'/auth' | '/admin/api/auth'> {
+export interface Auth extends Feature<AuthPaths> {
   sessions: Sessions;
   signIn: SignIn;
 }
@@ -17,5 +18,5 @@ export function createAuth(context: Context): Auth {
     await sessions.forgetOld();
     await signIn.forgetOld();
   });
-  return { sessions, signIn, handlers: authRoutes(signIn, sessions) };
+  return { sessions, signIn, handlers: authRoutes(context, signIn, sessions), messageKinds: [newSignIn] };
 }

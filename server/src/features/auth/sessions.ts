@@ -16,6 +16,14 @@ const CALLS: ThrottleRule = { name: 'calls', limit: 600, windowMs: MINUTE_MS };
 
 const hashOf = (token: string): string => hash('sha256', token, 'base64url');
 
+export interface SessionRow {
+  id: string;
+  userId: string;
+  tokenHash: string;
+  device: string | null;
+  createdAt: Date;
+}
+
 type WithSession<Row> = Row & { tokenHash: string };
 type FindOwner<Row> = (tokenHash: string) => Promise<WithSession<Row> | undefined>;
 
@@ -32,14 +40,28 @@ export class Sessions {
   }
 
   /** Gives the token. Only its hash is stored. */
-  async start(db: Queryable, audience: Audience, ownerId: string): Promise<string> {
+  async start(
+    db: Queryable,
+    audience: Audience,
+    ownerId: string,
+    device: string | null = null,
+  ): Promise<string> {
     const token = randomBytes(32).toString('base64url');
-    await db.query(`insert into sessions (token_hash, ${audience}_id, expires_at) values ($1, $2, $3)`, [
-      hashOf(token),
-      ownerId,
-      later(this.context.clock.now(), SESSION_MS),
-    ]);
+    const now = this.context.clock.now();
+    await db.query(
+      `insert into sessions (token_hash, ${audience}_id, device, created_at, expires_at) values ($1, $2, $3, $4, $5)`,
+      [hashOf(token), ownerId, device, now, later(now, SESSION_MS)],
+    );
     return token;
+  }
+
+  /** The users' live sessions, newest first. */
+  liveOf(db: Queryable, userIds: string[]): Promise<SessionRow[]> {
+    return db.query(
+      `select id, user_id as "userId", token_hash as "tokenHash", device, created_at as "createdAt" from sessions
+       where user_id = any ($1::uuid[]) and expires_at > $2 order by created_at desc`,
+      [userIds, this.context.clock.now()],
+    );
   }
 
   /** The token's user, counted against their calls per minute. */

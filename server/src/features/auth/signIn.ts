@@ -1,84 +1,88 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Language } from '@wallet/core/contract';
-import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_MINUTES } from '@wallet/core/limits';
-import { HOUR_MS, later, MINUTE_MS } from '../../clock';
+import { MINUTE_MS } from '../../clock';
 import type { Queryable } from '../../db/database';
 import { newId } from '../../db/ids';
 import type { ThrottleRule } from '../../db/throttles';
-import { Refusal } from '../../refusal';
+import { type Mail, MailRefused } from '../../providers/types';
+import { found, Refusal } from '../../refusal';
 import type { Context } from '../context';
+import { countGivenUp } from '../mail/outbox';
+import { tellIn } from '../messages/tell';
 import { isHolder, type UserRow, users } from '../users/users';
+import { type Addressee, SignInCodes } from './codes';
+import { newSignIn } from './messages';
 import type { Audience, Sessions } from './sessions';
 import { codeMail, notAnAdministratorMail } from './signInMail';
 
-const TRIES_PER_CODE = 5;
-const CODES_PER_ADDRESS: ThrottleRule = { name: 'codes', limit: 5, windowMs: HOUR_MS };
 // A whole shift may sign in from one Wi-Fi, some of them twice or with a typo.
 const CODES_PER_NETWORK: ThrottleRule = { name: 'codes-from', limit: 1200, windowMs: 10 * MINUTE_MS };
 const TRIES_PER_NETWORK: ThrottleRule = { name: 'tries-from', limit: 1800, windowMs: 10 * MINUTE_MS };
+/** Long enough to report a mail server that is down. A slow one is left to finish after the reply. */
+const WAIT_FOR_MAIL_MS = 3000;
 
 interface Attempt {
   email: string;
   code: string;
+  device?: string | undefined;
 }
 
 export class SignIn {
+  private readonly codes: SignInCodes;
+
   constructor(
     private readonly context: Context,
     private readonly sessions: Sessions,
-  ) {}
+  ) {
+    this.codes = new SignInCodes(context);
+  }
 
   /** Does the same work for any address, so that neither the answer nor its timing tells who has an account. */
   async sendCode(
     audience: Audience,
-    { email, language = 'en' }: { email: string; language?: Language | undefined },
+    { email, language: asked = 'en' }: { email: string; language?: Language | undefined },
     ip: string,
   ): Promise<void> {
-    const { db, clock, mailer, throttles, settings } = this.context;
+    const { db, throttles, settings } = this.context;
+    const addressee = { audience, email };
+    // A request that is refused for its address must not count against its network.
+    await this.codes.checkRoom(addressee);
     await throttles.take(CODES_PER_NETWORK, ip);
-    await throttles.take(CODES_PER_ADDRESS, email);
-
-    const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
-    const expiresAt = later(clock.now(), SIGN_IN_CODE_MINUTES * MINUTE_MS);
-    await db.query(
-      `insert into sign_in_codes values ($1, $2, $3, $4, ${TRIES_PER_CODE}, $5)
-       on conflict (audience, email) do update set
-         code_hash = $3, language = $4, tries_left = ${TRIES_PER_CODE}, expires_at = $5`,
-      [audience, email, this.hashOf({ email, code }), language, expiresAt],
-    );
-    const welcome = audience === 'user' || (await this.administratorId(db, email)) !== undefined;
-    const operator = settings.operator.name;
-    const mail = welcome
-      ? codeMail(email, code, language, operator)
-      : notAnAdministratorMail(email, operator);
-    await mailer.send(mail).catch(async (error: unknown) => {
-      // A mail outage must not use up the hour's codes. One that was guessed at still counts.
-      const untried = await db.query(
-        `delete from sign_in_codes
-         where audience = $1 and email = $2 and code_hash = $3 and tries_left = ${TRIES_PER_CODE} returning email`,
-        [audience, email, this.hashOf({ email, code })],
-      );
-      if (untried.length > 0) await throttles.giveBack(CODES_PER_ADDRESS, email);
+    const forUser = audience === 'user';
+    const user = forUser ? await this.userWith(db, email) : undefined;
+    const language = user && isHolder(user) ? user.language : asked;
+    const issued = await this.codes.issue(addressee, language).catch(async (error: unknown) => {
+      await throttles.giveBack(CODES_PER_NETWORK, ip);
       throw error;
     });
+
+    const welcome = forUser || (await this.administratorId(db, email)) !== undefined;
+    const operator = settings.operator.name;
+    const mail = welcome
+      ? codeMail(email, issued, language, operator)
+      : notAnAdministratorMail(email, operator);
+    await this.waitBriefly(this.deliver(addressee, mail));
   }
 
   verifyUser(attempt: Attempt, ip: string): Promise<{ token: string; enrolled: boolean; userId: string }> {
+    const { email } = attempt;
+    const device = attempt.device || null;
     return this.redeem('user', attempt, ip, async (tx, language) => {
-      // An upsert would wait for the wallet's lock, which a payroll run can hold for seconds.
+      const now = this.context.clock.now();
+      // An upsert would wait for the wallet's lock. An account that exists keeps its language.
       await tx.query(
         `insert into users (id, email, language, created_at) select $1, $2, $3, $4
          where not exists (select from users where email = $2) on conflict do nothing`,
-        [newId(), attempt.email, language, this.context.clock.now()],
+        [newId(), email, language, now],
       );
-      const [user] = await tx.query<UserRow>(`${users.select} where email = $1`, [attempt.email]);
-      return (
-        user && {
-          token: await this.sessions.start(tx, 'user', user.id),
-          enrolled: isHolder(user),
-          userId: user.id,
-        }
-      );
+      const user = found(await this.userWith(tx, email));
+      if ((await this.sessions.liveOf(tx, [user.id])).length > 0)
+        await tellIn(tx, now, newSignIn, [{ userId: user.id, facts: { device } }]);
+      return {
+        token: await this.sessions.start(tx, 'user', user.id, device),
+        enrolled: isHolder(user),
+        userId: user.id,
+      };
     });
   }
 
@@ -89,41 +93,50 @@ export class SignIn {
     });
   }
 
-  async forgetOld(): Promise<void> {
-    await this.context.db.query('delete from sign_in_codes where expires_at <= $1', [
-      this.context.clock.now(),
-    ]);
+  forgetOld(): Promise<void> {
+    return this.codes.forgetOld();
+  }
+
+  private async deliver(addressee: Addressee, mail: Mail): Promise<void> {
+    try {
+      await this.context.mailer.send(mail, { urgent: true });
+    } catch (error) {
+      // An address with no mailbox is answered like any other.
+      if (error instanceof MailRefused) return countGivenUp(this.context.db, 'refused');
+      // A mail outage must not use up the hour's codes.
+      await this.codes.uncount(addressee);
+      throw error;
+    }
+  }
+
+  private async waitBriefly(delivery: Promise<void>): Promise<void> {
+    this.context.jobs.inBackground('send a sign-in code', delivery);
+    await Promise.race([delivery, sleep(WAIT_FOR_MAIL_MS, undefined, { ref: false })]);
   }
 
   private async redeem<Result>(
     audience: Audience,
-    attempt: Attempt,
+    { email, code }: Attempt,
     ip: string,
     startSession: (tx: Queryable, language: Language) => Promise<Result | undefined>,
   ): Promise<Result> {
-    const { db, clock, throttles } = this.context;
-    await throttles.take(TRIES_PER_NETWORK, ip);
-    const result = await db.transaction(async (tx) => {
-      const [tried] = await tx.query<{ matched: boolean; language: Language }>(
-        `update sign_in_codes set tries_left = case when code_hash = $3 then 0 else tries_left - 1 end
-         where audience = $1 and email = $2 and tries_left > 0 and expires_at > $4
-         returning code_hash = $3 as matched, language`,
-        [audience, attempt.email, this.hashOf(attempt), clock.now()],
-      );
-      return tried?.matched ? startSession(tx, tried.language) : undefined;
+    const addressee = { audience, email };
+    // With no code to guess at, one phone's retries must not use up its network's.
+    if (!(await this.codes.hasLive(addressee))) throw new Refusal('CODE_INVALID');
+    await this.context.throttles.take(TRIES_PER_NETWORK, ip);
+    const result = await this.context.db.transaction(async (tx) => {
+      const language = await this.codes.redeem(tx, addressee, code);
+      return language && startSession(tx, language);
     });
     if (!result) throw new Refusal('CODE_INVALID');
     return result;
   }
 
-  private async administratorId(db: Queryable, email: string): Promise<string | undefined> {
-    return (await db.query<{ id: string }>('select id from administrators where email = $1', [email]))[0]?.id;
+  private async userWith(db: Queryable, email: string): Promise<UserRow | undefined> {
+    return (await db.query<UserRow>(`${users.select} where email = $1`, [email]))[0];
   }
 
-  private hashOf({ email, code }: Attempt): string {
-    const digits = code.replace(/[\s-]/g, '');
-    return createHmac('sha256', this.context.settings.secret)
-      .update(`${email} ${digits}`)
-      .digest('base64url');
+  private async administratorId(db: Queryable, email: string): Promise<string | undefined> {
+    return (await db.query<{ id: string }>('select id from administrators where email = $1', [email]))[0]?.id;
   }
 }

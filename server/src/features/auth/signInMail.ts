@@ -1,18 +1,22 @@
 import type { Language } from '@wallet/core/contract';
-import { SIGN_IN_CODE_MINUTES } from '@wallet/core/limits';
 import type { Mail } from '../../providers/types';
 
-export function codeMail(to: string, code: string, language: Language, operator: string): Mail {
+export function codeMail(
+  to: string,
+  { code, minutes }: { code: string; minutes: number },
+  language: Language,
+  operator: string,
+): Mail {
   return language === 'es'
     ? {
         to,
         subject: `Tu código para entrar a ${operator}`,
-        text: `Tu código es ${code}. Sirve una sola vez, durante ${SIGN_IN_CODE_MINUTES} minutos.\n\nNo lo compartas con nadie. Si no lo pediste, ignora este mensaje.`,
+        text: `Tu código es ${code}. Sirve una sola vez, durante ${minutes} minutos.\n\nNo lo compartas con nadie. Si no lo pediste, ignora este mensaje.`,
       }
     : {
         to,
         subject: `Your ${operator} sign-in code`,
-        text: `Your code is ${code}. It works once, for ${SIGN_IN_CODE_MINUTES} minutes.\n\nDo not share it with anyone. If you did not ask for it, ignore this message.`,
+        text: `Your code is ${code}. It works once, for ${minutes} minutes.\n\nDo not share it with anyone. If you did not ask for it, ignore this message.`,
       };
 }
 

@@ -1,27 +1,42 @@
 import type { Queryable } from '../../db/database';
 import { defineTable } from '../../db/table';
-import type { PurchaseEvent } from '../../providers/protocol';
 
-export interface CardConflict {
+/** What the issuer reported, in one shape. */
+export interface Report {
   reference: string;
-  userId: string | null;
-  event: PurchaseEvent['type'];
+  event: 'settle' | 'void' | 'refund';
+  /** Its `settlementId` or `refundId`, or `NO_ID`. */
+  eventId: string;
   /** Zero for a void. */
   amountMinor: bigint;
+  issuerRef: string | null;
+  merchant?: string | undefined;
+}
+
+export type ConflictReason =
+  'unknownPurchase' | 'otherAmount' | 'voidAfterSettlement' | 'operatorsLoss' | 'maybeBooked';
+
+export interface CardConflict extends Omit<Report, 'merchant'> {
+  userId: string | null;
+  /** Null if release 1.0.0 listed it. */
+  reason: ConflictReason | null;
   receivedAt: Date;
 }
 
-const conflicts = defineTable<CardConflict>('card_conflicts', {
+export const conflicts = defineTable<CardConflict>('card_conflicts', {
   reference: 'text',
   userId: 'uuid',
   event: 'text',
+  eventId: 'text',
   amountMinor: 'bigint',
+  issuerRef: 'text',
+  reason: 'text',
   receivedAt: 'timestamptz',
 });
 
 export const keepConflicts = conflicts.upsert('on conflict do nothing');
 
-/** What the issuer reported and the wallet did not book, or not in full. Newest first. */
+/** The issuer's events that the operator has yet to look at. Newest first. */
 export function latestCardConflicts(db: Queryable, count: number): Promise<CardConflict[]> {
-  return db.query(`${conflicts.select} order by received_at desc limit $1`, [count]);
+  return db.query(`${conflicts.select} where not resolved order by received_at desc limit $1`, [count]);
 }

@@ -1,5 +1,8 @@
 import type { Context } from '../context';
 import type { Feature } from '../handler';
+import { debtCollector } from './debts';
+import { cardChanged, cardCollected, cardDeclined, cardOwed, cardReady } from './messages';
+import { fillCardOrders } from './orders';
 import { Purchases } from './purchases';
 import { cardRoutes } from './routes';
 
@@ -8,5 +11,11 @@ export interface Cards extends Feature<'/card'> {
 }
 
 export function createCards(context: Context): Cards {
-  return { purchases: new Purchases(context), handlers: cardRoutes(context) };
+  fillCardOrders(context);
+  return {
+    purchases: new Purchases(context),
+    handlers: cardRoutes(context),
+    follower: debtCollector,
+    messageKinds: [cardDeclined, cardOwed, cardCollected, cardReady, cardChanged],
+  };
 }

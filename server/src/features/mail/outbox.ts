@@ -3,8 +3,7 @@ import { claimDueRows, type JobTable } from '../../db/dueRows';
 import { newId } from '../../db/ids';
 import { defineTable } from '../../db/table';
 import type { Job } from '../../jobs';
-import type { Books } from '../../ledger/books';
-import type { Mail } from '../../providers/types';
+import { type Mail, MailRefused } from '../../providers/types';
 import type { Context } from '../context';
 
 const CHECK_EVERY_MS = 1000;
@@ -39,12 +38,7 @@ export type Outbox = Job;
 
 const rowOf = ({ to, subject, text }: Mail): MailRow => ({ id: newId(), recipient: to, subject, body: text });
 
-/** The mail is committed with the books, so it goes out only if what it tells of has happened. */
-export function queueMail(books: Books, mail: Mail): void {
-  books.write(outgoingMail.insert, rowOf(mail));
-}
-
-/** The same within a transaction that does not take the money path. */
+/** The mails commit with the transaction, so they go out only if it does. */
 export async function queueMailIn(tx: Queryable, mails: Mail[]): Promise<void> {
   await outgoingMail.insert(tx, mails.map(rowOf));
 }
@@ -55,6 +49,13 @@ export async function freshMailCount(db: Queryable): Promise<number> {
     'select count(*)::integer from outgoing_mail where next_attempt_at <= now() and attempts = 0',
   );
   return row?.count ?? 0;
+}
+
+export async function countGivenUp(db: Queryable, reason: 'refused' | 'undeliverable'): Promise<void> {
+  await db.query(
+    'insert into mail_given_up values ($1, 1) on conflict (reason) do update set mails = mail_given_up.mails + 1',
+    [reason],
+  );
 }
 
 /** A server killed between sending a mail and crossing it off makes it go twice. */
@@ -74,8 +75,10 @@ export function createOutbox({
     try {
       await mailer.send({ to: recipient, subject, text: body });
     } catch (err) {
-      if (attempts < MAX_ATTEMPTS) return log.warn({ err, mailId: id }, 'mail not sent yet');
-      log.error({ err, mailId: id }, 'mail given up');
+      const refused = err instanceof MailRefused;
+      if (!refused && attempts < MAX_ATTEMPTS) return log.warn({ err, mailId: id }, 'mail not sent yet');
+      log[refused ? 'warn' : 'error']({ err, mailId: id }, 'mail given up');
+      await countGivenUp(db, refused ? 'refused' : 'undeliverable');
     }
     await db.query('delete from outgoing_mail where id = $1', [id]);
   }

@@ -14,13 +14,18 @@ const BACKLOG = {
   ],
   card_conflicts: [
     'Events of the card issuer that could not be booked in full',
-    'count(*) from card_conflicts',
+    'count(*) from card_conflicts where not resolved',
   ],
   rates_down: [
     'Currencies whose rate was missing or refused in the latest fetch',
     `count(*) from currencies, (select per_base from rate_fetches order by seq desc limit 1) as latest
      where code <> 'USD' and per_base ->> code is null`,
   ],
+  card_orders_waiting: [
+    'Cards that the issuer has yet to close or replace',
+    'count(*) from card_orders where not done',
+  ],
+  mail_given_up: ['Mails refused for good, or not taken in three days', 'sum(mails) from mail_given_up'],
   mail_waiting: [
     'Mails not sent yet',
     `count(*) + (select count(*) from messages where mail in ('urgent', 'waiting')) from outgoing_mail`,

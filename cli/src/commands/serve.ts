@@ -22,11 +22,12 @@ export async function serve(): Promise<void> {
   const db = openPostgres(settings.databaseUrl, log);
   await refuseSandboxDatabase(db);
   await requireMigrated(db);
+  const mailer = smtpMailer(settings.mail);
   const server = await createServer({
     db,
     log,
     clock: { now: () => new Date() },
-    mailer: smtpMailer(settings.mail),
+    mailer,
     settings: settings.server,
   });
   const stopping = stopSignal();
@@ -40,6 +41,7 @@ export async function serve(): Promise<void> {
   await sleep(settings.drainSeconds * 1000);
   setTimeout(() => giveUp(new Error('The server did not stop in time')), STOP_WITHIN_MS).unref();
   await server.close();
+  mailer.close();
   await metrics.close();
   await db.close();
   log.info('stopped');

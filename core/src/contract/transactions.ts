@@ -42,7 +42,8 @@ export const transaction = z.object({
   feeMinor: field.minor,
   feeUsdMinor: field.minor.optional().describe('The same fee in USD, where it was paid in MXN'),
   worthUsdMinor: field.minor.optional().describe('What pesos sent to Mexico count for toward the daily cap'),
-  heldMinor: field.minor.optional().describe('What was first held for a purchase that settled for less'),
+  heldMinor: field.minor.optional().describe('What was first held for a purchase, if not `amountMinor`'),
+  settledMinor: field.minor.optional().describe('What its merchant has settled, if not `amountMinor`'),
   note: z.string().optional(),
   counterpartyId: field.id.optional().describe('The other user, the employer, the payee or the recipient'),
   counterpartyName: z

@@ -1,7 +1,7 @@
-import { positiveMinor } from '@wallet/core/contract';
-import { payoutState, purchaseQuestion } from '@wallet/server/providers';
+import { payoutState } from '@wallet/server/providers';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import { addCardControls } from './cardsRoutes';
 import { behaviour, type Network, rejection } from './payments';
 import type { ByReference } from './providerRoutes';
 import { rateChange } from './rates';
@@ -17,11 +17,9 @@ const mailFilter = z.object({ to: z.string().optional() });
 const clockMove = z.object({ advanceSeconds: z.number().nonnegative() });
 const optionalReason = payoutState.pick({ reason: true }).default({});
 const strayNotice = payoutState.omit({ reference: true });
-const purchaseDetails = purchaseQuestion.omit({ reference: true });
-const optionalAmount = z.strictObject({ amountMinor: positiveMinor.optional() }).default({});
 
 export function addControlRoutes(server: FastifyInstance, world: World): void {
-  const { cards, clock, mailbox, payments, purchases, rates, statements } = world;
+  const { clock, mailbox, payments, rates, statements } = world;
 
   server.get('/control/mail', ({ query }) => ({ items: mailbox.list(mailFilter.parse(query).to) }));
   server.put('/control/rates', ({ body }) => rates.change(rateChange.parse(body)));
@@ -54,12 +52,5 @@ export function addControlRoutes(server: FastifyInstance, world: World): void {
     payments.sendStrayNotice(params.reference, strayNotice.parse(body)),
   );
 
-  server.get('/control/cards', () => ({ items: cards.list() }));
-  server.get('/control/purchases', () => ({ items: purchases.list() }));
-  server.post('/control/purchases', ({ body }) => purchases.attempt(purchaseDetails.parse(body)));
-  for (const step of ['settle', 'void', 'refund'] as const) {
-    server.post<ByReference>(`/control/purchases/:reference/${step}`, ({ params, body }) =>
-      purchases[step](params.reference, optionalAmount.parse(body).amountMinor),
-    );
-  }
+  addCardControls(server, world);
 }

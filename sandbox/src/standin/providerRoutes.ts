@@ -2,6 +2,7 @@ import { text } from '@wallet/core/contract';
 import { dueQuestion, payoutOrder, UNKNOWN } from '@wallet/server/providers';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import { addIssuerRoutes } from './cardsRoutes';
 import { CATALOG } from './catalog';
 import { partnerUserWith } from './partnerUsers';
 import type { Network, Payments } from './payments';
@@ -13,7 +14,6 @@ export interface ByReference {
 }
 
 const userQuestion = z.object({ phone: text(40) });
-const cardRequest = z.object({ holderId: text(100) });
 const mail = z.object({ to: z.string(), subject: z.string(), text: z.string() });
 
 function known<Thing>(thing: Thing | undefined, code: string, fields?: object): Thing {
@@ -76,12 +76,7 @@ export function addProviderRoutes(server: FastifyInstance, world: World): void {
     );
   });
 
-  provider('/issuer', world.secrets.issuerApiKey, (routes) => {
-    routes.post('/cards', ({ body }) => world.cards.link(cardRequest.parse(body).holderId));
-    routes.post<ByReference>('/cards/:reference/number', ({ params }) => ({
-      number: world.cards.reveal(params.reference),
-    }));
-  });
+  provider('/issuer', world.secrets.issuerApiKey, (routes) => addIssuerRoutes(routes, world));
 
   provider('/mail', world.secrets.mailApiKey, (routes) => {
     routes.post('/', ({ body }) => {

@@ -31,7 +31,7 @@ function callEverything({ rates, billers, partner, issuer }: Providers) {
     billers.cancel('r1'),
     partner.findUser(PHONE),
     issuer.linkCard('holder'),
-    issuer.revealNumber('card'),
+    issuer.revealCard('card'),
   ]);
 }
 

@@ -1,5 +1,5 @@
 import type { AmountDue, Biller } from '@wallet/core/contract';
-import type { IssuedCard, PartnerUser, PayoutOrder, PayoutState } from './protocol';
+import type { CardSecrets, IssuedCard, PartnerUser, PayoutOrder, PayoutState } from './protocol';
 
 /** A timeout, an error status or a reply that does not fit the protocol. It says nothing about the outcome. */
 export class ProviderError extends Error {}
@@ -13,6 +13,9 @@ export class ProviderBusy extends ProviderError {
     super(message);
   }
 }
+
+/** The mail server will never take this mail, so trying again is no use. */
+export class MailRefused extends ProviderError {}
 
 export interface ProviderAccess {
   url: string;
@@ -64,9 +67,12 @@ export interface PartnerWallet extends PayoutNetwork {
 }
 
 export interface CardIssuer {
-  /** Safe to repeat: one holder has one card. */
+  /** Safe to repeat: a holder's first card is always the same. */
   linkCard(holderId: string): Promise<IssuedCard>;
-  revealNumber(issuerRef: string): Promise<string>;
+  revealCard(issuerRef: string): Promise<CardSecrets>;
+  closeCard(issuerRef: string): Promise<void>;
+  /** Safe to repeat: one `replacementId` gives one card. */
+  replaceCard(issuerRef: string, replacementId: string): Promise<IssuedCard>;
 }
 
 export interface Providers {
@@ -84,5 +90,6 @@ export interface Mail {
 }
 
 export interface Mailer {
-  send(mail: Mail): Promise<void>;
+  send(mail: Mail, options?: { urgent: boolean }): Promise<void>;
+  close?(): void;
 }

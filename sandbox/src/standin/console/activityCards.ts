@@ -1,20 +1,12 @@
 import { type Html, html } from '@wallet/server/basics';
 import { billerWithId } from '../catalog';
 import type { ListedPayment } from '../payments';
-import type { Purchase } from '../purchases';
 import type { World } from '../world';
-import { AMOUNT_INPUT, card, liveTable, money, SHOWN_ROWS, statusCell, stepButton, timeText } from './parts';
-
-const SHOWN_CARDS = 200;
+import { card, liveTable, money, SHOWN_ROWS, statusCell, stepButton, timeText } from './parts';
 
 const PAYMENT_STEPS: Partial<Record<ListedPayment['status'], string[]>> = {
   pending: ['Complete', 'Reject', 'Return'],
   completed: ['Return'],
-};
-
-const PURCHASE_STEPS: Partial<Record<Purchase['status'], string[]>> = {
-  approved: ['Settle', 'Void'],
-  settled: ['Refund'],
 };
 
 export function mailboxCard({ mailbox }: World): Html {
@@ -71,55 +63,5 @@ export function paymentsCard({ payments }: World): Html {
       payments.list().slice(0, SHOWN_ROWS).map(paymentRow),
       'No payments yet. Pay a bill in the app.',
     ),
-  );
-}
-
-function purchaseRow(purchase: Purchase): Html {
-  const { amountMinor, settledMinor, refundedMinor, reference, status } = purchase;
-  const steps = refundedMinor && refundedMinor === settledMinor ? undefined : PURCHASE_STEPS[status];
-  return html`<tr>
-    <td>
-      <strong>${purchase.merchant}</strong>
-      <div class="meta">${reference}</div>
-    </td>
-    <td class="amount">
-      ${money(settledMinor ?? amountMinor, 'USD')}
-      <div class="meta">${refundedMinor && `${money(refundedMinor, 'USD')} refunded`}</div>
-    </td>
-    ${statusCell(purchase)}
-    <td>
-      <form class="row actions">
-        ${steps && html`<input ${AMOUNT_INPUT} aria-label="Amount, if not all" placeholder="All" />`}
-        ${steps?.map((step) => stepButton(step, 'purchases', reference))}
-      </form>
-    </td>
-  </tr>`;
-}
-
-export function purchasesCard({ cards, purchases }: World): Html {
-  const options = cards
-    .list()
-    .slice(0, SHOWN_CARDS)
-    .map(({ issuerRef, last4 }) => html`<option value="${issuerRef}">•••• ${last4}</option>`);
-  return card(
-    'Card purchases',
-    'A card is issued when someone enrolls. The app’s Card tab shows its last four digits.',
-    html`<form class="fields" data-call="POST /control/purchases">
-        <label>
-          Card
-          <select id="cards" name="issuerRef" required data-live>
-            ${options}
-          </select>
-        </label>
-        <label> Merchant <input name="merchant" value="Grocery store" required /> </label>
-        <label> Amount in USD <input ${AMOUNT_INPUT} value="41.20" required /> </label>
-        <button>Try purchase</button>
-      </form>
-      ${liveTable(
-        'purchases',
-        ['Merchant', 'Amount', 'Status'],
-        purchases.list().slice(0, SHOWN_ROWS).map(purchaseRow),
-        'No purchases yet.',
-      )}`,
   );
 }

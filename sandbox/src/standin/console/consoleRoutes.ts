@@ -1,8 +1,9 @@
 import { type Html, html } from '@wallet/server/basics';
 import type { FastifyInstance } from 'fastify';
 import type { World } from '../world';
-import { mailboxCard, paymentsCard, purchasesCard } from './activityCards';
+import { mailboxCard, paymentsCard } from './activityCards';
 import { CONSOLE_CSS, CONSOLE_SCRIPT } from './assets';
+import { purchasesCard } from './purchasesCard';
 import { clockCard, dueCard, networkCard, ratesCard } from './settingCards';
 
 const PAGE_HEADERS = {

@@ -38,7 +38,7 @@ const PLANTED = [
   [WALLET_LINES, alter(`type = 'p2p_in'`, `currency = 'MXN'`)],
   [WALLET_LINES, alter(`type = 'p2p_in'`, 'user_id = counterparty_id')],
   [WALLET_LINES, alter(`type = 'xborder'`, 'fee_minor = 0')],
-  [WALLET_LINES, alter(`type = 'card' and details ->> 'heldMinor' is not null`, `details = '{}'`)],
+  [WALLET_LINES, 'update card_purchases set released_minor = 0'],
   [WALLET_LINES, alter(`type = 'bill' and status = 'completed'`, `status = 'reversed'`)],
   [WALLET_LINES, alter(FAILED_BILL, `status = 'completed'`)],
   [WALLET_LINES, `delete from postings where transaction_id = ${one(FAILED_BILL)}`],

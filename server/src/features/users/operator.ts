@@ -111,7 +111,7 @@ export function describeHolder(db: Database, who: string, now: Date): Promise<Ho
     const holder = await lockHolder(tx, who);
     const [more] = await tx.query<Omit<HolderSummary, keyof Holder>>(
       `select (select code from employers where id = $2) as "employerCode",
-              (select last4 || ', ' || status from cards where user_id = $1) as card,
+              (select last4 || ', ' || status from cards where user_id = $1 order by seq desc limit 1) as card,
               (select count(*) from sessions where user_id = $1 and expires_at > $3) as sessions`,
       [holder.id, holder.employerId, now],
     );

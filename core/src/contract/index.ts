@@ -8,6 +8,7 @@ import { caseRoutes } from './cases';
 import { employerRoutes } from './employerRoutes';
 import { fxRoutes } from './fx';
 import { messageRoutes } from './messages';
+import { planRoutes } from './plans';
 import { replyRoutes } from './replies';
 import { statementRoutes } from './statements';
 import { transferRoutes } from './transfers';
@@ -26,6 +27,7 @@ export * from './events';
 export * from './fields';
 export * from './fx';
 export * from './messages';
+export * from './plans';
 export * from './replies';
 export * from './statements';
 export * from './transactions';
@@ -43,6 +45,7 @@ export const routes = {
   ...messageRoutes,
   ...fxRoutes,
   ...billRoutes,
+  ...planRoutes,
   ...transferRoutes,
   ...xborderRoutes,
   ...cardRoutes,

@@ -54,6 +54,7 @@ export const transaction = z.object({
   reference: z.string().describe('Short, for people'),
   idempotencyKey: z.string(),
   planId: field.id.optional().describe('The plan that made it'),
+  planKind: z.enum(['autopay', 'scheduledBill', 'targetRate', 'payday']).optional(),
   adjustment: adjustment.optional().describe('Set on a row that corrects another, or that closes the wallet'),
   correctsId: field.id.optional().describe('The transaction that an adjustment corrects'),
   creditedMinor: field.minor.optional().describe('What the operator has credited for it and not had back'),

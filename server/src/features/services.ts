@@ -14,6 +14,8 @@ import { createOutbox } from './mail/outbox';
 import { createMessages } from './messages/feature';
 import { createPayouts, type Payouts } from './payouts/feature';
 import { createPayroll, type Payroll } from './payroll/feature';
+import { createPlans } from './plans/feature';
+import { endPlansOfAccount } from './plans/steps';
 import { replyRoutes } from './replies/routes';
 import { createRequests } from './requests/feature';
 import { statementRoutes } from './statements/routes';
@@ -43,16 +45,17 @@ export async function createServices(context: Context): Promise<Services> {
   const fx = createFx(context);
   const payouts = createPayouts(context);
   const uses = { auth, fx, payouts, sending: createSending(context, { fx }) };
-  const accounts = createAccounts(context, uses);
+  const accounts = createAccounts(context, uses, endPlansOfAccount);
   const bills = createBills(context, uses);
   const requests = createRequests(context, uses);
   const xborder = createXborder(context, uses);
   const cards = createCards(context);
   const cases = createCases(context);
+  const plans = createPlans(context, { bills, fx });
   const payroll = createPayroll(context);
 
   // Money that arrives is shown to the features in this order.
-  const features = [...Object.values(uses), accounts, bills, requests, xborder, payroll, cards, cases];
+  const features = [...Object.values(uses), accounts, bills, requests, xborder, payroll, cards, cases, plans];
   followArrivals(
     context,
     features.flatMap(({ follower }) => follower ?? []),
@@ -73,6 +76,7 @@ export async function createServices(context: Context): Promise<Services> {
     ...messages.handlers,
     ...fx.handlers,
     ...bills.handlers,
+    ...plans.handlers,
     ...uses.sending.handlers,
     ...requests.handlers,
     ...xborder.handlers,

@@ -1,6 +1,6 @@
 import { MAX_SUB_ACCOUNTS } from '@wallet/core/limits';
 import { tidyPasted } from '@wallet/core/pasted';
-import { toAccount } from '../../ledger/accounts';
+import { type AccountRow, toAccount } from '../../ledger/accounts';
 import type { Books } from '../../ledger/books';
 import { toTransaction } from '../../ledger/transactions';
 import { Refusal } from '../../refusal';
@@ -18,7 +18,13 @@ function requireFreeName(books: Books, userId: string, name: string): void {
     throw Refusal.withDetails('NAME_TAKEN', { field: 'name' });
 }
 
-export function subAccountRoutes({ money, currencies }: Context): HandlersUnder<'/sub-accounts'> {
+/** Ends whatever uses the account, in the commit that deletes it. */
+export type OnDeleted = (books: Books, account: AccountRow) => void;
+
+export function subAccountRoutes(
+  { money, currencies }: Context,
+  onDeleted: OnDeleted,
+): HandlersUnder<'/sub-accounts'> {
   return {
     'POST /sub-accounts': money.define({
       decide({ actorId, body }: Call<'POST /sub-accounts'>, books) {
@@ -66,6 +72,7 @@ export function subAccountRoutes({ money, currencies }: Context): HandlersUnder<
         const account = subAccount(books, call.actorId, call.params.id);
         if (account.balanceMinor !== 0n) throw new Refusal('BALANCE_NOT_ZERO');
         if (payingAccounts.some(({ id }) => id === account.id)) throw new Refusal('PAYMENTS_PENDING');
+        onDeleted(books, account);
         return toAccount(books.change(account, { archived: true }));
       },
     }),

@@ -4,6 +4,7 @@ import { cardAudit } from '../cards/audit';
 import { caseAudit } from '../cases/audit';
 import { payoutAudit } from '../payouts/audit';
 import { payrollAudit } from '../payroll/audit';
+import { planAudit } from '../plans/audit';
 import { requestAudit } from '../requests/audit';
 import { statementAudit } from '../statements/audit';
 
@@ -13,6 +14,7 @@ export const AUDIT_CHECKS = auditChecks([
   payrollAudit,
   requestAudit,
   caseAudit,
+  planAudit,
   statementAudit,
 ]);
 

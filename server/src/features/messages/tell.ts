@@ -19,6 +19,8 @@ export interface Telling<Facts> {
   /** It needs action until `settle` names any one of these. */
   topics?: string[];
   needsActionUntil?: Date;
+  /** For the copy of something that the user did themselves. */
+  read?: boolean;
 }
 
 function rowOf<Facts>(kind: MessageKind<Facts>, telling: Telling<Facts>, now: Date): MessageRow {
@@ -32,7 +34,7 @@ function rowOf<Facts>(kind: MessageKind<Facts>, telling: Telling<Facts>, now: Da
     once: once === undefined ? null : `${kind.name}:${once}`,
     topics,
     needsActionUntil: topics && (telling.needsActionUntil ?? later(now, NEEDS_ACTION_FOR_MS)),
-    read: false,
+    read: telling.read ?? false,
     mail: kind.mail === 'moneyIn' ? 'waiting' : 'urgent',
     createdAt: now,
   };

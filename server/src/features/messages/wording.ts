@@ -19,7 +19,7 @@ const ACCOUNTS: Record<Language, Record<'main' | 'balance' | 'sub', (name: strin
   },
 };
 
-function phrasingIn(language: Language, currencies: Currencies): Phrasing {
+export function phrasingIn(language: Language, currencies: Currencies): Phrasing {
   const days = new Intl.DateTimeFormat(`${language}-US`, { month: 'short', day: 'numeric', timeZone: 'UTC' });
   const { main, balance, sub } = ACCOUNTS[language];
   return {

@@ -10,7 +10,7 @@ test("a new user's Activity says No transactions yet", async ({ app, backstage }
   await expect(app.text('No transactions yet')).toBeVisible();
 });
 
-test('Activity filters by account, type and status, and a row opens its detail', async ({
+test('Activity is searched, filters by account, type and status, and a row opens its detail', async ({
   app,
   backstage,
   page,
@@ -21,6 +21,10 @@ test('Activity filters by account, type and status, and a row opens its detail',
   await app.button('Activity').click();
   await expect(rowsOf(page)).toHaveCount(2);
 
+  await app.field('Search').fill('rent');
+  await expect(rowsOf(page)).toHaveText([/USD 10\.00/]);
+  await app.button('Clear search').click();
+  await app.button('Filters').click();
   await app.chip('Account', 'Rent').click();
   await expect(rowsOf(page)).toHaveText([/USD 10\.00/]);
   await app.chip('Status', 'Failed').click();

@@ -11,3 +11,11 @@ export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: 
 export function exportApp(outputFolder: string, options: string[]): void {
   runNode([EXPO_CLI, 'export', '--output-dir', outputFolder, ...options], { cwd: APP_FOLDER, env: EXPO_ENV });
 }
+
+/** With a platform, Expo builds the app and puts it on a phone. Without, it only serves the script to one that has it. */
+export function phoneCommand(given: string[]): string[] {
+  const [platform, ...rest] = given;
+  return platform === 'android' || platform === 'ios'
+    ? [`run:${platform}`, '--device', ...rest]
+    : ['start', ...given];
+}

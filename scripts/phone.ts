@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { APP_FOLDER, EXPO_CLI, EXPO_ENV } from './expo';
+import { APP_FOLDER, EXPO_CLI, EXPO_ENV, phoneCommand } from './expo';
 import { ROOT } from './run.js';
 
 /** Home routers use the first range; containers and VPNs tend to use the others. */
@@ -48,7 +48,13 @@ start(['--import', 'tsx', 'cli/src/main.ts', 'sandbox', '--lan'], ROOT, { ...pro
 while (!running.signal.aborted && !(await sandboxAnswers())) await sleep(250);
 
 if (!running.signal.aborted) {
-  start([EXPO_CLI, 'start', '--go', ...process.argv.slice(2)], APP_FOLDER, {
+  console.log(`
+Any phone's browser:  http://${host}:${port}/app/
+Android, by cable:    npm run phone -- android    (needs Android Studio's SDK)
+iPhone, by cable:     npm run phone -- ios        (needs a Mac with Xcode)
+The QR code opens only in Expo Go for SDK 57 on Android. See docs/release/native-build.md.
+`);
+  start([EXPO_CLI, ...phoneCommand(process.argv.slice(2))], APP_FOLDER, {
     ...EXPO_ENV,
     REACT_NATIVE_PACKAGER_HOSTNAME: host,
     EXPO_PUBLIC_API_URL: `http://${host}:${port}`,

@@ -21,12 +21,15 @@ export interface Pages<Item> {
 export function usePages<Name extends PagedRoute>(
   route: Name,
   filter: RouteInput<Name>['query'],
+  /** A list that is not `kept`, such as a search, is forgotten as soon as it leaves the screen. */
+  { kept = true } = {},
 ): Pages<RouteReply<Name>['items'][number]> {
   const { api, queries } = useWallet();
   const filterText = JSON.stringify(filter);
   const queryKey = useMemo(() => [route, 'paged', filterText], [route, filterText]);
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey,
+    ...(!kept && { gcTime: 0 }),
     // Not undefined, which the saved cache would give back as null.
     initialPageParam: '',
     queryFn: ({ pageParam, signal }) =>

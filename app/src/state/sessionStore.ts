@@ -1,4 +1,5 @@
 import { createApiClient } from '../api/client';
+import { forgetAddress } from '../device/addressBar';
 import { setUnsavedLanguage } from './language';
 import { eraseSession, loadSession, saveSession, type Session } from './savedSession';
 import { openWallet, type Wallet } from './wallet';
@@ -53,6 +54,8 @@ export class SessionStore {
     return this.change(async () => {
       await eraseSession();
       setUnsavedLanguage(undefined);
+      // After a session that merely ended, a link from a mail still leads to its screen.
+      if (!expired) forgetAddress();
       return { status: 'signedOut', expired };
     });
   }

@@ -4,6 +4,8 @@ export const requests = {
   send: 'Send request',
   sent: 'Request sent to {{name}}',
   open: 'Open requests',
+  unfold: 'Show all {{total}}',
+  fold: 'Show less',
   history: 'Your requests',
   received: '{{name}} asks you',
   made: 'You asked {{name}}',

@@ -4,6 +4,8 @@ export const requests = {
   send: 'Enviar solicitud',
   sent: 'Solicitud enviada a {{name}}',
   open: 'Solicitudes abiertas',
+  unfold: 'Ver las {{total}}',
+  fold: 'Ver menos',
   history: 'Tus solicitudes',
   received: '{{name}} te pide',
   made: 'Le pediste a {{name}}',

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fakeServer } from '../../testing/fakeServer';
 import { aRequest, aTransfer } from '../../testing/people';
-import { goTo, press, renderApp } from '../../testing/renderApp';
+import { goTo, press, renderApp, type } from '../../testing/renderApp';
 
 const numbered = (number) => aTransfer({ id: `t${number}`, counterpartyName: `Person ${number}` });
 const newestFirst = (count) => Array.from({ length: count }, (_, index) => numbered(count - index));
@@ -117,4 +117,34 @@ it('opens the receipt of a request that leaves the list before its reply comes',
   answer(aRequest({ status: 'paid', transactionId: 'transaction-1' }));
   expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
   expect(server.sent('POST /requests/{id}/pay').map(({ params }) => params.id)).toEqual(['request-1']);
+});
+
+it('opens with the filters folded, and only the request that needs an answer', async () => {
+  const made = aRequest({ id: 'made', fromUserId: 'user-ana', toUserId: 'user-luis', toName: 'Rosa V.' });
+  fakeServer({ 'GET /requests': { items: [made, aRequest()] } });
+  await renderApp('Activity');
+  await screen.findByText('Luis M. asks you');
+  expect(screen.queryByText('You asked Rosa V.')).toBeNull();
+  expect(screen.queryByText('All types')).toBeNull();
+  await press('Show all 2');
+  expect(screen.getByText('You asked Rosa V.')).toBeOnTheScreen();
+});
+
+it('searches by words, dates and Refunded, and does not keep the search', async () => {
+  const server = fakeServer();
+  await renderApp('Activity');
+  await type('Search', ' Mamá ');
+  await press('Filters');
+  await press('Refunded', 'radio');
+  await press('Last month', 'radio');
+  const search = { q: 'Mamá', refunded: 'true', from: '2026-12-01', to: '2026-12-31', limit: '30' };
+  await waitFor(() => expect(server.sent('GET /transactions').at(-1).query).toEqual(search));
+
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('wallet.cache.user-ana')).toContain('pageParams'),
+  );
+  await goTo('Home');
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('wallet.cache.user-ana')).not.toContain('Mamá'),
+  );
 });

@@ -1,7 +1,8 @@
 import type { Transaction } from '@wallet/core/contract';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { TextLink } from '../../components/Button';
 import { Card, EmptyNote } from '../../components/Card';
 import { MorePages } from '../../components/MorePages';
 import { Screen } from '../../components/Screen';
@@ -12,8 +13,12 @@ import { calendarDateOf } from '../../text/dates';
 import { space } from '../../theme';
 import { RequestList } from '../requests/RequestList';
 import type { ScreenProps } from '../routes';
+import { type ActivityFilter, countOf, queryOf } from './activityFilter';
 import { DayRow } from './DayRow';
-import { type ActivityFilter, Filters } from './Filters';
+import { Filters } from './Filters';
+import { SearchBar } from './SearchBar';
+
+const TYPING_PAUSE_MS = 300;
 
 const dayOf = (transaction?: Transaction): string | undefined =>
   transaction && calendarDateOf(new Date(transaction.createdAt));
@@ -26,6 +31,7 @@ function NoTransactions({ filtered, onClear }: { filtered: boolean; onClear: () 
         <EmptyNote
           icon="filter"
           title={t('activity.noMatches')}
+          hint={t('activity.searchHint')}
           action={{ label: t('activity.clearFilters'), onPress: onClear }}
         />
       ) : (
@@ -39,7 +45,20 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<ActivityFilter>(route.params ?? {});
   const openRequests = useOpenRequests();
-  const pages = usePages('GET /transactions', filter);
+  const [filtersOpen, setFiltersOpen] = useState(false);
+  const [text, setText] = useState('');
+  const [words, setWords] = useState('');
+  useEffect(() => {
+    const pause = setTimeout(() => setWords(text.trim()), TYPING_PAUSE_MS);
+    return () => clearTimeout(pause);
+  }, [text]);
+  const pages = usePages('GET /transactions', queryOf(filter, words), { kept: !words && !filter.period });
+  const filterCount = countOf(filter);
+  const narrowed = filterCount > 0 || words !== '';
+  function clear(): void {
+    setFilter({});
+    setText('');
+  }
   const { items } = pages;
 
   return (
@@ -66,12 +85,20 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactNode {
         />
       )}
     >
-      <RequestList title={t('requests.open')} requests={openRequests} />
-      <Filters filter={filter} onChange={setFilter} />
-      {!items && <Unloaded error={pages.error} onRetry={pages.refetch} />}
-      {items?.length === 0 && (
-        <NoTransactions filtered={Object.values(filter).some(Boolean)} onClear={() => setFilter({})} />
+      <SearchBar
+        text={text}
+        onText={setText}
+        filterCount={filterCount}
+        filtersOpen={filtersOpen}
+        onToggleFilters={() => setFiltersOpen(!filtersOpen)}
+      />
+      {filtersOpen && <Filters filter={filter} onChange={setFilter} />}
+      <RequestList folded title={t('requests.open')} requests={narrowed ? [] : openRequests} />
+      {filterCount > 0 && Boolean(items?.length) && (
+        <TextLink inline label={t('activity.clearFilters')} onPress={clear} />
       )}
+      {!items && <Unloaded error={pages.error} onRetry={pages.refetch} />}
+      {items?.length === 0 && <NoTransactions filtered={narrowed} onClear={clear} />}
     </Screen>
   );
 }

@@ -1,15 +1,12 @@
-import type { TransactionStatus, TransactionType } from '@wallet/core/contract';
+import type { TransactionType } from '@wallet/core/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chips, type Choice } from '../../components/Chips';
+import { DateField } from '../../components/DateField';
+import { FadeIn } from '../../device/FadeIn';
 import { useAccounts, useWording } from '../../hooks/resources';
 import { space } from '../../theme';
-
-export interface ActivityFilter {
-  accountId?: string;
-  type?: TransactionType;
-  status?: TransactionStatus;
-}
+import { type ActivityFilter, PERIODS } from './activityFilter';
 
 const TYPES: TransactionType[] = [
   'payroll',
@@ -21,7 +18,7 @@ const TYPES: TransactionType[] = [
   'xborder',
   'internal',
 ];
-const STATUSES: TransactionStatus[] = ['pending', 'completed', 'failed', 'reversed'];
+const STATUSES = ['pending', 'completed', 'failed', 'reversed', 'refunded'] as const;
 
 interface FilterRowProps<Value> {
   label: string;
@@ -58,7 +55,7 @@ export function Filters({
   const { t, accountName } = useWording();
   const accounts = useAccounts().data?.items ?? [];
   return (
-    <View style={styles.rows}>
+    <FadeIn style={styles.rows}>
       <FilterRow
         label={t('activity.account')}
         allLabel={t('activity.allAccounts')}
@@ -76,13 +73,42 @@ export function Filters({
       <FilterRow
         label={t('activity.status')}
         allLabel={t('activity.allStatuses')}
-        choices={STATUSES.map((value) => ({ value, label: t(`transaction.status.${value}`) }))}
+        choices={STATUSES.map((value) => ({
+          value,
+          label: t(value === 'refunded' ? 'transaction.refunded' : `transaction.status.${value}`),
+        }))}
         value={filter.status}
         onChange={(status) => onChange({ ...filter, status })}
       />
-    </View>
+      <FilterRow
+        label={t('activity.dates')}
+        allLabel={t('activity.anyDate')}
+        choices={PERIODS.map((value) => ({ value, label: t(`activity.periods.${value}`) }))}
+        value={filter.period}
+        onChange={(period) => onChange({ ...filter, period })}
+      />
+      {filter.period === 'chosen' && (
+        <View style={styles.dates}>
+          <DateField
+            label={t('activity.from')}
+            value={filter.from ?? ''}
+            max={filter.to || undefined}
+            onChange={(from) => onChange({ ...filter, from })}
+          />
+          <DateField
+            label={t('activity.to')}
+            value={filter.to ?? ''}
+            min={filter.from || undefined}
+            onChange={(to) => onChange({ ...filter, to })}
+          />
+        </View>
+      )}
+    </FadeIn>
   );
 }
 
-// The chips run off the screen's edge, which shows that they scroll.
-const styles = StyleSheet.create({ rows: { marginRight: -space.gutter } });
+const styles = StyleSheet.create({
+  // The chips run off the screen's edge, which shows that they scroll.
+  rows: { marginRight: -space.gutter },
+  dates: { gap: space.sm, marginTop: space.sm, marginRight: space.gutter },
+});

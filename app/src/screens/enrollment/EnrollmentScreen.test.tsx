@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { saveSession } from '../../state/savedSession';
@@ -8,7 +9,14 @@ import { press, startApp, type } from '../../testing/renderApp';
 const picker = () => screen.UNSAFE_queryByType('DateTimePicker');
 
 async function openEnrollment(reply) {
-  const server = fakeServer({ 'POST /enroll': reply });
+  const server = fakeServer({
+    'GET /me': refusal('NOT_ENROLLED'),
+    'POST /enroll': () => {
+      if (typeof reply === 'function') return reply();
+      server.replies['GET /me'] = reply;
+      return reply;
+    },
+  });
   await saveSession({ token: 'token-ana', userId: 'user-ana', enrolled: false });
   await startApp();
   return server;
@@ -18,7 +26,9 @@ async function fillIn(pickedAt = new Date(1988, 3, 19, 12)) {
   await type('Employer code', 'DEMO');
   await type('Employee ID', '00101');
   await press('Date of birth');
-  await act(async () => picker().props.onValueChange({}, pickedAt));
+  await act(async () =>
+    (picker()?.props ?? DateTimePickerAndroid.open.mock.lastCall[0]).onValueChange({}, pickedAt),
+  );
   await press('State: Choose');
   await type('Search', 'illi');
   await press('Illinois', 'radio');
@@ -79,4 +89,26 @@ it('repeats the key after no reply, and changes it after a refusal', async () =>
   const [first, second, third] = server.sent('POST /enroll').map(({ key }) => key);
   expect(second).toBe(first);
   expect(third).not.toBe(first);
+});
+
+it('opens the wallet by itself when the reply was lost', async () => {
+  const server = await openEnrollment(() => {
+    Object.assign(server.replies, {
+      'GET /me': aUser(),
+      'POST /enroll': aUser(),
+      'GET /operations/{key}': { status: 200 },
+    });
+    return noReply();
+  });
+  await fillIn();
+  await press('Open my wallet');
+  await screen.findByTestId('balance:USD');
+  expect(new Set(server.sent('POST /enroll').map(({ key }) => key)).size).toBe(1);
+});
+
+it('opens the wallet after a restart, if the server has enrolled the user', async () => {
+  fakeServer();
+  await saveSession({ token: 'token-ana', userId: 'user-ana', enrolled: false });
+  await startApp();
+  expect(await screen.findByTestId('balance:USD')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
-import { Linking } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 import { fakeServer } from '../../testing/fakeServer';
 import { phone } from '../../testing/phone';
 import { goTo, press, renderApp, startApp, type } from '../../testing/renderApp';
@@ -72,6 +72,28 @@ describe('the lock', () => {
     await press('Unlock');
     expect(await screen.findByText('Send to Luis M.')).toBeOnTheScreen();
   });
+
+  it('keeps the wallet out of the app switcher for as long as it is on', async () => {
+    await turnLockOn();
+    expect(phone.hiddenInSwitcher).toBe(true);
+    await press(LOCK, 'switch');
+    await waitFor(() => expect(phone.hiddenInSwitcher).toBe(false));
+  });
+
+  (Platform.OS === 'android' ? it : it.skip)(
+    "leaves the app on Android's Back, and keeps the screen under it",
+    async () => {
+      const exitApp = jest.spyOn(BackHandler, 'exitApp').mockReturnValue();
+      await turnLockOn();
+      phone.heldByOwner = false;
+      await leaveFor(31);
+      await phone.pressBack();
+      expect(exitApp).toHaveBeenCalled();
+      phone.heldByOwner = true;
+      await press('Unlock');
+      await toggle(LOCK, true);
+    },
+  );
 
   it('is turned off only by the owner', async () => {
     await turnLockOn();

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/Field';
-import { Divider } from '../../components/Lines';
 import { Toggle } from '../../components/Toggle';
 import { screenLock } from '../../device/screenLock';
 import { useContacts } from '../../hooks/useContacts';
@@ -28,16 +27,19 @@ export function PhoneSettings(): ReactNode {
   const setLock = useSubmit(lock.setEnabled);
 
   return (
-    <Card title={t('profile.thisPhone')}>
+    <Card list title={t('profile.thisPhone')}>
       <Toggle
+        listed="next"
+        icon="users"
         label={t('profile.contacts')}
         hint={t(CONTACTS_HINTS[access])}
         value={access === 'granted' && !switchedOff}
         disabled={access === 'unavailable'}
         onChange={setContacts.run}
       />
-      <Divider />
       <Toggle
+        listed="next"
+        icon="lock"
         label={t('profile.lock.label')}
         hint={t(noScreenLock ? 'profile.lock.needsPasscode' : 'profile.lock.hint')}
         value={lockOn}

@@ -1,3 +1,4 @@
+import { phoneText } from '@wallet/core/phoneText';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -7,14 +8,16 @@ import { CurrencyChips } from '../../components/CurrencyChips';
 import { LanguageChips } from '../../components/LanguageChips';
 import { Lines } from '../../components/Lines';
 import { ErrorNotice } from '../../components/Notice';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useConfig, useUser } from '../../hooks/resources';
 import { useWrite } from '../../hooks/useWrite';
 import { useOnline } from '../../state/connectivity';
-import { useLanguage } from '../../state/language';
+import { useLanguage, useUnsavedLanguage } from '../../state/language';
 import { useSession } from '../../state/SessionProvider';
 import { countryName, stateName } from '../../text/places';
 import type { ScreenProps } from '../routes';
+import { MailSettings } from './MailSettings';
 import { PhoneSettings } from './PhoneSettings';
 
 function Details(): ReactNode {
@@ -25,11 +28,15 @@ function Details(): ReactNode {
   const residence = user.residenceState ? `${stateName(user.residenceState, t)}, ${country}` : country;
   return (
     <Card title={t('profile.details')}>
+      <Row
+        first
+        initialsOf={user.name ?? user.email}
+        title={user.name ?? user.email}
+        subtitle={user.name && user.email}
+      />
       <Lines
         lines={[
-          ...(user.name ? [{ label: t('profile.name'), value: user.name }] : []),
-          { label: t('welcome.email'), value: user.email },
-          { label: t('common.phone'), value: user.phone },
+          { label: t('common.phone'), value: phoneText(user.phone) },
           { label: t('profile.residence'), value: residence },
           { label: t('profile.employer'), value: user.employerName },
         ]}
@@ -47,9 +54,21 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
   const user = useUser();
   const online = useOnline();
   const change = useWrite('PATCH /me');
+  const language = useLanguage();
+  const mailedAlike = (useUnsavedLanguage() ?? user.language) === language;
   return (
     <Screen>
       <Details />
+      <Card list>
+        <Row
+          first
+          chevron
+          icon="briefcase"
+          title={t('profile.changeEmployer')}
+          disabled={!online}
+          onPress={() => navigation.navigate('ChangeEmployer')}
+        />
+      </Card>
       <Card title={t('profile.displayCurrency')}>
         <AppText variant="meta" tone="muted">
           {t('profile.displayCurrencyHint')}
@@ -63,15 +82,13 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
         <ErrorNotice error={change.error} />
       </Card>
       <Card title={t('common.language')}>
+        <AppText variant="meta" tone="muted">
+          {t(mailedAlike ? 'profile.languageHint' : `profile.languageOfMail.${user.language}`)}
+        </AppText>
         <LanguageChips />
       </Card>
+      <MailSettings />
       <PhoneSettings />
-      <Button
-        variant="secondary"
-        label={t('profile.changeEmployer')}
-        disabled={!online}
-        onPress={() => navigation.navigate('ChangeEmployer')}
-      />
       <Button variant="danger" label={t('common.signOut')} onPress={() => void signOut()} />
     </Screen>
   );

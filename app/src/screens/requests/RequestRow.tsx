@@ -1,7 +1,6 @@
 import type { MoneyRequest } from '@wallet/core/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { type Action, PillButtons } from '../../components/Button';
 import { Row } from '../../components/Row';
@@ -28,13 +27,11 @@ export function RequestRow({ request, actions }: { request: MoneyRequest; action
   return (
     <View testID="request">
       <Row
-        icon={received ? 'inbox' : 'download'}
+        initialsOf={received ? fromName : toName}
         title={received ? t('requests.received', { name: fromName }) : t('requests.made', { name: toName })}
         subtitle={dotted(note, when)}
+        amount={money(request.amountMinor, request.currency)}
       >
-        <AppText variant="strong" align="right" tabular>
-          {money(request.amountMinor, request.currency)}
-        </AppText>
         <Badge label={t(`requests.status.${status}`)} tone={STATUS_TONES[status]} />
       </Row>
       <PillButtons actions={actions} style={styles.actions} />

@@ -1,7 +1,9 @@
 import type { Account } from '@wallet/core/contract';
 import { MAX_LENGTH } from '@wallet/core/limits';
 import { USD } from '@wallet/core/money';
+import { tidyPasted } from '@wallet/core/pasted';
 import { type ReactNode, useState } from 'react';
+import { hasCode } from '../../api/errors';
 import { AmountField } from '../../components/AmountField';
 import { WriteSheet } from '../../components/ConfirmSheets';
 import { CurrencyChips } from '../../components/CurrencyChips';
@@ -39,9 +41,13 @@ export function DetailsSheet({ account, open, onClose }: DetailsSheetProps): Rea
   const create = useWrite('POST /sub-accounts', finish);
   const change = useWrite('PATCH /sub-accounts/{id}', finish);
 
+  const write = account ? change : create;
+  const taken = hasCode(write.error, 'NAME_TAKEN');
+  const missing = edits.tried && !tidyPasted(name);
+
   function save(): void {
     edit({ tried: true });
-    if (!name.trim() || problem) return;
+    if (!tidyPasted(name) || problem) return;
     const details = { name: name.trim(), goalMinor: amountMinor ?? null };
     if (account) change.run({ params: { id: account.id }, body: details });
     else create.run({ body: { ...details, currency } });
@@ -52,22 +58,26 @@ export function DetailsSheet({ account, open, onClose }: DetailsSheetProps): Rea
       open={open}
       onClose={onClose}
       title={t(account ? 'subAccounts.edit' : 'subAccounts.create')}
-      write={account ? change : create}
+      write={taken ? { ...write, error: undefined } : write}
       confirm={{ label: t(account ? 'common.save' : 'subAccounts.createConfirm'), onPress: save }}
     >
       <TextField
         label={t('subAccounts.name')}
-        error={edits.tried && !name.trim() ? t('subAccounts.nameMissing') : undefined}
+        error={missing ? t('subAccounts.nameMissing') : taken ? t('errors.codes.NAME_TAKEN') : undefined}
         maxLength={MAX_LENGTH.accountName}
         value={name}
-        onChangeText={(text) => edit({ name: text })}
+        onChangeText={(text) => {
+          edit({ name: text });
+          write.clearError();
+        }}
       />
       {!account && (
         <Field label={t('common.currency')}>
           <CurrencyChips
             label={t('common.currency')}
             value={currency}
-            onChange={(code) => edit({ currency: code })}
+            // A goal of 100 pesos must not become one of 100 dollars.
+            onChange={(code) => code !== currency && edit({ currency: code, goal: '' })}
           />
         </Field>
       )}

@@ -86,6 +86,7 @@ function SubAccount({ account, onDeleted }: { account: Account; onDeleted: () =>
         <Row
           chevron
           icon="trash-2"
+          tint="negative"
           title={t('subAccounts.delete')}
           disabled={!online}
           onPress={() => setStep(empty ? 'delete' : 'notEmpty')}

@@ -46,30 +46,24 @@ export function SubAccountsScreen({ navigation }: ScreenProps<'SubAccounts'>): R
           {subAccounts.length === 0 && (
             <EmptyNote icon="layers" title={t('subAccounts.none')} hint={t('subAccounts.noneHint')} />
           )}
-          {subAccounts.map((account, index) => {
-            const balance = money(account.balanceMinor, account.currency);
-            return (
-              <View key={account.id}>
-                <Row
-                  first={index === 0}
-                  icon={account.goalMinor ? 'target' : 'layers'}
-                  title={account.name}
-                  subtitle={goalText(wording, account) ?? currencyName(account.currency)}
-                  spoken={balance}
-                  onPress={() => navigation.navigate('SubAccount', { id: account.id })}
-                >
-                  <AppText variant="strong" align="right" tabular>
-                    {balance}
-                  </AppText>
-                </Row>
-                {account.goalMinor !== undefined && (
-                  <View style={styles.goal}>
-                    <GoalBar account={account} />
-                  </View>
-                )}
-              </View>
-            );
-          })}
+          {subAccounts.map((account, index) => (
+            <View key={account.id}>
+              <Row
+                first={index === 0}
+                icon={account.goalMinor ? 'target' : 'layers'}
+                title={account.name}
+                flag={account.currency}
+                subtitle={goalText(wording, account) ?? currencyName(account.currency)}
+                amount={money(account.balanceMinor, account.currency)}
+                onPress={() => navigation.navigate('SubAccount', { id: account.id })}
+              />
+              {account.goalMinor !== undefined && (
+                <View style={styles.goal}>
+                  <GoalBar account={account} />
+                </View>
+              )}
+            </View>
+          ))}
         </Card>
       ) : (
         <Unloaded error={error} onRetry={refetch} />

@@ -1,0 +1,27 @@
+import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { navigationRef } from '../navigation/AppNavigator';
+import { fakeServer } from '../testing/fakeServer';
+import { phone } from '../testing/phone';
+import { press, renderApp, type } from '../testing/renderApp';
+
+const presented = () => screen.UNSAFE_queryAllByType(Modal).map(({ props }) => props['aria-label']);
+const finishDismissal = () => act(async () => phone.dismissals.shift()());
+
+it('presents one sheet at a time, and the next only once the last has gone', async () => {
+  let answer;
+  fakeServer({ 'POST /users/lookup': () => new Promise((resolve) => (answer = resolve)) });
+  await renderApp('Send');
+  await type('Phone or e-mail', 'luis@example.com');
+  await type('Amount', '40');
+  await press('Continue');
+  await act(async () => navigationRef.goBack());
+  expect(presented()).toEqual(['Leave this screen?']);
+
+  phone.dismissals = [];
+  await act(async () => answer({ maskedName: 'Luis M.' }));
+  expect(presented()).toEqual([]);
+  await finishDismissal();
+  expect(presented()).toEqual([expect.stringContaining('Luis M.')]);
+  phone.dismissals = undefined;
+});

@@ -1,56 +1,78 @@
-import type { ReactNode } from 'react';
+import type { Card as PayrollCard } from '@wallet/core/contract';
+import { USD } from '@wallet/core/money';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorNotice, Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Toggle } from '../../components/Toggle';
-import { TransactionsCard } from '../../components/TransactionsCard';
 import { Unloaded } from '../../components/Unloaded';
-import { useConfig } from '../../hooks/resources';
-import { useCopy } from '../../hooks/useCopy';
+import { useConfig, useWording } from '../../hooks/resources';
 import { useRead } from '../../hooks/useRead';
-import { useSubmit } from '../../hooks/useSubmit';
 import { useWrite } from '../../hooks/useWrite';
 import { useOnline } from '../../state/connectivity';
-import { useWallet } from '../../state/SessionProvider';
 import { CardFace } from './CardFace';
+import { DetailsSheet } from './DetailsSheet';
+import { Purchases } from './Purchases';
+import { ReplaceSheet } from './ReplaceSheet';
 
-function CardControls({ frozen }: { frozen: boolean }): ReactNode {
+function CardControls({ card }: { card: PayrollCard }): ReactNode {
   const { t } = useTranslation();
-  const { api } = useWallet();
   const online = useOnline();
   const freeze = useWrite('PATCH /card');
-  const { copy, result } = useCopy();
-  // The number goes straight to the clipboard, and into no state or cache.
-  const reveal = useSubmit(async () => copy((await api.call('POST /card/reveal', {})).number));
+  const [sheet, setSheet] = useState<'details' | 'replace'>();
+  const closeSheet = (): void => setSheet(undefined);
 
   return (
     <>
-      <Card>
+      <Card list>
         <Toggle
+          icon="lock"
+          listed="first"
           label={t('card.freeze')}
           hint={t('card.freezeHint')}
-          value={frozen}
+          value={card.status === 'frozen'}
           disabled={!online || freeze.busy}
           onChange={(on) => freeze.run({ body: { status: on ? 'frozen' : 'active' } })}
         />
+        <Row
+          icon="eye"
+          title={t('card.details.title')}
+          subtitle={t('card.details.hint')}
+          chevron
+          disabled={!online}
+          onPress={() => setSheet('details')}
+        />
+        <Row
+          icon="alert-circle"
+          tint="warning"
+          title={t('card.replace.title')}
+          subtitle={t('card.replace.hint')}
+          chevron
+          disabled={!online}
+          onPress={() => setSheet('replace')}
+        />
       </Card>
-      <ErrorNotice error={freeze.error ?? reveal.error} />
-      <Button
-        variant="secondary"
-        label={result ?? t('card.copyNumber')}
-        busy={reveal.busy}
-        disabled={!online}
-        onPress={reveal.run}
-      />
+      <ErrorNotice error={freeze.error} />
+      {sheet === 'details' && <DetailsSheet onClose={closeSheet} />}
+      {sheet === 'replace' && <ReplaceSheet card={card} onClose={closeSheet} />}
     </>
   );
 }
 
-export function CardScreen(): ReactNode {
+function ClosedNotice({ replacing }: Pick<PayrollCard, 'replacing'>): ReactNode {
   const { t } = useTranslation();
   const { contact } = useConfig().operator;
+  return replacing ? (
+    <Notice busy tone="link" title={t('card.replacing')} detail={t('card.replacingHint')} />
+  ) : (
+    <Notice icon="slash" title={t('errors.codes.CARD_CLOSED')} detail={t('card.closedHint', { contact })} />
+  );
+}
+
+export function CardScreen(): ReactNode {
+  const { t, money } = useWording();
   const { data: card, error, refetch } = useRead('GET /card', {});
 
   return (
@@ -59,19 +81,17 @@ export function CardScreen(): ReactNode {
         <>
           <CardFace card={card} />
           {card.status === 'closed' ? (
-            <Notice
-              icon="slash"
-              title={t('errors.codes.CARD_CLOSED')}
-              detail={t('card.closedHint', { contact })}
-            />
+            <ClosedNotice replacing={card.replacing} />
           ) : (
-            <CardControls frozen={card.status === 'frozen'} />
+            <CardControls key={card.id} card={card} />
           )}
-          <TransactionsCard
-            title={t('card.transactions')}
-            filter={{ type: 'card' }}
-            empty={{ icon: 'shopping-bag', title: t('card.none'), hint: t('card.noneHint') }}
-          />
+          {card.owedMinor > 0 && (
+            <Notice
+              title={t('card.owed', { amount: money(card.owedMinor, USD.code) })}
+              detail={t('card.owedHint')}
+            />
+          )}
+          <Purchases />
         </>
       ) : (
         <Unloaded error={error} onRetry={refetch} />

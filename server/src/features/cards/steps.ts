@@ -1,4 +1,5 @@
 import type { DeclineReason } from '@wallet/core/contract';
+import { CARD_HOLD_DAYS } from '@wallet/core/limits';
 import { USD } from '@wallet/core/money';
 import { DAY_MS, later } from '../../clock';
 import type { AccountRow } from '../../ledger/accounts';
@@ -14,7 +15,7 @@ import { collect, owe, smallest } from './debts';
 import { cardDeclined, inUsd } from './messages';
 import { type PurchaseRow, purchases, savePurchase } from './tables';
 
-const HOLD_MS = 7 * DAY_MS;
+const HOLD_MS = CARD_HOLD_DAYS * DAY_MS;
 
 /** A purchase, its card, and the holder's row for it if there is one yet. */
 export interface PurchaseOnCard {

@@ -19,7 +19,7 @@ test('offline, the card, requests and sub-accounts show cached figures and move 
   await app.saved('"issuerRef"', '"pageParams"', '"fromName"');
   await context.setOffline(true);
 
-  await expectOffline(app, 'Copy card number');
+  await expectOffline(app, /^Card details/);
   await expect(app.toggle('Freeze card')).toBeDisabled();
   await app.tab('Home').click();
   await app.button('Activity (1)').click();

@@ -67,6 +67,7 @@ const regulators = z.string().transform((text, context) => {
   }
 });
 
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http(s) address' });
 const yesOrNo = z.stringbool({ error: 'must be true or false' });
 
 const serveEnvironment = z.object({
@@ -78,7 +79,8 @@ const serveEnvironment = z.object({
     .refine((text) => readEmail(text.replace(/^.*<(.*)>$/, '$1')), 'must be an address, or Name <address>'),
   OPERATOR_NAME: z.string(),
   OPERATOR_CONTACT: z.string(),
-  APP_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) address' }).optional(),
+  PRIVACY_URL: webAddress.optional(),
+  APP_URL: webAddress.optional(),
   RATES_URL: providerUrl,
   RATES_API_KEY: apiKey,
   RATES_KEY_IN: z.string().regex(KEY_PLACE, 'must be bearer, token, header:NAME or query:NAME').optional(),
@@ -147,7 +149,7 @@ export function readServeSettings(environment: NodeJS.ProcessEnv): ServeSettings
       },
       partnerName: env.PARTNER_NAME,
       appUrl: env.APP_URL,
-      operator: { name: env.OPERATOR_NAME, contact: env.OPERATOR_CONTACT },
+      operator: { name: env.OPERATOR_NAME, contact: env.OPERATOR_CONTACT, privacyUrl: env.PRIVACY_URL },
       regulators: env.REGULATORS,
       proxyHops: env.PROXY_HOPS,
       https: env.HTTPS,

@@ -6,6 +6,7 @@ export const MAX_PLANS = 50;
 export const MAX_OPEN_CASES = 20;
 export const CASE_WINDOW_DAYS = 180;
 export const CASE_ANSWER_BUSINESS_DAYS = 10;
+export const CARD_HOLD_DAYS = 7;
 export const NEW_CARDS_IN_30_DAYS = 3;
 export const MAX_OPEN_REQUESTS = 50;
 export const REQUEST_LIFETIME_DAYS = 14;

@@ -5,7 +5,7 @@ import { useWallet } from '../state/SessionProvider';
 
 const PAGE_SIZE = 30;
 
-type PagedRoute = 'GET /transactions' | 'GET /requests' | 'GET /messages';
+type PagedRoute = 'GET /transactions' | 'GET /requests' | 'GET /messages' | 'GET /cases';
 
 export interface Pages<Item> {
   /** Undefined until the first page is there. */

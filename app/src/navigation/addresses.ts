@@ -11,6 +11,7 @@ const ADDRESSES: Record<AddressedScreen, string> = {
   ChangeEmployer: 'profile/employer',
   Convert: 'convert',
   Inbox: APP_PATHS.inbox,
+  Help: 'help',
   Mexico: 'mexico',
   PayBill: 'bills/pay/:payeeId',
   Payee: 'bills/payee/:payeeId?',
@@ -18,6 +19,8 @@ const ADDRESSES: Record<AddressedScreen, string> = {
   Receipt: APP_PATHS.receipt,
   Request: 'request',
   Send: 'send',
+  Sessions: 'profile/sessions',
+  Statement: 'statement',
   SubAccount: 'sub-accounts/:id',
   SubAccounts: 'sub-accounts',
 };

@@ -18,6 +18,9 @@ export type StackRoutes = {
   Activity: { accountId?: string; type?: TransactionType } | undefined;
   Inbox: undefined;
   Profile: undefined;
+  Sessions: undefined;
+  Statement: undefined;
+  Help: undefined;
   /** Enrollment again, to claim a roster entry with another employer. */
   ChangeEmployer: undefined;
   /** With a person paid before, whose `to` is their id. */

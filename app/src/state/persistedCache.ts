@@ -17,6 +17,7 @@ const KEPT_ROUTES: unknown[] = [
   'GET /requests',
   'GET /payees',
   'GET /card',
+  'GET /card/declines',
   'GET /messages',
 ] satisfies ReadRoute[];
 

@@ -48,6 +48,7 @@ export function fakeServer(replies = {}) {
       'GET /transactions': { items: [] },
       'GET /messages': { items: [], unread: 0, needingAction: [] },
       'GET /cases': { items: [] },
+      'GET /card/declines': { items: [] },
       'GET /requests': { items: [] },
       'GET /payees': { items: [] },
       'GET /fx/rates': {

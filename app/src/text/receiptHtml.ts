@@ -2,7 +2,7 @@ import { paperColors } from '../theme';
 import type { Receipt } from './receipt';
 import type { Detail } from './wording';
 
-const STYLE = `
+export const PAPER_STYLE = `
   body { font: 13px/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${paperColors.ink}; margin: 32px; }
   h1 { font-size: 24px; margin: 24px 0 4px; }
   h2 { font-size: 14px; margin: 0; }
@@ -14,11 +14,11 @@ const STYLE = `
   td { text-align: right; overflow-wrap: anywhere; }
   th, header, small { color: ${paperColors.muted}; }`;
 
-function escaped(text: string): string {
+export function escaped(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-function rowGroup(rows: Detail[]): string {
+export function rowGroup(rows: Detail[]): string {
   const cells = rows.map(
     ({ label, value = '', strong }) =>
       `<tr><th>${escaped(label)}</th><td>${strong ? `<b>${escaped(value)}</b>` : escaped(value)}</td></tr>`,
@@ -32,7 +32,7 @@ export function receiptHtml(receipt: Receipt, title: string, language: string): 
   const steps = receipt.steps.map(({ label, when }) => ({ label, value: when }));
   return [
     `<!doctype html><html lang="${escaped(language)}"><head><meta charset="utf-8">`,
-    `<title>${escaped(title)}</title><style>${STYLE}</style></head><body>`,
+    `<title>${escaped(title)}</title><style>${PAPER_STYLE}</style></head><body>`,
     `<header>${escaped(title)}</header><h1>${escaped(receipt.headline)}</h1><p>${escaped(receipt.detail)}</p>`,
     `<p><b>${escaped(receipt.tags.map(({ label }) => label).join(' · '))}</b></p>`,
     `<table>${[confirmed, ...receipt.sections, steps].map(rowGroup).join('')}</table>`,

@@ -19,6 +19,8 @@ export const colors = {
   water: '#38BDF8',
   gas: '#FB923C',
   cable: '#A78BFA',
+  /** The far corner of the card's face, whose near one is `action`. */
+  deep: '#1E2A5A',
   scrim: 'rgba(0, 0, 0, 0.66)',
 } as const;
 

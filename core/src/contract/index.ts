@@ -30,6 +30,7 @@ export * from './messages';
 export * from './plans';
 export * from './replies';
 export * from './statements';
+export * from './terms';
 export * from './transactions';
 export * from './transfers';
 export * from './users';

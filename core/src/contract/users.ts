@@ -2,10 +2,12 @@ import { z } from 'zod';
 import { MAX_LENGTH } from '../limits';
 import * as field from './fields';
 import { read, write, type RouteTable } from './routeSpec';
+import { terms } from './terms';
 
 export const appConfig = z.object({
   currencies: z.array(z.object({ code: field.currencyCode, decimals: z.int() })),
-  operator: z.object({ name: z.string(), contact: z.string() }),
+  operator: z.object({ name: z.string(), contact: z.string(), privacyUrl: z.string().optional() }),
+  terms: terms.optional().describe('Absent only from what release 1.0.0 answered'),
   partnerName: z.string().optional().describe('The app that people in Mexico receive money in'),
   regulators: z.array(z.object({ name: z.string(), contact: z.string() })),
 });

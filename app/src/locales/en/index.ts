@@ -7,6 +7,7 @@ import { currencies } from './currencies';
 import { dates } from './dates';
 import { enrollment } from './enrollment';
 import { errors } from './errors';
+import { help } from './help';
 import { home } from './home';
 import { inbox } from './inbox';
 import { move } from './move';
@@ -15,6 +16,8 @@ import { profile } from './profile';
 import { quote } from './quote';
 import { receipt } from './receipt';
 import { requests } from './requests';
+import { sessions } from './sessions';
+import { statement } from './statement';
 import { states } from './states';
 import { subAccounts } from './subAccounts';
 import { titles } from './titles';
@@ -31,6 +34,7 @@ export const en = {
   dates,
   enrollment,
   errors,
+  help,
   home,
   inbox,
   move,
@@ -39,6 +43,8 @@ export const en = {
   quote,
   receipt,
   requests,
+  sessions,
+  statement,
   states,
   subAccounts,
   titles,

@@ -8,6 +8,7 @@ import { currencies } from './currencies';
 import { dates } from './dates';
 import { enrollment } from './enrollment';
 import { errors } from './errors';
+import { help } from './help';
 import { home } from './home';
 import { inbox } from './inbox';
 import { move } from './move';
@@ -16,6 +17,8 @@ import { profile } from './profile';
 import { quote } from './quote';
 import { receipt } from './receipt';
 import { requests } from './requests';
+import { sessions } from './sessions';
+import { statement } from './statement';
 import { states } from './states';
 import { subAccounts } from './subAccounts';
 import { titles } from './titles';
@@ -32,6 +35,7 @@ export const es: typeof en = {
   dates,
   enrollment,
   errors,
+  help,
   home,
   inbox,
   move,
@@ -40,6 +44,8 @@ export const es: typeof en = {
   quote,
   receipt,
   requests,
+  sessions,
+  statement,
   states,
   subAccounts,
   titles,

@@ -2,6 +2,7 @@ import { found } from '../../refusal';
 import type { Context } from '../context';
 import { employersById } from '../employers/employers';
 import type { Call, HandlersUnder } from '../handler';
+import { TERMS } from './terms';
 import { type Holder, toUser, users, usersById } from './users';
 
 const savePreferences = users.update('id', ['displayCurrency', 'language', 'mailMoneyIn', 'mailReminders']);
@@ -12,6 +13,7 @@ export function userRoutes({ db, money, currencies, settings }: Context): Handle
       Promise.resolve({
         currencies: currencies.all,
         operator: settings.operator,
+        terms: TERMS,
         partnerName: settings.partnerName,
         regulators: settings.regulators,
       }),

@@ -23,8 +23,12 @@ interface TransactionRowProps {
   first?: boolean;
 }
 
-/** `Held 40.00`, for a purchase that settled for another amount. */
-function heldText({ heldMinor, currency }: Transaction, { t, amount }: Wording): string | false {
+/** `Held 40.00` or `Charged 24.00`, for a purchase whose amount is not the whole story. */
+function heldText(
+  { amountMinor, heldMinor, settledMinor = 0, currency }: Transaction,
+  { t, amount }: Wording,
+): string | false {
+  if (settledMinor > amountMinor) return t('transaction.charged', { amount: amount(settledMinor, currency) });
   return heldMinor !== undefined && t('transaction.held', { amount: amount(heldMinor, currency) });
 }
 

@@ -38,8 +38,9 @@ export function markOf({ kind, category, planId }: Message): Mark {
 
 /** The thing that a message is about. */
 export function destinationOf(message: Message): Destination {
-  const { kind, transactionId, payeeId, requestId } = message;
+  const { kind, transactionId, planId, payeeId, requestId } = message;
   if (transactionId) return ['Receipt', { id: transactionId }];
+  if (planId && !kind.startsWith('bill')) return ['Plan', { id: planId }];
   if (payeeId) return ['PayBill', { payeeId }];
   if (requestId) return ['Activity', undefined];
   if (kind.startsWith('card')) return ['Tabs', { screen: 'Card' }];

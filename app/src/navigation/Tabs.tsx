@@ -1,8 +1,11 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { PlatformPressable } from '@react-navigation/elements';
+import { needsPaying } from '@wallet/core/billRules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CountBadge } from '../components/CountBadge';
 import { HeaderLink } from '../components/HeaderLink';
 import { Icon } from '../components/Icon';
 import { useOpenRequests, useUser } from '../hooks/resources';
@@ -26,10 +29,9 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Bills: 'file-text',
 };
 
-/** Reads what Activity and Card open on, so that offline they are as recent as the balances, visited or not. */
+/** Reads what Activity opens on, so that offline it is as recent as the balances, visited or not. */
 function ReadAhead(): ReactNode {
   usePages('GET /transactions', {});
-  useRead('GET /card', {});
   return null;
 }
 
@@ -39,6 +41,8 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   const userId = useUser().id;
   const toAnswer = useOpenRequests().filter(({ toUserId }) => toUserId === userId).length;
   const activityLabel = toAnswer > 0 ? `${t('titles.Activity')} (${toAnswer})` : t('titles.Activity');
+  const toPay =
+    useRead('GET /payees', {}).data?.items.filter(({ standing }) => needsPaying(standing)).length ?? 0;
 
   const optionsOf = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
     ...headerLook,
@@ -46,7 +50,12 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
     headerLeftContainerStyle: styles.headerSide,
     headerRightContainerStyle: styles.headerSide,
     tabBarAccessibilityLabel: t(`titles.${name}`),
-    tabBarIcon: ({ focused }) => <Icon name={ICONS[name]} size={21} tone={focused ? 'link' : 'muted'} />,
+    tabBarIcon: ({ focused }) => (
+      <View>
+        <Icon name={ICONS[name]} size={21} tone={focused ? 'link' : 'muted'} />
+        {name === 'Bills' && <CountBadge count={toPay} />}
+      </View>
+    ),
     tabBarActiveTintColor: colors.link,
     tabBarInactiveTintColor: colors.muted,
     tabBarAllowFontScaling: false,
@@ -76,7 +85,18 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
         />
         <Tab.Screen name="Card" component={laterScreen('Card')} />
         <Tab.Screen name="Move" component={laterScreen('Move')} />
-        <Tab.Screen name="Bills" component={laterScreen('Bills')} />
+        <Tab.Screen
+          name="Bills"
+          component={laterScreen('Bills')}
+          options={{
+            tabBarButton: (button) => (
+              <PlatformPressable
+                {...button}
+                accessibilityHint={toPay > 0 ? t('bills.toPaySoon', { number: toPay }) : undefined}
+              />
+            ),
+          }}
+        />
       </Tab.Navigator>
     </>
   );

@@ -64,9 +64,9 @@ function statusTags(transaction: Transaction, { t }: Wording): StatusTag[] {
 }
 
 function kindOf(transaction: Transaction, { t }: Wording, listedAccountId: string | undefined): string {
-  const { type, adjustment, planId, debitAccountId, counterpartyId } = transaction;
+  const { type, adjustment, planKind, debitAccountId, counterpartyId } = transaction;
   if (adjustment) return t(`transaction.adjustment.${adjustment}`);
-  if (planId) return t('transaction.byPlan');
+  if (planKind) return t(`plans.kinds.${planKind}`);
   if (type === 'card' && !debitAccountId) return t('transaction.cardRefund');
   if (type !== 'internal') return t(`transaction.type.${type}`);
   return t(

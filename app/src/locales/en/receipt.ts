@@ -23,6 +23,10 @@ export const receipt = {
   copyNumber: 'Copy number',
   confirmation: 'Confirmation number',
   confirmationHint: 'Give this to {{name}} if they say that it is unpaid.',
+  merchantCharged: 'Merchant charged',
+  fromAccount: 'From your account',
+  notCovered: 'Not covered',
+  settledSoFar: 'Settled so far',
   undelivered: { bill: 'Bill amount', xborder: 'Amount to deliver' },
   moneyBack: '{{amount}} is back in {{account}}',
   headlines: {
@@ -48,6 +52,8 @@ export const receipt = {
     settledForLess: '{{name}} charged less than it held, so {{amount}} is back in {{account}}.',
     settledForMore: '{{name}} charged {{amount}} more than it held, as with a tip.',
     paidFor: 'Paid for {{name}}',
+    notCovered:
+      'At {{name}}. The {{amount}} that your account could not cover is collected separately, with no fee.',
     refundFrom: 'Refund from {{name}}',
     onItsWay: 'If it does not reach {{name}}, you get all of your money back.',
     late: 'This is taking longer than usual. Do not pay again: we keep checking, and refund you in full if it fails.',
@@ -169,6 +175,12 @@ export const receipt = {
     alreadyEnded: 'Nothing left to cancel',
   },
   next: {
+    bill: 'Your next bill',
+    paidSince: 'You have paid this account since',
+    nothingLeft: 'Nothing is left to pay on this account',
+    seeLater: 'See that payment',
+    payRest: 'Pay what is left',
+    payNewNumber: 'Pay the new number, ••{{last4}}',
     checkNumber: 'Check the account number',
     checkAmount: 'Check the amount',
     payAgain: 'Pay again',

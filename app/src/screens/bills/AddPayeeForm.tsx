@@ -20,11 +20,14 @@ import { space } from '../../theme';
 import { BILL_ICONS } from '../../theme/icons';
 import type { ScreenProps } from '../routes';
 import { AlreadySaved } from './AlreadySaved';
+import { BillerSearch } from './BillerSearch';
 import { PayeeFieldsCard } from './PayeeFieldsCard';
 import { SampleMark } from './SampleMark';
 import { usePayeeFields } from './usePayeeFields';
 
 const CATEGORIES = Object.keys(BILL_ICONS) as BillCategory[];
+
+const countriesOf = (billers: Biller[]): string[] => [...new Set(billers.map(({ country }) => country))];
 
 export function AddPayeeForm({
   billers,
@@ -41,15 +44,34 @@ export function AddPayeeForm({
   const [billerId, setBillerId] = useState(given?.id);
   const [twin, setTwin] = useState<Payee>();
 
-  const countries = [...new Set(billers.map((each) => each.country))];
+  const countries = countriesOf(billers);
   const offered = billers.filter((each) => each.country === country && each.category === category);
   const biller = offered.find(({ id }) => id === billerId);
-  const fields = usePayeeFields(biller);
+  const fields = usePayeeFields(biller, route.params);
   const { sheet, leave } = useLeaveQuestion(fields.edited);
   const goPay = ({ id }: Payee): void => leave(() => navigation.replace('PayBill', { payeeId: id }));
   const save = useWrite('POST /payees', (payee) => (payee.alreadySaved ? setTwin(payee) : goPay(payee)));
   const stillTwin =
     twin?.billerId === biller?.id && twin?.accountNumber === cleanAccountNumber(fields.typed.number);
+
+  /** With no biller to choose, it says where there are some. */
+  function whereElse(): string {
+    const inCountry = countries.includes(country);
+    const elsewhere = inCountry
+      ? countriesOf(billers.filter((each) => each.category === category))
+      : countries;
+    if (elsewhere.length === 0) return t('bills.noBillers.anywhere');
+    return t(inCountry ? 'bills.noBillers.inCategory' : 'bills.noBillers.inCountry', {
+      country: countryName(country, language),
+      countries: elsewhere.map((code) => countryName(code, language)).join(', '),
+    });
+  }
+
+  function pick(picked: Biller): void {
+    setCountry(picked.country);
+    setCategory(picked.category);
+    setBillerId(picked.id);
+  }
 
   function submit(): void {
     const account = fields.check();
@@ -74,6 +96,7 @@ export function AddPayeeForm({
         </>
       }
     >
+      <BillerSearch billers={billers} onPick={pick} />
       <Card style={styles.form}>
         <PickerField
           label={t('bills.country')}
@@ -91,7 +114,7 @@ export function AddPayeeForm({
         </Field>
         <PickerField
           label={t('bills.biller')}
-          hint={offered.length === 0 ? t('bills.noBillers') : undefined}
+          hint={offered.length === 0 ? whereElse() : undefined}
           choices={offered.map((each) => ({ value: each.id, label: each.name }))}
           value={billerId}
           onChange={setBillerId}

@@ -2,8 +2,8 @@ import type { Payee } from '@wallet/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
+import { payeeDetail } from '../../text/standing';
 import { dotted } from '../../text/wording';
-import { payeeDetail } from './billRules';
 
 /** Points to the payee that already has this biller and number. */
 export function AlreadySaved({ payee, onOpen }: { payee: Payee; onOpen: () => void }): ReactNode {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { byUrgency } from '@wallet/core/billRules';
 import type { Transaction } from '@wallet/core/contract';
 import type { ReactNode } from 'react';
 import { PillButton } from '../../components/Button';
@@ -12,30 +13,35 @@ import { useWording } from '../../hooks/resources';
 import { useRead } from '../../hooks/useRead';
 import { useOnline } from '../../state/connectivity';
 import { dayText } from '../../text/dates';
-import { dotted } from '../../text/wording';
+import { summarize } from '../../text/transactionSummary';
+import { dotted, type Wording } from '../../text/wording';
+import { LeftToPay } from './LeftToPay';
 import { PayeeRow } from './PayeeRow';
 import { SampleMark } from './SampleMark';
 
-/** Each row asks the network again after every bill event, so a long list would use up the user's calls. */
-const ROWS_WITH_AMOUNT_DUE = 12;
+/** What the biller got, if that differs from what left, and how the payment came about. */
+function paymentDetail(payment: Transaction, wording: Wording): string {
+  const { counterAmountMinor, counterCurrency, planId, adjustment, createdAt } = payment;
+  return dotted(
+    counterCurrency && counterAmountMinor !== undefined && wording.money(counterAmountMinor, counterCurrency),
+    (planId ?? adjustment) && summarize(payment, wording).kind,
+    dayText(wording.t, createdAt),
+  );
+}
 
 export function BillsScreen(): ReactNode {
-  const { t, money } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const { navigate } = useNavigation();
   const online = useOnline();
   const saved = useRead('GET /payees', {});
-  const payees = saved.data?.items;
-
-  const paymentDetail = ({ counterAmountMinor, counterCurrency, createdAt }: Transaction): string =>
-    dotted(
-      counterCurrency && counterAmountMinor !== undefined && money(counterAmountMinor, counterCurrency),
-      dayText(t, createdAt),
-    );
+  const payees = saved.data && [...saved.data.items].sort((a, b) => byUrgency(a.standing, b.standing));
 
   return (
     <Screen refreshable>
       <PaymentNotice />
       {(online || !payees) && <ErrorNotice error={saved.error} onRetry={saved.refetch} />}
+      {payees && payees.length > 0 && <LeftToPay />}
       <Card
         list
         title={t('bills.payees')}
@@ -45,15 +51,15 @@ export function BillsScreen(): ReactNode {
         {payees?.length === 0 && (
           <EmptyNote icon="file-text" title={t('bills.noPayees')} hint={t('bills.noPayeesHint')} />
         )}
-        {payees?.map((payee, index) => (
-          <PayeeRow key={payee.id} payee={payee} looksUpDue={index < ROWS_WITH_AMOUNT_DUE} />
+        {payees?.map((payee) => (
+          <PayeeRow key={payee.id} payee={payee} />
         ))}
       </Card>
       <TransactionsCard
         title={t('bills.payments')}
         filter={{ type: 'bill' }}
         empty={{ icon: 'clock', title: t('bills.noPayments') }}
-        rowOf={(payment) => ({ badgeCompleted: true, subtitle: paymentDetail(payment) })}
+        rowOf={(payment) => ({ badgeCompleted: true, subtitle: paymentDetail(payment, wording) })}
       />
       <SampleMark billers={payees?.map(({ biller }) => biller) ?? []} />
     </Screen>

@@ -1,4 +1,4 @@
-import type { Account, Payee } from '@wallet/core/contract';
+import type { Account, ErrorDetails, Payee } from '@wallet/core/contract';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { hasCode } from '../../api/errors';
@@ -6,14 +6,15 @@ import { AppText } from '../../components/AppText';
 import { MoneySheet } from '../../components/ConfirmSheets';
 import { Disclosure } from '../../components/Disclosure';
 import { Notice } from '../../components/Notice';
-import { QuoteCountdown, QuoteProblem } from '../../components/QuoteParts';
+import { QuoteBar } from '../../components/QuoteParts';
 import { useWording } from '../../hooks/resources';
 import { useLiveQuote } from '../../hooks/useLiveQuote';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { dateTimeText } from '../../text/dates';
 import { shortfallText } from '../../text/errorText';
-import { dotted } from '../../text/wording';
-import { payeeDetail } from './billRules';
+import { payeeDetail } from '../../text/standing';
+import { dotted, type Wording } from '../../text/wording';
+import { excessText } from './billRules';
 
 interface ConfirmBillSheetProps {
   open: boolean;
@@ -28,6 +29,20 @@ interface ConfirmBillSheetProps {
 function deliveryText(t: TFunction, days: number): string {
   if (days > 1) return t('bills.arrivesInDays', { days });
   return t(days === 1 ? 'bills.arrivesNextDay' : 'bills.arrivesToday');
+}
+
+/** Why a payment needs a second confirmation, and when the earlier one was made. */
+function repeatWords(
+  details: ErrorDetails,
+  { t, money }: Wording,
+): { title: string; detail: string | undefined } {
+  const { duplicate, earlierMinor = 0, remainingMinor = 0, currency = '', at } = details;
+  const cause = duplicate === 'moreThanLeft' && remainingMinor === 0 ? 'nothingLeft' : duplicate;
+  const blanks = { amount: money(earlierMinor, currency), left: money(remainingMinor, currency) };
+  return {
+    title: cause ? t(`bills.duplicate.${cause}`, blanks) : t('errors.codes.DUPLICATE_PAYMENT'),
+    detail: at && t('bills.duplicateDetail', { when: dateTimeText(t, at) }),
+  };
 }
 
 /** The disclosure that comes before a bill payment, and the button that pays. */
@@ -60,11 +75,9 @@ export function ConfirmBillSheet({
   const shortfall = action.locked
     ? undefined
     : shortfallText(wording, totalMinor, account.balanceMinor, currency);
-  const delivery = (
-    <AppText variant="meta" tone="muted">
-      {deliveryText(t, biller.deliveryBusinessDays)}
-    </AppText>
-  );
+  // Once it is sent, this payment is itself part of the standing.
+  const excess =
+    action.locked || repeated ? undefined : excessText(biller, payee.standing, amountMinor, wording);
 
   function pay(allowDuplicate: boolean): void {
     if (totalMinor === undefined || (exchanges && !live.take())) return;
@@ -91,28 +104,24 @@ export function ConfirmBillSheet({
       notices={
         <>
           {shortfall && <Notice tone="negative" title={shortfall} />}
+          {excess && <Notice title={excess} />}
           {/* A button of its own, so that a stray second tap on Pay cannot confirm the repeat. */}
           {repeated && (
             <Notice
-              title={t('errors.codes.DUPLICATE_PAYMENT')}
-              detail={earlier.at && t('bills.duplicateDetail', { when: dateTimeText(t, earlier.at) })}
+              {...repeatWords(earlier, wording)}
               actions={[
                 { label: t('bills.payAgain'), disabled: action.disabled || !price, onPress: () => pay(true) },
               ]}
             />
           )}
+          {exchanges && <QuoteBar live={live} locked={action.locked} />}
         </>
       }
     >
-      {exchanges && <QuoteProblem live={live} />}
       {(price || live.status === 'loading') && <Disclosure quote={price} />}
-      {exchanges ? (
-        <QuoteCountdown live={live} locked={action.locked}>
-          {delivery}
-        </QuoteCountdown>
-      ) : (
-        delivery
-      )}
+      <AppText variant="meta" tone="muted">
+        {deliveryText(t, biller.deliveryBusinessDays)}
+      </AppText>
     </MoneySheet>
   );
 }

@@ -7,15 +7,17 @@ import { Button, TextLink } from '../../components/Button';
 import { ErrorNotice } from '../../components/Notice';
 import { QuestionSheet } from '../../components/QuestionSheet';
 import { Screen } from '../../components/Screen';
+import { useEndedPlansText } from '../../hooks/useEndedPlansText';
 import { useRead } from '../../hooks/useRead';
 import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
 import { useWrite } from '../../hooks/useWrite';
 import { useOnline } from '../../state/connectivity';
+import { payeeDetail } from '../../text/standing';
 import type { ScreenProps } from '../routes';
 import { AlreadySaved } from './AlreadySaved';
-import { payeeDetail } from './billRules';
 import { PayeeFieldsCard } from './PayeeFieldsCard';
 import { usePayeeFields } from './usePayeeFields';
+import { usePayeePlans } from './usePayeePlans';
 import { PayeeCard } from './WithPayee';
 
 export function EditPayeeForm({ payee, navigation }: ScreenProps<'Payee'> & { payee: Payee }): ReactNode {
@@ -23,7 +25,9 @@ export function EditPayeeForm({ payee, navigation }: ScreenProps<'Payee'> & { pa
   const online = useOnline();
   const fields = usePayeeFields(payee.biller, payee);
   const { sheet, leave } = useLeaveQuestion(fields.edited);
-  const [askingToRemove, setAskingToRemove] = useState(false);
+  const [asking, setAsking] = useState<'remove' | 'newNumber'>();
+  const closeQuestion = (): void => setAsking(undefined);
+  const endedPlans = useEndedPlansText(usePayeePlans(payee.id));
   const params = { id: payee.id };
   const save = useWrite('PATCH /payees/{id}', () => leave(navigation.goBack));
   const remove = useWrite('DELETE /payees/{id}', () =>
@@ -35,7 +39,11 @@ export function EditPayeeForm({ payee, navigation }: ScreenProps<'Payee'> & { pa
 
   function submit(): void {
     const body = fields.check();
-    if (body) save.run({ params, body });
+    if (!body) return;
+    const endsPlans = endedPlans !== undefined && body.accountNumber !== payee.accountNumber;
+    if (endsPlans && asking !== 'newNumber') return setAsking('newNumber');
+    closeQuestion();
+    save.run({ params, body });
   }
 
   function openTwin({ id }: Payee): void {
@@ -66,17 +74,26 @@ export function EditPayeeForm({ payee, navigation }: ScreenProps<'Payee'> & { pa
         tone="negative"
         label={t('bills.remove.action')}
         disabled={!online}
-        onPress={() => setAskingToRemove(true)}
+        onPress={() => setAsking('remove')}
       />
       <QuestionSheet
-        open={askingToRemove}
+        open={asking === 'remove'}
         title={t('bills.remove.title', { biller: payee.biller.name })}
         subtitle={payeeDetail(t, payee)}
-        detail={t('bills.remove.detail')}
+        detail={[endedPlans, t('bills.remove.detail')].filter(Boolean).join('\n\n')}
         confirm={{ label: t('bills.remove.confirm'), onPress: () => remove.run({ params }) }}
         closeLabel={t('bills.remove.keep')}
         write={remove}
-        onClose={() => setAskingToRemove(false)}
+        onClose={closeQuestion}
+      />
+      <QuestionSheet
+        open={asking === 'newNumber'}
+        title={t('bills.newNumber.title')}
+        subtitle={payeeDetail(t, payee)}
+        detail={`${endedPlans}\n\n${t('bills.newNumber.detail')}`}
+        confirm={{ label: t('bills.newNumber.confirm'), onPress: submit }}
+        closeLabel={t('common.leave.keep')}
+        onClose={closeQuestion}
       />
       {sheet}
     </Screen>

@@ -3,23 +3,20 @@ import { MAX_LENGTH } from '@wallet/core/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatWithMask } from 'react-native-mask-input';
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { Field } from '../../components/Field';
 import { TextField } from '../../components/TextField';
 import { space } from '../../theme';
-import { accountNumberMask } from './billRules';
+import { accountNumberMask, groupedNumber } from './billRules';
 import type { PayeeFields } from './usePayeeFields';
 
-const NO_BREAK_SPACE = '\u00a0';
 const OWNERS = ['mine', 'someoneElse'] as const;
 
 export function PayeeFieldsCard({ biller, fields }: { biller: Biller; fields: PayeeFields }): ReactNode {
   const { t } = useTranslation();
   const { typed, change } = fields;
-  const { masked } = formatWithMask({ text: biller.accountExample, mask: accountNumberMask(biller) });
-  const example = masked.replaceAll(' ', NO_BREAK_SPACE);
+  const example = groupedNumber(biller, biller.accountExample);
   return (
     <Card style={styles.form}>
       <TextField

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { en } from '../../locales/en';
+import { anAutopay, aStanding } from '../../testing/bills';
 import { fakeServer, refusal } from '../../testing/fakeServer';
-import { aBiller, aPayee } from '../../testing/records';
+import { aBiller, aPayee, aUser } from '../../testing/records';
 import { press, renderApp, type } from '../../testing/renderApp';
 
 const other = aPayee({ id: 'payee-other', accountNumber: '111122223333', beneficiaryName: 'Tía' });
@@ -10,6 +11,7 @@ async function openPayee(params, replies) {
   const server = fakeServer({
     'GET /billers': { items: [aBiller()] },
     'GET /payees': { items: [aPayee(), other] },
+    'GET /payees/{id}/due': aStanding(),
     ...replies,
   });
   await renderApp('Payee', params);
@@ -31,7 +33,7 @@ it('saves a pasted number with its leading zeros, then goes on to pay', async ()
   await type('Account number', ' 003-456-789 012');
   await type('Their name', ' Mamá ');
   await press('Save payee');
-  expect(await screen.findByText('Review payment')).toBeOnTheScreen();
+  expect(await screen.findByText('Review MXN 500.00')).toBeOnTheScreen();
   expect(server.sent('POST /payees')).toMatchObject([
     { body: { billerId: 'mx-cfe', accountNumber: '003456789012', beneficiaryName: 'Mamá' } },
   ]);
@@ -59,7 +61,7 @@ it('points to the payee that already has an edited number', async () => {
   await type('Account number', other.accountNumber);
   await press('Save payee');
   await press('Go to that payee');
-  expect(await screen.findByText('Mexico · For Tía · ••3333')).toBeOnTheScreen();
+  expect(await screen.findByText(/^For Tía · 1111.2222.3333$/)).toBeOnTheScreen();
 });
 
 it('removes a payee only after asking', async () => {
@@ -79,4 +81,40 @@ it('does not show an old failure when it asks again', async () => {
   await press(en.bills.remove.keep);
   await press('Remove payee');
   expect(screen.queryByText(/not available right now/)).not.toBeOnTheScreen();
+});
+
+it('finds a biller by any words of its name, whatever the accents', async () => {
+  const water = aBiller({ id: 'mx-agua', name: 'Agua de Querétaro', category: 'water' });
+  await openPayee(undefined, { 'GET /billers': { items: [aBiller(), water] } });
+  await type('Find the biller by name', 'QUERETARO água');
+  await press('Agua de Querétaro · Mexico · Water');
+  expect(screen.getByRole('button', { name: 'Biller: Agua de Querétaro' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Account number')).toBeOnTheScreen();
+});
+
+it('says which countries have billers when the chosen one has none', async () => {
+  const items = [aBiller(), aBiller({ id: 'ca-gas', country: 'CA', category: 'gas' })];
+  await openPayee(undefined, { 'GET /billers': { items }, 'GET /me': aUser({ residenceCountry: 'FR' }) });
+  await screen.findByText('We have no billers in France yet. Countries that have them: Mexico, Canada.');
+  await press('Country: Choose');
+  await press('Mexico', 'radio');
+  expect(
+    screen.getByText(/none of this kind in Mexico yet. Countries that have them: Canada.$/),
+  ).toBeOnTheScreen();
+});
+
+it('names the plans that a new number or a removal ends, before either', async () => {
+  const replies = { 'GET /plans': { items: [anAutopay()] }, 'PATCH /payees/{id}': aPayee() };
+  const server = await openPayee({ payeeId: 'payee-cfe' }, replies);
+  const warning = /^This ends a plan:\s• Autopay CFE · Mamá/;
+  await press('Remove payee');
+  await screen.findByText(warning);
+  await press(en.bills.remove.keep);
+
+  await type('Account number', '003400009012');
+  await press('Save payee');
+  await screen.findByText(warning);
+  expect(server.sent('PATCH /payees/{id}')).toEqual([]);
+  await press('Yes, change it');
+  expect(server.sent('PATCH /payees/{id}')).toMatchObject([{ body: { accountNumber: '003400009012' } }]);
 });

@@ -1,5 +1,5 @@
 import type { Payee } from '@wallet/core/contract';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
@@ -7,11 +7,10 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Unloaded } from '../../components/Unloaded';
 import { useRead } from '../../hooks/useRead';
-import { useLanguage } from '../../state/language';
-import { countryName } from '../../text/places';
+import { payeeOwner } from '../../text/standing';
 import { dotted } from '../../text/wording';
 import { BILL_ICONS } from '../../theme/icons';
-import { payeeDetail } from './billRules';
+import { groupedNumber } from './billRules';
 
 /** Draws a screen about a saved payee, or says why it cannot. */
 export function WithPayee({
@@ -36,17 +35,20 @@ export function WithPayee({
   );
 }
 
-export function PayeeCard({ payee }: { payee: Payee }): ReactNode {
+export function PayeeCard({ payee, children }: PropsWithChildren<{ payee: Payee }>): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const { biller, category, country, accountNumber } = payee;
   return (
     <Card list>
       <Row
         first
-        icon={BILL_ICONS[payee.category]}
-        title={payee.biller.name}
-        subtitle={dotted(countryName(payee.country, language), payeeDetail(t, payee))}
+        icon={BILL_ICONS[category]}
+        tint={category}
+        title={biller.name}
+        flag={country}
+        subtitle={dotted(payeeOwner(t, payee), groupedNumber(biller, accountNumber))}
       />
+      {children}
     </Card>
   );
 }

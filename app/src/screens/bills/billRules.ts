@@ -1,12 +1,12 @@
-import type { Account, AmountDue, Biller, Payee } from '@wallet/core/contract';
+import { billerObjection, excessMinor } from '@wallet/core/billRules';
+import type { AmountDue, Biller, Standing } from '@wallet/core/contract';
 import { cleanAccountNumber } from '@wallet/core/identifiers';
-import type { TFunction } from 'i18next';
-import { dateText, daysFromToday } from '../../text/dates';
-import { dotted, type Wording } from '../../text/wording';
-import type { Tone } from '../../theme';
+import { formatWithMask } from 'react-native-mask-input';
+import { searchable } from '../../text/places';
+import type { Wording } from '../../text/wording';
 
 const ANY_CHARACTER = /[\da-z]/i;
-const SOON_DAYS = 3;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** It grows with the text: a number that is too long must be refused, as cutting it could name a stranger's account. */
 export function accountNumberMask({ accountMask }: Biller, text = ''): (string | RegExp)[] {
@@ -15,51 +15,68 @@ export function accountNumberMask({ accountMask }: Biller, text = ''): (string |
   return [...mask, ...Array<RegExp>(Math.max(0, extra)).fill(ANY_CHARACTER)];
 }
 
-/** Money already in the biller's currency needs no exchange. Sub-accounts are savings, so the user must pick those. */
-export function suggestedAccount(accounts: Account[], biller: Biller, amountMinor = 1): Account | undefined {
-  const balances = accounts.filter(({ kind }) => kind === 'main');
-  return (
-    balances.find(
-      ({ currency, balanceMinor }) => currency === biller.currency && balanceMinor >= amountMinor,
-    ) ??
-    balances.find(({ balanceMinor }) => balanceMinor > 0) ??
-    balances[0]
+/** A number grouped as on the bill, and kept on one line. */
+export function groupedNumber(biller: Biller, text: string): string {
+  return formatWithMask({ text, mask: accountNumberMask(biller, text) }).masked.replaceAll(
+    ' ',
+    NO_BREAK_SPACE,
   );
 }
 
-/** Why the biller would not take this amount. An unknown amount due stops nothing. */
-export function billerObjection(
-  { currency, minMinor, maxMinor, partial }: Biller,
+/** The billers whose name holds every word searched for, whatever the case and accents. */
+export function billersNamed(billers: Biller[], search: string): Biller[] {
+  const words = searchable(search).split(/\s+/);
+  return billers.filter(({ name }) => words.every((word) => searchable(name).includes(word)));
+}
+
+/** Why the biller would not take this amount. */
+export function objectionText(
+  biller: Biller,
   amountMinor: number,
-  due: AmountDue | undefined,
+  due: AmountDue | null,
   { t, money }: Wording,
 ): string | undefined {
-  if (!partial && due && amountMinor !== due.amountMinor) {
-    return due.amountMinor === 0
-      ? t('bills.nothingDueFullOnly')
-      : t('errors.limits.fullAmountOnly', { limit: money(due.amountMinor, currency) });
-  }
-  if (amountMinor < minMinor) return t('errors.limits.minimum', { limit: money(minMinor, currency) });
-  if (amountMinor > maxMinor) return t('errors.limits.maximum', { limit: money(maxMinor, currency) });
-  return undefined;
+  const objection = billerObjection(biller, amountMinor, due);
+  if (!objection) return undefined;
+  const { reason, limitMinor } = objection;
+  if (limitMinor === 0) return t('bills.nothingDueFullOnly');
+  return t(`errors.limits.${reason}`, { limit: money(limitMinor, biller.currency) });
 }
 
-/** `Due Jan 18`, or in days and in colour as it gets near. */
-export function dueWords(t: TFunction, { amountMinor, dueDate }: AmountDue): { text: string; tone: Tone } {
-  if (amountMinor === 0) return { text: t('bills.due.nothing'), tone: 'muted' };
-  if (!dueDate) return { text: t('bills.due.undated'), tone: 'muted' };
-  const days = daysFromToday(dueDate);
-  const date = dateText(t, dueDate);
-  if (days < 0) return { text: t('bills.due.past', { date }), tone: 'negative' };
-  if (days > SOON_DAYS) return { text: t('bills.due.on', { date }), tone: 'muted' };
-  const soon = days === 0 ? 'today' : days === 1 ? 'tomorrow' : 'inDays';
-  return { text: t(`bills.due.${soon}`, { days }), tone: 'warning' };
+/** Points out a payment of more than is left. */
+export function excessText(
+  { currency }: Biller,
+  standing: Standing,
+  amountMinor: number,
+  { t, money }: Wording,
+): string | undefined {
+  const overMinor = excessMinor(standing, amountMinor);
+  if (overMinor === 0) return undefined;
+  if (!standing.leftMinor) return t('bills.excess.nothingLeft');
+  return t('bills.excess.over', {
+    over: money(overMinor, currency),
+    left: money(standing.leftMinor, currency),
+  });
 }
 
-/** `For Mamá · ••4471` */
-export function payeeDetail(t: TFunction, { beneficiaryName, category, accountNumber }: Payee): string {
-  return dotted(
-    beneficiaryName ? t('bills.forName', { name: beneficiaryName }) : t(`bills.categories.${category}`),
-    `••${accountNumber.slice(-4)}`,
-  );
+/** Why the amount offered is not what is left. */
+export function suggestionText(
+  { name, currency, minMinor, maxMinor }: Biller,
+  { suggestion, leftMinor, lastKnown }: Standing,
+  { t, money }: Wording,
+): string | undefined {
+  if (!suggestion || suggestion.reason === 'left') return undefined;
+  return t(`bills.suggestion.${suggestion.reason}`, {
+    biller: name,
+    left: money(leftMinor ?? lastKnown?.leftMinor ?? 0, currency),
+    limit: money(suggestion.reason === 'maximum' ? maxMinor : minMinor, currency),
+  });
+}
+
+/** A first maximum for autopay: a round figure about half as much again as the highest recent bill. */
+export function roomyMaximum({ maxMinor }: Biller, recentBillsMinor: number[]): number | undefined {
+  const wantedMinor = Math.ceil((Math.max(0, ...recentBillsMinor) * 3) / 2);
+  if (wantedMinor === 0) return undefined;
+  const step = Math.max(1, 10 ** (String(wantedMinor).length - 1) / 2);
+  return Math.min(maxMinor, Math.ceil(wantedMinor / step) * step);
 }

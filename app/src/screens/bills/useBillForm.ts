@@ -1,19 +1,16 @@
-import type { Account, AmountDue, Payee } from '@wallet/core/contract';
+import type { Account, Payee } from '@wallet/core/contract';
 import { useState } from 'react';
 import { useWording } from '../../hooks/resources';
 import { useTrackedPayment } from '../../hooks/useMoneyAction';
 import { useTypedAmount } from '../../hooks/useTypedAmount';
 import { shortfallText } from '../../text/errorText';
 import type { StackRoutes } from '../routes';
-import { useAmountDue } from './billReads';
-import { billerObjection, suggestedAccount } from './billRules';
+import { objectionText } from './billRules';
+import { usePayingAccount } from './usePayingAccount';
 
-interface BillForm {
-  due: AmountDue | undefined;
-  lookingUpDue: boolean;
+export interface BillForm {
   text: string;
-  /** Undefined goes back to the amount due. */
-  setText: (text: string | undefined) => void;
+  setText: (text: string) => void;
   amountMinor: number | undefined;
   error: string | undefined;
   account: Account | undefined;
@@ -24,32 +21,37 @@ interface BillForm {
   pin: () => void;
 }
 
+/** What is left, or an earlier payment's amount if it was for this number and is not more than that. */
+function offeredMinor(
+  { accountNumber, biller, standing: { leftMinor, suggestion } }: Payee,
+  again: StackRoutes['PayBill']['again'],
+): number | undefined {
+  const againMinor = again?.accountNumber === accountNumber ? again.amountMinor : undefined;
+  if (leftMinor === null && !suggestion) return againMinor;
+  const fits = againMinor && biller.partial && againMinor < (suggestion?.amountMinor ?? 0);
+  return fits ? againMinor : suggestion?.amountMinor;
+}
+
 /** The amount and the account are suggested until the user sets them, and never changed afterwards. */
-export function useBillForm(
-  { id, biller }: Payee,
-  accounts: Account[],
-  earlier: StackRoutes['PayBill'],
-): BillForm {
+export function useBillForm(payee: Payee, earlier: StackRoutes['PayBill']): BillForm {
   const wording = useWording();
-  const { amount } = wording;
+  const { biller, standing } = payee;
   const { currency } = biller;
-  const { due, looking } = useAmountDue(id);
   const locked = useTrackedPayment() !== undefined;
-  const filledIn = (minor?: number): string | undefined => (minor ? amount(minor, currency) : undefined);
-  const [ownText, setText] = useState(filledIn(earlier.amountMinor));
+  const [ownText, setText] = useState<string>();
   const [accountId, setAccountId] = useState(earlier.accountId);
 
-  const text = ownText ?? filledIn(due?.amountMinor) ?? '';
+  const offered = offeredMinor(payee, earlier.again);
+  const text = ownText ?? (offered ? wording.amount(offered, currency) : '');
   const { amountMinor, problem } = useTypedAmount(text, currency);
-  const account =
-    accounts.find((each) => each.id === accountId) ?? suggestedAccount(accounts, biller, amountMinor);
+  const account = usePayingAccount(biller, accountId, amountMinor);
 
   function error(): string | undefined {
     // The open payment may be this one, which has already lowered the balance and the amount due.
     if (amountMinor === undefined || locked) return problem;
     const heldMinor = account?.currency === currency ? account.balanceMinor : undefined;
     return (
-      billerObjection(biller, amountMinor, due, wording) ??
+      objectionText(biller, amountMinor, standing.due, wording) ??
       shortfallText(wording, amountMinor, heldMinor, currency)
     );
   }
@@ -59,16 +61,5 @@ export function useBillForm(
     setAccountId(account?.id);
   }
 
-  return {
-    due,
-    lookingUpDue: looking,
-    text,
-    setText,
-    amountMinor,
-    error: error(),
-    account,
-    setAccountId,
-    locked,
-    pin,
-  };
+  return { text, setText, amountMinor, error: error(), account, setAccountId, locked, pin };
 }

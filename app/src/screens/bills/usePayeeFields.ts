@@ -19,8 +19,11 @@ interface Typed {
   name: string;
 }
 
-/** The account number and whose it is, for a new payee or a `saved` one. */
-export function usePayeeFields(biller: Biller | undefined, saved?: Payee): PayeeFields {
+/** The account number and whose it is, starting empty or from what was `saved`. */
+export function usePayeeFields(
+  biller: Biller | undefined,
+  saved?: Partial<Pick<Payee, 'accountNumber' | 'beneficiaryName'>>,
+): PayeeFields {
   const [typed, setTyped] = useState<Typed>({
     number: saved?.accountNumber ?? '',
     owner: saved?.beneficiaryName ? 'someoneElse' : 'mine',

@@ -1,29 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../components/Notice';
 import { PaymentNotice } from '../../components/PaymentNotice';
 import { Screen } from '../../components/Screen';
 import { TransactionsCard } from '../../components/TransactionsCard';
-import { useAccounts } from '../../hooks/resources';
+import { RATES_BACK_CHECK_MS } from '../../hooks/useRate';
+import { useRead } from '../../hooks/useRead';
 import { useOnline } from '../../state/connectivity';
 import { Balances } from './Balances';
+import { ComingUp } from './ComingUp';
 import { FailedPayments } from './FailedPayments';
 import { Overview } from './Overview';
+import { WalletNotices } from './WalletNotices';
 
 const LATEST_COUNT = 5;
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const accounts = useAccounts();
+  const focused = useIsFocused();
+  const accounts = useRead(
+    'GET /accounts',
+    {},
+    {
+      refetchInterval: ({ state }) => focused && online && state.data?.total === null && RATES_BACK_CHECK_MS,
+    },
+  );
 
   return (
     <Screen refreshable>
       <PaymentNotice />
+      <WalletNotices />
       <FailedPayments />
       {online && <ErrorNotice error={accounts.error} onRetry={accounts.refetch} />}
       <Overview accounts={accounts.data} outdated={online && accounts.isError} />
       {accounts.data && <Balances accounts={accounts.data.items} />}
+      <ComingUp />
       <TransactionsCard
         title={t('home.latest')}
         count={LATEST_COUNT}

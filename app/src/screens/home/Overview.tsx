@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { AccountList } from '@wallet/core/contract';
+import type { Account, AccountList } from '@wallet/core/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -8,6 +8,7 @@ import { IconDisc } from '../../components/Icon';
 import { Skeleton } from '../../components/Skeleton';
 import { Tappable } from '../../components/Tappable';
 import { useWording } from '../../hooks/resources';
+import { useOnline } from '../../state/connectivity';
 import { asOfText } from '../../text/dates';
 import { dotted } from '../../text/wording';
 import { space } from '../../theme';
@@ -31,14 +32,22 @@ function QuickButton({
   return (
     <Tappable label={label} onPress={onPress} style={[styles.quick, { minWidth }]}>
       <IconDisc name={icon} size={44} />
-      <AppText variant="label" tone="pill" align="center" style={styles.quickLabel}>
+      <AppText variant="label" align="center" style={styles.quickLabel}>
         {label}
       </AppText>
     </Tappable>
   );
 }
 
-function Total({ accounts }: { accounts: AccountList | undefined }): ReactNode {
+/** What the sub-accounts hold, in each of their currencies. */
+function setAside(accounts: Account[]): [currency: string, minor: number][] {
+  const sums = new Map<string, number>();
+  for (const { kind, currency, balanceMinor } of accounts)
+    if (kind === 'sub' && balanceMinor > 0) sums.set(currency, (sums.get(currency) ?? 0) + balanceMinor);
+  return [...sums];
+}
+
+function Total({ accounts, current }: { accounts: AccountList | undefined; current: boolean }): ReactNode {
   const { t, money } = useWording();
   if (!accounts) return <Skeleton width="60%" height={30} />;
   if (!accounts.total) {
@@ -48,16 +57,24 @@ function Total({ accounts }: { accounts: AccountList | undefined }): ReactNode {
           {t('home.totalUnavailable')}
         </AppText>
         <AppText variant="meta" tone="muted">
-          {t('home.totalUnavailableDetail')}
+          {t(current ? 'home.totalUnavailableDetail' : 'home.totalUnreachable')}
         </AppText>
       </>
     );
   }
   const total = money(accounts.total.amountMinor, accounts.total.currency);
+  const aside = setAside(accounts.items).map(([currency, minor]) => money(minor, currency));
   return (
-    <AppText testID="total" variant={total.length > LONG_TOTAL ? 'title' : 'hero'}>
-      {total}
-    </AppText>
+    <>
+      <AppText testID="total" variant={total.length > LONG_TOTAL ? 'title' : 'hero'}>
+        {total}
+      </AppText>
+      {aside.length > 0 && (
+        <AppText variant="meta" tone="muted">
+          {t('home.setAside', { amount: aside.join(' + ') })}
+        </AppText>
+      )}
+    </>
   );
 }
 
@@ -71,13 +88,14 @@ export function Overview({
 }): ReactNode {
   const { t } = useWording();
   const { navigate } = useNavigation();
+  const online = useOnline();
   return (
     <Card>
       <View style={styles.total}>
         <AppText variant="meta" tone="muted">
           {dotted(t('home.total'), outdated && accounts && asOfText(t, accounts.asOf))}
         </AppText>
-        <Total accounts={accounts} />
+        <Total accounts={accounts} current={online && !outdated} />
       </View>
       <View style={styles.quickRow}>
         <QuickButton icon="send" label={t('home.send')} onPress={() => navigate('Send')} />

@@ -42,6 +42,7 @@ it('lists what needs the user first and once, and the rest by day', async () => 
 it.each([
   [{ kind: 'wages', transactionId: 'wage-1' }, 'Receipt', { id: 'wage-1' }],
   [{ kind: 'billDue', payeeId: 'payee-cfe' }, 'PayBill', { payeeId: 'payee-cfe' }],
+  [{ kind: 'planBlocked', payeeId: 'payee-cfe', planId: 'plan-1' }, 'Plan', { id: 'plan-1' }],
   [{ kind: 'request', requestId: 'request-1' }, 'Activity', undefined],
   [{ kind: 'cardDeclined' }, 'Card', undefined],
   [{ kind: 'fromANewerServer' }, 'Profile', undefined],

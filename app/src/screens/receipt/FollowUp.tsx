@@ -31,7 +31,7 @@ function CaseRow({ supportCase, first }: { supportCase: SupportCase; first: bool
 export function FollowUp({ transaction }: { transaction: Transaction }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, adjustment, correctsId } = transaction;
+  const { id, adjustment, correctsId, planId } = transaction;
   // A case about a collection is opened on its purchase.
   const transactionId = (adjustment === 'collection' && correctsId) || id;
   const cases = useRead('GET /cases', { query: { transactionId } }).data?.items ?? [];
@@ -50,6 +50,15 @@ export function FollowUp({ transaction }: { transaction: Transaction }): ReactNo
           title={t('receipt.report.action')}
           subtitle={t('receipt.report.hint', { days: CASE_ANSWER_BUSINESS_DAYS })}
           onPress={() => setReporting(true)}
+        />
+      )}
+      {planId && (
+        <Row
+          chevron
+          icon="repeat"
+          title={t('receipt.related.plan')}
+          subtitle={t('receipt.related.planHint')}
+          onPress={() => navigation.navigate('Plan', { id: planId }, { pop: true })}
         />
       )}
       {correctsId && (

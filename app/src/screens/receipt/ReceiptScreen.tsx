@@ -13,6 +13,7 @@ import { describeReceipt } from '../../text/receipt';
 import type { ScreenProps } from '../routes';
 import { CancelSheet } from './CancelSheet';
 import { FollowUp } from './FollowUp';
+import { NextBill } from './NextBill';
 import { ProofSheet } from './ProofSheet';
 import { ReceiptBody, ReceiptHelp, ReceiptTop } from './ReceiptBody';
 import { useNextSteps } from './useNextSteps';
@@ -29,7 +30,10 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
   const payout = transaction && isPayout(transaction) ? transaction : undefined;
   const [sheet, setSheet] = useState<'cancel' | 'proof'>();
   const closeSheet = (): void => setSheet(undefined);
-  const [firstStep, secondStep] = useNextSteps(transaction, navigation);
+  const {
+    actions: [firstStep, secondStep],
+    settled,
+  } = useNextSteps(transaction);
   const share = useShareReceipt(transaction);
   useReadMessages(transaction);
 
@@ -68,6 +72,8 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
         <>
           {online && <ErrorNotice error={error} onRetry={refetch} />}
           <ReceiptTop receipt={receipt} />
+          {settled && <Notice tone="positive" icon="check-circle" title={settled} />}
+          {route.params.justPaid && !transaction.refund && <NextBill paid={transaction} />}
           <ReceiptBody receipt={receipt} completed={transaction.status === 'completed'} />
           <FollowUp transaction={transaction} />
           <ReceiptHelp {...receipt.help} />

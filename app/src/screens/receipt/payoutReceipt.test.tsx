@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { printToFileAsync } from 'expo-print';
 import { AppState } from 'react-native';
+import { nothingLeft, owing } from '../../testing/bills';
 import { fakeServer, noReply, refusal } from '../../testing/fakeServer';
 import { aMessage, inboxOf } from '../../testing/messages';
 import { phone } from '../../testing/phone';
@@ -80,11 +81,46 @@ it.each([
   ['REJECTED', 'Pay again', 'Amount', '500.00'],
 ])('after %s offers "%s"', async (reason, step, field, value) => {
   await openReceipt(refunded(aBill(), reason), {
-    'GET /payees/{id}/due': { due: { amountMinor: 61200, currency: 'MXN' } },
+    'GET /payees': { items: [aPayee({ standing: owing(61200) })] },
   });
   expect(screen.queryByText(/Total to Recipient|^Date Available$/)).not.toBeOnTheScreen();
   await press(step);
   expect(await screen.findByDisplayValue(value)).toBe(screen.getByLabelText(field));
+});
+
+describe('an old failure', () => {
+  const bill = { ...aBill().bill, accountNumber: aPayee().accountNumber };
+  const failed = (reason = 'REJECTED') =>
+    refunded(aBill({ bill, createdAt: '2020-01-05T18:00:00.000Z' }), reason);
+
+  it('is settled once the bill has been paid by another route', async () => {
+    await openReceipt(failed(), {
+      'GET /payees': { items: [aPayee({ standing: nothingLeft({ state: 'onItsWay' }) })] },
+      'GET /transactions': { items: [aBill({ id: 'later' }), failed()] },
+    });
+    await screen.findByText('You have paid this account since');
+    expect(screen.getByRole('button', { name: 'See that payment' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Pay/ })).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a middle digit is corrected', { accountNumber: '003400009012' }, 'Pay the new number, ••9012'],
+    ['it is saved again as another payee', { id: 'again' }, 'Check the account number'],
+  ])('has a step that works after %s', async (_, changes, step) => {
+    await openReceipt(failed('ACCOUNT_NOT_FOUND'), { 'GET /payees': { items: [aPayee(changes)] } });
+    await press(step);
+    expect(await screen.findByText(/^For Mamá · 0034/)).toBeOnTheScreen();
+  });
+
+  it('fills in a payee that was removed', async () => {
+    await openReceipt(failed(), {
+      'GET /payees': { items: [] },
+      'GET /billers': { items: [aPayee().biller] },
+    });
+    await press('Add this payee again');
+    expect(await screen.findByDisplayValue('0034 5678 9012')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Their name')).toHaveDisplayValue('Mamá');
+  });
 });
 
 it("marks a failure's message as read only once the app is in front", async () => {

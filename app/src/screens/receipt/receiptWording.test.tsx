@@ -40,6 +40,14 @@ it.each([
       /^Contact .* help@wallet.test/,
     ],
   ],
+  [
+    outgoing('card', 'Shop', { amountMinor: 2100, heldMinor: 2000, settledMinor: 2400 }),
+    ['You spent USD 24.00', /USD 3.00 that your account could not cover/, 'USD 21.00'],
+  ],
+  [
+    aBill({ ...arrived, planId: 'plan-1', planKind: 'autopay' }),
+    ['Paid for Mamá · Autopay', 'Made by a plan'],
+  ],
   [outgoing('p2p_out', 'Luis P.', { debitAccountName: 'Old name' }), ['Old name']],
   [
     outgoing('payroll', 'Acme', { adjustment: 'wageReversal', note: 'Paid twice', correctsId: 'wage' }),

@@ -80,9 +80,16 @@ function payoutHeading(payout: Payout, context: ReceiptContext): ReceiptHeading 
 function cardWords(purchase: Transaction, context: ReceiptContext): [headline: string, detail: string] {
   const { t, money } = context;
   const blanks = blanksOf(purchase, context);
-  const { debitAccountId, status, amountMinor, heldMinor, currency } = purchase;
+  const { debitAccountId, status, amountMinor, heldMinor, settledMinor = 0, currency } = purchase;
   if (!debitAccountId)
     return [t('receipt.headlines.gotBack', blanks), t('receipt.details.refundFrom', blanks)];
+  if (settledMinor > amountMinor) {
+    const uncovered = { ...blanks, amount: money(settledMinor - amountMinor, currency) };
+    return [
+      t('receipt.headlines.spent', { amount: money(settledMinor, currency) }),
+      t('receipt.details.notCovered', uncovered),
+    ];
+  }
   if (status === 'pending') return [t('receipt.headlines.held', blanks), t('receipt.details.held', blanks)];
   const overMinor = amountMinor - (heldMinor ?? amountMinor);
   const difference = { ...blanks, amount: money(Math.abs(overMinor), currency) };

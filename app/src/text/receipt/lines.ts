@@ -1,4 +1,4 @@
-import type { Transaction } from '@wallet/core/contract';
+import type { Transaction, TransactionType } from '@wallet/core/contract';
 import { phoneText } from '@wallet/core/phoneText';
 import { shortRateText, SPREAD_PERCENT } from '@wallet/core/rates';
 import { dateText, dateTimeText } from '../dates';
@@ -45,19 +45,46 @@ function conversionFigures(conversion: Transaction, { t, money }: ReceiptContext
   ];
 }
 
-function plainFigures(transaction: Transaction, { t, money }: ReceiptContext): Detail[] {
-  const { type, amountMinor, feeMinor, heldMinor, currency } = transaction;
+/** From the hold to what the merchant settled, and what of that the account paid. */
+function purchaseFigures(purchase: Transaction, { t, money }: ReceiptContext): Detail[] {
+  const { amountMinor, heldMinor, settledMinor, currency } = purchase;
+  const sum = (minor: number | undefined): string | false =>
+    minor !== undefined && money(Math.abs(minor), currency);
+  const held = line(t('receipt.firstHeld'), sum(heldMinor));
+  if (settledMinor !== undefined && settledMinor > amountMinor) {
+    return [
+      ...held,
+      ...line(t('receipt.merchantCharged'), sum(settledMinor), { strong: true }),
+      ...line(t('receipt.fromAccount'), sum(amountMinor)),
+      ...line(t('receipt.notCovered'), sum(settledMinor - amountMinor)),
+    ];
+  }
   const overMinor = amountMinor - (heldMinor ?? amountMinor);
   return [
-    ...line(t('receipt.firstHeld'), heldMinor !== undefined && money(heldMinor, currency)),
+    ...held,
     ...line(
       t(overMinor > 0 ? 'receipt.chargedOnTop' : 'receipt.givenBack'),
-      overMinor !== 0 && money(Math.abs(overMinor), currency),
+      overMinor !== 0 && sum(overMinor),
     ),
-    ...line(t('common.amount'), money(amountMinor, currency), { strong: true }),
-    ...line(t('common.fee'), type === 'p2p_out' && money(feeMinor, currency)),
+    ...line(t('receipt.settledSoFar'), sum(settledMinor)),
+    ...line(t('common.amount'), sum(amountMinor), { strong: true }),
   ];
 }
+
+function plainFigures(
+  { type, adjustment, amountMinor, feeMinor, currency }: Transaction,
+  { t, money }: ReceiptContext,
+): Detail[] {
+  return [
+    ...line(t('common.amount'), money(amountMinor, currency), { strong: true }),
+    ...line(t('common.fee'), type === 'p2p_out' && !adjustment && money(feeMinor, currency)),
+  ];
+}
+
+const FIGURES: Partial<Record<TransactionType, typeof plainFigures>> = {
+  fx: conversionFigures,
+  card: purchaseFigures,
+};
 
 function particulars(transaction: Transaction, context: ReceiptContext): Detail[] {
   const { t, money } = context;
@@ -95,6 +122,6 @@ function particulars(transaction: Transaction, context: ReceiptContext): Detail[
 export function receiptSections(transaction: Transaction, context: ReceiptContext): Detail[][] {
   if (isPayout(transaction))
     return [particulars(transaction, context), ...payoutFigures(transaction, context)];
-  const figures = transaction.type === 'fx' && !transaction.adjustment ? conversionFigures : plainFigures;
+  const figures = (!transaction.adjustment && FIGURES[transaction.type]) || plainFigures;
   return [figures(transaction, context), particulars(transaction, context)];
 }

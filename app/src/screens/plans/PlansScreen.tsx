@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, EmptyNote } from '../../components/Card';
+import { ErrorNotice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Unloaded } from '../../components/Unloaded';
+import { useRead } from '../../hooks/useRead';
+import { useOnline } from '../../state/connectivity';
+import { PlanRow } from './PlanRow';
+
+export function PlansScreen(): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { data, error, refetch } = useRead('GET /plans', {});
+  const plans = data?.items ?? [];
+  const groups = [
+    { title: t('titles.Bills'), items: plans.filter((plan) => 'payeeId' in plan) },
+    { title: t('plans.groups.payday'), items: plans.filter(({ kind }) => kind === 'payday') },
+    { title: t('plans.groups.targetRate'), items: plans.filter(({ kind }) => kind === 'targetRate') },
+  ].filter(({ items }) => items.length > 0);
+
+  return (
+    <Screen refreshable>
+      {data ? (
+        online && <ErrorNotice error={error} onRetry={refetch} />
+      ) : (
+        <Unloaded error={error} onRetry={refetch} />
+      )}
+      {groups.map(({ title, items }) => (
+        <Card key={title} list title={title}>
+          {items.map((plan) => (
+            <PlanRow key={plan.id} plan={plan} />
+          ))}
+        </Card>
+      ))}
+      {data?.items.length === 0 && (
+        <Card>
+          <EmptyNote icon="repeat" title={t('plans.none')} hint={t('plans.noneHint')} />
+        </Card>
+      )}
+    </Screen>
+  );
+}

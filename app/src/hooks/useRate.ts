@@ -4,7 +4,9 @@ import { QUOTE_LIFETIME_MS } from '@wallet/core/rates';
 import { useOnline } from '../state/connectivity';
 import { useRead } from './useRead';
 
-const RENEW_EVERY_MS = { live: 20_000, down: 5_000 };
+/** No event says that rates are back, so whatever lacks one asks this often. */
+export const RATES_BACK_CHECK_MS = 5_000;
+const RENEW_EVERY_MS = { live: 20_000, down: RATES_BACK_CHECK_MS };
 
 export interface RateNow {
   status: 'loading' | 'live' | 'down' | 'offline';

@@ -15,6 +15,8 @@ const ADDRESSES: Record<AddressedScreen, string> = {
   Mexico: 'mexico',
   PayBill: 'bills/pay/:payeeId',
   Payee: 'bills/payee/:payeeId?',
+  Plan: 'plans/:id',
+  Plans: 'plans',
   Profile: 'profile',
   Receipt: APP_PATHS.receipt,
   Request: 'request',

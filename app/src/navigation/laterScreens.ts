@@ -12,6 +12,8 @@ export { MexicoScreen as Mexico } from '../screens/move/MexicoScreen';
 export { MoveScreen as Move } from '../screens/move/MoveScreen';
 export { RequestScreen as Request } from '../screens/move/RequestScreen';
 export { SendScreen as Send } from '../screens/move/SendScreen';
+export { PlanScreen as Plan } from '../screens/plans/PlanScreen';
+export { PlansScreen as Plans } from '../screens/plans/PlansScreen';
 export { ProfileScreen as Profile } from '../screens/profile/ProfileScreen';
 export { ReceiptScreen as Receipt } from '../screens/receipt/ReceiptScreen';
 export { SessionsScreen as Sessions } from '../screens/sessions/SessionsScreen';

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { en } from '../locales/en';
 import { es } from '../locales/es';
 import { saveSession } from '../state/savedSession';
+import { anAutopay, aStanding } from '../testing/bills';
 import { fakeServer, refusal } from '../testing/fakeServer';
 import { aCard, aRequest, aTransfer } from '../testing/people';
 import { phone } from '../testing/phone';
@@ -29,6 +30,8 @@ const walletScreens = (words) => ({
   SubAccounts: [words.subAccounts.create],
   SubAccount: [words.subAccounts.edit, { id: 'account-rent' }],
   Payee: [words.bills.category],
+  Plans: [words.plans.none],
+  Plan: [words.plans.pause, { id: 'plan-1' }],
   PayBill: [words.bills.payFrom, { payeeId: aPayee().id }],
 });
 
@@ -52,7 +55,8 @@ describe.each([
       'GET /card': aCard(),
       'GET /billers': { items: [aBiller()] },
       'GET /payees': { items: [aPayee()] },
-      'GET /payees/{id}/due': { due: null },
+      'GET /payees/{id}/due': aStanding(),
+      'GET /plans/{id}': anAutopay(),
       'POST /fx/quote': aQuote(),
     });
   });

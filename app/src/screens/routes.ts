@@ -14,8 +14,9 @@ export type StackRoutes = {
   Enrollment: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Convert: undefined;
-  Receipt: { id: string };
-  Activity: { accountId?: string; type?: TransactionType } | undefined;
+  /** `justPaid`: it follows a bill's payment, so the next bill is offered. */
+  Receipt: { id: string; justPaid?: boolean };
+  Activity: { accountId?: string; payeeId?: string; type?: TransactionType } | undefined;
   Inbox: undefined;
   Profile: undefined;
   Sessions: undefined;
@@ -30,10 +31,13 @@ export type StackRoutes = {
   Mexico: { phone?: string; amountMinor?: number; currency?: string; accountId?: string } | undefined;
   SubAccounts: undefined;
   SubAccount: { id: string };
-  /** Adds a payee, or edits the one named. `billerId` preselects the biller of a new one. */
-  Payee: { payeeId?: string; billerId?: string } | undefined;
-  /** The amount and account are those of an earlier payment that is made again. */
-  PayBill: { payeeId: string; amountMinor?: number; accountId?: string };
+  /** Adds a payee, or edits the one named. The rest fills in a new one. */
+  Payee:
+    { payeeId?: string; billerId?: string; accountNumber?: string; beneficiaryName?: string } | undefined;
+  /** `again` is an earlier payment that is made again; its amount holds only for that number. */
+  PayBill: { payeeId: string; accountId?: string; again?: { accountNumber: string; amountMinor: number } };
+  Plans: undefined;
+  Plan: { id: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -3,13 +3,13 @@ import type { ChangedPart, KeyedRouteName, Transaction, TransactionType } from '
 /** A GET route's path, such as `/accounts`. With `/*` it also means the routes below it. */
 export type ReadPath = `/${string}`;
 
-const MONEY: ReadPath[] = ['/accounts', '/transactions', '/statement'];
+const MONEY: ReadPath[] = ['/accounts', '/transactions', '/statement', '/bills/summary', '/plans/*'];
 
 /** What each `wallet.changed` event makes old. */
 const BY_EVENT: Record<ChangedPart, ReadPath[]> = {
   messages: ['/messages'],
-  payees: ['/payees'],
-  plans: ['/plans/*', '/payees'],
+  payees: ['/payees', '/bills/summary', '/plans/*'],
+  plans: ['/plans/*', '/payees', '/bills/summary'],
   card: ['/card/*'],
   cases: ['/cases/*'],
   profile: ['/me'],
@@ -29,10 +29,10 @@ const BY_TRANSACTION: Partial<Record<TransactionType, ReadPath[]>> = {
 const BY_WRITE: Record<string, ReadPath[]> = {
   bills: [...MONEY, '/transactions/*', '/payees/*'],
   enroll: ['/me'],
-  me: ['/accounts'],
-  payees: ['/plans/*'],
+  me: ['/accounts', '/bills/summary'],
+  payees: ['/plans/*', '/bills/summary', '/transactions', '/messages'],
   plans: [...MONEY, '/payees'],
-  'sub-accounts': [...MONEY, '/plans/*'],
+  'sub-accounts': MONEY,
   fx: MONEY,
   requests: MONEY,
   transfers: MONEY,

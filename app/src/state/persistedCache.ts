@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
 import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
+import { withStandings } from './olderPayees';
 import type { ReadRoute } from './queryCache';
 import { CACHE_KEY_PREFIX } from './savedSession';
 
@@ -19,6 +20,8 @@ const KEPT_ROUTES: unknown[] = [
   'GET /card',
   'GET /card/declines',
   'GET /messages',
+  'GET /bills/summary',
+  'GET /plans',
 ] satisfies ReadRoute[];
 
 /** Loads a user's cache from the phone and keeps saving it until `stop`. */
@@ -51,7 +54,7 @@ export function persistCache(
       },
       async restoreClient() {
         const saved = await AsyncStorage.getItem(key);
-        return saved ? (JSON.parse(saved) as PersistedClient) : undefined;
+        return saved ? withStandings(JSON.parse(saved) as PersistedClient) : undefined;
       },
       removeClient: () => AsyncStorage.removeItem(key),
     },

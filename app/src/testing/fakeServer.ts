@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { ERROR_STATUS } from '@wallet/core/errors';
+import { aSummary } from './bills';
 import { accountList, aUser, CONFIG } from './records';
 
 const sockets = new Set();
@@ -51,6 +52,8 @@ export function fakeServer(replies = {}) {
       'GET /card/declines': { items: [] },
       'GET /requests': { items: [] },
       'GET /payees': { items: [] },
+      'GET /bills/summary': aSummary(),
+      'GET /plans': { items: [] },
       'GET /fx/rates': {
         items: [{ to: 'MXN', midRate: '18.00000000', clientRate: '17.82000000' }],
         asOf: '2027-01-06T18:00:00.000Z',

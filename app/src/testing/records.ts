@@ -1,3 +1,5 @@
+import { aStanding } from './bills';
+
 const NOW = new Date().toISOString();
 
 export const CONFIG = {
@@ -106,6 +108,7 @@ export const aPayee = (changes = {}) => ({
   accountNumber: '003456789012',
   beneficiaryName: 'Mamá',
   biller: aBiller(),
+  standing: aStanding(),
   ...changes,
 });
 

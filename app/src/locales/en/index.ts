@@ -12,6 +12,7 @@ import { home } from './home';
 import { inbox } from './inbox';
 import { move } from './move';
 import { payment } from './payment';
+import { plans } from './plans';
 import { profile } from './profile';
 import { quote } from './quote';
 import { receipt } from './receipt';
@@ -39,6 +40,7 @@ export const en = {
   inbox,
   move,
   payment,
+  plans,
   profile,
   quote,
   receipt,

@@ -21,5 +21,7 @@ export const titles = {
   SubAccounts: 'Sub-accounts',
   SubAccount: 'Sub-account',
   Payee: 'Add payee',
+  Plans: 'Plans',
+  Plan: 'Plan',
   PayBill: 'Pay bill',
 };

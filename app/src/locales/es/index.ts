@@ -13,6 +13,7 @@ import { home } from './home';
 import { inbox } from './inbox';
 import { move } from './move';
 import { payment } from './payment';
+import { plans } from './plans';
 import { profile } from './profile';
 import { quote } from './quote';
 import { receipt } from './receipt';
@@ -40,6 +41,7 @@ export const es: typeof en = {
   inbox,
   move,
   payment,
+  plans,
   profile,
   quote,
   receipt,

@@ -21,5 +21,7 @@ export const titles = {
   SubAccounts: 'Subcuentas',
   SubAccount: 'Subcuenta',
   Payee: 'Agregar servicio',
+  Plans: 'Planes',
+  Plan: 'Plan',
   PayBill: 'Pagar servicio',
 };

@@ -1,10 +1,11 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
-/** The other top folders that each may import. */
+/** The packages that each top folder may import. Tests may import any. */
 const REACH = {
   core: [],
   app: ['core'],
@@ -16,36 +17,72 @@ const REACH = {
 /** Top to bottom. A folder may import those beside it and below it. */
 const LAYERS = {
   server: [['http', 'employerPages'], ['features'], ['ledger', 'providers'], ['db']],
-  app: [['navigation'], ['screens'], ['components', 'hooks'], ['state'], ['api', 'device']],
+  app: [
+    ['navigation'],
+    ['screens'],
+    ['components', 'hooks'],
+    ['state'],
+    ['text', 'api', 'device'],
+    ['theme', 'locales'],
+  ],
+};
+
+const FEATURES = readdirSync(new URL('server/src/features', import.meta.url), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => name);
+const featuresBut = (...allowed) => FEATURES.filter((name) => !allowed.includes(name));
+
+/** The folders that a feature may not import. */
+const CLOSED_TO_FEATURE = {
+  plans: featuresBut('plans', 'bills', 'payouts', 'fx', 'accounts', 'messages', 'users'),
+  bills: ['plans'],
+  payouts: ['plans'],
+  fx: ['plans'],
+  messages: featuresBut('messages', 'mail', 'users'),
+  sheets: [...featuresBut('sheets'), 'context', 'db', 'ledger', 'providers'],
+};
+
+const BY_NAME = {
+  regex: '^(\\.\\./)+((core|app|server|sandbox|cli|testkit)/src|e2e|bench|proofs|scripts)/',
+  message: 'Import another top folder by its package name.',
 };
 
 function into(folders) {
   return `^\\.\\.?/(.*/)?(${folders.join('|')})(/|$)`;
 }
 
-function wall(files, top, layersAbove = []) {
-  const closed = Object.keys(REACH).filter((other) => other !== top && !REACH[top].includes(other));
+function wall(files, top, closedFolders = [], more = []) {
   const patterns = [
-    { regex: into(closed.map((folder) => `${folder}/src`)), message: `${top} may not import it.` },
-    { regex: '^@wallet/app', message: 'Nothing imports the app.' },
-    { regex: into(['core/src']), message: 'Import it as @wallet/core.' },
-    { regex: into(['testing', 'e2e', 'bench', 'proofs']), message: 'Test support is for tests only.' },
+    BY_NAME,
+    { regex: `^@wallet/(?!(${REACH[top].join('|')})(/|$))`, message: `${top} may not import it.` },
+    { regex: `${into(['testing'])}|^#e2e/`, message: 'Test support is for tests only.' },
+    ...more,
   ];
-  if (layersAbove.length > 0) patterns.push({ regex: into(layersAbove), message: 'It is in a layer above.' });
+  if (closedFolders.length > 0)
+    patterns.push({ regex: into(closedFolders), message: 'It is in a layer above.' });
   if (top === 'core' || top === 'app') patterns.push({ regex: '^node:', message: 'This runs on phones.' });
   return { files, ignores: TESTS, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
-const importWalls = Object.keys(REACH).flatMap((top) => [
-  wall([`${top}/src/**`], top),
-  ...(LAYERS[top] ?? []).map((layer, depth, layers) =>
-    wall(
-      layer.map((folder) => `${top}/src/${folder}/**`),
-      top,
-      layers.slice(0, depth).flat(),
+// Where several match a file, only the last counts, so each repeats the walls around it.
+const importWalls = [
+  { files: ['**/*.{js,ts,tsx}'], rules: { 'no-restricted-imports': ['error', { patterns: [BY_NAME] }] } },
+  ...Object.keys(REACH).flatMap((top) => [
+    wall([`${top}/src/**`], top),
+    ...(LAYERS[top] ?? []).map((layer, depth, layers) =>
+      wall(
+        layer.map((folder) => `${top}/src/${folder}/**`),
+        top,
+        layers.slice(0, depth).flat(),
+      ),
     ),
+  ]),
+  ...Object.entries(CLOSED_TO_FEATURE).map(([feature, closed]) =>
+    wall([`server/src/features/${feature}/**`], 'server', LAYERS.server[0], [
+      { regex: `^(\\.\\./)+(${closed.join('|')})(/|$)`, message: `${feature} must not depend on it.` },
+    ]),
   ),
-]);
+];
 
 export default defineConfig(
   globalIgnores(['**/dist', '.data', '**/.expo', 'app/{android,ios}', 'test-results', 'playwright-report']),
@@ -67,7 +104,7 @@ export default defineConfig(
   },
   {
     files: [
-      '{core,server,sandbox,cli,app}/src/**/*.{ts,tsx}',
+      '{core,server,sandbox,cli,testkit,app}/src/**/*.{ts,tsx}',
       'app/App.tsx',
       '{scripts,bench,proofs}/**/*.ts',
     ],

@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     include: ['{core,server,sandbox,cli,testkit}/src/**/*.test.ts', 'proofs/**/*.test.ts'],
     globalSetup: 'testkit/src/vitest/globalSetup.ts',
+    // Loading the server and PGlite again for each file would take longer than most files' tests.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

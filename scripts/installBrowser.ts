@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { chromium } from '@playwright/test';
-import { launchOptions } from '../e2e/support/browser';
+import { launchOptions } from '#e2e/browser';
 import { runNode } from './run.js';
 
 if (!launchOptions.executablePath && !existsSync(chromium.executablePath())) {

@@ -1,10 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { startSandbox } from '@wallet/sandbox';
 import { SANDBOX_SECRETS } from '@wallet/sandbox/secrets';
 import { startStandIn } from '@wallet/sandbox/standIn';
 import { bodyOf, ledgerFaults, runCli, send } from '@wallet/testkit';
-import { onBothEngines, scratchStorage } from '@wallet/testkit/vitest';
+import { onBothEngines, scratchSandbox, scratchStorage } from '@wallet/testkit/vitest';
 import { expect, test } from 'vitest';
 import manifest from '#manifest' with { type: 'json' };
 import { assertAuditIsClean } from '../support/audit';
@@ -37,13 +36,8 @@ for (const release of releases)
 
       await makeBillsWait(dataDir);
       const known = JSON.parse(read(`${release}.json`));
-      const serverClock = () => ({ now: () => new Date(known.recordedAt) });
-      const sandbox = await startSandbox({ port: 0, standInPort: 0, dataDir, databaseUrl, serverClock });
-      try {
-        await expectKnownWallet(sandbox.url, SANDBOX_SECRETS.billersSigningSecret, known);
-        expect(await ledgerFaults(sandbox.db)).toEqual([]);
-      } finally {
-        await sandbox.close();
-      }
+      const sandbox = await scratchSandbox({ storage, stoppedAtMs: Date.parse(known.recordedAt) });
+      await expectKnownWallet(sandbox.url, SANDBOX_SECRETS.billersSigningSecret, known);
+      expect(await ledgerFaults(sandbox.db)).toEqual([]);
     });
   });

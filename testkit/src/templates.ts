@@ -107,3 +107,8 @@ export async function newStorage(contents: Contents, engine = defaultEngine()): 
   const server = serverFor(engine);
   return createStorage(storageName(), server, await template(contents, server));
 }
+
+/** Without even an embedded cluster, for data that comes from elsewhere. */
+export function blankStorage(engine: Engine): Promise<Storage> {
+  return createStorage(storageName(), serverFor(engine));
+}

@@ -15,6 +15,8 @@ export interface TestSandboxOptions extends Pick<SandboxOptions, 'settings'> {
   samples?: boolean;
   /** Data to start on, in place of a template. It is removed on closing. */
   storage?: Storage;
+  /** Holds the server's clock from the start. */
+  stoppedAtMs?: number;
 }
 
 /** The real server and the stand-in in this process, on free ports and throw-away data. */
@@ -28,7 +30,9 @@ export class TestSandbox {
   private constructor(
     readonly storage: Storage,
     private readonly options: TestSandboxOptions,
-  ) {}
+  ) {
+    this.stoppedAtMs = options.stoppedAtMs;
+  }
 
   static async start(options: TestSandboxOptions = {}): Promise<TestSandbox> {
     const storage =

@@ -1,0 +1,64 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+import { ROOT } from '../run.js';
+import type { Stage } from './runStages';
+import { jest, npmScript, playwright, script, type Step, vitest } from './steps';
+
+/** They kill processes or fill memory, and take longer than all the other server tests together. */
+const LONG = [
+  'proofs/faults/**',
+  'proofs/release/backup.test.ts',
+  '**/kill*.test.ts',
+  '**/sheets/limits.test.ts',
+].map((files) => `--exclude=${files}`);
+
+const inBrowser = (specs: string[] = []): Step[] => [
+  script('buildWeb'),
+  script('installBrowser'),
+  playwright(specs),
+];
+
+export function usualStages(): Stage[] {
+  return [[[script('buildCli'), vitest('server', LONG)], [jest([])], inBrowser()]];
+}
+
+export function allStages(): Stage[] {
+  const onEmbedded = vitest(
+    'server, embedded',
+    ['server/src/features', 'proofs/contract/contract', ...LONG],
+    {
+      TEST_ENGINE: 'embedded',
+    },
+  );
+  return [
+    // Packing also builds the command and the web app, so it ends before any test uses them.
+    [[npmScript('lint')], [npmScript('build:native')], [npmScript('test:package'), npmScript('typecheck')]],
+    [[vitest('server', []), onEmbedded], [jest([], { TEST_BOTH_PLATFORMS: '1' })], inBrowser()],
+  ];
+}
+
+/** The server tests in each folder that changed, the app tests that import a change, and the specs that changed. */
+export function changedStages(since = 'HEAD'): Stage[] {
+  const git = (...args: string[]): string[] =>
+    execFileSync('git', args, { cwd: ROOT, encoding: 'utf8' }).split('\n');
+  const changed = [
+    ...git('diff', '--name-only', since),
+    ...git('ls-files', '--others', '--exclude-standard'),
+  ];
+  const matching = (pattern: RegExp): string[] => changed.filter((file) => pattern.test(file));
+
+  const folders = matching(/^((core|server|sandbox|cli|testkit)\/src|proofs)\//).map(
+    (file) => `${path.posix.dirname(file).replace(/\/(testing|examples)$/, '')}/`,
+  );
+  if (matching(/^server\/migrations\//).length > 0) folders.push('proofs/release/');
+  const specs = matching(/^e2e\/.*\.spec\.ts$/);
+  return [
+    [
+      folders.length > 0
+        ? [script('buildCli'), vitest('server', ['--passWithNoTests', ...folders, ...LONG])]
+        : [],
+      matching(/^(app|core)\//).length > 0 ? [jest([`--changedSince=${since}`, '--passWithNoTests'])] : [],
+      specs.length > 0 ? inBrowser(['--pass-with-no-tests', ...specs]) : [],
+    ],
+  ];
+}

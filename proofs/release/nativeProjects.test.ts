@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { scratchFolder } from '@wallet/testkit/vitest';
 import { expect, test } from 'vitest';
-import { APP_FOLDER, EXPO_CLI, EXPO_ENV, phoneCommand } from '../../scripts/expo';
+import { APP_FOLDER, EXPO_CLI, EXPO_ENV, phoneCommand } from '#expo';
 
 const CONFIGURATION = ['package.json', 'app.config.ts', 'assets', 'src/locales'];
 

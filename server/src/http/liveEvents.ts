@@ -42,12 +42,13 @@ export async function serveLiveEvents(
       ({ actorId, tokenHash }) => {
         if (socketIdsOf(actorId).length >= MAX_SOCKETS_PER_USER) return next(new Error('RATE_LIMITED'));
         socket.data = { userId: actorId, tokenHash };
+        // Joined here and not once connected, or sockets that are admitted together would not count each other.
+        void socket.join(actorId);
         next();
       },
       (error: unknown) => next(new Error(refusalFor(error, log, 'socket').code)),
     );
   });
-  io.on('connection', (socket) => void socket.join(socket.data.userId));
 
   async function dropEndedSessions(socketIds: string[]): Promise<void> {
     await Promise.all(

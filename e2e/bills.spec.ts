@@ -37,11 +37,14 @@ test('a water bill abroad that the network rejects is failed and the balance is 
   await expect(app.button(/^SACMEX.*Failed · Refunded$/)).toBeVisible();
   await app.tab('Home').click();
   await expect(app.balance('USD')).toContainText('USD 460.00');
-  await expect(app.button('Dismiss')).toHaveCount(0);
+  await expect(app.text('Needs you')).toHaveCount(0);
   expect(await ana.transactions('bill')).toMatchObject([{ status: 'failed' }]);
 });
 
-test('a completed bill has the remittance notices, on screen and in its PDF', async ({ app, page }) => {
+test('a completed bill has the remittance notices, on screen and in its PDF, and a proof in Spanish', async ({
+  app,
+  page,
+}) => {
   await payWaterBill(app);
   await expect(app.text(/^Expected by /)).toBeVisible();
   await ana.settleBill('complete');
@@ -54,8 +57,15 @@ test('a completed bill has the remittance notices, on screen and in its PDF', as
     await expect(app.text(new RegExp(words)).first()).toBeVisible();
     await expect(pdf).toContainText(words);
   }
+  await app.button('Share proof of payment').click();
+  await app.chip('Language of the PDF', 'Español').click();
+  await app.button('Share PDF').click();
+  const [{ confirmation }] = await ana.transactions('bill');
+  for (const words of ['Pagado por', 'Ana Torres', ana.payee.accountNumber, confirmation])
+    await expect(pdf).toContainText(words);
+  await app.button('Close').click();
   await app.button('Done').click();
-  await expect(app.button(/^SACMEX · For Mamá.*Nothing due$/)).toBeVisible();
+  await expect(app.button(/^SACMEX · For Mamá.*Paid \w{3} \d+$/)).toBeVisible();
   expect(await ana.balances()).toEqual({ USD: 43194 });
 });
 
@@ -69,7 +79,7 @@ test('a bill that is returned after completion is refunded, and can be paid agai
   expect(await ana.balances()).toEqual({ USD: 46000 });
 
   await app.button('Pay again').click();
-  await app.button('Review payment').click();
+  await app.button(/^Review [A-Z]{3} /).click();
   await app.button('Pay USD 28.06').click();
   await expect(status(page)).toHaveText('Pending');
   expect(await ana.balances()).toEqual({ USD: 43194 });
@@ -81,12 +91,11 @@ test('a wrong account number is corrected from the receipt, which keeps the old 
   await app.button('Check the account number').click();
   await app.field('Account number').fill('2134 5678 9012 4417');
   await app.button('Save payee').click();
-  await expect(app.line('Account number')).toContainText('••4471');
+  await expect(app.line('Account number')).toContainText(ana.payee.accountNumber);
   await expect(app.button('Check the account number')).toHaveCount(0);
 
-  await app.button('Pay again').click();
-  await expect(app.text('Mexico · For Mamá · ••4417')).toBeVisible();
-  await expect(app.field('Amount')).toHaveValue('500.00');
+  await app.button('Pay the new number, ••4417').click();
+  await expect(app.text(/^For Mamá · 2134.5678.9012.4417$/)).toBeVisible();
 });
 
 test('a pending bill is cancelled after a confirmation', async ({ app, page }) => {
@@ -161,23 +170,36 @@ test('a bill that settles while the phone is offline catches up on reconnecting'
 
   await page.context().setOffline(false);
   await expect(app.text('SACMEX has MXN 500.00')).toBeVisible();
-  await app.button('Done').click();
+  await app.back();
   await expect(app.button(/^SACMEX.*Completed$/)).toBeVisible();
 });
 
-test('a failure while the app was closed is on Home until its receipt is opened', async ({ app, page }) => {
-  const alert = app.text('Your payment to SACMEX did not go through');
+test('a failure while the app was closed is on Home and in the Inbox, and is settled by paying from the Bills tab', async ({
+  app,
+  page,
+}) => {
+  const failure = /^Your payment to SACMEX for Mamá did not go through/;
   await page.goto('about:blank');
   await ana.payBill();
   await ana.settleBill('reject');
   await app.open(ana);
-  await expect(alert).toBeVisible();
-  await expect(app.text(`${MONEY_BACK}.`)).toBeVisible();
-  await page.reload();
+  await expect(app.button(failure)).toBeVisible();
 
-  await app.button('View receipt').click();
-  await expect.poll(async () => (await ana.call('GET /alerts')).items).toEqual([]);
-  await app.back();
-  await expect(app.balance('USD')).toBeVisible();
-  await expect(alert).toHaveCount(0);
+  await payWaterBill(app);
+  await app.button('Done').click();
+  await app.tab('Home').click();
+  await expect(app.button(failure)).toHaveCount(0);
+  await app.button(/^Inbox/).click();
+  await app.button(failure).click();
+  await expect(app.text('You have paid this account since')).toBeVisible();
+  await expect(app.button('Pay again')).toHaveCount(0);
+});
+
+test('a reported problem stands on its receipt', async ({ app }) => {
+  await payWaterBill(app);
+  await app.button(/^Report a problem/).click();
+  await app.chip('What went wrong?', 'It did not arrive').click();
+  await app.button('Send report').click();
+  await expect(app.text(/^Case .* we answer by /)).toBeVisible();
+  expect((await ana.call('GET /cases')).items).toMatchObject([{ reason: 'notReceived' }]);
 });

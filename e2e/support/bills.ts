@@ -8,7 +8,7 @@ let accountsMade = 0;
 /** A user with a saved payee, by default Mamá's water in Mexico with MXN 500.00 due. Each number ends in 4471. */
 export async function userWithPayee(
   backstage: Backstage,
-  { usdMinor = 46000, billerId = 'mx-sacmex', dueMinor = 50000 as number | null } = {},
+  { usdMinor = 46000, billerId = 'mx-sacmex', dueMinor = 50000 as number | null, dueInDays = 14 } = {},
 ) {
   const user = await backstage.newUser({ usdMinor });
   const { items } = await user.call('GET /billers');
@@ -17,7 +17,8 @@ export async function userWithPayee(
   const { country, category, accountExample } = biller;
   accountsMade += 1;
   const accountNumber = `${accountsMade}4471`.padStart(accountExample.length, '0');
-  await backstage.control('PUT /control/due', { billerId, accountNumber, amountMinor: dueMinor });
+  const dueDate = new Date(Number(await backstage.now()) + dueInDays * 86_400_000).toISOString().slice(0, 10);
+  await backstage.control('PUT /control/due', { billerId, accountNumber, amountMinor: dueMinor, dueDate });
   const payee = await user.call('POST /payees', {
     body: { country, category, billerId, accountNumber, beneficiaryName: 'Mamá' },
   });
@@ -55,16 +56,12 @@ export async function openPayee(app: AppPage) {
 /** From Home to the confirm sheet for the amount due. */
 export async function reviewBill(app: AppPage) {
   await openPayee(app);
-  await app.button('Review payment').click();
+  await app.button(/^Review [A-Z]{3} /).click();
 }
 
 /** From Home to the receipt of a pending MXN 500.00. */
 export async function payWaterBill(app: AppPage) {
-  await openPayee(app);
-  // An amount due that came late would land in the middle of the typing.
-  await expect(app.text(/^MXN 500\.00 · Due|could not get the amount due/)).toBeVisible();
-  await app.field('Amount').fill('500');
-  await app.button('Review payment').click();
+  await reviewBill(app);
   await app.button('Pay USD 28.06').click();
   await expect(app.text('MXN 500.00 is on its way')).toBeVisible();
 }

@@ -6,18 +6,21 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from './Row';
 import { useWrite } from '../hooks/useWrite';
 import { useOnline } from '../state/connectivity';
+import { dayText } from '../text/dates';
 import { dotted } from '../text/wording';
 import { colors, radius } from '../theme';
-import { destinationOf, markOf } from './messageKinds';
+import { destinationOf, isToldElsewhere, markOf } from './messageKinds';
 
 /** A message. It opens what it is about, and is then read. */
-export function MessageRow({ message, first }: { message: Message; first?: boolean }): ReactNode {
+export function MessageRow({ message }: { message: Message }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
   const markRead = useWrite('POST /messages/read');
   const { id, kind, title, body, read, needsAction } = message;
   const action = t(kind === 'billDue' ? 'bills.pay' : 'inbox.review');
+  // What needs action stands under no day's heading, and its figures are that day's.
+  const day = dayText(t, message.createdAt);
 
   function open(): void {
     if (!read && online) markRead.run({ body: { ids: [id] } });
@@ -30,11 +33,11 @@ export function MessageRow({ message, first }: { message: Message; first?: boole
       <Row
         {...markOf(message)}
         title={title}
-        subtitle={body}
+        subtitle={dotted(needsAction && day !== t('dates.today') && day, body)}
+        subtitleLines={isToldElsewhere(message) ? 2 : undefined}
         spoken={read ? undefined : t('inbox.unread')}
         button={needsAction ? { label: action, spoken: dotted(action, title), onPress: open } : undefined}
         chevron={!needsAction}
-        first={first}
         onPress={open}
       />
       {!read && <View style={styles.unread} />}

@@ -1,14 +1,14 @@
 import type { Message } from '@wallet/core/contract';
 import type { Tint } from '../theme';
 import { BILL_ICONS, type IconName } from '../theme/icons';
-import type { StackRoutes } from '../screens/routes';
 
 interface Mark {
   icon: IconName;
   tint?: Tint;
 }
 
-export type Destination = { [Name in keyof StackRoutes]: [Name, StackRoutes[Name]] }[keyof StackRoutes];
+type Routes = ReactNavigation.RootParamList;
+type Destination = { [Name in keyof Routes]: [Name, Routes[Name]] }[keyof Routes];
 
 const WARNING: Mark = { icon: 'alert-circle', tint: 'warning' };
 
@@ -36,13 +36,20 @@ export function markOf({ kind, category, planId }: Message): Mark {
   return { icon: planId ? 'repeat' : 'bell' };
 }
 
+/** Whether the screen that it opens says all the rest, so that its row can stop after two lines. */
+export function isToldElsewhere({ kind }: Message): boolean {
+  return ['paymentFailed', 'billDue', 'planTerms'].includes(kind);
+}
+
 /** The thing that a message is about. */
 export function destinationOf(message: Message): Destination {
-  const { kind, transactionId, planId, payeeId, requestId } = message;
+  const { kind, transactionId, planId, payeeId, requestId, caseId } = message;
   if (transactionId) return ['Receipt', { id: transactionId }];
   if (planId && !kind.startsWith('bill')) return ['Plan', { id: planId }];
   if (payeeId) return ['PayBill', { payeeId }];
   if (requestId) return ['Activity', undefined];
+  if (caseId) return ['Help', undefined];
+  if (kind === 'newSignIn') return ['Sessions', undefined];
   if (kind.startsWith('card')) return ['Tabs', { screen: 'Card' }];
   return ['Profile', undefined];
 }

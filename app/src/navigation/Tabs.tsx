@@ -3,7 +3,7 @@ import { PlatformPressable } from '@react-navigation/elements';
 import { needsPaying } from '@wallet/core/billRules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge } from '../components/CountBadge';
 import { HeaderLink } from '../components/HeaderLink';
@@ -22,6 +22,8 @@ import { headerLook } from './options';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const TAB_BAR_HEIGHT = 58;
+/** In points. On a narrower phone the bell and Activity together would run into the title. */
+const ROOM_FOR_BELL_ON_RIGHT = 375;
 const ICONS: Record<keyof TabRoutes, IconName> = {
   Home: 'home',
   Card: 'credit-card',
@@ -38,6 +40,7 @@ function ReadAhead(): ReactNode {
 export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const narrow = useWindowDimensions().width < ROOM_FOR_BELL_ON_RIGHT;
   const userId = useUser().id;
   const toAnswer = useOpenRequests().filter(({ toUserId }) => toUserId === userId).length;
   const activityLabel = toAnswer > 0 ? `${t('titles.Activity')} (${toAnswer})` : t('titles.Activity');
@@ -73,11 +76,14 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
           component={HomeScreen}
           options={{
             headerLeft: () => (
-              <HeaderLink label={t('titles.Profile')} onPress={() => navigation.navigate('Profile')} />
+              <View style={styles.links}>
+                <HeaderLink label={t('titles.Profile')} onPress={() => navigation.navigate('Profile')} />
+                {narrow && <InboxBell />}
+              </View>
             ),
             headerRight: () => (
               <View style={styles.links}>
-                <InboxBell />
+                {!narrow && <InboxBell />}
                 <HeaderLink label={activityLabel} onPress={() => navigation.navigate('Activity')} />
               </View>
             ),

@@ -16,6 +16,7 @@ export const plans = {
     alert: 'Tell me at {{rate}}',
     share: '{{percent}}% of pay',
     everyPayday: 'Every payday',
+    toGo: '{{percent}} to go',
     until: 'Until {{date}}',
     ran: 'Ran {{date}}',
     skipsNext: 'Skips the next',

@@ -59,18 +59,18 @@ export const bills = {
   due: {
     undated: 'Por pagar',
     on: 'Vence el {{date}}',
-    payBy: 'Paga para el {{date}}',
-    tomorrow: 'Paga para mañana',
+    payBy: 'Límite: {{date}}',
+    tomorrow: 'Límite: mañana',
     today: 'Paga hoy',
     past: 'Venció el {{date}}',
   },
-  planned: { autopay: 'Automático {{date}}', scheduledBill: 'Programado {{date}}' },
+  planned: { autopay: 'Autom. {{date}}', scheduledBill: 'Para el {{date}}' },
   willPay: {
     autopay: 'El pago automático paga {{amount}} el {{date}}, si no lo pagas antes.',
     scheduledBill: 'Ya programaste {{amount}} para el {{date}}.',
   },
   states: {
-    paid: 'Pagado el {{date}}',
+    paid: 'Pagado {{date}}',
     onItsWay: 'En camino',
     cancelling: 'Cancelándose',
     stillShown: 'Pagado, sin reflejar',

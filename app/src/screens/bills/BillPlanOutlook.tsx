@@ -48,11 +48,9 @@ export function BillPlanOutlook({ kind, payee, account, preview }: OutlookProps)
       <Card>
         <Lines lines={lines.filter((line) => line !== false)} />
       </Card>
-      {preview?.terms.map((paragraph) => (
-        <AppText key={paragraph} variant="meta" tone="muted">
-          {paragraph}
-        </AppText>
-      ))}
+      <AppText variant="meta" tone="muted">
+        {preview?.terms.join(' ')}
+      </AppText>
     </>
   );
 }

@@ -18,12 +18,12 @@ import { space } from '../../theme';
 const NARROW_SCREEN = 360;
 
 /** What a dollar buys now. The line keeps its height without a rate, so that nothing below it moves. */
-function RateNote({ currency }: { currency: string }): ReactNode {
+function RateNote({ currency, narrow }: { currency: string; narrow: boolean }): ReactNode {
   const { rate } = useRate(USD.code, currency);
   return (
     <AppText variant="meta" tone="muted" tabular>
       {rate ? `1 ${USD.code} = ${roughRateText(rate.clientRate)} ` : '\u00a0'}
-      <RateTrend rate={rate} />
+      {!narrow && <RateTrend rate={rate} />}
     </AppText>
   );
 }
@@ -57,7 +57,7 @@ function Tile({ account: { id, currency, balanceMinor } }: { account: Account })
             {t('home.onCard')}
           </AppText>
         ) : (
-          <RateNote currency={currency} />
+          <RateNote currency={currency} narrow={narrow} />
         )}
       </Card>
     </Tappable>

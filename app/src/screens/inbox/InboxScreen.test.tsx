@@ -44,6 +44,8 @@ it.each([
   [{ kind: 'billDue', payeeId: 'payee-cfe' }, 'PayBill', { payeeId: 'payee-cfe' }],
   [{ kind: 'planBlocked', payeeId: 'payee-cfe', planId: 'plan-1' }, 'Plan', { id: 'plan-1' }],
   [{ kind: 'request', requestId: 'request-1' }, 'Activity', undefined],
+  [{ kind: 'caseAnswered', caseId: 'case-1' }, 'Help', undefined],
+  [{ kind: 'newSignIn' }, 'Sessions', undefined],
   [{ kind: 'cardDeclined' }, 'Card', undefined],
   [{ kind: 'fromANewerServer' }, 'Profile', undefined],
 ])('opens %j at %s, and has then read it', async (about, name, params) => {

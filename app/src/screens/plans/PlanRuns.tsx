@@ -2,10 +2,11 @@ import type { PlanRun } from '@wallet/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, EmptyNote } from '../../components/Card';
+import { MorePages } from '../../components/MorePages';
 import { Row } from '../../components/Row';
 import { TransactionRow } from '../../components/TransactionRow';
 import { Unloaded } from '../../components/Unloaded';
-import { useRead } from '../../hooks/useRead';
+import { usePages } from '../../hooks/usePages';
 import { dateText } from '../../text/dates';
 import { dotted } from '../../text/wording';
 
@@ -32,8 +33,8 @@ function RunRow({ run: { outcome, reason, date, transaction } }: { run: PlanRun 
 /** What a plan did or could not do, newest first. */
 export function PlanRuns({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  const pages = useRead('GET /plans/{id}/runs', { params: { id }, query: {} });
-  const items = pages.data?.items;
+  const pages = usePages('GET /plans/{id}/runs', {}, { id });
+  const { items } = pages;
   if (!items) return <Unloaded error={pages.error} onRetry={pages.refetch} />;
   return (
     <>
@@ -43,6 +44,7 @@ export function PlanRuns({ id }: { id: string }): ReactNode {
           <RunRow key={run.id} run={run} />
         ))}
       </Card>
+      <MorePages pages={pages} />
     </>
   );
 }

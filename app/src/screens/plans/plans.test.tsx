@@ -134,8 +134,8 @@ it('lists plans of all four kinds', async () => {
     'Autopay CFE · Mamá · Up to MXN 800.00, from Main · Jan 7, 2099',
     'CFE · Mamá · MXN 500.00 every month, from Main · Paused',
     '25% of pay to MXN · Every payday',
-    'USD 200.00 at 18.10 · USD to MXN · Until Feb 6, 2099',
-    'Tell me at 18.10 · USD to MXN · Until Feb 6, 2099',
+    'USD 200.00 at 18.10 · USD to MXN · 1.6% to go · Until Feb 6, 2099',
+    'Tell me at 18.10 · USD to MXN · 1.6% to go · Until Feb 6, 2099',
   ])
     expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 });

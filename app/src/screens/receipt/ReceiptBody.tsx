@@ -1,3 +1,4 @@
+import Feather from '@expo/vector-icons/Feather';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,17 +11,27 @@ import { Divider, Lines } from '../../components/Lines';
 import { Row } from '../../components/Row';
 import { useCopy } from '../../hooks/useCopy';
 import type { Receipt } from '../../text/receipt';
-import { radius, space, washOf } from '../../theme';
+import { colors, radius, space, washOf } from '../../theme';
+
+const MARK_SIZE = 56;
+
+const keepAmountsWhole = (text: string): string => text.replace(/\b([A-Z]{3}) (?=\d)/g, '$1\u00a0');
 
 export function ReceiptTop({ receipt }: { receipt: Receipt }): ReactNode {
   const { icon, tint, headline, detail, tags } = receipt;
   return (
     <View aria-live="polite" style={styles.top}>
       <View style={[styles.halo, tint && { backgroundColor: washOf(tint) }]}>
-        <IconDisc name={icon} tone={tint} size={52} />
+        {icon === 'check' ? (
+          <View style={styles.done}>
+            <Feather aria-hidden name={icon} size={28} color={colors.page} />
+          </View>
+        ) : (
+          <IconDisc name={icon} tone={tint} size={MARK_SIZE} />
+        )}
       </View>
       <AppText variant="headline" role="heading" align="center">
-        {headline}
+        {keepAmountsWhole(headline)}
       </AppText>
       <AppText tone="muted" align="center">
         {detail}
@@ -102,6 +113,14 @@ export function ReceiptHelp({ title, paragraphs }: Receipt['help']): ReactNode {
 const styles = StyleSheet.create({
   top: { alignItems: 'center', gap: space.xs },
   halo: { padding: 6, marginBottom: space.xs, borderRadius: radius.pill },
+  done: {
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.positive,
+  },
   tags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xs },
   confirmation: { gap: 2 },
   number: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },

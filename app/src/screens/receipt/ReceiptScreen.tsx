@@ -21,13 +21,15 @@ import { useReadMessages } from './useReadMessages';
 import { useShareReceipt } from './useShareReceipt';
 
 export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): ReactNode {
+  const { id, justPaid } = route.params;
   const context = useReceiptContext();
   const { t } = context;
   const language = useLanguage();
   const online = useOnline();
-  const { data: transaction, error, refetch } = useTransaction(route.params.id);
+  const { data: transaction, error, refetch } = useTransaction(id);
   const receipt = transaction && describeReceipt(transaction, context);
   const payout = transaction && isPayout(transaction) ? transaction : undefined;
+  const provable = payout?.type === 'bill' && payout.status === 'completed';
   const [sheet, setSheet] = useState<'cancel' | 'proof'>();
   const closeSheet = (): void => setSheet(undefined);
   const {
@@ -43,13 +45,13 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
       footer={
         <>
           {firstStep && <Button {...firstStep} />}
-          {payout?.bill && payout.status === 'completed' && (
-            <Button label={t('receipt.proof.action')} onPress={() => setSheet('proof')} />
+          {(justPaid || !provable) && (
+            <Button
+              variant="secondary"
+              {...(secondStep ?? { label: t('common.done'), onPress: navigation.goBack })}
+            />
           )}
-          <Button
-            variant="secondary"
-            {...(secondStep ?? { label: t('common.done'), onPress: navigation.goBack })}
-          />
+          {provable && <Button label={t('receipt.proof.action')} onPress={() => setSheet('proof')} />}
           {/* Last, so that a stray second tap lands on the sheet's Keep button. */}
           {payout?.status === 'pending' && !isCancelling(payout) && (
             <Button
@@ -73,7 +75,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
           {online && <ErrorNotice error={error} onRetry={refetch} />}
           <ReceiptTop receipt={receipt} />
           {settled && <Notice tone="positive" icon="check-circle" title={settled} />}
-          {route.params.justPaid && !transaction.refund && <NextBill paid={transaction} />}
+          {justPaid && !transaction.refund && <NextBill paid={transaction} />}
           <ReceiptBody receipt={receipt} completed={transaction.status === 'completed'} />
           <FollowUp transaction={transaction} />
           <ReceiptHelp {...receipt.help} />

@@ -86,7 +86,7 @@ test('wages go from a payroll file to a water bill in Mexico, and survive a rest
       await expect(app.field('Amount')).toHaveValue(/\d/);
       await app.field('Amount').fill('320');
       await expect(app.chip('Pay from', 'MXN balance')).toBeChecked();
-      await app.button('Review payment').click();
+      await app.button(/^Review [A-Z]{3} /).click();
       await app.button('Pay MXN 320.00').click();
       await expect(app.text('Sent to SACMEX')).toBeVisible();
       await app.button('Done').click();

@@ -163,13 +163,28 @@ async function payingBills(tour: Tour) {
   await tap(words.bills.edit);
   await stop('payee-edit', words.bills.remove.action);
   await app.back();
-  await stop('bill', /^MXN 500\.00 · /);
-  await tap(words.bills.review);
+  await stop('bill', words.bills.lines.left);
+  await tap(startingWith(words.plans.form.anotherDay));
+  await stop('bill-schedule', words.plans.form.nextPayment);
+  await tap(words.common.cancel);
+  await app.toggle(words.plans.kinds.autopay).click();
+  await stop('autopay', 'USD 28.06');
+  await tap(words.plans.form.confirm.autopay);
+  await tap(/SACMEX · Mamá/);
+  await stop('plan', words.plans.noRuns);
+  await app.back();
+  await tap(words.bills.reviewAmount.replace('{{amount}}', 'MXN 500.00'));
   await stop('bill-confirm', '1 USD = 17.82 MXN');
   await tap(words.bills.payTotal.replace('{{total}}', 'USD 28.06'));
   await stop('bill-pending', words.transaction.status.pending);
   await ana.settleBill('reject');
   await stop('bill-refunded', words.transaction.refunded);
+  await tap(startingWith(words.receipt.report.action));
+  await stop('report', words.receipt.report.what);
+
+  await app.open(ana, { language });
+  await tap(startingWith(words.titles.Inbox));
+  await stop('inbox', words.inbox.needsYou);
 }
 
 /** Between them they stop at every screen of the app. */

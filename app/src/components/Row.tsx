@@ -22,6 +22,8 @@ export interface RowProps extends PropsWithChildren {
   title: string;
   titleTone?: Tone;
   subtitle?: string;
+  /** Cuts a longer subtitle short. */
+  subtitleLines?: number;
   /** Ends the subtitle in another colour. */
   highlight?: Omit<Remark, 'icon'>;
   /** A country's or a currency's code, whose flag starts the subtitle. */
@@ -47,14 +49,15 @@ export interface RowProps extends PropsWithChildren {
 
 function Subtitle({
   subtitle,
+  subtitleLines,
   highlight,
   flag,
-}: Pick<RowProps, 'subtitle' | 'highlight' | 'flag'>): ReactNode {
+}: Pick<RowProps, 'subtitle' | 'subtitleLines' | 'highlight' | 'flag'>): ReactNode {
   if (subtitle === undefined && !highlight) return null;
   return (
     <View style={styles.inline}>
       {flag !== undefined && <Flag of={flag} size={14} />}
-      <AppText variant="meta" tone="muted" style={styles.shrink}>
+      <AppText variant="meta" tone="muted" numberOfLines={subtitleLines} style={styles.shrink}>
         {subtitle && highlight ? `${subtitle} · ` : subtitle}
         {highlight && (
           <AppText variant="meta" tone={highlight.tone}>
@@ -101,7 +104,7 @@ export function Row(props: RowProps): ReactNode {
         <AppText variant="strong" tone={props.titleTone}>
           {title}
         </AppText>
-        <Subtitle subtitle={subtitle} highlight={highlight} flag={props.flag} />
+        <Subtitle {...props} />
         {cramped && figures}
       </View>
       {!cramped && figures}

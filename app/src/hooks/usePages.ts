@@ -5,7 +5,8 @@ import { useWallet } from '../state/SessionProvider';
 
 const PAGE_SIZE = 30;
 
-type PagedRoute = 'GET /transactions' | 'GET /requests' | 'GET /messages' | 'GET /cases';
+type PagedRoute =
+  'GET /transactions' | 'GET /requests' | 'GET /messages' | 'GET /cases' | 'GET /plans/{id}/runs';
 
 export interface Pages<Item> {
   /** Undefined until the first page is there. */
@@ -21,11 +22,11 @@ export interface Pages<Item> {
 export function usePages<Name extends PagedRoute>(
   route: Name,
   filter: RouteInput<Name>['query'],
-  /** A list that is not `kept`, such as a search, is forgotten as soon as it leaves the screen. */
-  { kept = true } = {},
+  /** A list that is not `kept`, such as a search, is forgotten as soon as it leaves the screen. `id` is the route's own. */
+  { kept = true, id }: { kept?: boolean; id?: string } = {},
 ): Pages<RouteReply<Name>['items'][number]> {
   const { api, queries } = useWallet();
-  const filterText = JSON.stringify(filter);
+  const filterText = JSON.stringify({ ...filter, id });
   const queryKey = useMemo(() => [route, 'paged', filterText], [route, filterText]);
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey,
@@ -35,7 +36,10 @@ export function usePages<Name extends PagedRoute>(
     queryFn: ({ pageParam, signal }) =>
       api.call(
         route,
-        { query: { ...filter, limit: PAGE_SIZE, cursor: pageParam || undefined } } as RouteInput<Name>,
+        {
+          params: { id },
+          query: { ...filter, limit: PAGE_SIZE, cursor: pageParam || undefined },
+        } as RouteInput<Name>,
         signal,
       ),
     getNextPageParam: ({ nextCursor }) => nextCursor,

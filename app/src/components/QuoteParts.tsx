@@ -35,7 +35,7 @@ interface QuoteCountdownProps {
 }
 
 /** The seconds left and their bar; then the expiry and its Refresh; then how the new quote compares. */
-export function QuoteCountdown({ live, locked, children }: QuoteCountdownProps): ReactNode {
+function QuoteCountdown({ live, locked, children }: QuoteCountdownProps): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { status, quote, previous, secondsLeft } = live;
@@ -72,7 +72,7 @@ export function QuoteCountdown({ live, locked, children }: QuoteCountdownProps):
 }
 
 /** Why there is no quote, with a retry if one can help; nothing while there is one or it is on its way. */
-export function QuoteProblem({ live }: { live: LiveQuote }): ReactNode {
+function QuoteProblem({ live }: { live: LiveQuote }): ReactNode {
   const { t } = useTranslation();
   if (live.status === 'offline') return <AppText tone="muted">{t('quote.offline')}</AppText>;
   const needsOtherAmount = hasCode(live.error, 'LIMIT', 'VALIDATION');

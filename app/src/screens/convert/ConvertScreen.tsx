@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconDisc } from '../../components/Icon';
-import { ConfirmQuoteButton } from '../../components/MoneyButton';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Tappable } from '../../components/Tappable';
 import { Unloaded } from '../../components/Unloaded';
 import { useAccounts, useWording } from '../../hooks/resources';
+import { useLiveQuote } from '../../hooks/useLiveQuote';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
+import { useRate } from '../../hooks/useRate';
 import { useTypedAmount } from '../../hooks/useTypedAmount';
 import { shortfallText } from '../../text/errorText';
 import type { ScreenProps } from '../routes';
+import { ConfirmQuoteButton } from './ConfirmQuoteButton';
 import { PocketCard } from './PocketCard';
+import { destinationOf } from './pockets';
 import { QuoteCard } from './QuoteCard';
-import { RateChart } from './RateChart';
+import { RateAtRest } from './RateAtRest';
+import { RateOptions } from './RateOptions';
 import { type ConversionForm, useConversionForm } from './useConversionForm';
-import { useConversionQuote } from './useConversionQuote';
 
 function Converter({
   form,
@@ -28,11 +31,16 @@ function Converter({
   const { t } = wording;
   const { from, to, typed } = form;
   const { amountMinor, problem } = useTypedAmount(typed.text, form[typed.side].currency);
-  const { live, sample } = useConversionQuote(form, amountMinor);
+  const live = useLiveQuote(
+    'POST /fx/quote',
+    amountMinor
+      ? { fromAccountId: from.accountId, ...destinationOf(to), amountMinor, side: typed.side }
+      : undefined,
+  );
+  const now = useRate(from.currency, to.currency);
   const action = useMoneyAction('POST /fx/confirm', { quote: live, onDone: ({ id }) => onConverted(id) });
   const { locked } = action;
 
-  const shown = amountMinor ? live : sample;
   const pending = amountMinor !== undefined;
   const debitMinor = typed.side === 'from' ? amountMinor : live.quote?.debitMinor;
   const shortfall = locked ? undefined : shortfallText(wording, debitMinor, from.balanceMinor, from.currency);
@@ -40,7 +48,10 @@ function Converter({
   return (
     <Screen
       footer={
-        <ConfirmQuoteButton action={action} live={live} shown={shown} disabled={shortfall !== undefined} />
+        <>
+          {live.status === 'idle' && <RateAtRest from={from.currency} now={now} />}
+          <ConfirmQuoteButton action={action} live={live} disabled={shortfall !== undefined} />
+        </>
       }
     >
       <View>
@@ -67,17 +78,21 @@ function Converter({
       {form.swapRefused && (
         <Notice tone="link" icon="info" title={t('convert.nothingToSwap', { currency: to.currency })} />
       )}
-      <QuoteCard live={shown} ratesOnly={shown === sample} locked={locked} />
-      {shown.status !== 'ratesDown' && shown.status !== 'offline' && (
-        <RateChart from={from.currency} to={to.currency} />
-      )}
+      <QuoteCard live={live} rate={now.rate} />
+      <RateOptions
+        form={form}
+        rate={live.status === 'ratesDown' ? undefined : now.rate}
+        quote={live.status === 'live' ? live.quote : undefined}
+        debitMinor={debitMinor}
+        disabled={locked}
+      />
     </Screen>
   );
 }
 
 export function ConvertScreen({ navigation }: ScreenProps<'Convert'>): ReactNode {
-  const { data, error, refetch } = useAccounts();
-  const form = useConversionForm(data?.items ?? []);
+  const { error, refetch } = useAccounts();
+  const form = useConversionForm();
   if (form) return <Converter form={form} onConverted={(id) => navigation.replace('Receipt', { id })} />;
   return (
     <Screen>

@@ -1,5 +1,7 @@
+import type { XBorderRecipient } from '@wallet/core/contract';
 import { USD } from '@wallet/core/money';
-import { type ReactNode, useState } from 'react';
+import { phoneText } from '@wallet/core/phoneText';
+import type { ReactNode } from 'react';
 import { AmountField } from '../../components/AmountField';
 import { AppText } from '../../components/AppText';
 import { Available } from '../../components/Available';
@@ -8,91 +10,119 @@ import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { Disclosure } from '../../components/Disclosure';
 import { Field } from '../../components/Field';
-import { ConfirmQuoteButton } from '../../components/MoneyButton';
-import { QuoteCountdown } from '../../components/QuoteParts';
+import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { useBalanceMinor, useWording } from '../../hooks/resources';
+import { useConfig, useWording } from '../../hooks/resources';
 import { useLiveQuote } from '../../hooks/useLiveQuote';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { useTypedAmount } from '../../hooks/useTypedAmount';
 import { shortfallText } from '../../text/errorText';
-import type { MexicoRecipient } from './MexicoRecipientStep';
-
-const SIDES = ['USD', 'MXN'] as const;
+import { dotted } from '../../text/wording';
+import { ConfirmQuoteButton } from '../convert/ConfirmQuoteButton';
+import { type MexicoForm, PESOS } from './useMexicoForm';
+import { usePaidInMexico } from './usePeoplePaid';
 
 interface MexicoAmountStepProps {
-  recipient: MexicoRecipient;
+  recipient: XBorderRecipient;
+  form: MexicoForm;
   onChangeRecipient: () => void;
   onSent: (transactionId: string) => void;
 }
 
-export function MexicoAmountStep({ recipient, onChangeRecipient, onSent }: MexicoAmountStepProps): ReactNode {
+export function MexicoAmountStep({
+  recipient,
+  form,
+  onChangeRecipient,
+  onSent,
+}: MexicoAmountStepProps): ReactNode {
   const wording = useWording();
-  const { t, money } = wording;
-  const [text, setText] = useState('');
-  const [currency, setCurrency] = useState<(typeof SIDES)[number]>('USD');
-  const { amountMinor, problem } = useTypedAmount(text, currency);
-  const balanceMinor = useBalanceMinor(USD.code);
+  const { t, amount } = wording;
+  const { partnerName } = useConfig();
+  const { from, figure, typedIn } = form;
+  const paidIn = from?.currency ?? USD.code;
+  const { amountMinor, problem } = useTypedAmount(figure.textIn(typedIn), typedIn);
   const live = useLiveQuote(
     'POST /xborder/quote',
-    amountMinor ? { recipientId: recipient.id, amountMinor, currency } : undefined,
+    amountMinor && from
+      ? { recipientId: recipient.id, accountId: from.accountId, amountMinor, currency: typedIn }
+      : undefined,
   );
+  const { quote } = live;
   const action = useMoneyAction('POST /xborder/send', { quote: live, onDone: ({ id }) => onSent(id) });
   const { locked } = action;
-  const totalMinor = live.quote && live.quote.debitMinor + live.quote.feeMinor;
-  const shortfall = locked ? undefined : shortfallText(wording, totalMinor, balanceMinor, USD.code);
-  const priced = ['loading', 'live', 'expired'].includes(live.status);
+  const totalMinor = quote && quote.debitMinor + quote.feeMinor;
+  const shortfall = locked ? undefined : shortfallText(wording, totalMinor, from?.balanceMinor, paidIn);
+  const formerOwner = usePaidInMexico().find(
+    ({ id, phone }) => phone === recipient.phone && id !== recipient.id,
+  );
+
+  function choose(value: string): void {
+    // What they get stays as it is on screen, since pesos are not paid with a figure in dollars.
+    if (quote && typedIn !== PESOS && value !== USD.code) figure.fill(PESOS, quote.creditMinor);
+    form.choose(value);
+  }
+
+  function amountField(currency: MexicoForm['typedIn'], quotedMinor: number | undefined): ReactNode {
+    const isTyped = currency === typedIn;
+    const quoted = quotedMinor === undefined ? '' : amount(quotedMinor, currency);
+    return (
+      <Field label={t(`move.mexico.${currency}`)}>
+        <AmountField
+          label={t(`move.mexico.${currency}`)}
+          currency={currency}
+          error={(isTyped && problem) || (currency === paidIn ? shortfall : undefined)}
+          pending={amountMinor !== undefined}
+          disabled={locked}
+          value={isTyped ? figure.textIn(currency) : quoted}
+          onChangeText={(text) => figure.type(currency, text)}
+        />
+      </Field>
+    );
+  }
 
   return (
     <Screen footer={<ConfirmQuoteButton action={action} live={live} disabled={shortfall !== undefined} />}>
       <Card list>
-        <Row first icon="user" title={recipient.maskedName} subtitle={recipient.phone}>
-          <TextLink label={t('move.mexico.change')} disabled={locked} onPress={onChangeRecipient} />
+        <Row
+          first
+          initialsOf={recipient.maskedName}
+          title={recipient.maskedName}
+          flag="MX"
+          subtitle={dotted(phoneText(recipient.phone), partnerName)}
+        >
+          <TextLink label={t('move.change')} disabled={locked} onPress={onChangeRecipient} />
         </Row>
       </Card>
+      {formerOwner && (
+        <Notice
+          title={t('move.mexico.newOwner')}
+          detail={t('move.mexico.newOwnerDetail', { name: formerOwner.maskedName })}
+        />
+      )}
       <Card>
-        <Field label={t('common.amount')}>
-          <Chips
-            label={t('move.mexico.amountIn')}
-            choices={SIDES.map((value) => ({ value, label: t(`move.mexico.${value}`) }))}
-            value={currency}
-            onChange={(side) => {
-              setCurrency(side);
-              action.clearError();
-            }}
-            disabled={locked}
-          />
-          <AmountField
-            autoFocus
-            label={t('common.amount')}
-            currency={currency}
-            error={problem ?? shortfall}
-            disabled={locked}
-            value={text}
-            onChangeText={(typed) => {
-              setText(typed);
-              action.clearError();
-            }}
-          />
-          {/* On a small phone the disclosure's last line is out of view. */}
-          {live.quote && currency === 'USD' && (
-            <AppText variant="label">
-              {t('move.mexico.theyGet', { amount: money(live.quote.creditMinor, live.quote.to) })}
-            </AppText>
-          )}
-          <Available minor={balanceMinor} currency={USD.code} />
-        </Field>
+        {form.choices.length > 1 && (
+          <Field label={t('move.mexico.payFrom')}>
+            <Chips
+              label={t('move.mexico.payFrom')}
+              choices={form.choices}
+              value={from?.value}
+              onChange={choose}
+              disabled={locked}
+            />
+          </Field>
+        )}
+        {paidIn === USD.code && amountField('USD', quote?.debitMinor)}
+        {amountField(PESOS, quote?.creditMinor)}
+        <Available minor={from?.balanceMinor} currency={paidIn} />
       </Card>
       {live.status === 'idle' && <AppText tone="muted">{t('move.mexico.enterAmount')}</AppText>}
-      {priced && (
+      {(quote || live.status === 'loading') && (
         <>
-          <Disclosure quote={live.quote} />
-          <QuoteCountdown live={live} locked={locked}>
-            <AppText variant="meta" tone="muted">
-              {t('move.mexico.arrives')}
-            </AppText>
-          </QuoteCountdown>
+          <Disclosure quote={quote} />
+          <AppText variant="meta" tone="muted">
+            {t('move.mexico.arrives')}
+          </AppText>
         </>
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import type { RouteReply } from '@wallet/core/contract';
+import { phoneText } from '@wallet/core/phoneText';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasCode } from '../../api/errors';
@@ -6,28 +6,29 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorNotice } from '../../components/Notice';
 import { PhoneField } from '../../components/PhoneField';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { useSubmit } from '../../hooks/useSubmit';
+import { useConfig } from '../../hooks/resources';
+import type { Submission } from '../../hooks/useSubmit';
 import { useOnline } from '../../state/connectivity';
-import { useWallet } from '../../state/SessionProvider';
 import { ContactPicker } from './ContactPicker';
-
-export type MexicoRecipient = RouteReply<'POST /xborder/lookup'>;
+import { usePaidInMexico } from './usePeoplePaid';
 
 interface MexicoRecipientStepProps {
   phone: string;
   onPhone: (phone: string) => void;
-  onFound: (recipient: MexicoRecipient) => void;
+  /** Looks a number up with the partner. */
+  find: Submission<string>;
 }
 
-export function MexicoRecipientStep({ phone, onPhone, onFound }: MexicoRecipientStepProps): ReactNode {
+export function MexicoRecipientStep({ phone, onPhone, find }: MexicoRecipientStepProps): ReactNode {
   const { t } = useTranslation();
-  const { api } = useWallet();
+  const partner = useConfig().partnerName ?? t('move.mexico.partner');
+  const paidBefore = usePaidInMexico();
   const online = useOnline();
-  const find = useSubmit(() => api.call('POST /xborder/lookup', { body: { phone } }).then(onFound));
   const canFind = online && phone !== '';
   const problem = hasCode(find.error, 'VALIDATION', 'RECIPIENT_NOT_FOUND')
-    ? t(find.error.code === 'VALIDATION' ? 'move.mexico.phoneInvalid' : 'move.mexico.notFound')
+    ? t(find.error.code === 'VALIDATION' ? 'move.mexico.phoneInvalid' : 'move.mexico.notFound', { partner })
     : undefined;
 
   function edit(text: string): void {
@@ -40,7 +41,12 @@ export function MexicoRecipientStep({ phone, onPhone, onFound }: MexicoRecipient
       footer={
         <>
           {!problem && <ErrorNotice error={find.error} />}
-          <Button label={t('move.mexico.find')} busy={find.busy} disabled={!canFind} onPress={find.run} />
+          <Button
+            label={t('move.mexico.find')}
+            busy={find.busy}
+            disabled={!canFind}
+            onPress={() => find.run(phone)}
+          />
         </>
       }
     >
@@ -48,15 +54,33 @@ export function MexicoRecipientStep({ phone, onPhone, onFound }: MexicoRecipient
         <PhoneField
           country="MX"
           label={t('move.mexico.phone')}
-          hint={t('move.mexico.phoneHint')}
+          hint={t('move.mexico.phoneHint', { partner })}
           error={problem}
           autoComplete="off"
           value={phone}
           onChangeText={edit}
-          onSubmitEditing={() => canFind && find.run()}
+          onSubmitEditing={() => canFind && find.run(phone)}
         />
         <ContactPicker phonesOnly value={phone} onPick={edit} />
       </Card>
+      {paidBefore.length > 0 && (
+        <Card list title={t('move.sendAgain')}>
+          {paidBefore.map((person) => (
+            <Row
+              key={person.id}
+              chevron
+              initialsOf={person.maskedName}
+              title={person.maskedName}
+              subtitle={phoneText(person.phone)}
+              disabled={!online || find.busy}
+              onPress={() => {
+                onPhone(person.phone);
+                find.run(person.phone);
+              }}
+            />
+          ))}
+        </Card>
+      )}
     </Screen>
   );
 }

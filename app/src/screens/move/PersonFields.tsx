@@ -2,11 +2,12 @@ import { MAX_LENGTH } from '@wallet/core/limits';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/AmountField';
-import { Button } from '../../components/Button';
+import { Button, TextLink } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CurrencyChips } from '../../components/CurrencyChips';
-import { Field } from '../../components/Field';
+import { Field, FieldError } from '../../components/Field';
 import { ErrorNotice } from '../../components/Notice';
+import { Row } from '../../components/Row';
 import { TextField } from '../../components/TextField';
 import { useOnline } from '../../state/connectivity';
 import { ContactPicker } from './ContactPicker';
@@ -18,30 +19,60 @@ interface PersonFieldsProps extends PropsWithChildren {
   codes?: string[];
   shortfall?: string;
   locked?: boolean;
+  /** Goes under the person's field. */
+  otherWay?: ReactNode;
+}
+
+function PersonCard({ form, locked, children }: PersonFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { typed, knownName } = form;
+  const setPerson = (to: string): void => form.edit({ to });
+  if (knownName) {
+    return (
+      <Card list>
+        <Row first initialsOf={knownName} title={knownName} subtitle={t('move.paidBefore')}>
+          <TextLink label={t('move.change')} disabled={locked} onPress={() => setPerson('')} />
+        </Row>
+        <FieldError message={form.personProblem} />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <TextField
+        label={t('move.person')}
+        hint={t('move.personHint')}
+        error={form.personProblem}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        maxLength={MAX_LENGTH.email}
+        readOnly={locked}
+        value={typed.to}
+        onChangeText={setPerson}
+      />
+      {children}
+      <ContactPicker value={typed.to} onPick={setPerson} disabled={locked} />
+    </Card>
+  );
 }
 
 /** Children go under the amount. */
-export function PersonFields({ form, codes, shortfall, locked, children }: PersonFieldsProps): ReactNode {
+export function PersonFields({
+  form,
+  codes,
+  shortfall,
+  locked,
+  otherWay,
+  children,
+}: PersonFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { typed, edit } = form;
-  const setPerson = (to: string): void => edit({ to });
   return (
     <>
-      <Card>
-        <TextField
-          label={t('move.person')}
-          hint={t('move.personHint')}
-          error={form.personProblem}
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="off"
-          maxLength={MAX_LENGTH.email}
-          readOnly={locked}
-          value={typed.to}
-          onChangeText={setPerson}
-        />
-        <ContactPicker value={typed.to} onPick={setPerson} disabled={locked} />
-      </Card>
+      <PersonCard form={form} locked={locked}>
+        {otherWay}
+      </PersonCard>
       <Card>
         <Field label={t('common.amount')}>
           {codes?.length !== 1 && (
@@ -58,8 +89,8 @@ export function PersonFields({ form, codes, shortfall, locked, children }: Perso
             currency={typed.currency}
             error={form.amountProblem ?? shortfall}
             disabled={locked}
-            value={typed.amount}
-            onChangeText={(amount) => edit({ amount })}
+            value={form.amountText}
+            onChangeText={form.typeAmount}
           />
           {children}
         </Field>

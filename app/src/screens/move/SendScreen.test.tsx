@@ -91,6 +91,54 @@ it.each(['Send', 'Request'])('asks before leaving %s loses what was typed', asyn
   expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Half of the rent');
 });
 
+it('does not turn 40 dollars into 40 pesos', async () => {
+  await openSend({
+    'GET /accounts': accountList([anAccount(), anAccount({ id: 'account-mxn', currency: 'MXN' })]),
+  });
+  await type('Amount', '40');
+  await press('MXN', 'radio');
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+});
+
+it('offers Send to Mexico for a Mexican number that is no user, with the amount', async () => {
+  await openSend({
+    'POST /users/lookup': refusal('RECIPIENT_NOT_FOUND'),
+    'POST /xborder/lookup': { id: 'recipient-1', phone: '+525512345678', maskedName: 'Rosa G.' },
+  });
+  await review('+1 312 555 0101');
+  await screen.findByText(/We found no wallet/);
+  expect(screen.queryByText('Is this a number in Mexico?')).not.toBeOnTheScreen();
+  await review('+52 55 1234 5678');
+  await press('Send to Mexico');
+  expect(await screen.findByLabelText('You send')).toHaveDisplayValue('40.00');
+});
+
+it('is filled in from Move, latest person first, and sends only after the sheet', async () => {
+  const paid = (day) => ({ amountMinor: 4000, currency: 'USD', at: `2027-01-0${day}T18:00:00.000Z` });
+  const server = await openSend({
+    'GET /transfers/recipients': { items: [{ to: 'user-luis', maskedName: 'Luis M.', last: paid(4) }] },
+    'GET /xborder/recipients': {
+      items: [{ id: 'r', phone: '+525512345678', maskedName: 'Rosa G.', last: paid(5) }],
+    },
+  });
+  await goTo('Move');
+  await screen.findByText('Rosa G.');
+  expect(screen.getAllByText(/^(Rosa G|Luis M)\.$/).map(({ props }) => props.children)).toEqual([
+    'Rosa G.',
+    'Luis M.',
+  ]);
+  await press('Luis M. · USD 40.00');
+  await press('Continue');
+  expect(screen.queryByText(/user-luis/)).not.toBeOnTheScreen();
+  await press('Send');
+  await screen.findByRole('button', { name: 'Done' });
+  expect(server.sent('POST /transfers')[0].body).toEqual({
+    to: 'user-luis',
+    amountMinor: 4000,
+    currency: 'USD',
+  });
+});
+
 describe('contacts', () => {
   it('fills in the picked contact, and tells the server only the number chosen', async () => {
     phone.pickedContact = { phones: ['(312) 555-0101', '(312) 555-0102'], emails: ['luis@example.com'] };

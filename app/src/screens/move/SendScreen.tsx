@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { Available } from '../../components/Available';
 import { MoneySheet } from '../../components/ConfirmSheets';
+import { Notice } from '../../components/Notice';
 import { PaymentNotice } from '../../components/PaymentNotice';
 import { Screen } from '../../components/Screen';
 import { TransferSummary } from '../../components/TransferSummary';
-import { useAccounts, useBalanceMinor, useWording } from '../../hooks/resources';
+import { useAccounts, useConfig, useBalanceMinor, useWording } from '../../hooks/resources';
 import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { shortfallText } from '../../text/errorText';
@@ -13,10 +14,10 @@ import { ContinueButton, PersonFields } from './PersonFields';
 import { TransferGate } from './TransferGate';
 import { usePersonForm } from './usePersonForm';
 
-export function SendScreen({ navigation }: ScreenProps<'Send'>): ReactNode {
+export function SendScreen({ navigation, route }: ScreenProps<'Send'>): ReactNode {
   const wording = useWording();
   const { t } = wording;
-  const form = usePersonForm();
+  const form = usePersonForm(route.params);
   const { review } = form;
   const { currency } = form.typed;
   const balances = useAccounts().data?.items.filter(({ kind }) => kind === 'main');
@@ -30,6 +31,14 @@ export function SendScreen({ navigation }: ScreenProps<'Send'>): ReactNode {
   const shortfall = action.locked
     ? undefined
     : shortfallText(wording, form.amountMinor, balanceMinor, currency);
+
+  const partner = useConfig().partnerName ?? t('move.mexico.partner');
+
+  function sendToMexico(): void {
+    const accountId = balances?.find((balance) => balance.currency === currency)?.id;
+    const params = { phone: form.typed.to, amountMinor: form.amountMinor, currency, accountId };
+    leave(() => navigation.replace('Mexico', params));
+  }
 
   return (
     <TransferGate>
@@ -46,6 +55,17 @@ export function SendScreen({ navigation }: ScreenProps<'Send'>): ReactNode {
           codes={balances?.map((balance) => balance.currency) ?? [currency]}
           shortfall={shortfall}
           locked={action.locked}
+          otherWay={
+            form.mayBeInMexico && (
+              <Notice
+                tone="link"
+                icon="globe"
+                title={t('move.mexico.offer')}
+                detail={t('move.mexico.offerDetail', { partner })}
+                actions={[{ label: t('titles.Mexico'), onPress: sendToMexico }]}
+              />
+            )
+          }
         >
           <Available minor={balanceMinor} currency={currency} />
         </PersonFields>
@@ -54,7 +74,7 @@ export function SendScreen({ navigation }: ScreenProps<'Send'>): ReactNode {
             open
             onClose={form.closeReview}
             title={t('move.sendTo', { name: review.maskedName })}
-            subtitle={review.body.to}
+            subtitle={review.address}
             action={action}
             confirm={{
               label: t('move.send'),

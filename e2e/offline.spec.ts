@@ -64,7 +64,7 @@ for (const [screen, confirm] of [
 test('offline, Send to Mexico shows no rate and cannot be confirmed', async ({ app, backstage, context }) => {
   await app.open(await backstage.newUser({ usdMinor: 50000 }));
   await findInMexico(app);
-  await app.field('Amount').fill('100');
+  await app.field('You send').fill('100');
   await expect(app.button('Confirm')).toBeEnabled();
   await context.setOffline(true);
 

@@ -18,7 +18,7 @@ function CopyLink({ text }: { text: string }): ReactNode {
 export function Lines({ lines }: { lines: Detail[] }): ReactNode {
   return (
     <View style={styles.lines}>
-      {lines.map(({ label, value, strong, copyable }) => (
+      {lines.map(({ label, value, strong, tone, copyable }) => (
         <View key={label} testID={`line:${label}`} accessible={!copyable} style={styles.line}>
           <AppText tone="muted">{label}</AppText>
           <View style={styles.value}>
@@ -27,6 +27,7 @@ export function Lines({ lines }: { lines: Detail[] }): ReactNode {
             ) : (
               <AppText
                 variant={strong ? 'strong' : 'body'}
+                tone={tone}
                 align="right"
                 tabular={!copyable}
                 style={styles.text}

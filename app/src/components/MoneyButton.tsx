@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import type { LiveQuote } from '../hooks/useLiveQuote';
-import type { MoneyAction, MoneyActionState } from '../hooks/useMoneyAction';
+import type { MoneyActionState } from '../hooks/useMoneyAction';
 import { type Action, Button } from './Button';
 import { ErrorNotice, Notice } from './Notice';
 import { PaymentNotice } from './PaymentNotice';
-import { QuoteProblem } from './QuoteParts';
 
 export interface MoneyButtonProps extends Action {
   action: MoneyActionState;
@@ -35,43 +33,6 @@ export function MoneyButton({ action, quote, hideError, disabled, ...button }: M
         {...button}
         busy={action.busy}
         disabled={disabled || action.disabled || (quote && !quote.quote)}
-      />
-    </>
-  );
-}
-
-interface ConfirmQuoteButtonProps {
-  action: MoneyAction<'POST /fx/confirm' | 'POST /xborder/send'>;
-  live: LiveQuote;
-  /** The quote whose rate is on screen, if that is not `live`. */
-  shown?: LiveQuote;
-  disabled: boolean;
-}
-
-/** Pays the quote that is on screen, and no other. Why there is none is said here, where no keyboard covers it. */
-export function ConfirmQuoteButton({
-  action,
-  live,
-  shown = live,
-  disabled,
-}: ConfirmQuoteButtonProps): ReactNode {
-  const { t } = useTranslation();
-  function confirm(): void {
-    Keyboard.dismiss();
-    const quote = live.take();
-    if (!quote) return;
-    const { id, debitMinor, feeMinor, from } = quote;
-    action.submit({ body: { quoteId: id } }, { amountMinor: debitMinor + feeMinor, currency: from });
-  }
-  return (
-    <>
-      <QuoteProblem live={shown} />
-      <MoneyButton
-        action={action}
-        quote={live}
-        label={t('common.confirm')}
-        disabled={disabled}
-        onPress={confirm}
       />
     </>
   );

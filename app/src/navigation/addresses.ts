@@ -12,6 +12,8 @@ const ADDRESSES: Record<AddressedScreen, string> = {
   Convert: 'convert',
   Inbox: APP_PATHS.inbox,
   Help: 'help',
+  Rate: 'rate/:from/:to/:planId?',
+  PaydayPlan: 'payday/:planId?',
   Mexico: 'mexico',
   PayBill: 'bills/pay/:payeeId',
   Payee: 'bills/payee/:payeeId?',

@@ -5,6 +5,8 @@ export { PayBillScreen as PayBill } from '../screens/bills/PayBillScreen';
 export { PayeeScreen as Payee } from '../screens/bills/PayeeScreen';
 export { CardScreen as Card } from '../screens/card/CardScreen';
 export { ConvertScreen as Convert } from '../screens/convert/ConvertScreen';
+export { PaydayPlanScreen as PaydayPlan } from '../screens/convert/PaydayPlanScreen';
+export { RateScreen as Rate } from '../screens/convert/RateScreen';
 export { EnrollmentScreen as ChangeEmployer } from '../screens/enrollment/EnrollmentScreen';
 export { InboxScreen as Inbox } from '../screens/inbox/InboxScreen';
 export { HelpScreen as Help } from '../screens/help/HelpScreen';

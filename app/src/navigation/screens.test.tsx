@@ -13,9 +13,11 @@ import { goTo, renderApp, startApp } from '../testing/renderApp';
 const walletScreens = (words) => ({
   Home: [words.home.total],
   Card: [words.card.freeze],
-  Move: [words.move.mexicoHint],
+  Move: [words.move.sendHint],
   Bills: [words.bills.payees],
   Convert: [words.quote.midRate],
+  Rate: [words.convert.target.tells, { from: 'USD', to: 'MXN' }],
+  PaydayPlan: [words.convert.payday.take],
   Receipt: ['7K4Q-92MD', { id: 'transaction-1' }],
   Activity: [words.requests.decline],
   Inbox: [words.inbox.none],

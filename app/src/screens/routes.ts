@@ -17,6 +17,17 @@ export type StackRoutes = {
   /** `justPaid`: it follows a bill's payment, so the next bill is offered. */
   Receipt: { id: string; justPaid?: boolean };
   Activity: { accountId?: string; payeeId?: string; type?: TransactionType } | undefined;
+  /** A rate's chart and its target form: a new target, or with `planId` that one to change. */
+  Rate: {
+    from: string;
+    to: string;
+    planId?: string;
+    amountMinor?: number;
+    fromAccountId?: string;
+    toAccountId?: string;
+  };
+  PaydayPlan:
+    { planId?: string; toCurrency?: string; toAccountId?: string; amountMinor?: number } | undefined;
   Inbox: undefined;
   Profile: undefined;
   Sessions: undefined;

@@ -17,6 +17,8 @@ const KEPT_ROUTES: unknown[] = [
   'GET /transactions',
   'GET /requests',
   'GET /payees',
+  'GET /transfers/recipients',
+  'GET /xborder/recipients',
   'GET /card',
   'GET /card/declines',
   'GET /messages',

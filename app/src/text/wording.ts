@@ -2,6 +2,7 @@ import type { Account } from '@wallet/core/contract';
 import { amountText, type Currency, moneyText } from '@wallet/core/money';
 import { shortRateText } from '@wallet/core/rates';
 import type { TFunction } from 'i18next';
+import type { Tone } from '../theme';
 
 type Minor = bigint | number;
 
@@ -62,5 +63,6 @@ export interface Detail {
   /** Undefined while it is loading. */
   value: string | undefined;
   strong?: boolean;
+  tone?: Tone;
   copyable?: boolean;
 }

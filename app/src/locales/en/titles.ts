@@ -7,6 +7,8 @@ export const titles = {
   Move: 'Move',
   Bills: 'Bills',
   Convert: 'Convert',
+  Rate: 'Exchange rate',
+  PaydayPlan: 'Payday plan',
   Receipt: 'Receipt',
   Activity: 'Activity',
   Inbox: 'Inbox',

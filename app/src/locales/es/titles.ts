@@ -7,6 +7,8 @@ export const titles = {
   Move: 'Mover',
   Bills: 'Servicios',
   Convert: 'Convertir',
+  Rate: 'Tipo de cambio',
+  PaydayPlan: 'Plan de día de pago',
   Receipt: 'Comprobante',
   Activity: 'Actividad',
   Inbox: 'Avisos',

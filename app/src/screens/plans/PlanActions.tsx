@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Plan } from '@wallet/core/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ function repeats(plan: Plan): boolean {
 /** Change, skip, pause and end. */
 export function PlanActions({ plan }: { plan: Plan }): ReactNode {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const online = useOnline();
   const billPlan = 'payeeId' in plan ? plan : undefined;
   const payee = useRead('GET /payees', {}).data?.items.find(({ id }) => id === billPlan?.payeeId);
@@ -28,18 +30,23 @@ export function PlanActions({ plan }: { plan: Plan }): ReactNode {
   const paused = plan.status === 'paused';
   const disabled = !online || setStatus.busy;
 
+  function change(): void {
+    if (plan.kind === 'targetRate')
+      navigate('Rate', { from: plan.currency, to: plan.toCurrency, planId: id });
+    else if (plan.kind === 'payday') navigate('PaydayPlan', { planId: id });
+    else setSheet('change');
+  }
+
   return (
     <>
       <Card list>
-        {billPlan && (
-          <Row
-            first
-            icon="edit-2"
-            title={t('plans.change')}
-            disabled={disabled || !payee}
-            onPress={() => setSheet('change')}
-          />
-        )}
+        <Row
+          first
+          icon="edit-2"
+          title={t('plans.change')}
+          disabled={disabled || (billPlan && !payee)}
+          onPress={change}
+        />
         <Row
           icon={paused ? 'play' : 'pause'}
           title={t(paused ? 'plans.resume' : 'plans.pause')}

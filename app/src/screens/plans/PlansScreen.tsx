@@ -1,17 +1,20 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { Card, EmptyNote } from '../../components/Card';
 import { ErrorNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Unloaded } from '../../components/Unloaded';
 import { useRead } from '../../hooks/useRead';
 import { useOnline } from '../../state/connectivity';
+import { NewPlanSheet } from '../move/NewPlanSheet';
 import { PlanRow } from './PlanRow';
 
 export function PlansScreen(): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   const { data, error, refetch } = useRead('GET /plans', {});
+  const [choosing, setChoosing] = useState(false);
   const plans = data?.items ?? [];
   const groups = [
     { title: t('titles.Bills'), items: plans.filter((plan) => 'payeeId' in plan) },
@@ -20,7 +23,7 @@ export function PlansScreen(): ReactNode {
   ].filter(({ items }) => items.length > 0);
 
   return (
-    <Screen refreshable>
+    <Screen refreshable footer={<Button label={t('plans.new')} onPress={() => setChoosing(true)} />}>
       {data ? (
         online && <ErrorNotice error={error} onRetry={refetch} />
       ) : (
@@ -38,6 +41,7 @@ export function PlansScreen(): ReactNode {
           <EmptyNote icon="repeat" title={t('plans.none')} hint={t('plans.noneHint')} />
         </Card>
       )}
+      <NewPlanSheet open={choosing} onClose={() => setChoosing(false)} />
     </Screen>
   );
 }

@@ -48,6 +48,13 @@ test(
       expect(await db.query(`select sum(amount_minor)::text from postings where house = 'bank'`)).toEqual([
         { sum: '-20000000000' },
       ]);
+      expect(await db.query('select status, count(*)::integer from plans group by 1')).toEqual([
+        { status: 'active', count: 3 },
+      ]);
+      expect(await db.query('select kind, count(*)::integer from messages group by 1')).toContainEqual({
+        kind: 'billDue',
+        count: 3,
+      });
       expect(await ledgerFaults(db)).toEqual([]);
     } finally {
       await close();

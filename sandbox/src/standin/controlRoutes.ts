@@ -16,6 +16,7 @@ export const NETWORK_CONTROLS: Record<Network, string> = {
 const mailFilter = z.object({ to: z.string().optional() });
 const clockMove = z.object({ advanceSeconds: z.number().nonnegative() });
 const optionalReason = payoutState.pick({ reason: true }).default({});
+const returnTerms = payoutState.pick({ reason: true }).extend({ silent: z.boolean().optional() }).default({});
 const strayNotice = payoutState.omit({ reference: true });
 
 export function addControlRoutes(server: FastifyInstance, world: World): void {
@@ -45,9 +46,10 @@ export function addControlRoutes(server: FastifyInstance, world: World): void {
   server.post<ByReference>('/control/payments/:reference/reject', ({ params, body }) =>
     payments.settle(params.reference, rejection(optionalReason.parse(body).reason)),
   );
-  server.post<ByReference>('/control/payments/:reference/return', ({ params, body }) =>
-    payments.settle(params.reference, { status: 'returned', ...optionalReason.parse(body) }),
-  );
+  server.post<ByReference>('/control/payments/:reference/return', ({ params, body }) => {
+    const { silent, ...why } = returnTerms.parse(body);
+    return payments.settle(params.reference, { status: 'returned', ...why }, silent);
+  });
   server.post<ByReference>('/control/payments/:reference/notice', ({ params, body }) =>
     payments.sendStrayNotice(params.reference, strayNotice.parse(body)),
   );

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { billerWithId } from './catalog';
 import type { Notifier } from './notifier';
 import { conflict, found } from './refusal';
+import { scatter } from './scatter';
 import type { Statements } from './statements';
 import { newestFirst, type Setting, type Store, type Table } from './store';
 import type { Timers } from './timers';
@@ -46,6 +47,11 @@ const NEXT_STATUSES: Record<Status, Status[]> = {
 
 export function rejection(reason = 'ACCOUNT_NOT_FOUND'): Verdict {
   return { status: 'rejected', reason };
+}
+
+function stateOf(reference: string, verdict: Verdict): PayoutState {
+  const confirmation = String(10_000_000 + scatter(reference, 90_000_000));
+  return { reference, ...verdict, ...(verdict.status === 'completed' && { confirmation }) };
 }
 
 /** The payments of the biller network and the partner wallet. */
@@ -97,7 +103,7 @@ export class Payments {
     if (outcome !== 'hold') {
       const verdict: Verdict = fault ?? (outcome === 'reject' ? rejection(reason) : { status: 'completed' });
       const waitMs = delayMs ?? (silent ? 0 : USUAL_DELAY_MS[network]);
-      if (waitMs === 0) payment.state = { reference, ...verdict };
+      if (waitMs === 0) payment.state = stateOf(reference, verdict);
       else payment.plan = { atMs: Date.now() + waitMs, verdict, silent };
     }
     this.save(payment);
@@ -110,11 +116,15 @@ export class Payments {
     return payment.state.status === 'pending' ? this.move(payment, { status: 'cancelled' }) : payment.state;
   }
 
-  /** Settles a payment and sends the notice. Asking for its present status only repeats the notice. */
-  async settle(reference: string, verdict: Verdict): Promise<PayoutState & { delivered: boolean }> {
+  /** Settles a payment and sends the notice, unless `silent`. Asking for its present status only repeats the notice. */
+  async settle(
+    reference: string,
+    verdict: Verdict,
+    silent = false,
+  ): Promise<PayoutState & { delivered?: boolean }> {
     const payment = found(this.table.rows.get(reference), 'payment');
     const state = payment.state.status === verdict.status ? payment.state : this.move(payment, verdict);
-    return { ...state, delivered: await this.notifier.notify(payment.network, state) };
+    return silent ? state : { ...state, delivered: await this.notifier.notify(payment.network, state) };
   }
 
   /** A late or faulty notice: it says `verdict`, and the payment stays as it is. */
@@ -166,7 +176,7 @@ export class Payments {
     if (!NEXT_STATUSES[status].includes(verdict.status)) {
       throw conflict(`A ${status} payment cannot become ${verdict.status}`);
     }
-    const state = { reference, ...verdict };
+    const state = stateOf(reference, verdict);
     this.save({ ...payment, state, plan: undefined });
     this.countAsPaid(payment, -1n);
     return state;

@@ -12,6 +12,7 @@ import type { Store, Table } from './store';
 export const dueChange = dueQuestion.extend({
   amountMinor: minor.nullable(),
   dueDate: calendarDate.optional(),
+  lagging: z.boolean().optional(),
 });
 
 /** One bill to one account. A null amount is one that the network does not know. */
@@ -19,9 +20,19 @@ interface Statement {
   id: string;
   amountMinor: number | null;
   dueDate?: string;
+  /** The amount stays as set after it is paid, as at a slow biller. */
+  lagging?: boolean;
 }
 
 const CYCLE_DAYS = 30;
+
+/** Within the next 30 days. Each account has its own day. */
+export function usualDueDate(billerId: string, accountNumber: string, now: Date): string {
+  const today = Math.floor(now.getTime() / DAY_MS);
+  const dueDay =
+    today + CYCLE_DAYS - ((today + scatter(`${billerId} ${accountNumber}`, CYCLE_DAYS)) % CYCLE_DAYS);
+  return new Date(dueDay * DAY_MS).toISOString().slice(0, 10);
+}
 
 function usualAmountMinor(biller: Biller, accountNumber: string, statementId: string): number | null {
   if (biller.partial && accountNumber.endsWith('99')) return null;
@@ -60,9 +71,7 @@ export class Statements {
     const account = `${biller.id} ${accountNumber}`;
     const controlled = this.setByControl.rows.get(account);
     if (controlled) return controlled;
-    const today = Math.floor(this.clock.now().getTime() / DAY_MS);
-    const dueDay = today + CYCLE_DAYS - ((today + scatter(account, CYCLE_DAYS)) % CYCLE_DAYS);
-    const dueDate = new Date(dueDay * DAY_MS).toISOString().slice(0, 10);
+    const dueDate = usualDueDate(biller.id, accountNumber, this.clock.now());
     const id = `${account} ${dueDate}`;
     return { id, dueDate, amountMinor: usualAmountMinor(biller, accountNumber, id) };
   }
@@ -70,9 +79,9 @@ export class Statements {
   amountDue(billerId: string, accountNumber: string): AmountDue | undefined {
     const biller = billerWithId(billerId);
     if (!biller || !fitsAccountPattern(accountNumber, biller.accountPattern)) return undefined;
-    const { id, amountMinor, dueDate } = this.current(biller, accountNumber);
+    const { id, amountMinor, dueDate, lagging } = this.current(biller, accountNumber);
     if (amountMinor === null) return undefined;
-    const leftMinor = BigInt(amountMinor) - (this.paidMinor.get(id) ?? 0n);
+    const leftMinor = BigInt(amountMinor) - (lagging ? 0n : (this.paidMinor.get(id) ?? 0n));
     const { currency } = biller;
     return leftMinor > 0n
       ? { amountMinor: Number(leftMinor), currency, dueDate }

@@ -42,11 +42,13 @@ function paymentRow(payment: ListedPayment): Html {
     <td>
       <strong>${payee}</strong>
       <div class="meta">${reference}</div>
+      ${payment.confirmation && html`<div class="meta">Confirmation ${payment.confirmation}</div>`}
     </td>
     <td class="amount">${money(payment.amountMinor, payment.currency)}</td>
     ${statusCell(payment)}
     <td>
       <form class="row actions">
+        ${status === 'completed' && html`<label class="check"><input type="checkbox" name="silent" /> No notice</label>`}
         ${PAYMENT_STEPS[status]?.map((step) => stepButton(step, 'payments', reference))}
       </form>
     </td>

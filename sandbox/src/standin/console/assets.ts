@@ -9,7 +9,8 @@ export const CONSOLE_CSS = `${PAGE_CSS}
 .letter pre { margin: 8px 0 0; font: inherit; white-space: pre-wrap; }
 .code { font-size: 20px; font-weight: 800; font-variant-numeric: tabular-nums; user-select: all; }
 .actions { flex-wrap: nowrap; justify-content: flex-end; }
-.actions input { width: 88px; }
+.actions input:not([type='checkbox']) { width: 88px; }
+.actions .check { white-space: nowrap; }
 .actions button { padding: 0 14px; }
 #outcome { position: fixed; bottom: 16px; left: 50%; translate: -50%; width: max-content; max-width: 90vw; white-space: pre-line; }
 #outcome:empty { opacity: 0; pointer-events: none; }

@@ -15,7 +15,13 @@ const OUTCOMES = {
 
 const REASONS = { ACCOUNT_NOT_FOUND: 'Account not found', AMOUNT_REFUSED: 'Amount refused', OTHER: 'Other' };
 
-const CLOCK_STEPS = { '31 seconds': 31, '1 hour': 3_600, '1 day': 86_400, '15 days': 15 * 86_400 };
+const CLOCK_STEPS = {
+  '31 seconds': 31,
+  '1 hour': 3_600,
+  '1 day': 86_400,
+  '7 days': 7 * 86_400,
+  '15 days': 15 * 86_400,
+};
 
 const NETWORK_TEXTS: Record<Network, [title: string, hint: string]> = {
   billers: ['Biller network', 'What happens to new bills. The usual delay is 2 seconds.'],
@@ -93,6 +99,9 @@ export function dueCard(): Html {
       <label class="wide"> Account number <input name="accountNumber" inputmode="numeric" required /> </label>
       <label> Amount <input ${AMOUNT_INPUT} placeholder="Unknown" data-nullable /> </label>
       <label> Due date <input name="dueDate" type="date" /> </label>
+      <label class="check wide">
+        <input type="checkbox" name="lagging" /> Slow biller: still shows the amount after it is paid
+      </label>
       <button class="wide">Save</button>
     </form>`,
   );

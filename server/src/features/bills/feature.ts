@@ -8,18 +8,20 @@ import { type BillHooks, NO_HOOKS } from './hooks';
 import { LookUps } from './lookUps';
 import { billDue, billStillShown } from './messages';
 import { payeeRoutes } from './payeeRoutes';
-import { reviewPayees } from './reviews';
+import { reviewPayees, type Reviews } from './reviews';
 import { billRoutes } from './routes';
 
 export interface Bills extends Feature<'/billers' | '/payees' | '/bills'> {
   lookUps: LookUps;
+  reviews: Reviews;
   hook(hooks: BillHooks): void;
 }
 
 export function createBills(context: Context, { fx, payouts }: { fx: Fx; payouts: Payouts }): Bills {
   const { lifecycle } = payouts;
   const hooks = { ...NO_HOOKS };
-  const lookUps = new LookUps(context, reviewPayees(context, hooks));
+  const reviews = reviewPayees(context, hooks);
+  const lookUps = new LookUps(context, reviews);
   context.jobs.every(HOUR_MS, 'copy the biller catalog', () => copyCatalog(context));
   lifecycle.watchRefunds(async (tx, userIds) => {
     const events = await hooks.events(tx, userIds);
@@ -32,6 +34,7 @@ export function createBills(context: Context, { fx, payouts }: { fx: Fx; payouts
     },
     messageKinds: [billDue, billStillShown],
     lookUps,
+    reviews,
     hook(filled) {
       hooks.planned = (db, userIds) => filled.planned(db, userIds);
       hooks.events = (tx, userIds) => filled.events(tx, userIds);

@@ -1,3 +1,4 @@
+import { MAX_PAYEES } from '@wallet/core/limits';
 import PQueue from 'p-queue';
 import { batched, batchedLookup } from '../../db/batcher';
 import type { Job } from '../../jobs';
@@ -10,6 +11,7 @@ import type { Answer } from './sightings';
 
 /** Each kind of caller has its own share of the network, so none can starve another. */
 const CALLS_AT_ONCE = { oneUser: 4, users: 256, plans: 128, due: 64 };
+const WAITING_FOR_ONE_USER = MAX_PAYEES;
 const LONGEST_WAIT_MS = 5_000;
 const LEASE_SECONDS = 10;
 
@@ -60,8 +62,9 @@ export class LookUps {
   }
 
   /** Gives false if the user's turn did not come in time, so that the network was not asked. */
-  forUser(userId: string, target: Target): Promise<boolean> {
+  async forUser(userId: string, target: Target): Promise<boolean> {
     const own = this.byUser.get(userId) ?? this.queueFor(userId);
+    if (own.size >= WAITING_FOR_ONE_USER) return false;
     const giveUpAtMs = performance.now() + LONGEST_WAIT_MS;
     const inTurn = async (): Promise<boolean> => {
       if (performance.now() > giveUpAtMs) return false;

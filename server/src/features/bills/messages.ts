@@ -50,13 +50,16 @@ export const billDue: MessageKind<DueFacts> = {
       const [due, by] = [say.day(dueDate), say.day(payBy)];
       const [title, advice] = (
         {
-          soon: [`Paga ${name} a más tardar el ${by}`, `Así el pago llega antes de que venza, el ${due}.`],
+          soon: [
+            `Paga el recibo de ${name} a más tardar el ${by}`,
+            `Así llega a tiempo, pues vence el ${due}.`,
+          ],
           late: [
-            `${name} vence el ${due}`,
+            `El recibo de ${name} vence el ${due}`,
             `Un pago hecho ahora podría llegar tarde. Paga en cuanto puedas.`,
           ],
           overdue: [
-            `${name} venció el ${due}`,
+            `El recibo de ${name} venció el ${due}`,
             'Paga en cuanto puedas, a menos que ya hayas pagado de otra forma.',
           ],
         } as const

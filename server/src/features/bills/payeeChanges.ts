@@ -14,11 +14,10 @@ import { PayeeBook } from './payeeBook';
 import { ownPayee, payees, payeesOf, type SavedPayee } from './payees';
 import { type Payer, paymentsBy } from './payments';
 import { settleBills } from './reminders';
-import type { Sightings } from './sightings';
+import { NEVER_SEEN, type Sightings } from './sightings';
 import { toPayee } from './standing';
 
 const savePayee = payees.update('id', ['accountNumber', 'beneficiaryName', 'removed']);
-const NEVER_SEEN: Sightings = { lookup: null, lookedUpAt: null, unclearSince: null, seen: null };
 
 type Typed = { accountNumber?: string | undefined; beneficiaryName?: string | null | undefined };
 

@@ -15,13 +15,15 @@ export interface BillPayment {
 
 export type Payer = Pick<BillPayment, 'userId' | 'billerAccount'>;
 
+// `limit` keeps the planner to one index probe for each payout, however small the table was when it planned.
 const NOT_REFUNDED = `
   select payouts.id, payouts.user_id as "userId", biller_account as "billerAccount", payouts.amount_minor as "amountMinor",
     case when status = 'pending' and stage = 'cancelling' then stage else status end as status,
     payouts.created_at as "createdAt"
-  from payouts join transactions using (id)
-  where status in ('pending', 'completed')
-    and coalesce((details ->> 'creditedMinor')::bigint, 0) < transactions.amount_minor + fee_minor`;
+  from payouts, lateral (
+    select status, coalesce((details ->> 'creditedMinor')::bigint, 0) >= amount_minor + fee_minor as credited
+    from transactions where id = payouts.id limit 1) as payment
+  where status in ('pending', 'completed') and not credited`;
 
 const OF_PAYER = `${NOT_REFUNDED} and biller_account = payer.account and payouts.user_id = payer.user_id`;
 

@@ -25,8 +25,13 @@ const crossOff = tableWriter<PayeeReview>(
   (rows) => [rows.map(({ id }) => id)],
 );
 
+export interface Reviews extends Job {
+  /** Does one wallet's now, without waiting for the job. */
+  ofWallet(userId: string): Promise<void>;
+}
+
 /** Goes over payees whose standing may have changed, under their wallets' locks. */
-export function reviewPayees({ db, clock, money, jobs }: Context, hooks: BillHooks): Job {
+export function reviewPayees({ db, clock, money, jobs }: Context, hooks: BillHooks): Reviews {
   const review = money.define({
     async load(tx, commands: Command[]) {
       const userIds = commands.map(({ actorId }) => actorId);
@@ -60,12 +65,14 @@ export function reviewPayees({ db, clock, money, jobs }: Context, hooks: BillHoo
     },
   });
 
+  const ofWallet = async (actorId: string): Promise<void> => (await review({ actorId })).unwrap();
+
   const job = jobs.every(CHECK_EVERY_MS, 'review payees', async () => {
     const due = await claimDueRows<Pick<PayeeReview, 'userId'>>(db, UNREVIEWED, REVIEWS_AT_ONCE);
     if (due.length === REVIEWS_AT_ONCE) job.wake();
     const wallets = new Set(due.map(({ userId }) => userId));
-    await Promise.all([...wallets].map(async (actorId) => (await review({ actorId })).unwrap()));
+    await Promise.all([...wallets].map(ofWallet));
   });
   money.wakeAfter(payeeReviews.insert, job);
-  return job;
+  return { ...job, ofWallet };
 }

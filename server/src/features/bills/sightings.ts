@@ -45,6 +45,8 @@ export interface Sightings {
   seen: Seen | null;
 }
 
+export const NEVER_SEEN: Sightings = { lookup: null, lookedUpAt: null, unclearSince: null, seen: null };
+
 export type Answer = AmountDue | 'unknown' | 'failed';
 
 /** An earlier bill counts too, so that a network which goes back and forth cannot make a paid bill look new. */

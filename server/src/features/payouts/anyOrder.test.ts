@@ -42,7 +42,7 @@ describe('notices, polls and a cancel in any order', () => {
     const { context } = scene.services;
     const { id } = await payer.pay(AMOUNT_MINOR, { allowDuplicate: true });
     const network = new ScriptedNetwork(id);
-    const [work, faults] = [new Map(), []];
+    const [work, faults] = [[], []];
     let running = 0;
     const inBackground = (_name, task) => {
       running += 1;
@@ -55,7 +55,7 @@ describe('notices, polls and a cancel in any order', () => {
       poll: (reference) => network.call('poll', reference),
       cancel: (reference) => network.call('cancel', reference),
     };
-    const jobs = { inBackground, every: (_everyMs, name, job) => work.set(name, job) && { wake() {} } };
+    const jobs = { inBackground, every: (_everyMs, _name, job) => work.push(job) && { wake() {} } };
     const lifecycle = new PayoutLifecycle({ ...context, jobs, providers: { billers } });
 
     const pick = (list, index) => list[index % list.length];
@@ -64,7 +64,7 @@ describe('notices, polls and a cancel in any order', () => {
     const actions = {
       async work() {
         await context.db.query('update payouts set next_attempt_at = now() where id = $1', [id]);
-        await work.get('claim payouts')();
+        await Promise.all(work.map((claim) => claim()));
       },
       cancel() {
         const idempotency = { key: randomUUID(), fingerprint: 'cancel' };
@@ -112,7 +112,7 @@ describe('notices, polls and a cancel in any order', () => {
       for (let index = 0; index < network.exchanges.length; index += 1) await take(['answer', index]);
       await take(['settle', 'completed']);
     }
-    // Only a return after completion cannot be learnt by asking.
+    // Only a return after completion is not asked about until a day later.
     if (network.status === 'returned') await take(['notify', network.history.length - 1]);
 
     const end = await standing();

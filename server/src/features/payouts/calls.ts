@@ -25,7 +25,8 @@ const claiming = (due: string, order: string): string => `
 
 const CLAIM_UNFINISHED = claiming(`stage <> 'ended'`, 'next_attempt_at');
 const CLAIM_RECHECKS = `with claimed as (${claiming(`stage = 'ended' and recheck_at <= $3`, 'recheck_at')})
-  select claimed.*, status, details from claimed join transactions using (id)`;
+  select claimed.*, status, details from claimed,
+    lateral (select status, details from transactions where id = claimed.id limit 1) as payment`;
 
 /**
  * Acceptance by the network moves no money, so it is one statement in place of the money path. It takes the wallet's
@@ -39,7 +40,7 @@ const MARK_SUBMITTED = `
     where id = any ($1::uuid[]) and stage = 'submitting' and user_id = any (array(select id from free)) returning id)
   update transactions set details = (details::jsonb || jsonb_build_object('timeline', given.timeline::jsonb))::json
   from moved join unnest($1::uuid[], $3::text[]) as given (id, timeline) using (id)
-  where transactions.id = moved.id returning transactions.id`;
+  where transactions.id = any ($1::uuid[]) and transactions.id = moved.id returning transactions.id`;
 
 /** These skip a row that a command has locked, and so cannot deadlock with it; its call then runs out by itself. */
 const UNLOCKED = 'select id from payouts where id = any ($1::uuid[]) for no key update skip locked';

@@ -1,4 +1,3 @@
-import { on } from 'node:events';
 import { Backstage, newPayer, startSandboxProcess } from '@wallet/testkit';
 import { onBothEngines, PATIENTLY, scratchStorage } from '@wallet/testkit/vitest';
 import { expect, onTestFinished, test } from 'vitest';

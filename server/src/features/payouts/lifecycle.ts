@@ -18,7 +18,7 @@ import { workWithinShare } from './share';
 
 const NETWORKS: NetworkName[] = ['partner', 'billers'];
 /** For each network, so that one that hangs holds up no other. */
-const CALLS_AT_ONCE = { unfinished: 512, rechecks: 32 };
+export const CALLS_AT_ONCE = { unfinished: 512, rechecks: 32 };
 
 type Reporting = PayoutCommand & { report: PayoutState };
 
@@ -114,6 +114,7 @@ export class PayoutLifecycle {
     workWithinShare(jobs, {
       names: ['claim completed payouts', 'payout'],
       callsAtOnce: CALLS_AT_ONCE.rechecks,
+      restAfterFailureMs: 500,
       claim: (limit) => this.calls.claimRechecks(network, limit),
       work: (payout) => this.recheck(payout),
     });

@@ -48,7 +48,8 @@ const saveStage = tableWriter<PayoutStage & { recheckAt: Date | null }>(
   `update payouts set stage = given.stage, recheck_at = given.recheck_at, attempts = 1,
      calling_until = case when given.stage <> 'ended' then calling_until end,
      next_attempt_at = now() + make_interval(secs => case given.stage when 'ended' then 0 else ${FIRST_RETRY_SECONDS} end)
-   from unnest($1::uuid[], $2::text[], $3::timestamptz[]) as given (id, stage, recheck_at) where payouts.id = given.id`,
+   from unnest($1::uuid[], $2::text[], $3::timestamptz[]) as given (id, stage, recheck_at)
+   where payouts.id = any ($1::uuid[]) and payouts.id = given.id`,
   (rows) => [
     rows.map(({ id }) => id),
     rows.map(({ stage }) => stage),

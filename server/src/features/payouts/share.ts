@@ -10,6 +10,8 @@ export interface Share<Row> {
   /** What the claim, and the work on a row, are called in the log and the metrics. */
   names: [claim: string, work: string];
   callsAtOnce: number;
+  /** For work that can wait: any failure holds back the next claim, so an outage is not met with the whole backlog. */
+  restAfterFailureMs?: number;
   claim(limit: number): Promise<Row[]>;
   work(row: Row): Promise<void>;
 }
@@ -28,7 +30,8 @@ export function workWithinShare<Row>(jobs: Jobs, share: Share<Row>): Job {
     try {
       await share.work(row);
     } catch (error) {
-      if (error instanceof ProviderBusy) restsUntilMs = performance.now() + error.retryAfterMs;
+      const restMs = error instanceof ProviderBusy ? error.retryAfterMs : (share.restAfterFailureMs ?? 0);
+      restsUntilMs = Math.max(restsUntilMs, performance.now() + restMs);
       throw error;
     } finally {
       underWay -= 1;

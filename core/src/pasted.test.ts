@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import cases from '../test-data/pasted-text.json';
-import { routes } from './contract';
+import { email, routes } from './contract';
 import { cleanAccountNumber, employeeKey, maskName, readEmail } from './identifiers';
 import { USD } from './money';
 import { tidyPasted } from './pasted';
@@ -8,7 +8,7 @@ import { readPhone } from './phone';
 import { readTypedAmount } from './typedAmount';
 
 const READERS = {
-  email: [readEmail, (email) => routes['POST /auth/request'].body.parse({ email }).email],
+  email: [readEmail, (text) => email.parse(text)],
   phone: [(text) => readPhone(text, 'MX')],
   signInCode: [(code) => routes['POST /auth/verify'].body.parse({ email: 'a@b.example', code }).code],
   accountNumber: [cleanAccountNumber],

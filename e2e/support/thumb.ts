@@ -13,7 +13,9 @@ export async function touchTwice(control: Locator, gapMs: number, redrawn: () =>
   await touch();
   // The app hands a reply to its screens by a timer, so the gap passes in steps until the reply is drawn.
   let passedMs = 0;
-  for (let waiting = true, drawn = redrawn().finally(() => (waiting = false)); waiting;) {
+  let waiting = true;
+  const drawn = redrawn().finally(() => (waiting = false));
+  while (waiting) {
     await page.clock.runFor(passedMs < gapMs ? 1 : 0);
     passedMs = Math.min(gapMs, passedMs + 1);
     await Promise.race([drawn, page.waitForTimeout(20)]);

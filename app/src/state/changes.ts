@@ -1,7 +1,14 @@
-import type { ChangedPart, KeyedRouteName, Transaction, TransactionType } from '@wallet/core/contract';
+import type {
+  ChangedPart,
+  KeyedRouteName,
+  RouteName,
+  Transaction,
+  TransactionType,
+} from '@wallet/core/contract';
 
 /** A GET route's path, such as `/accounts`. With `/*` it also means the routes below it. */
-export type ReadPath = `/${string}`;
+export type ReadPath = PathOf<RouteName> | `${PathOf<RouteName>}/*`;
+type PathOf<Name> = Name extends `GET ${infer Path}` ? Path : never;
 
 const MONEY: ReadPath[] = ['/accounts', '/transactions', '/statement', '/bills/summary', '/plans/*'];
 
@@ -54,5 +61,5 @@ export function changedByTransaction({ type }: Transaction): ReadPath[] {
 
 export function changedByWrite(route: KeyedRouteName): ReadPath[] {
   const [, resource = ''] = route.split('/');
-  return [`/${resource}/*`, ...(BY_WRITE[resource] ?? [])];
+  return [`/${resource}/*` as ReadPath, ...(BY_WRITE[resource] ?? [])];
 }

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
 import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
-import { withStandings } from './olderPayees';
+import { withNewerFields } from './olderCache';
 import type { ReadRoute } from './queryCache';
 import { CACHE_KEY_PREFIX } from './savedSession';
 
-/** Change this when a cached reply's shape changes. */
+/** Changing it throws every saved cache away. For a new field, add to `withNewerFields` instead. */
 const CACHE_VERSION = '1';
 const SAVE_EVERY_MS = 250;
 
@@ -56,7 +56,7 @@ export function persistCache(
       },
       async restoreClient() {
         const saved = await AsyncStorage.getItem(key);
-        return saved ? withStandings(JSON.parse(saved) as PersistedClient) : undefined;
+        return saved ? withNewerFields(JSON.parse(saved) as PersistedClient) : undefined;
       },
       removeClient: () => AsyncStorage.removeItem(key),
     },

@@ -31,7 +31,11 @@ it('keeps the token in secure storage, on this device only, and nowhere else', a
   await signIn();
 
   expect(server.sent('POST /auth/request')[0].body).toEqual({ email: 'luis@example.com', language: 'en' });
-  expect(server.sent('POST /auth/verify')[0].body).toEqual({ email: 'luis@example.com', code: '12345678' });
+  expect(server.sent('POST /auth/verify')[0].body).toEqual({
+    email: 'luis@example.com',
+    code: '12345678',
+    device: expect.stringMatching(/^(iPhone|Android)/),
+  });
   expect(setItemAsync).toHaveBeenCalledWith('wallet.token', 'token-luis', {
     keychainAccessible: 'this device only',
   });

@@ -21,6 +21,9 @@ export const aUser = (changes = {}) => ({
   p2pAllowed: true,
   displayCurrency: 'USD',
   language: 'en',
+  mailMoneyIn: true,
+  mailReminders: true,
+  walletStatus: 'open',
   createdAt: NOW,
   ...changes,
 });

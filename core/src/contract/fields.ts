@@ -63,6 +63,11 @@ export const email = pasted(MAX_LENGTH.email, 'email').refine(
   'Must be an e-mail address',
 );
 
+/** For signing in, where an account stored under the very text comes before one under the tidied address. */
+export const typedEmail = text(MAX_LENGTH.email + ROOM_FOR_WRAPPING)
+  .toLowerCase()
+  .refine((value) => email.safeParse(value).success, 'Must be an e-mail address');
+
 export const idempotencyKey = z.string().regex(/^[\x20-\x7e]{1,200}$/, 'Must be 1 to 200 ASCII characters');
 
 export function listOf<Item extends z.ZodType>(

@@ -11,6 +11,11 @@ export const profile = {
     en: 'Your e-mails are in English. Tap a language to use it for both.',
     es: 'Your e-mails are in Spanish. Tap a language to use it for both.',
   },
+  links: {
+    Statement: 'And proof of income',
+    Sessions: 'See them, and sign any out',
+    Help: 'Fees, limits, privacy and closing your wallet',
+  },
   mail: {
     title: 'E-mail me about',
     mailMoneyIn: 'Money in',

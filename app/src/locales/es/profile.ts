@@ -11,6 +11,11 @@ export const profile = {
     en: 'Tus correos llegan en inglés. Toca un idioma para usarlo en ambos.',
     es: 'Tus correos llegan en español. Toca un idioma para usarlo en ambos.',
   },
+  links: {
+    Statement: 'Y comprobante de ingresos',
+    Sessions: 'Revísalas y cierra cualquiera',
+    Help: 'Comisiones, límites, privacidad y cierre de tu billetera',
+  },
   mail: {
     title: 'Avisos por correo',
     mailMoneyIn: 'Dinero recibido',

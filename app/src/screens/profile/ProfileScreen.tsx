@@ -20,6 +20,12 @@ import type { ScreenProps } from '../routes';
 import { MailSettings } from './MailSettings';
 import { PhoneSettings } from './PhoneSettings';
 
+const LINKS = [
+  ['Statement', 'file-text'],
+  ['Sessions', 'smartphone'],
+  ['Help', 'help-circle'],
+] as const;
+
 function Details(): ReactNode {
   const { t } = useTranslation();
   const { contact } = useConfig().operator;
@@ -60,8 +66,18 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
     <Screen>
       <Details />
       <Card list>
+        {LINKS.map(([route, icon], index) => (
+          <Row
+            key={route}
+            first={index === 0}
+            chevron
+            icon={icon}
+            title={t(`titles.${route}`)}
+            subtitle={t(`profile.links.${route}`)}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
         <Row
-          first
           chevron
           icon="briefcase"
           title={t('profile.changeEmployer')}

@@ -6,17 +6,16 @@ import { Button } from '../../components/Button';
 import { Card, EmptyNote } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { PaymentNotice } from '../../components/PaymentNotice';
-import { QuestionSheet } from '../../components/QuestionSheet';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { TransactionsCard } from '../../components/TransactionsCard';
 import { Unloaded } from '../../components/Unloaded';
 import { useAccounts, useWording } from '../../hooks/resources';
 import { useTrackedPayment } from '../../hooks/useMoneyAction';
-import { useWrite } from '../../hooks/useWrite';
 import { useOnline } from '../../state/connectivity';
 import { space } from '../../theme';
 import type { ScreenProps } from '../routes';
+import { DeleteSheet } from './DeleteSheet';
 import { DetailsSheet } from './DetailsSheet';
 import { GoalBar, goalText } from './GoalProgress';
 import { MoveSheet } from './MoveSheet';
@@ -47,7 +46,6 @@ function SubAccount({ account, onDeleted }: { account: Account; onDeleted: () =>
   const cannotMove = useTrackedPayment() !== undefined || !online;
   const [step, setStep] = useState<'in' | 'out' | 'edit' | 'delete' | 'notEmpty'>();
   const close = (): void => setStep(undefined);
-  const remove = useWrite('DELETE /sub-accounts/{id}', onDeleted);
   const empty = account.balanceMinor === 0;
 
   return (
@@ -107,17 +105,7 @@ function SubAccount({ account, onDeleted }: { account: Account; onDeleted: () =>
         />
       ))}
       <DetailsSheet account={account} open={step === 'edit'} onClose={close} />
-      <QuestionSheet
-        open={step === 'delete'}
-        onClose={close}
-        title={t('subAccounts.deleteTitle', { name: account.name })}
-        detail={t('subAccounts.deleteDetail')}
-        write={remove}
-        confirm={{
-          label: t('subAccounts.deleteConfirm'),
-          onPress: () => remove.run({ params: { id: account.id } }),
-        }}
-      />
+      <DeleteSheet account={account} open={step === 'delete'} onClose={close} onDeleted={onDeleted} />
     </Screen>
   );
 }

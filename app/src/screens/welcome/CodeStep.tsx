@@ -8,6 +8,7 @@ import { Button, TextLink } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
+import { deviceName } from '../../device/deviceName';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useSubmit } from '../../hooks/useSubmit';
 import { publicApi } from '../../state/connectivity';
@@ -35,7 +36,9 @@ export function CodeStep({ email, refusal, requestCode, onBack }: CodeStepProps)
   const { signIn } = useSession();
   const [code, setCode] = useState('');
   const [resent, setResent] = useState(false);
-  const verify = useSubmit(() => publicApi.call('POST /auth/verify', { body: { email, code } }).then(signIn));
+  const verify = useSubmit(() =>
+    publicApi.call('POST /auth/verify', { body: { email, code, device: deviceName() } }).then(signIn),
+  );
   const resend = useSubmit(async () => {
     verify.clearError();
     await requestCode(email);

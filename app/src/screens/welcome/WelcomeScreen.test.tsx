@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { fakeServer, refusal } from '../../testing/fakeServer';
 import { phone } from '../../testing/phone';
-import { aUser } from '../../testing/records';
+import { aUser, CONFIG } from '../../testing/records';
 import { goTo, press, startApp, type } from '../../testing/renderApp';
 
 const SIGN_IN = {
@@ -80,4 +80,12 @@ it("shows a Spanish account in Spanish on an English phone, and changes the acco
   await press('English', 'radio');
   await waitFor(() => expect(user.language).toBe('en'));
   expect(await screen.findByText('For the app and its e-mails.')).toBeOnTheScreen();
+});
+
+it('links to the privacy policy before anything is typed', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  fakeServer({ 'GET /config': { ...CONFIG, operator: { privacyUrl: 'https://wallet.test/privacy' } } });
+  await startApp();
+  await press('Privacy policy');
+  expect(openURL).toHaveBeenCalledWith('https://wallet.test/privacy');
 });

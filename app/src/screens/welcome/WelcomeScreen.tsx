@@ -13,6 +13,7 @@ import { publicApi } from '../../state/connectivity';
 import { useLanguage } from '../../state/language';
 import { useSession } from '../../state/SessionProvider';
 import { CodeStep, isOutOfCodes } from './CodeStep';
+import { PrivacyLink } from './PrivacyLink';
 import { useAwaitedCode } from './useAwaitedCode';
 import { WelcomeHeading } from './WelcomeHeading';
 
@@ -76,6 +77,7 @@ export function WelcomeScreen(): ReactNode {
         onSubmitEditing={submit}
       />
       <ErrorNotice error={send.error} />
+      <PrivacyLink />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { tidyPasted } from '@wallet/core/pasted';
 import { Scene } from '@wallet/testkit/vitest';
 import { expect, it } from 'vitest';
+import { describeHolder } from './operator';
 import { walletsSharingAddresses } from './sharedAddresses';
 
 const scene = new Scene();
@@ -30,13 +31,28 @@ it('gives an enrolled user the clean address, in place of an empty account', asy
   expect(await ana.balances()).toEqual({ USD: 5_00 });
 });
 
-it('changes neither of two wallets that would share an address, and lists them', async () => {
+it('changes neither of two wallets that would share an address, lists them, and matches the exact text first', async () => {
   const [plain, hidden] = [await scene.backstage.newUser(), await scene.backstage.newUser()];
   await store(hidden, `${plain.email}\u200b`);
   await upgrade();
 
   expect([await emailOf(plain), await emailOf(hidden)]).toEqual([plain.email, `${plain.email}\u200b`]);
   expect((await walletsSharingAddresses(scene.db)).map(({ id }) => id)).toEqual([plain.id, hidden.id]);
+
+  for (const [email, user] of [
+    [`${plain.email}\u200b`, hidden],
+    [`\u202a${plain.email}`, plain],
+  ]) {
+    await scene.backstage.call(undefined, 'POST /auth/request', { body: { email } });
+    const body = { email, code: await scene.backstage.codeFor(plain.email) };
+    expect((await scene.backstage.call(undefined, 'POST /auth/verify', { body })).userId).toBe(user.id);
+    expect((await describeHolder(scene.db, email, scene.now())).id).toBe(user.id);
+  }
+  const sender = await scene.backstage.newUser({ usdMinor: 5_00 });
+  await sender.call('POST /transfers', {
+    body: { to: `${plain.email}\u200b`, amountMinor: 5_00, currency: 'USD' },
+  });
+  expect(await hidden.balances()).toEqual({ USD: 5_00 });
 });
 
 it('still pays, and only once, an employee whose ID was stored with a mark', async () => {

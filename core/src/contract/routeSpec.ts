@@ -20,8 +20,8 @@ export type RouteTable = Record<`${'GET' | 'POST' | 'PATCH' | 'DELETE'} /${strin
 
 export const nothing = z.object({});
 export const byId = z.object({ id: field.id });
-export const signInRequest = z.object({ email: field.email, language: field.language.optional() });
-export const signInAttempt = z.object({ email: field.email, code: field.pasted(32, 'signInCode') });
+export const signInRequest = z.object({ email: field.typedEmail, language: field.language.optional() });
+export const signInAttempt = z.object({ email: field.typedEmail, code: field.pasted(32, 'signInCode') });
 export const byQuote = z.object({ quoteId: field.id });
 export const page = {
   limit: z.coerce.number().int().min(1).max(200).default(50),

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Language } from '@wallet/core/contract';
+import { tidyPasted } from '@wallet/core/pasted';
 import { MINUTE_MS } from '../../clock';
 import type { Queryable } from '../../db/database';
 import { newId } from '../../db/ids';
@@ -21,6 +22,10 @@ const TRIES_PER_NETWORK: ThrottleRule = { name: 'tries-from', limit: 1800, windo
 /** Long enough to report a mail server that is down. A slow one is left to finish after the reply. */
 const WAIT_FOR_MAIL_MS = 3000;
 
+/** The very text comes first: release 1.0.0 let two accounts differ only in invisible characters. */
+const BY_ADDRESS = 'where email in ($1, $2) order by email = $1 desc';
+const addressesOf = (typed: string): string[] => [typed, tidyPasted(typed, 'email')];
+
 interface Attempt {
   email: string;
   code: string;
@@ -40,23 +45,24 @@ export class SignIn {
   /** Does the same work for any address, so that neither the answer nor its timing tells who has an account. */
   async sendCode(
     audience: Audience,
-    { email, language: asked = 'en' }: { email: string; language?: Language | undefined },
+    { email: typed, language: asked = 'en' }: { email: string; language?: Language | undefined },
     ip: string,
   ): Promise<void> {
     const { db, throttles, settings } = this.context;
+    const email = tidyPasted(typed, 'email');
     const addressee = { audience, email };
     // A request that is refused for its address must not count against its network.
     await this.codes.checkRoom(addressee);
     await throttles.take(CODES_PER_NETWORK, ip);
     const forUser = audience === 'user';
-    const user = forUser ? await this.userWith(db, email) : undefined;
+    const user = forUser ? await this.userWith(db, typed) : undefined;
     const language = user && isHolder(user) ? user.language : asked;
     const issued = await this.codes.issue(addressee, language).catch(async (error: unknown) => {
       await throttles.giveBack(CODES_PER_NETWORK, ip);
       throw error;
     });
 
-    const welcome = forUser || (await this.administratorId(db, email)) !== undefined;
+    const welcome = forUser || (await this.administratorId(db, typed)) !== undefined;
     const operator = settings.operator.name;
     const mail = welcome
       ? codeMail(email, issued, language, operator)
@@ -72,8 +78,8 @@ export class SignIn {
       // An upsert would wait for the wallet's lock. An account that exists keeps its language.
       await tx.query(
         `insert into users (id, email, language, created_at) select $1, $2, $3, $4
-         where not exists (select from users where email = $2) on conflict do nothing`,
-        [newId(), email, language, now],
+         where not exists (select from users where email in ($2, $5)) on conflict do nothing`,
+        [newId(), tidyPasted(email, 'email'), language, now, email],
       );
       const user = found(await this.userWith(tx, email));
       if ((await this.sessions.liveOf(tx, [user.id])).length > 0)
@@ -120,7 +126,7 @@ export class SignIn {
     ip: string,
     startSession: (tx: Queryable, language: Language) => Promise<Result | undefined>,
   ): Promise<Result> {
-    const addressee = { audience, email };
+    const addressee = { audience, email: tidyPasted(email, 'email') };
     // With no code to guess at, one phone's retries must not use up its network's.
     if (!(await this.codes.hasLive(addressee))) throw new Refusal('CODE_INVALID');
     await this.context.throttles.take(TRIES_PER_NETWORK, ip);
@@ -133,10 +139,12 @@ export class SignIn {
   }
 
   private async userWith(db: Queryable, email: string): Promise<UserRow | undefined> {
-    return (await db.query<UserRow>(`${users.select} where email = $1`, [email]))[0];
+    return (await db.query<UserRow>(`${users.select} ${BY_ADDRESS}`, addressesOf(email)))[0];
   }
 
   private async administratorId(db: Queryable, email: string): Promise<string | undefined> {
-    return (await db.query<{ id: string }>('select id from administrators where email = $1', [email]))[0]?.id;
+    return (
+      await db.query<{ id: string }>(`select id from administrators ${BY_ADDRESS}`, addressesOf(email))
+    )[0]?.id;
   }
 }

@@ -80,6 +80,9 @@ export class Recipients {
     if (id) return (await this.context.db.query<Named>(HOLDER_PAID_BEFORE, [sender.id, id]))[0];
     const address = isEmail(to) ? readEmail(to) : readPhone(to, sender.residenceCountry);
     if (!address) throw Refusal.ofField('to', 'Must be a phone number or an e-mail address');
-    return this.byAddress(address);
+    // Release 1.0.0 let two wallets differ only in invisible characters.
+    const exact =
+      isEmail(to) && to.toLowerCase() !== address ? await this.byAddress(to.toLowerCase()) : undefined;
+    return exact ?? this.byAddress(address);
   }
 }

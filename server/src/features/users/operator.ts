@@ -19,8 +19,14 @@ const saveDetails = users.update('id', ['email', 'phone', 'residenceCountry', 'r
 /** `who` is an id, an e-mail address or a phone number. Locks the wallet until `tx` ends. */
 async function lockHolder(tx: Queryable, who: string): Promise<Holder> {
   const [user] = await tx.query<UserRow>(
-    `${users.select} where id = $1 or email = $2 or phone = $3 for no key update`,
-    [idField.safeParse(who).data ?? null, readEmail(who) ?? null, readPhone(who, 'US') ?? null],
+    `${users.select} where id = $1 or email in ($2, $4) or phone = $3
+     order by email = $4 desc limit 1 for no key update`,
+    [
+      idField.safeParse(who).data ?? null,
+      readEmail(who) ?? null,
+      readPhone(who, 'US') ?? null,
+      who.trim().toLowerCase(),
+    ],
   );
   if (!user || !isHolder(user))
     throw new Refusal('NOT_FOUND', `No wallet has the id, e-mail address or phone number ${who}.`);

@@ -3,5 +3,6 @@ export const sessions = {
   unnamed: 'Unnamed device',
   since: 'Signed in {{when}}',
   current: 'This device',
-  end: 'Sign out {{device}}',
+  end: 'Sign out',
+  endNamed: 'Sign out {{device}}',
 };

@@ -15,7 +15,7 @@ export const help = {
     none: 'Sin comisión',
     wages: 'Sueldo y saldo',
     card: 'Compras y reposiciones',
-    transfers: 'Envíos a usuarios y solicitudes',
+    transfers: 'Envíos entre usuarios',
     bills: 'Pago de servicios',
     mexico: 'Cada envío a México',
     exchange: 'Cambio de moneda',
@@ -25,7 +25,7 @@ export const help = {
   },
   limits: {
     title: 'Límites',
-    least: 'Mínimo por envío o solicitud',
+    least: 'Mínimo por envío',
     transfers: 'A usuarios, por día',
     mexico: 'A México, por día',
     quote: 'Una cotización dura',

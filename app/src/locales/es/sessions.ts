@@ -3,5 +3,6 @@ export const sessions = {
   unnamed: 'Dispositivo sin nombre',
   since: 'Desde el {{when}}',
   current: 'Este dispositivo',
-  end: 'Cerrar la sesión de {{device}}',
+  end: 'Cerrar',
+  endNamed: 'Cerrar la sesión de {{device}}',
 };

@@ -2,7 +2,6 @@ import type { ListedSession } from '@wallet/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ErrorNotice } from '../../components/Notice';
 import { Row } from '../../components/Row';
@@ -24,8 +23,8 @@ export function SessionsScreen(): ReactNode {
     place: number,
   ): ReactNode {
     const signOut = {
-      label: t('common.signOut'),
-      spoken: t('sessions.end', { device }),
+      label: t('sessions.end'),
+      spoken: t('sessions.endNamed', { device }),
       disabled: !online || end.busy,
       onPress: () => end.run({ params: { id } }),
     };
@@ -37,9 +36,8 @@ export function SessionsScreen(): ReactNode {
         title={device}
         subtitle={t('sessions.since', { when: dateTimeText(t, createdAt) })}
         button={current ? undefined : signOut}
-      >
-        {current ? <Badge label={t('sessions.current')} tone="positive" /> : undefined}
-      </Row>
+        highlight={current ? { text: t('sessions.current'), tone: 'positive' } : undefined}
+      />
     );
   }
 

@@ -51,10 +51,10 @@ test('never links a closed reference again', async () => {
   const asked = vi
     .spyOn(scene.services.context.providers.issuer, 'replaceCard')
     .mockResolvedValueOnce({ issuerRef, last4 });
+  onTestFinished(() => asked.mockRestore());
   await replace(ana);
   expect((await newCard(ana)).issuerRef).not.toBe(issuerRef);
   expect(new Set(asked.mock.calls.map(String)).size).toBe(1);
-  asked.mockRestore();
 });
 
 test('gives three new cards in 30 days, still closes a fourth, and leaves the next to the operator', async () => {

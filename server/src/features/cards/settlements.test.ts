@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../clock';
 import { HOOK_PATHS } from '../../providers/protocol';
 import { latestCardConflicts } from './conflicts';
-import { paidForPurchaseMinor } from './debts';
+import { debtsByUser, paidForPurchaseMinor, writeOffDebt } from './debts';
 import { bookCardEvents } from './operator';
 import { asIssuer, newCardholder, playedPurchase } from './testing/cardholder';
 
@@ -215,5 +215,19 @@ describe('what the account cannot cover', () => {
     expect(await ana.standing()).toEqual([99_00, 6_00]);
     await disputed.refund(56_00);
     expect(await ana.standing()).toEqual([149_00, 0]);
+  });
+
+  test('once written off, comes back to the operator only after the holder is whole', async () => {
+    const ana = await holder(50_00);
+    const stolen = ana.purchase();
+    await stolen.settle(900_00);
+    await scene.services.context.money.define({
+      load: (tx) => debtsByUser(tx, [ana.id]),
+      decide: (_command, books, debts) => void writeOffDebt(books, debts.get(ana.id)[0]),
+    })({ actorId: ana.id });
+    await stolen.refund(30_00);
+    expect(await ana.standing()).toEqual([30_00, 0]);
+    await stolen.refund(871_00);
+    expect(await ana.standing()).toEqual([51_00, 0]);
   });
 });

@@ -6,7 +6,7 @@ import { expect, it } from 'vitest';
 it("serves the app at each screen's address, and not in place of a missing file or route", async () => {
   const webDir = scratchFolder();
   writeFileSync(join(webDir, 'index.html'), '<p>The app</p>');
-  const { url } = await scratchSandbox({ webDir });
+  const { url } = await scratchSandbox({ settings: { webAppDir: webDir } });
 
   for (const path of ['/', '/app', '/app/', '/app/bills', '/app/receipt/019b9206?from=mail.example']) {
     const response = await fetch(url + path);

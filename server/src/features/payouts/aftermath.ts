@@ -16,7 +16,7 @@ export interface PayeeReview {
   billerAccount: string;
 }
 
-export const dueLookUps = defineTable<{ id: string; billerAccount: string; dueAt: Date }>('due_lookups', {
+const dueLookUps = defineTable<{ id: string; billerAccount: string; dueAt: Date }>('due_lookups', {
   id: 'uuid',
   billerAccount: 'text',
   dueAt: 'timestamptz',

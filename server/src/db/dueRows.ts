@@ -26,8 +26,3 @@ export function claimDueRows<Row>(db: Queryable, table: JobTable, limit: number)
     [limit],
   );
 }
-
-/** The assignments of an `update` that start a row's back-off again, for when it has a new kind of work. */
-export function restartedBackOff({ firstRetrySeconds }: JobTable): string {
-  return `attempts = 1, next_attempt_at = now() + make_interval(secs => ${firstRetrySeconds})`;
-}

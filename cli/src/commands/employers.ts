@@ -1,4 +1,4 @@
-import { email, text } from '@wallet/core/contract';
+import { email, pasted, text } from '@wallet/core/contract';
 import { MAX_LENGTH } from '@wallet/core/limits';
 import { moneyText, USD } from '@wallet/core/money';
 import { type AmountProblem, readTypedAmount } from '@wallet/core/typedAmount';
@@ -22,22 +22,23 @@ const AMOUNT_PROBLEMS: Record<AmountProblem, string> = {
   negative: 'Must be more than zero',
   ambiguous: 'Could mean two amounts. Write it with cents, such as 25,000.00',
   tooManyDecimals: 'Has more than two decimals',
-  otherCurrency: 'is in another currency than USD',
+  otherCurrency: 'Must be US dollars',
   tooLarge: 'Is too large',
 };
 
-const employerCode = text(MAX_LENGTH.employerCode)
+const employerCode = pasted(MAX_LENGTH.employerCode)
   .toUpperCase()
   .regex(/^[A-Z\d][A-Z\d-]*$/, 'Must be letters, digits and dashes');
 const codeOf = (given: string): string => typed('code', employerCode, given);
 
 const referenceOf = ({ reference }: FundingOptions): string => typed('--reference', text(200), reference);
 
-function dollarsOf(given: string): bigint {
-  // The reader drops any currency sign, and pesos or euros must not be booked as dollars.
-  if (!/^\s*(US)?\$?[^a-z$€£]*$/i.test(given)) throw new Error(`amount: ${AMOUNT_PROBLEMS.notANumber}`);
+export function dollarsOf(given: string): bigint {
   const amount = readTypedAmount(given, USD, '.');
-  if ('problem' in amount) throw new Error(`amount: ${AMOUNT_PROBLEMS[amount.problem]}`);
+  if ('problem' in amount)
+    throw new Error(
+      `amount: ${AMOUNT_PROBLEMS[amount.problem]}${amount.named ? `, not ${amount.named}` : ''}`,
+    );
   if (amount.amountMinor === 0n) throw new Error(`amount: ${AMOUNT_PROBLEMS.negative}`);
   return amount.amountMinor;
 }

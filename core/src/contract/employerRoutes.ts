@@ -33,6 +33,10 @@ export const employerRoutes = {
       dobColumn: column,
       dateOrder: z.enum(['monthFirst', 'dayFirst']).optional(),
       decimalMark: z.enum(['.', ',']).optional(),
+      payMethods: field
+        .text(1000)
+        .optional()
+        .describe('Those paid to wallets, with commas between, or `*` for all'),
     }),
     reply: applied.extend({
       problems: rowNotes,
@@ -46,7 +50,27 @@ export const employerRoutes = {
     access: 'administrator',
     keyed: true,
     params: byId,
-    body: z.object({ allowDuplicate: z.boolean().optional() }),
+    body: z.object({
+      allowDuplicate: z
+        .boolean()
+        .optional()
+        .describe('Also pay rows already paid for this date. Covers allowSimilar'),
+      allowSimilar: z
+        .boolean()
+        .optional()
+        .describe('This is a new pay period, though it looks like a recent run'),
+      when: z
+        .enum(['now', 'payDate'])
+        .optional()
+        .describe('`payDate` schedules it for 05:00 in Chicago that day'),
+    }),
+    reply: applied,
+  },
+  'POST /admin/api/imports/{id}/cancel': {
+    summary: 'Cancel a scheduled run, and return its money to the funding',
+    access: 'administrator',
+    keyed: true,
+    params: byId,
     reply: applied,
   },
 } as const satisfies RouteTable;

@@ -25,4 +25,15 @@ export const PAYROLL_EXAMPLES = {
         body: ROSTER,
       }),
     ),
+  'POST /admin/api/imports/{id}/cancel': async ({ backstage, administrator: { token }, user }) => {
+    const { params } = await named(
+      backstage.call(token, 'POST /admin/api/imports', {
+        query: { kind: 'payroll', payDate: '2099-01-02' },
+        body: `Employee ID,Net Pay\n${user.employeeId},12.34\n`,
+      }),
+    );
+    const body = { when: 'payDate', allowDuplicate: true };
+    await backstage.call(token, 'POST /admin/api/imports/{id}/commit', { params, body });
+    return { params };
+  },
 } satisfies Examples;

@@ -7,9 +7,11 @@ import { MAX_FILE_BYTES, tooLarge } from '../features/sheets/limits';
 import type { Payroll } from '../features/payroll/feature';
 import type { Actor } from '../features/payroll/tables';
 import { Refusal } from '../refusal';
-import type { ServerSettings } from '../settings';
 import { ADMIN_CSS, ADMIN_SCRIPT } from './assets';
-import { goTo } from './context';
+import { goTo, type PageSettings } from './context';
+import { enrollmentSheet } from './enrollmentSheet';
+import { entryPages } from './entryPages';
+import { fundingPage } from './fundingPage';
 import { type Html, html } from './html';
 import { importPages } from './importPages';
 import { overviewPages } from './overviewPages';
@@ -17,11 +19,12 @@ import { notice, webPage } from './parts';
 import { payrollPages } from './payrollPages';
 import { rosterPages } from './rosterPages';
 import { type AdministratorSignIn, SESSION_COOKIE, signInPages } from './signInPages';
+import { reserveRoom } from './uploads';
 
 interface AdminOptions {
   payroll: Payroll;
   signIn: AdministratorSignIn;
-  settings: Pick<ServerSettings, 'secret' | 'https'>;
+  settings: PageSettings;
   /** Logs a failure that is not the visitor's doing, and gives its status. */
   reportFailure(error: Error, route: string | undefined): number;
 }
@@ -102,6 +105,7 @@ export async function adminPages(
       const actor = token && (await signIn.administratorOf(token));
       if (!actor) return goTo(reply, '/sign-in');
       request.setDecorator('administrator', actor);
+      reserveRoom(payroll.files, actor.employerId, request, reply);
     });
     await signedIn.register(multipart, {
       attachFieldsToBody: 'keyValues',
@@ -113,6 +117,9 @@ export async function adminPages(
     for (const [name, page] of Object.entries({
       ...overviewPages,
       ...rosterPages,
+      ...entryPages,
+      ...enrollmentSheet,
+      ...fundingPage,
       ...payrollPages,
       ...importPages,
     })) {
@@ -122,7 +129,7 @@ export async function adminPages(
           const actor = request.getDecorator<Actor>('administrator');
           const { name: employerName } = await payroll.reports.employer(actor);
           const viewer = { email: actor.email, employerName, csrfToken: reply.generateCsrf() };
-          await show(reply, page({ request, reply, actor, viewer, payroll }));
+          await show(reply, page({ request, reply, actor, viewer, payroll, settings }));
         },
       });
     }

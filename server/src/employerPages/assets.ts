@@ -24,13 +24,31 @@ button.danger { color: var(--bad); background: var(--raised); border-color: var(
 input::file-selector-button { font: inherit; font-weight: 600; color: var(--pill); background: none; border: 0; padding: 3px 12px 3px 0; }
 progress { width: 100%; height: 6px; accent-color: var(--link); }
 summary { cursor: pointer; color: var(--link); font-weight: 600; padding: 12px 0; }
+.lines { white-space: pre-line; }
+fieldset { margin: 0; padding: 0; border: 0; min-width: 0; }
+legend { padding: 0 0 8px; }
+ul, ol { margin: 0; padding-left: 22px; }
+.notice a, p a { text-decoration: underline; }
+h1 { overflow-wrap: anywhere; }
+main.printed { max-width: 780px; }
+.paper { padding: 24px; background: #fff; color: #000; font-size: 16px; overflow-wrap: anywhere; }
+.paper section + section { margin-top: 28px; padding-top: 28px; border-top: 1px solid #000; }
+.paper strong { font-size: 30px; letter-spacing: 1px; }
+.paper li { margin-bottom: 6px; }
+@media print {
+  :root { color-scheme: light; }
+  body:has(.paper) { background: #fff; }
+  main.printed { padding: 0; }
+  main.printed nav { display: none; }
+}
 #rows { scroll-margin-top: 64px; }
 details > :not(summary) { margin-bottom: 12px; }
 
 /* On a phone each row is a block of labelled lines, so that no amount or cause is out of sight. */
 @media (max-width: 720px) {
   .account { flex: 1 0 100%; }
-  header .pill { padding: 0 12px; }
+  header nav.row { gap: 0; }
+  header .pill { padding: 0 10px; }
   thead { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }
   table, tbody, tbody tr { display: block; }
   tbody tr { padding: 10px 0; border-top: 1px solid var(--line); }
@@ -42,18 +60,20 @@ details > :not(summary) { margin-bottom: 12px; }
 
 /** Shows that a sent form is being worked on. The pages work without it. */
 export const ADMIN_SCRIPT = `
+document.querySelector('[data-print]')?.addEventListener('click', () => print());
 document.addEventListener('submit', ({ target: form }) => {
   const status = form.querySelector('[data-working]');
   if (!status) return;
-  const button = form.querySelector('button');
+  const buttons = form.querySelectorAll('button');
   const seconds = status.querySelector('time');
   const started = Date.now();
   const timer = setInterval(() => (seconds.textContent = Math.round((Date.now() - started) / 1000) + ' s'), 1000);
   const show = (working) => {
-    button.disabled = working;
+    for (const button of buttons) button.disabled = working;
     status.hidden = !working;
   };
-  show(true);
+  // Not at once: a disabled button would not be sent with its form.
+  setTimeout(show, 0, true);
   addEventListener('pageshow', () => { clearInterval(timer); show(false); }, { once: true });
 });
 `;

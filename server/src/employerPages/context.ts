@@ -4,8 +4,14 @@ import { z } from 'zod';
 import type { Payroll } from '../features/payroll/feature';
 import type { Actor } from '../features/payroll/tables';
 import { found, Refusal } from '../refusal';
+import type { ServerSettings } from '../settings';
 import type { Html } from './html';
 import type { Viewer } from './parts';
+
+export type PageSettings = Pick<
+  ServerSettings,
+  'secret' | 'https' | 'operator' | 'appUrl' | 'fundingInstructions'
+>;
 
 /** One request of a signed-in administrator. */
 export interface Visit {
@@ -14,6 +20,7 @@ export interface Visit {
   actor: Actor;
   viewer: Viewer;
   payroll: Payroll;
+  settings: PageSettings;
 }
 
 /** Pages by method and path under `/admin`. Each gives a page to show, or a reply that it sent itself. */

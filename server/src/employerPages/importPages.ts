@@ -1,52 +1,83 @@
 import { decimalText, USD } from '@wallet/core/money';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import type { Reports } from '../features/payroll/reports';
+import type { PostChoices } from '../features/payroll/postRun';
+import type { Reports, WithProgress } from '../features/payroll/reports';
+import type { FileToReview } from '../features/payroll/reviews';
 import { type Import, OUTCOMES } from '../features/payroll/tables';
+import { Refusal } from '../refusal';
 import { goTo, idIn, orRetry, pageIn, type Pages, readInput, type Visit } from './context';
 import { type CsvRow, sendCsv } from './downloads';
 import type { Html } from './html';
+import { answersQuery, toPay } from './postCard';
 import { readChoices } from './readingCard';
 import { outcomeName, reviewPage } from './reviewPage';
 
-const findImport = ({ payroll, actor, request }: Visit): Promise<Import> =>
-  payroll.reviews.find(actor, idIn(request));
+const periodForm = z.object({ period: z.enum(['new', 'same'], 'Say whether this is a new pay period.') });
+const postForm = z.object({ when: z.literal('payDate').optional(), unusual: z.string().optional() });
+
+async function findImport({ payroll, actor, request }: Visit): Promise<WithProgress<Import>> {
+  return payroll.reports.withProgress(await payroll.reviews.find(actor, idIn(request)));
+}
 
 async function showImport(visit: Visit, error?: string): Promise<Html> {
   const { payroll, actor, viewer, request } = visit;
   const { reports } = payroll;
   const summary = await findImport(visit);
-  const [tallies, fundingMinor, lookalike] = await Promise.all([
-    reports.tallies(summary),
-    reports.funding(actor),
-    reports.lookalike(summary),
-  ]);
+  const [tallies, fundingMinor] = await Promise.all([reports.tallies(summary), reports.funding(actor)]);
   tallies.sort((one, other) => OUTCOMES.indexOf(one.outcome) - OUTCOMES.indexOf(other.outcome));
   const shown = readInput(
     z.object({ show: z.enum(OUTCOMES).catch(tallies[0]?.outcome ?? 'problem') }),
     request.query,
   ).show;
   const rows = await reports.rows(summary, shown, pageIn(request));
-  return reviewPage(viewer, { summary, tallies, shown, rows, fundingMinor, lookalike, error });
+  const answers = summary.committedAt ? {} : readInput(answersQuery, request.query);
+  return reviewPage(viewer, {
+    summary,
+    tallies,
+    answers,
+    shown,
+    rows,
+    fundingMinor,
+    error,
+    now: payroll.clock.now(),
+  });
 }
 
-/** Runs a form of the review page, then shows the review whose id it gives. */
-function act(
-  visit: Visit,
-  action: (summary: Import) => Promise<{ id: string }>,
-): Promise<Html | FastifyReply> {
+/** Runs a form of the review page, then goes to the address under `/imports/` that it gives. */
+function act(visit: Visit, action: (summary: Import) => Promise<string>): Promise<Html | FastifyReply> {
   return orRetry(
     visit,
     'review',
     ({ message }) => showImport(visit, message),
-    async () => {
-      const { id } = await action(await findImport(visit));
-      return goTo(visit.reply, `/imports/${id}`);
-    },
+    async () => goTo(visit.reply, `/imports/${await action(await findImport(visit))}`),
   );
 }
 
-async function* csvBatches(reports: Reports, summary: Import): AsyncGenerator<CsvRow[]> {
+async function reviewAgain(
+  { payroll, actor }: Visit,
+  earlier: Import,
+  changes: Pick<FileToReview, 'choices' | 'payDate'> = {},
+): Promise<string> {
+  return (await payroll.reviews.reviewAgain(actor, earlier, changes)).summary.id;
+}
+
+async function choicesOn({ payroll, request }: Visit, summary: Import): Promise<PostChoices> {
+  const { when, unusual } = readInput(postForm, request.body);
+  const answers = readInput(answersQuery, request.query);
+  if (summary.reading.unusual && !unusual && !summary.committedAt)
+    throw new Refusal('VALIDATION', 'Check the unusually high pay, and tick the box to confirm it.');
+  if (summary.reading.similar?.length && !answers.period && answers.pay)
+    throw new Refusal('VALIDATION', 'Say whether this is a new pay period.');
+  return {
+    when,
+    allowSimilar: Boolean(answers.period),
+    allowDuplicate: Boolean(answers.pay),
+    shownTotalMinor: toPay({ tallies: await payroll.reports.tallies(summary), answers }).totalMinor,
+  };
+}
+
+async function* csvBatches(reports: Reports, summary: WithProgress<Import>): AsyncGenerator<CsvRow[]> {
   for await (const rows of reports.rowBatches(summary)) {
     yield rows.map(({ rowNumber, employeeId, name, amountMinor, dob, outcome, message }) => {
       const figures = summary.payDate
@@ -69,33 +100,31 @@ export const importPages: Pages = {
   },
 
   'POST /imports/:id/choices': (visit) =>
-    act(
-      visit,
-      async (earlier) =>
-        (
-          await visit.payroll.reviews.reviewAgain(
-            visit.actor,
-            earlier.id,
-            readChoices(earlier, visit.request.body),
-          )
-        ).summary,
+    act(visit, (earlier) => reviewAgain(visit, earlier, readChoices(earlier, visit.request.body))),
+
+  'POST /imports/:id/again': (visit) => act(visit, (earlier) => reviewAgain(visit, earlier)),
+
+  'POST /imports/:id/period': (visit) =>
+    act(visit, async (earlier) =>
+      readInput(periodForm, visit.request.body).period === 'new'
+        ? `${earlier.id}?period=new`
+        : reviewAgain(visit, earlier, { payDate: earlier.reading.similar?.[0]?.payDate }),
     ),
 
-  'POST /imports/:id/again': (visit) =>
-    act(visit, async ({ id }) => (await visit.payroll.reviews.reviewAgain(visit.actor, id, {})).summary),
-
   'POST /imports/:id/post': (visit) =>
-    act(visit, async ({ id }) => {
-      const { allowDuplicate } = readInput(
-        z.object({ allowDuplicate: z.string().optional() }),
-        visit.request.body,
-      );
-      const outcome = await visit.payroll.commit({
-        actor: visit.actor,
-        importId: id,
-        allowDuplicate: allowDuplicate === 'on' && 'asReviewed',
-      });
+    act(visit, async (summary) => {
+      const choices = await choicesOn(visit, summary);
+      const outcome = await visit.payroll.commit({ actor: visit.actor, importId: summary.id, ...choices });
+      if (outcome.status === 200) return summary.id;
       // The second click of a double click finds the run posted, which is what was asked for.
-      return outcome.status !== 200 && (await findImport(visit)).committedAt ? { id } : outcome.unwrap();
+      const { committedAt, creditAt, cancelledAt } = await findImport(visit);
+      const isAsAsked = committedAt && !cancelledAt && Boolean(creditAt) === Boolean(choices.when);
+      return isAsAsked ? summary.id : outcome.unwrap().id;
     }),
+
+  'POST /imports/:id/cancel': (visit) =>
+    act(
+      visit,
+      async ({ id }) => (await visit.payroll.cancel({ actor: visit.actor, importId: id })).unwrap().id,
+    ),
 };

@@ -1,4 +1,3 @@
-import { moneyText, USD } from '@wallet/core/money';
 import type { Paged } from '../features/payroll/numberedPage';
 import { type Html, html } from './html';
 
@@ -13,24 +12,9 @@ const SECTIONS = {
   Overview: '/admin',
   Roster: '/admin/roster',
   Payroll: '/admin/payroll',
+  Funding: '/admin/funding',
   Log: '/admin/log',
 };
-
-const CHICAGO_TIME = new Intl.DateTimeFormat('en-US', {
-  timeZone: 'America/Chicago',
-  month: 'short',
-  day: 'numeric',
-  year: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-  timeZoneName: 'short',
-});
-
-export const timeText = (time: Date): string => CHICAGO_TIME.format(time);
-export const dollars = (amountMinor: bigint): string => moneyText(amountMinor, USD);
-export const countText = (count: number): string => count.toLocaleString('en-US');
-export const countOf = (count: number, noun: string): string =>
-  `${countText(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 export function webPage(title: string, body: Html): Html {
   return html`<!doctype html>
@@ -117,6 +101,14 @@ export function notice(tone: 'good' | 'warn' | 'bad', message: string | false | 
   return html`${message && html`<div class="notice ${tone}" role="${tone === 'bad' ? 'alert' : 'status'}"><p>${message}</p></div>`}`;
 }
 
+export function badge(tone: 'good' | 'warn' | 'bad' | 'dim', label: string): Html {
+  return html`<span class="badge ${tone}">${label}</span>`;
+}
+
+export function tick(type: 'checkbox' | 'radio', label: string, attributes: Html): Html {
+  return html`<label class="check"><input type="${type}" ${attributes} />${label}</label>`;
+}
+
 export function field(label: string, name: string, value: string | undefined, attributes: Html): Html {
   return html`<label>${label}<input name="${name}" value="${value}" ${attributes} /></label>`;
 }
@@ -180,13 +172,14 @@ export function table<Item>(items: Item[], allColumns: Column<Item>[], whenEmpty
 
 export function pager(
   { page, hasMore }: Paged<unknown>,
+  path: string,
   query: Record<string, string> = {},
   anchor = '',
 ): Html {
   const link = (label: string, to: number): Html =>
     html`<a
       class="button quiet"
-      href="?${String(new URLSearchParams({ ...query, page: String(to) }))}${anchor}"
+      href="${path}?${String(new URLSearchParams({ ...query, page: String(to) }))}${anchor}"
       >${label}</a
     >`;
   if (page === 1 && !hasMore) return html``;

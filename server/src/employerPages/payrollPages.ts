@@ -3,54 +3,19 @@ import { MAX_LENGTH } from '@wallet/core/limits';
 import { decimalText, USD } from '@wallet/core/money';
 import { readTypedAmount } from '@wallet/core/typedAmount';
 import { z } from 'zod';
-import { spellDate } from '../features/sheets/dates';
-import type { RunSummary } from '../features/payroll/reports';
 import { Refusal } from '../refusal';
 import { goTo, orRetry, pageIn, type Pages, readInput, type Retry, retryOf, type Visit } from './context';
 import { sendCsv } from './downloads';
 import { type Html, html } from './html';
-import {
-  card,
-  countText,
-  dollars,
-  field,
-  notice,
-  pager,
-  postForm,
-  sectionPage,
-  submit,
-  table,
-  timeText,
-} from './parts';
+import { card, field, notice, pager, postForm, sectionPage, submit } from './parts';
+import { runsTable } from './runs';
 import { payDateField, payDateInput, reviewByHand, reviewUpload, uploadCard } from './uploads';
 
 const depositForm = z.object({
-  employeeId: contractField.text(MAX_LENGTH.employeeId),
+  employeeId: contractField.pasted(MAX_LENGTH.employeeId),
   amount: z.string(),
   payDate: payDateInput,
 });
-
-export function runsTable(runs: RunSummary[]): Html {
-  return table(
-    runs,
-    [
-      {
-        heading: 'Pay date',
-        cell: (run) => html`<a href="/admin/imports/${run.id}">${spellDate(run.payDate ?? '')}</a>`,
-        style: 'whole',
-      },
-      { heading: 'File', cell: (run) => run.fileName, style: 'dim' },
-      {
-        heading: 'Posted',
-        cell: (run) => run.committedAt && `${timeText(run.committedAt)} by ${run.committedBy}`,
-        style: 'dim',
-      },
-      { heading: 'Payments', cell: (run) => countText(run.rowCount), style: 'amount' },
-      { heading: 'Total', cell: (run) => dollars(run.totalMinor), style: 'amount' },
-    ],
-    'No runs yet. Add your employees to the roster, then upload a payroll file.',
-  );
-}
 
 async function payrollPage({ payroll, actor, viewer, request }: Visit, retry?: Retry): Promise<Html> {
   const runs = await payroll.reports.runs(actor, pageIn(request));
@@ -64,10 +29,10 @@ async function payrollPage({ payroll, actor, viewer, request }: Visit, retry?: R
     'Payroll',
     'Payroll',
     html`<div class="columns">
-        ${uploadCard(viewer, 'payroll', 'It needs a column of employee IDs and one of net pay, in USD.', retry)}
+        ${uploadCard(viewer, 'payroll', 'It needs a column of net pay in USD, and one of employee IDs or full names.', retry)}
         ${card('One deposit', postForm(viewer.csrfToken, '/admin/payroll/deposit', depositFields))}
       </div>
-      ${card('Runs', html`${runsTable(runs.items)}${pager(runs)}`)}`,
+      ${card('Runs', html`${runsTable(runs.items)}${pager(runs, '/admin/payroll')}`)}`,
   );
 }
 
@@ -87,6 +52,8 @@ export const payrollPages: Pages = {
       async () => {
         const { employeeId, amount, payDate } = readInput(depositForm, visit.request.body);
         const typed = readTypedAmount(amount, USD, '.');
+        if ('problem' in typed && typed.named)
+          throw new Refusal('VALIDATION', `That amount is in ${typed.named}. Wages are paid in US dollars.`);
         if ('problem' in typed || typed.amountMinor === 0n) {
           throw new Refusal('VALIDATION', 'Enter the net pay as an amount above zero, such as 1234.56.');
         }

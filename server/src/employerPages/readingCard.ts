@@ -6,7 +6,7 @@ import type { FileToReview } from '../features/payroll/reviews';
 import type { Import } from '../features/payroll/tables';
 import { readInput } from './context';
 import { type Html, html } from './html';
-import { card, choice, field, postForm, submit, table, type Viewer } from './parts';
+import { card, choice, field, postForm, submit, table, tick, type Viewer } from './parts';
 import { payDateInput } from './uploads';
 
 const choicesForm = z.looseObject({
@@ -15,20 +15,38 @@ const choicesForm = z.looseObject({
   runDate: payDateInput.optional(),
   dateOrder: z.enum(['monthFirst', 'dayFirst']).optional().catch(undefined),
   decimalMark: z.enum(['.', ',']).optional().catch(undefined),
+  payMethods: z.union([z.string(), z.array(z.string())]).optional(),
 });
+
+function letterOf({ columnOf }: Layout, role: Role): string {
+  const column = columnOf[role];
+  return column === undefined ? '' : columnLetter(column);
+}
 
 /** What the administrator set in the form of `readingCard`. */
 export function readChoices(
-  { kind, reading: { layout } }: Import,
+  { kind, reading: { layout, choices } }: Import,
   body: unknown,
 ): Pick<FileToReview, 'choices' | 'payDate'> {
-  const { sheet, runDate, dateOrder, decimalMark, ...rest } = readInput(choicesForm, body);
-  const chosen = rolesOf(kind).map(
-    (role) => [role, readInput(z.string().optional(), rest[role] ?? '')] as const,
-  );
+  const { sheet, runDate, dateOrder, decimalMark, payMethods, ...rest } = readInput(choicesForm, body);
+  // A column that was only left as the form offered it is no choice, and so answers no later question.
+  const chosen = rolesOf(kind).flatMap((role) => {
+    const letter = readInput(z.string(), rest[role] ?? '');
+    const isChosen = letter !== letterOf(layout, role) || choices.columns?.[role] !== undefined;
+    return isChosen ? [[role, letter] as const] : [];
+  });
+  const choicesOfStyle = { sheet, dateOrder, decimalMark };
   // Another sheet has other columns.
-  const columns = sheet === undefined || sheet === layout.sheet ? Object.fromEntries(chosen) : undefined;
-  return { payDate: runDate, choices: { sheet, dateOrder, decimalMark, columns } };
+  if (sheet !== undefined && sheet !== layout.sheet) return { payDate: runDate, choices: choicesOfStyle };
+  const columns = Object.fromEntries(chosen);
+  return {
+    payDate: runDate,
+    choices: {
+      ...choicesOfStyle,
+      columns,
+      payMethods: payMethods === undefined ? undefined : [payMethods].flat(),
+    },
+  };
 }
 
 function styleChoice({ kind, reading: { choices } }: Import): Html {
@@ -52,6 +70,20 @@ function styleChoice({ kind, reading: { choices } }: Import): Html {
       );
 }
 
+function payMethodChoice({ reading: { layout, choices } }: Import): Html {
+  if (!layout.payMethods) return html``;
+  const box = (method: string): Html =>
+    tick(
+      'checkbox',
+      method,
+      html`name="payMethods" value="${method}" ${choices.payMethods?.includes(method) && 'checked'}`,
+    );
+  return html`<fieldset>
+    <legend>Which pay methods go to wallets? Rows with another are skipped.</legend>
+    ${layout.payMethods.map(box)}
+  </fieldset>`;
+}
+
 function choicesFields(summary: Import): Html {
   const {
     kind,
@@ -64,17 +96,18 @@ function choicesFields(summary: Import): Html {
   ]);
   const hasSheets = layout.sheetNames.length > 1;
   const columnChoice = (role: Role, isNeeded: boolean): Html => {
-    const column = layout.columnOf[role];
+    const unchosen = role === 'employeeId' ? 'None: match on names' : 'Not read';
     return choice(
       ROLE_NAMES[role],
       role,
-      [['', isNeeded ? 'Choose a column' : 'Not read'], ...columns],
-      column === undefined ? '' : columnLetter(column),
+      [['', isNeeded ? 'Choose a column' : unchosen], ...columns],
+      letterOf(layout, role),
       // The needed columns may be on another sheet.
       isNeeded && !hasSheets,
     );
   };
-  return html`<div class="fields">
+  return html`${payMethodChoice(summary)}
+    <div class="fields">
       ${
         hasSheets &&
         choice(
@@ -84,7 +117,7 @@ function choicesFields(summary: Import): Html {
           layout.sheet,
         )
       }
-      ${columnChoice('employeeId', true)}${columnChoice(ROLES[kind].value, true)}${styleChoice(summary)}
+      ${columnChoice('employeeId', kind === 'roster')}${columnChoice(ROLES[kind].value, true)}${styleChoice(summary)}
       ${payDate && field('Pay this run for', 'runDate', payDate, html`type="date" required`)}
     </div>
     <details>
@@ -114,7 +147,7 @@ export function readingCard(viewer: Viewer, summary: Import): Html {
   const form = postForm(viewer.csrfToken, `/admin/imports/${summary.id}/choices`, choicesFields(summary));
   if (layout.question) {
     const found = columnsTable(layout, roles, [...layout.columns.keys()]);
-    return html`${card('Choose the columns', form)}${card('Columns in the file', found)}`;
+    return html`${card('Choose how to read it', form)}${card('Columns in the file', found)}`;
   }
 
   const read = [...new Set(roles.flatMap((role) => layout.columnOf[role] ?? []))];

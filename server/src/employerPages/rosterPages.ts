@@ -1,33 +1,14 @@
 import * as contractField from '@wallet/core/contract/fields';
 import { MAX_LENGTH } from '@wallet/core/limits';
 import { z } from 'zod';
-import { spellDate } from '../features/sheets/dates';
-import type { ListedEntry } from '../features/payroll/roster';
-import {
-  goTo,
-  idIn,
-  orRetry,
-  pageIn,
-  type Pages,
-  readInput,
-  type Retry,
-  retryOf,
-  type Visit,
-} from './context';
-import { sendCsv } from './downloads';
+import type { ListedEntry, Roster, RosterFilter } from '../features/payroll/roster';
+import type { Actor } from '../features/payroll/tables';
+import { countText } from '../features/payroll/wording';
+import { goTo, orRetry, pageIn, type Pages, readInput, type Retry, retryOf, type Visit } from './context';
+import { type CsvRow, sendCsv } from './downloads';
+import { DETAIL_COLUMNS, WALLET_COLUMN } from './entryParts';
 import { type Html, html } from './html';
-import {
-  card,
-  type Column,
-  countText,
-  field,
-  notice,
-  pager,
-  postForm,
-  sectionPage,
-  submit,
-  table,
-} from './parts';
+import { card, field, notice, pager, pill, postForm, sectionPage, submit, table } from './parts';
 import { reviewByHand, reviewUpload, uploadCard } from './uploads';
 
 /** The form's fields, under the headings that the template gives them. */
@@ -48,36 +29,27 @@ const PERSON_FIELDS = [
 const DONE = {
   added: 'The employee is on the roster and can enroll.',
   removed: 'The employee was removed. Any wallet and its money stay theirs.',
-  released: 'The claim was released. The entry can be claimed again.',
+};
+
+const FILTERS: Record<RosterFilter, { label: string; whenEmpty: string }> = {
+  all: { label: 'Everyone', whenEmpty: 'Nobody here yet. Add employees so that they can enroll.' },
+  notEnrolled: { label: 'Not enrolled', whenEmpty: 'Everyone on the roster has enrolled.' },
+  disputed: { label: 'Disputed', whenEmpty: 'No claim is disputed.' },
 };
 
 const personForm = z
   .record(z.string(), contractField.optionalText(MAX_LENGTH.email))
   .refine(({ employeeId, dob }) => employeeId && dob, 'Enter the employee ID and the date of birth.');
 const rosterQuery = z.object({
-  q: contractField.optionalText(MAX_LENGTH.personName).catch(''),
-  done: z.enum(['added', 'removed', 'released']).optional().catch(undefined),
+  q: contractField.pasted(MAX_LENGTH.personName).catch(''),
+  show: z.enum(['all', 'notEnrolled', 'disputed']).catch('all'),
+  done: z.enum(['added', 'removed']).optional().catch(undefined),
 });
 
-type Details = Partial<Record<'dob' | 'email' | 'phone' | 'state' | 'country', string | null | undefined>>;
-
-export const DETAIL_COLUMNS: Column<Details>[] = [
-  { heading: 'Date of birth', cell: ({ dob }) => dob && spellDate(dob), style: 'whole' },
-  {
-    heading: 'Must also match',
-    cell: ({ email, phone, state, country }) => [email, phone, state ?? country].filter(Boolean).join(' · '),
-    style: 'dim',
-  },
-];
-
-const WALLET_COLUMN: Column<ListedEntry> = {
-  heading: 'Wallet',
-  style: 'whole',
-  cell: ({ maskedWalletEmail }) =>
-    maskedWalletEmail
-      ? html`<span class="badge good">Enrolled</span> <span class="meta">${maskedWalletEmail}</span>`
-      : html`<span class="badge dim">Not enrolled</span>`,
-};
+async function* notEnrolledRows(roster: Roster, actor: Actor): AsyncGenerator<CsvRow[]> {
+  for await (const entries of roster.notEnrolled(actor))
+    yield entries.map(({ employeeId, name, email, phone }) => [employeeId, name, email, phone]);
+}
 
 function addPage({ viewer }: Visit, retry?: Retry): Html {
   const person = retryOf(retry, 'person');
@@ -104,9 +76,9 @@ function addPage({ viewer }: Visit, retry?: Retry): Html {
 
 export const rosterPages: Pages = {
   async 'GET /roster'({ payroll: { roster }, actor, viewer, request }) {
-    const { q, done } = readInput(rosterQuery, request.query);
-    const [entries, { enrolled, eligible }] = await Promise.all([
-      roster.search(actor, q, pageIn(request)),
+    const { q, show, done } = readInput(rosterQuery, request.query);
+    const [entries, counts] = await Promise.all([
+      roster.search(actor, q, pageIn(request), show),
       roster.headCount(actor),
     ]);
     const list = table<ListedEntry>(
@@ -121,10 +93,17 @@ export const rosterPages: Pages = {
         ...DETAIL_COLUMNS,
         WALLET_COLUMN,
       ],
-      q
-        ? 'Nobody matches. Try part of a name, or the start of an ID.'
-        : 'Nobody here yet. Add employees so that they can enroll.',
+      q ? 'Nobody matches. Try part of a name, or the start of an ID.' : FILTERS[show].whenEmpty,
     );
+    const filters = (Object.keys(FILTERS) as RosterFilter[])
+      .filter((filter) => filter !== 'disputed' || counts.disputed > 0)
+      .map((filter) =>
+        pill(
+          `${FILTERS[filter].label} · ${countText(counts[filter])}`,
+          `/admin/roster?show=${filter}`,
+          filter === show,
+        ),
+      );
     return sectionPage(
       viewer,
       'Roster',
@@ -132,17 +111,26 @@ export const rosterPages: Pages = {
       html`${notice('good', done && DONE[done])}
         <div class="spread">
           <p class="dim">
-            Only people on the roster can enroll and be paid. Open an entry to release or remove it.
+            Only people on the roster can enroll and be paid. Open an entry for its payments, or to release or
+            remove it.
           </p>
-          <a class="button" href="/admin/roster/add">Add employees</a>
+          <div class="row">
+            <a class="button" href="/admin/roster/add">Add employees</a
+            ><a class="button quiet" href="/admin/roster/sheet">Print how to enroll</a>
+          </div>
         </div>
         ${card(
-          `${countText(enrolled)} of ${countText(eligible)} enrolled`,
-          html`<form class="search" role="search">
+          `${countText(counts.all - counts.notEnrolled)} of ${countText(counts.all)} enrolled`,
+          html`<nav class="row" aria-label="Filter">${filters}</nav>
+            <form class="search" role="search" action="/admin/roster">
+              <input type="hidden" name="show" value="${show}" />
               ${field('Name or employee ID', 'q', q, html`type="search" maxlength="${MAX_LENGTH.personName}"`)}
               <button class="quiet">Search</button>
             </form>
-            ${list}${pager(entries, { q })}`,
+            ${list}${pager(entries, '/admin/roster', { q, show })}`,
+          counts.notEnrolled > 0
+            ? { label: 'Download who has not enrolled', href: '/admin/roster/not-enrolled.csv' }
+            : undefined,
         )}`,
     );
   },
@@ -152,6 +140,14 @@ export const rosterPages: Pages = {
       reply,
       'roster-template.csv',
       PERSON_FIELDS.map(({ heading }) => heading),
+    ),
+
+  'GET /roster/not-enrolled.csv': async ({ payroll, actor, reply }) =>
+    sendCsv(
+      reply,
+      'not-enrolled.csv',
+      ['Employee ID', 'Name', 'E-mail', 'Phone'],
+      notEnrolledRows(payroll.roster, actor),
     ),
 
   'GET /roster/add': async (visit) => addPage(visit),
@@ -168,48 +164,14 @@ export const rosterPages: Pages = {
         const row = Object.fromEntries(
           PERSON_FIELDS.map(({ heading, name }) => [heading, typed[name] ?? '']),
         );
-        const { summary, rows } = await reviewByHand(visit, 'roster', row);
+        const { summary, counts } = await reviewByHand(visit, 'roster', row);
         // An ID that is already on the roster changes that entry, which needs a look first.
-        if (rows[0]?.outcome !== 'add') return goTo(visit.reply, `/imports/${summary.id}`);
+        if (!counts.add) return goTo(visit.reply, `/imports/${summary.id}`);
         (await visit.payroll.commit({ actor: visit.actor, importId: summary.id })).unwrap();
         return goTo(
           visit.reply,
-          `/roster?${new URLSearchParams({ done: 'added', q: rows[0].employeeId ?? '' })}`,
+          `/roster?${new URLSearchParams({ done: 'added', q: typed.employeeId ?? '' })}`,
         );
       },
     ),
-
-  async 'GET /roster/:id'({ payroll, actor, viewer, request }) {
-    const entry = await payroll.roster.find(actor, idIn(request));
-    const action = (title: string, path: string, effect: string): Html =>
-      card(
-        title,
-        postForm(
-          viewer.csrfToken,
-          `/admin/roster/${entry.id}/${path}`,
-          html`<p class="dim">${effect}</p>
-            ${submit(title, 'Saving', 'danger')}`,
-        ),
-      );
-    return sectionPage(
-      viewer,
-      'Roster',
-      entry.name ?? entry.employeeId,
-      html`${card(`Employee ${entry.employeeId}`, table([entry], [...DETAIL_COLUMNS, WALLET_COLUMN]))}
-        <div class="columns">
-          ${entry.claimedBy && action('Release claim', 'release', 'If the wrong person enrolled, this stops wages going to their wallet and lets the right person enroll. Wages already paid are not taken back.')}
-          ${action('Remove from roster', 'remove', 'They can no longer enroll or be paid here, so post any last wages first. Any wallet and its money stay theirs.')}
-        </div>`,
-    );
-  },
-
-  async 'POST /roster/:id/release'({ payroll, actor, request, reply }) {
-    await payroll.roster.release(actor, idIn(request));
-    return goTo(reply, '/roster?done=released');
-  },
-
-  async 'POST /roster/:id/remove'({ payroll, actor, request, reply }) {
-    await payroll.roster.remove(actor, idIn(request));
-    return goTo(reply, '/roster?done=removed');
-  },
 };

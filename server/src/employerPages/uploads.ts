@@ -1,10 +1,12 @@
 import * as contractField from '@wallet/core/contract/fields';
+import { MAX_UPLOAD_BYTES } from '@wallet/core/limits';
 import { stringify } from 'csv-stringify/sync';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { cellText } from '../features/sheets/cells';
 import type { FileKind } from '../features/sheets/headings';
 import { LIMITS_TEXT } from '../features/sheets/limits';
+import type { FileQueue } from '../features/payroll/fileQueue';
 import type { FileToReview, Review } from '../features/payroll/reviews';
 import { Refusal } from '../refusal';
 import { goTo, orRetry, readInput, type Retry, retryOf, type Visit } from './context';
@@ -13,11 +15,25 @@ import { card, field, notice, postForm, submit, type Viewer } from './parts';
 
 /** Stands for the file's name where there was no file. */
 export const BY_HAND = 'entered by hand';
+/** No form without a file is longer. */
+const FORM_BYTES = 16 * 1024;
 const NO_FILE = 'Choose a file to upload.';
 
 export const payDateInput = z
   .string()
   .refine((text) => contractField.calendarDate.safeParse(text).success, 'Enter the pay date.');
+
+/** Counts a request's body against the room for uploads until it is answered. One of unknown length counts as the largest. */
+export function reserveRoom(
+  files: FileQueue,
+  employerId: string,
+  { headers }: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const length = headers['transfer-encoding'] ? MAX_UPLOAD_BYTES : Number(headers['content-length'] ?? 0);
+  if (length > FORM_BYTES)
+    reply.raw.once('close', files.reserve(employerId, Math.min(length, MAX_UPLOAD_BYTES)));
+}
 
 export function payDateField(value: string | undefined): Html {
   return field('Pay date', 'payDate', value, html`type="date" required`);
@@ -29,8 +45,7 @@ export function uploadCard({ csrfToken }: Viewer, kind: FileKind, hint: string, 
     <p class="dim">${hint}</p>
     <label>File<input type="file" name="file" required /></label>
     <p class="meta">
-      CSV, tab-separated text or an Excel workbook (.xlsx), up to ${LIMITS_TEXT}. You review it before
-      anything changes.
+      CSV, Excel (.xlsx or .xls) or OpenDocument, up to ${LIMITS_TEXT}. You review it before anything changes.
     </p>
     ${kind === 'payroll' && payDateField(values.payDate)}${submit('Review file', 'Uploading and reading the file')}`;
   const form = postForm(csrfToken, `/admin/${kind}/upload`, fields, { hasFile: true });
@@ -74,7 +89,7 @@ export async function reviewByHand(
     fileName: BY_HAND,
     payDate,
   });
-  const problem = review.rows.find(({ outcome }) => outcome === 'problem')?.message;
+  const problem = review.unapplied.find(({ outcome }) => outcome === 'problem')?.message;
   if (problem) throw new Refusal('FILE_HAS_PROBLEMS', problem);
   return review;
 }

@@ -1,4 +1,5 @@
 import { moneyText, USD } from '@wallet/core/money';
+import { tidyPasted } from '@wallet/core/pasted';
 import { newId } from '../../db/ids';
 import { defineTable } from '../../db/table';
 import type { Books } from '../../ledger/books';
@@ -7,12 +8,13 @@ import { type Desk, logInBooks, withMoneyPath } from '../operator/desk';
 import { type EmployerRow, fundingLeft, lockEmployer } from './employers';
 import { requireEmployer } from './operator';
 
-interface FundingRow {
+export interface FundingRow {
   id: string;
   reference: string;
   employerId: string;
   amountMinor: bigint;
   reversed: boolean;
+  createdAt: Date;
 }
 
 interface FundingState {
@@ -22,12 +24,13 @@ interface FundingState {
   leftMinor: bigint;
 }
 
-const fundings = defineTable<FundingRow>('fundings', {
+export const fundings = defineTable<FundingRow>('fundings', {
   id: 'uuid',
   reference: 'text',
   employerId: 'uuid',
   amountMinor: 'bigint',
   reversed: 'boolean',
+  createdAt: 'timestamptz',
 });
 const markReversed = fundings.update('id', ['reversed']);
 
@@ -37,7 +40,7 @@ const usd = (amountMinor: bigint): string => moneyText(amountMinor, USD);
 
 /** Compared without case or spaces, so that a second copying of it is still the same. */
 function tidyReference(given: string): string {
-  const reference = given.replace(/\s/g, '').toUpperCase();
+  const reference = tidyPasted(given).replace(/\s/g, '').toUpperCase();
   if (!reference) throw Refusal.ofField('reference', 'Is needed');
   return reference;
 }
@@ -102,6 +105,7 @@ export function recordFunding(
       employerId: employer.id,
       amountMinor,
       reversed: false,
+      createdAt: books.now,
     });
     return logInBooks(desk, books, {
       subjectId: employer.id,

@@ -14,6 +14,9 @@ export interface RosterEntryRow {
   residenceCountry: string | null;
   residenceState: string | null;
   claimedBy: string | null;
+  disputedAt?: Date | null;
+  /** The masked address of the second person. */
+  disputedBy?: string | null;
 }
 
 export const rosterEntries = defineTable<RosterEntryRow>('roster_entries', {
@@ -28,4 +31,6 @@ export const rosterEntries = defineTable<RosterEntryRow>('roster_entries', {
   residenceCountry: 'text',
   residenceState: 'text',
   claimedBy: 'uuid',
+  disputedAt: 'timestamptz',
+  disputedBy: 'text',
 });

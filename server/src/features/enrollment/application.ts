@@ -20,7 +20,13 @@ export interface Application extends Whereabouts {
   phone: string;
 }
 
-export type OfferedEntry = RosterEntryRow & { employerCode: string; employerName: string };
+export type OfferedEntry = RosterEntryRow & {
+  employerCode: string;
+  employerName: string;
+  holderPhone: string | null;
+  /** Their e-mail addresses. */
+  administrators: string[];
+};
 
 export function readWhereabouts(givenCountry: string, givenState: string | null | undefined): Whereabouts {
   const { country, state } = canonicalResidence({ country: givenCountry, state: givenState ?? undefined });
@@ -63,7 +69,9 @@ export async function offeredEntries(
   lock: '' | 'for no key update of roster_entries' = '',
 ): Promise<Map<string, OfferedEntry>> {
   const rows = await db.query<OfferedEntry>(
-    `select ${rosterEntries.columns}, employers.code as "employerCode", employers.name as "employerName"
+    `select ${rosterEntries.columns}, employers.code as "employerCode", employers.name as "employerName",
+       (select phone from users where id = claimed_by) as "holderPhone",
+       array(select email from administrators where employer_id = employers.id and claimed_by is not null) as administrators
      from unnest($1::text[], $2::text[]) as asked (code, key)
      join employers on employers.code = asked.code and contract_active
      join roster_entries on employer_id = employers.id and employee_key = asked.key
@@ -81,12 +89,11 @@ export function entriesHeldBy(db: Queryable, userIds: string[]): Promise<RosterE
 }
 
 /** Only the operator changes a holder's phone and residence, so a second enrollment is checked on the stored ones. */
-export function mayClaim(user: UserRow, application: Application, entry: RosterEntryRow): boolean {
+export function fitsEntry(user: UserRow, application: Application, entry: RosterEntryRow): boolean {
   const person = isHolder(user) ? user : application;
   const agrees = (onRoster: string | null, given: string | null): boolean =>
     onRoster === null || onRoster === given;
   return (
-    agrees(entry.claimedBy, user.id) &&
     entry.dob === application.dob &&
     entry.dob === person.dob &&
     agrees(entry.email, user.email) &&

@@ -1,3 +1,4 @@
+import type { User } from '@wallet/core/contract';
 import { USD } from '@wallet/core/money';
 import { DAY_MS, HOUR_MS } from '../../clock';
 import { newId } from '../../db/ids';
@@ -6,17 +7,20 @@ import type { IssuedCard } from '../../providers/protocol';
 import { found, Refusal } from '../../refusal';
 import { cards } from '../cards/cards';
 import type { Context } from '../context';
+import { forgetRelease, releasedClaimsOf } from '../employers/claims';
 import { rosterEntries } from '../employers/rosterEntries';
 import type { Call, Handlers } from '../handler';
+import type { Reply } from '../../ledger/replies';
 import { type Holder, isHolder, toUser, users, usersById } from '../users/users';
 import {
   type Application,
   entriesHeldBy,
   entryName,
-  mayClaim,
+  fitsEntry,
   offeredEntries,
   readApplication,
 } from './application';
+import { disputeClaim } from './disputes';
 
 const FAILURES_PER_USER: ThrottleRule = { name: 'enroll', limit: 5, windowMs: HOUR_MS };
 const FAILURES_PER_ENTRY: ThrottleRule = { name: 'enroll-as', limit: 10, windowMs: DAY_MS };
@@ -62,12 +66,24 @@ export function enrollmentRoutes({
         tx.query<{ phone: string }>('select phone from users where phone = any ($1::text[])', [
           calls.map(({ application }) => application.phone),
         ]),
+        releasedClaimsOf(
+          tx,
+          calls.map(({ actorId }) => actorId),
+        ),
       ]),
 
-    decide({ actorId, application, card }, books, [latest, entries, held, phonesInUse]) {
+    decide({ actorId, application, card }, books, [latest, entries, held, phonesInUse, releases]) {
       const user = found(latest.get(actorId));
       const entry = entries.get(entryName(application));
-      if (!card || !entry || !mayClaim(user, application, entry)) throw new Refusal('NOT_ELIGIBLE');
+      if (user.walletStatus === 'closed') throw new Refusal('WALLET_CLOSED');
+      if (!entry || !fitsEntry(user, application, entry)) throw new Refusal('NOT_ELIGIBLE');
+      const release = releases.find(
+        (each) =>
+          each.userId === user.id &&
+          each.employerId === entry.employerId &&
+          each.employeeKey === entry.employeeKey,
+      );
+      if (release?.barred) throw new Refusal('NOT_ELIGIBLE');
       // A colleague's wages would otherwise reach a known wallet, which no review marks as a first payment.
       if (
         held.some(
@@ -75,6 +91,12 @@ export function enrollmentRoutes({
         )
       )
         throw new Refusal('NOT_ELIGIBLE');
+      if (entry.claimedBy && entry.claimedBy !== user.id) {
+        disputeClaim(books, entry, user, user.phone ?? application.phone);
+        // Given and not thrown, so that the dispute commits with it.
+        return new Refusal('NOT_ELIGIBLE');
+      }
+      if (!card) throw new Refusal('NOT_ELIGIBLE');
 
       const { dob, phone, residenceCountry, residenceState } = application;
       const job = {
@@ -100,6 +122,7 @@ export function enrollmentRoutes({
       // Another command of this list may name the same entry.
       entry.claimedBy = user.id;
       books.write(claimEntry, entry);
+      if (release) books.write(forgetRelease, release);
       books.write(saveEnrollment, holder);
       return toUser(holder, entry.employerName, settings.gate);
     },
@@ -117,12 +140,16 @@ export function enrollmentRoutes({
       // Strangers' guesses must not lock out the person whose address is on the roster.
       const isNamed = entry?.email === call.user.email;
       if (!isNamed) await throttles.take(FAILURES_PER_ENTRY, entryName(application));
-      const matches = entry !== undefined && mayClaim(call.user, application, entry);
+      const matches =
+        entry !== undefined &&
+        call.user.walletStatus !== 'closed' &&
+        (entry.claimedBy ?? call.actorId) === call.actorId &&
+        fitsEntry(call.user, application, entry);
       if (matches && !isNamed) await throttles.giveBack(FAILURES_PER_ENTRY, entryName(application));
       const card = matches ? await linkCard(call.actorId) : undefined;
       const reply = await enroll({ ...call, application, card });
       if (reply.status === 200) await throttles.giveBack(FAILURES_PER_USER, call.actorId);
-      return reply;
+      return reply as Reply<User>;
     },
   };
 

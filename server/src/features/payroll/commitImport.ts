@@ -1,98 +1,94 @@
-import type { Clock } from '../../clock';
-import type { Database, Queryable } from '../../db/database';
-import type { Books } from '../../ledger/books';
-import type { Command, MoneyPath } from '../../ledger/moneyPath';
-import type { Idempotency, Reply } from '../../ledger/replies';
-import { found, Refusal } from '../../refusal';
-import { applyRoster, loadRosterChanges } from './applyRoster';
-import { lockEmployer } from '../employers/employers';
-import { type AllowDuplicate, type Applied, loadRun, postRun, reviewedWallets } from './postRun';
-import { hasExpired, REVIEW_GONE } from './reviews';
-import { actionBy, type Actor, employerActions, type Import, imports, markCommitted } from './tables';
+import type { Reply } from '../../ledger/replies';
+import { deferRefusal, Refusal, unlessRefused } from '../../refusal';
+import type { Context } from '../context';
+import { spellDate } from '../sheets/dates';
+import { checkRoster, ROSTER_SLICE_ROWS } from './applyRoster';
+import {
+  type Applied,
+  type Decision,
+  defineImportCommand,
+  type ImportRequest,
+  type LockedImport,
+} from './importCommands';
+import { planRun, type PostChoices, postRun } from './postRun';
+import type { Reviews } from './reviews';
+import { cutIntoSlices, type FinishImport } from './slices';
+import { sumOf } from './steps';
+import { type Import, isRun, type Run } from './tables';
+import { countOf, dollars, timeText } from './wording';
 
-interface CommitRequest {
-  actor: Actor;
-  importId: string;
-  allowDuplicate?: AllowDuplicate | undefined;
-  /** Without a key a repeat is still safe, since a review is applied only once. */
-  idempotency?: Idempotency | undefined;
-}
+type CommitRequest = ImportRequest & PostChoices;
+export type CommitImport = (request: CommitRequest) => Promise<Reply<Applied>>;
 
-interface Committed {
-  id: string;
-  count: number;
-  totalMinor: number;
-}
-
-export type CommitImport = (request: CommitRequest) => Promise<Reply<Committed>>;
-
-type CommitCommand = Command & Omit<CommitRequest, 'idempotency'> & { wallets: string[] };
-
-/** What is left to do once a command's state is read. */
-type Decision = (books: Books) => Committed | Promise<Committed>;
-
-function refusing(refusal: Refusal): Decision {
-  return () => {
-    throw refusal;
-  };
-}
-
-async function loadDecision(
-  tx: Queryable,
-  { actor, importId: id, allowDuplicate = false }: CommitCommand,
-  now: Date,
-): Promise<Decision> {
-  const employer = await lockEmployer(tx, actor.employerId);
-  const [summary] = await tx.query<Import>(
-    `${imports.select} where id = $1 and employer_id = $2 for no key update`,
-    [id, actor.employerId],
-  );
-  if (!summary || hasExpired(summary, now)) return refusing(new Refusal('NOT_FOUND', REVIEW_GONE));
-  const { kind, committedAt, problemCount, reading } = summary;
-  if (committedAt && kind === 'payroll') return refusing(new Refusal('DUPLICATE_RUN'));
-  if (committedAt) return () => ({ id, count: summary.rowCount, totalMinor: 0 });
-  if (reading.layout.question) return refusing(new Refusal('FILE_UNREADABLE', reading.layout.question));
-  if (problemCount > 0) return refusing(new Refusal('FILE_HAS_PROBLEMS'));
-
-  const record = (books: Books, { rowCount, totalMinor, description }: Applied): Committed => {
-    books.write(markCommitted, {
-      id,
-      rowCount,
-      totalMinor,
-      committedAt: books.now,
-      committedBy: actor.email,
-    });
-    books.write(employerActions.insert, actionBy(actor, description, books.now, id));
-    return { id, count: rowCount, totalMinor: Number(totalMinor) };
-  };
-  if (kind === 'roster') {
-    const changes = await loadRosterChanges(tx, summary);
-    return (books) => record(books, applyRoster(books, summary, changes));
-  }
-  const state = await loadRun(tx, summary, now);
-  return async (books) => record(books, await postRun(books, summary, employer, state, allowDuplicate));
-}
-
-/** Applies a review, whole or not at all, through the money path. */
-export function defineCommitImport(db: Database, clock: Clock, money: MoneyPath): CommitImport {
-  const execute = money.define({
-    wallets: (command: CommitCommand) => command.wallets,
-    async load(tx, commands) {
-      const decisions = new Map<string, Decision>();
-      for (const command of commands.toSorted((one, other) => one.actorId.localeCompare(other.actorId))) {
-        decisions.set(command.actorId, await loadDecision(tx, command, clock.now()));
-      }
-      return decisions;
+function commitRoster(upload: Import, rowNumbers: number[]): Decision {
+  return {
+    upload,
+    change: {
+      write: (books) => cutIntoSlices(books, { importId: upload.id, rowNumbers }, ROSTER_SLICE_ROWS),
+      description: `Applied ${countOf(upload.rowCount, 'row')} to the roster (${upload.fileName})`,
     },
-    decide: ({ actorId }, books, decisions) => found(decisions.get(actorId))(books),
-  });
+  };
+}
 
-  // The employer is the actor, so that no list holds two commands that draw on one funding or pay one row.
-  return async ({ idempotency, ...request }) =>
-    execute({
-      ...request,
-      actorId: request.actor.employerId,
-      wallets: await reviewedWallets(db, request.actor.employerId, request.importId),
-      ...(idempotency && { idempotency: { ...idempotency, key: `${request.actor.id} ${idempotency.key}` } }),
-    });
+async function commitRun(
+  { tx, employer, now }: LockedImport,
+  run: Run,
+  choices: PostChoices,
+): Promise<Decision> {
+  const plan = await planRun(tx, run, employer, choices, now);
+  const { payments, creditAt, confirmed } = plan;
+  const totalMinor = sumOf(payments);
+  const verb = creditAt ? 'scheduled' : 'posted';
+  const what = `${dollars(totalMinor)} for ${spellDate(run.payDate)}`;
+  const paragraphs = [
+    `${run.committedBy} ${verb} ${countOf(payments.length, 'payment')} of ${employer.name}, ${what} (${run.fileName})${confirmed}.`,
+    creditAt
+      ? `The funding is taken now. The wages reach the wallets on ${timeText(creditAt)}, and until then the run can be cancelled under Payroll on the employer pages.`
+      : 'Its rows are under Payroll on the employer pages. If it is a mistake, contact us within five business days.',
+  ];
+  return {
+    upload: { ...run, rowCount: payments.length, totalMinor, creditAt },
+    change: {
+      write: (books) => postRun(books, run, plan),
+      description: `${creditAt ? 'Scheduled' : 'Posted'} ${what} (${run.fileName})${confirmed}`,
+      mail: { subject: `Payroll ${verb}: ${what}`, paragraphs },
+    },
+  };
+}
+
+/** Applies a review, whole or not at all: one commit fixes its rows, and the reply waits for their slices. */
+export function defineCommitImport(
+  context: Pick<Context, 'db' | 'clock' | 'money'>,
+  reviews: Reviews,
+  finish: FinishImport,
+): CommitImport {
+  const commit = defineImportCommand<CommitRequest & { rosterRows: number[] | Refusal }>(
+    context,
+    async (locked, request) => {
+      const { upload, now } = locked;
+      const { question } = upload.reading.layout;
+      if (upload.cancelledAt)
+        throw new Refusal('REVIEW_OUTDATED', 'This run was cancelled. Review the file again to pay it.');
+      if (upload.committedAt && isRun(upload)) throw new Refusal('DUPLICATE_RUN');
+      if (upload.committedAt) return { upload };
+      if (question) throw new Refusal('FILE_UNREADABLE', question);
+      if (upload.problemCount > 0) throw new Refusal('FILE_HAS_PROBLEMS');
+      const committed = { ...upload, committedAt: now, committedBy: request.actor.email };
+      return isRun(committed)
+        ? commitRun(locked, committed, request)
+        : commitRoster(committed, unlessRefused(request.rosterRows));
+    },
+  );
+
+  async function rosterRowsOf({ actor, importId }: CommitRequest): Promise<number[]> {
+    const upload = await reviews.find(actor, importId);
+    return isRun(upload) || upload.committedAt ? [] : checkRoster(context.db, upload);
+  }
+
+  return async (request) => {
+    const reply = await commit({ ...request, rosterRows: await deferRefusal(rosterRowsOf(request)) });
+    if (reply.status === 200 && !(await reviews.find(request.actor, request.importId)).creditAt)
+      await finish(request.importId);
+    return reply;
+  };
 }

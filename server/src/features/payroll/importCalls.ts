@@ -15,15 +15,15 @@ export async function reviewOverApi(
 ): Promise<ReviewReply> {
   const { kind, payDate, fileName = 'sent through the API', sheet, dateOrder, decimalMark } = query;
   const columns = { employeeId: query.employeeIdColumn, netPay: query.netPayColumn, dob: query.dobColumn };
-  const { summary, rows } = await reviews.review(actor, {
+  const { summary, unapplied } = await reviews.review(actor, {
     kind,
     bytes,
     fileName,
     payDate,
-    choices: { sheet, dateOrder, decimalMark, columns },
+    choices: { sheet, dateOrder, decimalMark, columns, payMethods: query.payMethods?.split(',') },
   });
   const notes = (outcomes: readonly Outcome[]): ReviewReply['problems'] =>
-    rows
+    unapplied
       .filter(({ outcome }) => outcomes.includes(outcome))
       .map(({ rowNumber, employeeId, message }) => ({
         row: rowNumber,

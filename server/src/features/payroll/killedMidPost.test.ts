@@ -2,19 +2,24 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { ledgerFaults } from '@wallet/testkit';
-import { onBothEngines, scratchSandbox } from '@wallet/testkit/vitest';
+import { eventually, onBothEngines, scratchSandbox } from '@wallet/testkit/vitest';
 import { expect, it, onTestFinished } from 'vitest';
+import { WAGE_SLICE_ROWS } from './creditSlice';
 import { ApiEmployer } from './testing/apiEmployer';
-import { PAID_ONCE, sampleFile } from './testing/sampleFiles';
+import { PAID_ONCE, sampleFile } from '../sheets/testing/sampleFiles';
 
 onBothEngines('a run whose server is killed', (engine) => {
-  it('is posted once or not at all', { timeout: 240_000 }, async () => {
+  it('is posted not at all, or finished once by the next', { timeout: 240_000 }, async () => {
     const sandbox = await scratchSandbox({ engine });
     const { dataDir, databaseUrl = '' } = sandbox.storage;
     const employer = await ApiEmployer.join(sandbox);
-    const review = await employer.review(sampleFile('payroll-clean.csv'));
+    const staff = await employer.seedStaff(3 * WAGE_SLICE_ROWS);
+    const file = `${sampleFile('payroll-clean.csv')}${staff.replace('ID,Net\n', '')}`;
+    const review = await employer.review(file);
+    const wageCount = async () =>
+      (await sandbox.db.query(`select from transactions where type = 'payroll'`)).length;
 
-    async function balancesAfterKill(moment: string) {
+    async function kill(moment: string) {
       await sandbox.stop();
       const server = fork(
         new URL('testing/dyingSandboxProcess.ts', import.meta.url),
@@ -24,20 +29,20 @@ onBothEngines('a run whose server is killed', (engine) => {
       onTestFinished(() => void server.kill('SIGKILL'));
       const death = once(server, 'exit');
       [sandbox.backstage.url] = await once(server, 'message');
-      await expect(employer.commit(review, 'week 1')).rejects.toThrow(/other side closed|ECONNRESET/);
+      await expect(employer.commit(review, {}, 'week 1')).rejects.toThrow(/other side closed|ECONNRESET/);
       expect(await death).toEqual([null, 'SIGKILL']);
 
       await sandbox.restart();
       expect(await ledgerFaults(sandbox.db)).toEqual([]);
-      return employer.balances();
     }
 
-    expect(await balancesAfterKill('amid its writes')).toEqual({});
-    expect(await balancesAfterKill('before its commit')).toEqual({});
-    expect(await balancesAfterKill('before its reply')).toEqual(PAID_ONCE);
+    await kill('before the run commits');
+    expect([await wageCount(), await employer.funding()]).toEqual([0, 100_000_000n]);
 
-    expect(await employer.commit(review, 'week 1')).toMatchObject({ status: 200, count: 5 });
-    expect(await employer.post(sampleFile('payroll-clean.csv'))).toMatchObject({ code: 'DUPLICATE_RUN' });
-    expect(await employer.balances()).toEqual(PAID_ONCE);
+    await kill('amid its second slice');
+    await eventually(async () => expect(await wageCount()).toBe(review.count));
+    expect(await employer.commit(review, {}, 'week 1')).toMatchObject({ status: 200, count: review.count });
+    expect(await employer.post(file)).toMatchObject({ code: 'DUPLICATE_RUN' });
+    expect([await employer.balances(), await ledgerFaults(sandbox.db)]).toEqual([PAID_ONCE, []]);
   });
 });

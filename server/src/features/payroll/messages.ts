@@ -15,3 +15,18 @@ export const wages: MessageKind<Money & { employer: string; payDate: string }> =
     }),
   },
 };
+
+export const wageReversed: MessageKind<Money & { employer: string; paidAt: string; reason: string }> = {
+  name: 'wageReversed',
+  mail: 'always',
+  words: {
+    en: (facts, say) => ({
+      title: `${say.money(facts)} of your pay was taken back`,
+      body: `It was paid on ${say.day(facts.paidAt)}, and has gone from ${say.account(facts)} back to ${facts.employer}. The reason: ${facts.reason}`,
+    }),
+    es: (facts, say) => ({
+      title: `Se retiraron ${say.money(facts)} de tu pago`,
+      body: `Se depositó el ${say.day(facts.paidAt)} y volvió de ${say.account(facts)} a ${facts.employer}. El motivo: ${facts.reason}`,
+    }),
+  },
+};

@@ -1,153 +1,162 @@
-import { moneyText, USD } from '@wallet/core/money';
+import { USD } from '@wallet/core/money';
+import { atHour } from '../../calendar';
 import type { Queryable } from '../../db/database';
-import type { RowWriter } from '../../db/table';
 import type { Books } from '../../ledger/books';
 import { Refusal } from '../../refusal';
-import { ALREADY_PAID, EarlierPayments, lookalikeWarning, paymentKey } from './earlierRuns';
+import { WAGES_STOPPED } from '../employers/claims';
 import { type EmployerRow, fundingLeft, requireContract } from '../employers/employers';
 import { spellDate } from '../sheets/dates';
-import { inSlices, visitInSlices } from '../sheets/slices';
-import { creditWages, sumOf } from './steps';
-import type { Import, Outcome } from './tables';
+import { WAGE_SLICE_ROWS } from './creditSlice';
+import { ALREADY_PAID, EarlierPayments, type Payment, similarRuns } from './earlierRuns';
+import { batchesOf, IN_BATCH, visitInBatches } from './pacing';
+import { cutIntoSlices } from './slices';
+import { sumOf, takeFunding } from './steps';
+import { changeOutcomes, type Run } from './tables';
+import { countOf, dollars, firstFew, rowsText } from './wording';
 
-interface RunRow {
+const CREDIT_HOUR = 5;
+
+export interface PostChoices {
+  /** Also pay the rows that were paid before. It covers `allowSimilar`. */
+  allowDuplicate?: boolean | undefined;
+  allowSimilar?: boolean | undefined;
+  when?: 'now' | 'payDate' | undefined;
+  /** What a page's button said. The choices then cover only what that review showed, and nothing else is posted. */
+  shownTotalMinor?: bigint | undefined;
+}
+
+interface RunRow extends Payment {
   rowNumber: number;
-  outcome: Outcome;
-  employeeKey: string;
-  amountMinor: bigint;
-  userId: string | null;
+  employeeId: string;
+  outcome: 'pay' | 'alreadyPaid';
+  hasWallet: boolean;
+  claimChange: string | null;
+  isRepeat?: boolean;
 }
 
-type Payment = RunRow & { userId: string };
-
-export interface RunState {
-  rows: RunRow[];
-  claimsChanged: boolean;
-  earlier: EarlierPayments;
-  lookalike: string | undefined;
-  fundingMinor: bigint;
+export interface RunPlan {
+  payments: RunRow[];
+  /** Rows to pay at the review that another run has paid since. */
+  overtaken: RunRow[];
+  creditAt: Date | null;
+  /** What the administrator confirmed, for the log. */
+  confirmed: string;
 }
 
-export interface Applied {
-  rowCount: number;
-  totalMinor: bigint;
-  description: string;
-}
+const SELECT_ROWS = `
+  select row_number as "rowNumber", outcome, reviewed.employee_id as "employeeId", reviewed.employee_key as "employeeKey",
+    amount_minor as "amountMinor", user_id is not null as "hasWallet", case
+      when entry.id is null then 'was removed'
+      when entry.claimed_by is null then 'no longer has that wallet'
+      when entry.claimed_by <> user_id then 'has another wallet'
+      when ${WAGES_STOPPED} then 'has a disputed claim'
+    end as "claimChange"
+  from import_rows as reviewed left join lateral (
+    select * from roster_entries where employer_id = $4 and employee_key = reviewed.employee_key limit 1
+  ) as entry on true
+  where ${IN_BATCH} and outcome in ('pay', 'alreadyPaid') order by row_number`;
 
-/** `asReviewed` is a choice made on seeing the review, so it does not cover a run that was posted after it. */
-export type AllowDuplicate = boolean | 'asReviewed';
+export const creditTimeOf = (payDate: string): Date => atHour(payDate, CREDIT_HOUR);
 
-const PAYABLE = `import_id = $1 and outcome in ('pay', 'alreadyPaid', 'noWallet')`;
-
-export async function reviewedWallets(
-  db: Queryable,
-  employerId: string,
-  importId: string,
-): Promise<string[]> {
-  const rows = await db.query<{ id: string }>(
-    `select user_id as id from import_rows
-     where import_id = (select id from imports where id = $1 and employer_id = $2 and committed_at is null) and user_id is not null`,
-    [importId, employerId],
-  );
-  return rows.map(({ id }) => id);
-}
-
-export async function loadRun(tx: Queryable, run: Import, now: Date): Promise<RunState> {
-  const [rows, changedClaims, lookalike, fundingMinor] = await Promise.all([
-    tx.query<RunRow>(
-      `select row_number as "rowNumber", outcome, employee_key as "employeeKey", amount_minor as "amountMinor", user_id as "userId"
-       from import_rows where ${PAYABLE} order by row_number`,
-      [run.id],
-    ),
-    tx.query(
-      `select from import_rows as reviewed where ${PAYABLE} and (
-         select claimed_by is not distinct from reviewed.user_id from roster_entries
-         where employer_id = $2 and employee_key = reviewed.employee_key
-       ) is not true limit 1`,
-      [run.id, run.employerId],
-    ),
-    lookalikeWarning(tx, run, now),
-    fundingLeft(tx, run.employerId),
-  ]);
-  const earlier = await EarlierPayments.load(tx, run, rows, ({ employeeKey }) => employeeKey);
-  return { rows, claimsChanged: changedClaims.length > 0, earlier, lookalike, fundingMinor };
-}
-
-/** Turns rows from paid to skipped or back, where the post found otherwise than the review. */
-const recordOutcomes: RowWriter<{ importId: string; rowNumber: number; outcome: Outcome }> = (db, rows) =>
-  db.query(
-    `update import_rows set outcome = given.outcome,
-       message = case given.outcome when 'pay' then 'Paid again, by choice.' else $4 end
-     from unnest($1::uuid[], $2::integer[], $3::text[]) as given (import_id, row_number, outcome)
-     where (import_rows.import_id, import_rows.row_number) = (given.import_id, given.row_number)`,
-    [
-      rows.map((row) => row.importId),
-      rows.map((row) => row.rowNumber),
-      rows.map((row) => row.outcome),
-      ALREADY_PAID,
-    ],
-  );
+const outdated = (change: string): Refusal =>
+  new Refusal('REVIEW_OUTDATED', `${change}. Nothing was posted: review the file again.`);
 
 function requireFunding(fundingMinor: bigint, totalMinor: bigint): void {
   if (fundingMinor >= totalMinor) return;
   const shortMinor = totalMinor - fundingMinor;
   throw new Refusal(
     'INSUFFICIENT_FUNDS',
-    `Your funding is ${moneyText(shortMinor, USD)} short of this run's ${moneyText(totalMinor, USD)}. Nothing was posted.`,
+    `Your funding is ${dollars(shortMinor)} short of this run's ${dollars(totalMinor)}. Nothing was posted.`,
     { shortMinor: Number(shortMinor), currency: USD.code },
   );
 }
 
-/** Pays a reviewed run, or refuses it whole. */
-export async function postRun(
-  books: Books,
-  run: Import,
-  employer: EmployerRow,
-  state: RunState,
-  allowDuplicate: AllowDuplicate,
-): Promise<Applied> {
-  requireContract(employer);
-  if (state.claimsChanged) throw new Refusal('REVIEW_OUTDATED');
-  if (state.lookalike && !allowDuplicate) throw new Refusal('DUPLICATE_RUN', state.lookalike);
-
-  const repeats = new Set<RunRow>();
-  await visitInSlices(state.rows, (row) => {
-    if (state.earlier.match(paymentKey(row.employeeKey, row.amountMinor))) repeats.add(row);
+async function loadRows(tx: Queryable, run: Run): Promise<{ rows: RunRow[]; hasNewRun: boolean }> {
+  const rows: RunRow[] = [];
+  for await (const batch of batchesOf(tx, run.id))
+    rows.push(...(await tx.query<RunRow>(SELECT_ROWS, [...batch, run.employerId])));
+  const earlier = await EarlierPayments.load(tx, run, rows);
+  await visitInBatches(rows, (row) => {
+    row.isRepeat = !row.hasWallet || earlier.match(row);
   });
-  const isOvertaken = repeats.size > 0 && state.earlier.runCount !== run.reading.earlierRunCount;
-  if (allowDuplicate === 'asReviewed' && isOvertaken) {
-    throw new Refusal(
-      'REVIEW_OUTDATED',
-      'Another run for this pay date was posted after this review. Review the file again.',
-    );
-  }
-  const isPaidNow = (row: RunRow): row is Payment =>
-    row.userId !== null && (allowDuplicate !== false || !repeats.has(row));
-  const payments = state.rows.filter(isPaidNow);
+  return { rows, hasNewRun: earlier.runCount !== run.reading.earlierRunCount };
+}
+
+/** Checks a review again, under the employer's lock, and gives what to pay. It refuses the run whole, or not at all. */
+export async function planRun(
+  tx: Queryable,
+  run: Run,
+  employer: EmployerRow,
+  choices: PostChoices,
+  now: Date,
+): Promise<RunPlan> {
+  const { allowDuplicate, allowSimilar, shownTotalMinor } = choices;
+  const isAsShown = shownTotalMinor !== undefined;
+  requireContract(employer);
+  const creditAt = choices.when === 'payDate' ? creditTimeOf(run.payDate) : null;
+  if (creditAt && creditAt <= now)
+    throw new Refusal('VALIDATION', 'The pay date has come, so this run cannot be scheduled. Post it now.', {
+      field: 'when',
+    });
+
+  const { rows, hasNewRun } = await loadRows(tx, run);
+  const payments = rows.filter(({ hasWallet, isRepeat }) => hasWallet && (allowDuplicate || !isRepeat));
+  const overtaken = rows.filter(({ outcome, isRepeat }) => outcome === 'pay' && isRepeat);
+  const hasRepeats = rows.some(({ isRepeat }) => isRepeat);
+  if (isAsShown && (overtaken.length > 0 || (allowDuplicate && hasNewRun)))
+    throw outdated('Another run for this pay date was posted after this review');
   if (payments.length === 0) {
-    throw repeats.size > 0
+    throw hasRepeats
       ? new Refusal('DUPLICATE_RUN')
       : new Refusal('FILE_HAS_PROBLEMS', 'There is nobody to pay: no row has both an amount and a wallet.');
   }
-  const totalMinor = sumOf(payments);
-  requireFunding(state.fundingMinor, totalMinor);
+  const changed = payments.flatMap(({ employeeId, claimChange }) =>
+    claimChange ? `${employeeId} ${claimChange}` : [],
+  );
+  if (changed.length > 0)
+    throw outdated(`The roster has changed since the review: ${firstFew(changed, '; ')}`);
+  const unpaidAgain = payments
+    .filter(({ outcome }) => outcome === 'alreadyPaid')
+    .map(({ rowNumber }) => rowNumber);
+  if (unpaidAgain.length > 0 && !allowDuplicate)
+    throw outdated(
+      `An earlier payment has been cancelled or taken back since the review (${rowsText(unpaidAgain)})`,
+    );
+  if (isAsShown && sumOf(payments) !== shownTotalMinor)
+    throw outdated(`The run now comes to ${dollars(sumOf(payments))}`);
 
-  // An entry's postings are written by one statement, so a long run is many entries in one transaction.
-  for await (const slice of inSlices(payments))
-    creditWages(books, { id: run.id, employer, payDate: run.payDate ?? '' }, slice);
+  const similar = await similarRuns(
+    tx,
+    run,
+    payments.filter(({ isRepeat }) => !isRepeat),
+    now,
+  );
+  const unseen = similar.find(({ id }) => !run.reading.similar?.some((shown) => shown.id === id));
+  if (unseen && isAsShown)
+    throw outdated(`A similar run, for ${spellDate(unseen.payDate)}, was posted after this review`);
+  if (similar[0] && !allowSimilar && !allowDuplicate)
+    throw new Refusal('DUPLICATE_RUN', `${similar[0].reason} Confirm that this is a new pay period.`);
+  requireFunding(await fundingLeft(tx, run.employerId), sumOf(payments));
 
-  await visitInSlices(state.rows, (row) => {
-    const outcome = isPaidNow(row) ? 'pay' : repeats.has(row) ? 'alreadyPaid' : row.outcome;
-    if (outcome !== row.outcome)
-      books.write(recordOutcomes, { importId: run.id, rowNumber: row.rowNumber, outcome });
-  });
-  const repeated =
-    allowDuplicate && (state.lookalike || repeats.size > 0)
-      ? ', choosing to pay again what was paid before'
-      : '';
-  return {
-    rowCount: payments.length,
-    totalMinor,
-    description: `Posted ${moneyText(totalMinor, USD)} for ${spellDate(run.payDate ?? '')} (${run.fileName})${repeated}`,
-  };
+  const paidAgain = payments.filter(({ isRepeat }) => isRepeat).length;
+  const confirmed = [
+    similar.length > 0 ? ', confirming a new pay period' : '',
+    paidAgain > 0 ? `, choosing to pay ${countOf(paidAgain, 'row')} again` : '',
+  ].join('');
+  return { payments, overtaken: allowDuplicate ? [] : overtaken, creditAt, confirmed };
+}
+
+/** Takes the funding and fixes every row. No wallet is locked: the slices credit them. */
+export function postRun(books: Books, run: Run, { payments, overtaken, creditAt }: RunPlan): void {
+  const importId = run.id;
+  takeFunding(books, run.employerId, sumOf(payments));
+  for (const { rowNumber } of overtaken)
+    books.write(changeOutcomes, { importId, rowNumber, outcome: 'alreadyPaid', message: ALREADY_PAID });
+  for (const { rowNumber, outcome, isRepeat } of payments) {
+    if (outcome === 'pay' && !isRepeat) continue;
+    const message = isRepeat ? 'Paid again, by choice.' : null;
+    books.write(changeOutcomes, { importId, rowNumber, outcome: 'pay', message });
+  }
+  const rowNumbers = payments.map(({ rowNumber }) => rowNumber);
+  cutIntoSlices(books, { importId, rowNumbers, dueAt: creditAt }, WAGE_SLICE_ROWS);
 }

@@ -1,94 +1,114 @@
 import { employeeKey, maskEmail } from '@wallet/core/identifiers';
-import type { Clock } from '../../clock';
-import type { Database } from '../../db/database';
+import type { Queryable } from '../../db/database';
 import { found, Refusal } from '../../refusal';
+import { WAGES_STOPPED } from '../employers/claims';
 import type { RosterEntryRow } from '../employers/rosterEntries';
-import { lockEmployer } from '../employers/employers';
-import { type Paged, numberedPage } from './numberedPage';
-import { actionBy, type Actor, employerActions } from './tables';
+import { numberedPage, type Paged } from './numberedPage';
+import type { Actor } from './tables';
 
 export type RosterEntry = Omit<RosterEntryRow, 'employerId' | 'residenceCountry' | 'residenceState'> &
-  Record<'country' | 'state', string | null>;
+  Record<'country' | 'state', string | null> & { revision: bigint };
 
 /** An entry as its employer may see it: of the wallet, only a masked address. */
 export type ListedEntry = RosterEntry & { maskedWalletEmail: string | undefined };
 
+export interface FormerHolder {
+  id: string;
+  maskedEmail: string;
+  barred: boolean;
+  releasedAt: Date;
+}
+
+export type OpenedEntry = ListedEntry & { areWagesStopped: boolean; released: FormerHolder[] };
+
+export const ROSTER_FILTERS = {
+  all: 'true',
+  notEnrolled: 'claimed_by is null',
+  disputed: 'disputed_at is not null',
+};
+export type RosterFilter = keyof typeof ROSTER_FILTERS;
+
+const DOWNLOAD_BATCH = 2000;
+
 export const SELECT_ENTRIES = `
   select id, employee_id as "employeeId", employee_key as "employeeKey", name, dob, email, phone,
-    residence_country as country, residence_state as state, claimed_by as "claimedBy"
+    residence_country as country, residence_state as state, claimed_by as "claimedBy", revision,
+    disputed_at as "disputedAt", disputed_by as "disputedBy"
   from roster_entries`;
 
-export class Roster {
-  constructor(
-    private readonly db: Database,
-    private readonly clock: Clock,
-  ) {}
+export const notOnRoster = (): Refusal =>
+  new Refusal('NOT_FOUND', 'This employee is not on the roster, or has been removed.');
 
-  async headCount({ employerId }: Actor): Promise<{ eligible: number; enrolled: number }> {
-    const [counts] = await this.db.query<{ eligible: number; enrolled: number }>(
-      'select count(*)::integer as eligible, count(claimed_by)::integer as enrolled from roster_entries where employer_id = $1',
-      [employerId],
+export function disputedEntries(db: Queryable, employerId: string): Promise<RosterEntry[]> {
+  return db.query(
+    `${SELECT_ENTRIES} where employer_id = $1 and ${ROSTER_FILTERS.disputed} order by disputed_at`,
+    [employerId],
+  );
+}
+
+/** What an employer can read of its roster. */
+export class Roster {
+  constructor(private readonly db: Queryable) {}
+
+  async headCount({ employerId }: Actor): Promise<Record<RosterFilter, number>> {
+    const counts = Object.entries(ROSTER_FILTERS).map(
+      ([name, condition]) => `(count(*) filter (where ${condition}))::integer as "${name}"`,
     );
-    return found(counts);
+    const sql = `select ${counts.join()} from roster_entries where employer_id = $1`;
+    return found((await this.db.query<Record<RosterFilter, number>>(sql, [employerId]))[0]);
   }
 
-  /** Entries whose ID starts with the text, or whose name has each of its words. */
-  async search({ employerId }: Actor, text: string, page: number): Promise<Paged<ListedEntry>> {
-    const matches = `and (starts_with(employee_key, $2) or search_name like all (
-      (select array_agg('%' || searchable(word) || '%') from unnest($3::text[]) as word)::text[]))`;
-    const words = text.replace(/[\\%_]/g, '\\$&').split(/[\s,]+/);
+  /** Entries whose ID starts with the text, with its leading zeros or without, or whose name has each of its words. */
+  async search(
+    { employerId }: Actor,
+    text: string,
+    page: number,
+    filter: RosterFilter = 'all',
+  ): Promise<Paged<ListedEntry>> {
+    const matches = `and (starts_with(employee_key, $2) or starts_with(upper(employee_id), upper($3)) or search_name like all (
+      (select array_agg('%' || searchable(word) || '%') from unnest($4::text[]) as word)::text[]))`;
+    const words = text.replace(/[\\%_]/g, '\\$&').split(/[\s,-]+/);
     const paged = await numberedPage<RosterEntry>(
       this.db,
-      `${SELECT_ENTRIES} where employer_id = $1 ${text ? matches : ''} order by employee_key`,
-      text ? [employerId, employeeKey(text), words] : [employerId],
+      `${SELECT_ENTRIES} where employer_id = $1 and ${ROSTER_FILTERS[filter]} ${text ? matches : ''} order by employee_key`,
+      text ? [employerId, employeeKey(text), text, words] : [employerId],
       page,
     );
     return { ...paged, items: await this.withWallets(paged.items) };
   }
 
-  async find({ employerId }: Actor, entryId: string): Promise<ListedEntry> {
+  async *notEnrolled({ employerId }: Actor): AsyncGenerator<RosterEntry[]> {
+    for (let after: string | undefined = ''; after !== undefined;) {
+      const entries: RosterEntry[] = await this.db.query(
+        `${SELECT_ENTRIES} where employer_id = $1 and employee_key > $2 order by employee_key limit ${DOWNLOAD_BATCH}`,
+        [employerId, after],
+      );
+      yield entries.filter(({ claimedBy }) => !claimedBy);
+      after = entries[DOWNLOAD_BATCH - 1]?.employeeKey;
+    }
+  }
+
+  async find({ employerId }: Actor, entryId: string): Promise<OpenedEntry> {
     const entries = await this.db.query<RosterEntry>(`${SELECT_ENTRIES} where id = $1 and employer_id = $2`, [
       entryId,
       employerId,
     ]);
-    return found((await this.withWallets(entries))[0]);
-  }
-
-  /** Stops enrollment and new payroll. A wallet and its money stay with their holder. */
-  remove(actor: Actor, entryId: string): Promise<void> {
-    return this.change(
-      actor,
-      'delete from roster_entries',
-      entryId,
-      (who) => `Removed ${who} from the roster`,
-    );
-  }
-
-  /** Lets the right person claim the entry. */
-  release(actor: Actor, entryId: string): Promise<void> {
-    return this.change(actor, 'update roster_entries set claimed_by = null', entryId, (who, wasClaimed) => {
-      if (!wasClaimed) throw new Refusal('REQUEST_CLOSED', 'Nobody has claimed this entry.');
-      return `Released the claim on ${who}`;
-    });
-  }
-
-  private change(
-    actor: Actor,
-    statement: string,
-    entryId: string,
-    describe: (who: string, wasClaimed: boolean) => string,
-  ): Promise<void> {
-    return this.db.transaction(async (tx) => {
-      await lockEmployer(tx, actor.employerId);
-      const [entry] = await tx.query<RosterEntry>(
-        `${SELECT_ENTRIES} where id = $1 and employer_id = $2 for update`,
-        [entryId, actor.employerId],
-      );
-      const { employeeId, name, claimedBy } = found(entry);
-      const description = describe(name ? `${employeeId} (${name})` : employeeId, claimedBy !== null);
-      await tx.query(`${statement} where id = $1`, [entryId]);
-      await employerActions.insert(tx, [actionBy(actor, description, this.clock.now())]);
-    });
+    const [entry] = await this.withWallets(entries);
+    if (!entry) throw notOnRoster();
+    const [stopped, released] = await Promise.all([
+      this.db.query(`select from roster_entries as entry where id = $1 and ${WAGES_STOPPED}`, [entryId]),
+      this.db.query<Omit<FormerHolder, 'maskedEmail'> & { email: string }>(
+        `select released.id, email, barred, released_at as "releasedAt"
+         from released_claims as released join users on users.id = user_id
+         where released.employer_id = $1 and employee_key = $2 order by released_at desc`,
+        [employerId, entry.employeeKey],
+      ),
+    ]);
+    return {
+      ...entry,
+      areWagesStopped: stopped.length > 0,
+      released: released.map(({ email, ...holder }) => ({ ...holder, maskedEmail: maskEmail(email) })),
+    };
   }
 
   private async withWallets(entries: RosterEntry[]): Promise<ListedEntry[]> {

@@ -7,11 +7,8 @@ export function payrollRoutes(payroll: Payroll): HandlersUnder<'/admin/api/impor
     'POST /admin/api/imports': ({ administrator, query, file }) =>
       reviewOverApi(payroll.reviews, administrator, query, file),
     'POST /admin/api/imports/{id}/commit': ({ administrator, params, body, idempotency }) =>
-      payroll.commit({
-        actor: administrator,
-        importId: params.id,
-        allowDuplicate: body.allowDuplicate,
-        idempotency,
-      }),
+      payroll.commit({ ...body, actor: administrator, importId: params.id, idempotency }),
+    'POST /admin/api/imports/{id}/cancel': ({ administrator, params, idempotency }) =>
+      payroll.cancel({ actor: administrator, importId: params.id, idempotency }),
   };
 }

@@ -6,6 +6,7 @@ import type { EmployerRow } from '../employers/employers';
 import { moneyOf } from '../messages/kinds';
 import { tell } from '../messages/tell';
 import { wages } from './messages';
+import { countReturned } from './tables';
 
 export interface RunTerms {
   id: string;
@@ -22,12 +23,29 @@ export interface Wage {
 export const sumOf = (rows: Pick<Wage, 'amountMinor'>[]): bigint =>
   rows.reduce((sum, { amountMinor }) => sum + amountMinor, 0n);
 
-/** Credits wages of one run to their main accounts, in one entry, and tells each worker. */
-export function creditWages(books: Books, run: RunTerms, due: Wage[]): TransactionRow[] {
+/** Moves funding to the wages that are due, or back if the amount is negative. */
+export function takeFunding(books: Books, employerId: string, amountMinor: bigint): void {
+  books.post([
+    { house: 'employer_funding', employerId, currency: USD.code, amountMinor: -amountMinor },
+    { house: 'wages_due', currency: USD.code, amountMinor },
+  ]);
+}
+
+export function returnToFunding(books: Books, run: RunTerms, amountMinor: bigint): void {
+  takeFunding(books, run.employer.id, -amountMinor);
+  books.write(countReturned, { id: run.id, amountMinor });
+}
+
+/** A wage's key names the run and the row that it pays. */
+export function rowOfWage({ idempotencyKey }: TransactionRow): [importId: string, rowNumber: number] {
+  const [importId = '', rowNumber] = idempotencyKey.split(':');
+  return [importId, Number(rowNumber)];
+}
+
+/** Credits due wages of one run to their main accounts, in one entry, and tells each worker. */
+export function creditWages(books: Books, run: RunTerms, due: Wage[]): void {
   const { employer, payDate } = run;
-  const lines: EntryLine[] = [
-    { house: 'employer_funding', employerId: employer.id, currency: USD.code, amountMinor: -sumOf(due) },
-  ];
+  const lines: EntryLine[] = [{ house: 'wages_due', currency: USD.code, amountMinor: -sumOf(due) }];
   const details = { counterpartyName: employer.name, payDate };
   const credited = due.map(({ userId, amountMinor, rowNumber }) => {
     const account = books.balanceIn(userId, USD.code);
@@ -50,5 +68,4 @@ export function creditWages(books: Books, run: RunTerms, due: Wage[]): Transacti
     return wage;
   });
   books.post(lines, credited);
-  return credited;
 }

@@ -1,4 +1,4 @@
-import { defineTable } from '../../db/table';
+import { defineTable, tableWriter } from '../../db/table';
 import type { DateOrder } from '../sheets/dates';
 import type { FileKind } from '../sheets/headings';
 import type { Layout } from '../sheets/layout';
@@ -11,7 +11,17 @@ export interface Actor {
   email: string;
 }
 
-/** How a file was read. */
+/** Stands for the administrator, in the log, where the server or the operator acted. */
+export const OUR_SIDE = 'Payroll Wallet';
+
+/** A run under another pay date that a file may repeat. */
+export interface SimilarRun {
+  id: string;
+  payDate: string;
+  reason: string;
+}
+
+/** How a file was read, and what its review found. */
 export interface Reading {
   layout: Layout;
   choices: ReadingChoices;
@@ -19,6 +29,9 @@ export interface Reading {
   dateOrder?: DateOrder | undefined;
   /** How many runs its pay date had at the review. */
   earlierRunCount?: number;
+  similar?: SimilarRun[];
+  /** Pay far above the employee's usual: how many rows, and the first few in words. */
+  unusual?: { count: number; first: string[] } | undefined;
 }
 
 export interface Import {
@@ -37,7 +50,17 @@ export interface Import {
   createdAt: Date;
   committedAt: Date | null;
   committedBy: string | null;
+  /** When a scheduled run is credited. */
+  creditAt: Date | null;
+  cancelledAt: Date | null;
+  cancelledBy: string | null;
+  /** What has gone back to the funding. */
+  returnedMinor: bigint;
 }
+
+export type Run = Import & { payDate: string };
+
+export const isRun = (upload: Import): upload is Run => upload.kind === 'payroll';
 
 export const imports = defineTable<Import>('imports', {
   id: 'uuid',
@@ -54,17 +77,30 @@ export const imports = defineTable<Import>('imports', {
   createdAt: 'timestamptz',
   committedAt: 'timestamptz',
   committedBy: 'text',
+  creditAt: 'timestamptz',
+  cancelledAt: 'timestamptz',
+  cancelledBy: 'text',
+  returnedMinor: 'bigint',
 });
 
-export const markCommitted = imports.update('id', ['rowCount', 'totalMinor', 'committedAt', 'committedBy']);
+export const countReturned = tableWriter<{ id: string; amountMinor: bigint }>(
+  'imports',
+  `update imports set returned_minor = returned_minor + given.minor
+   from (select id, sum(minor) as minor from unnest($1::uuid[], $2::bigint[]) as part (id, minor) group by id) as given
+   where imports.id = given.id`,
+  (rows) => [rows.map(({ id }) => id), rows.map(({ amountMinor }) => amountMinor)],
+);
 
 export const OUTCOMES = [
   'problem',
   'pay',
+  'returned',
+  'reversed',
   'add',
   'update',
   'unchanged',
   'alreadyPaid',
+  'disputed',
   'noWallet',
   'skipped',
   'leftOut',
@@ -72,7 +108,7 @@ export const OUTCOMES = [
 export type Outcome = (typeof OUTCOMES)[number];
 
 export const APPLIED_OUTCOMES: readonly Outcome[] = ['pay', 'add', 'update', 'unchanged'];
-export const SKIPPED_OUTCOMES: readonly Outcome[] = ['alreadyPaid', 'noWallet', 'skipped'];
+export const SKIPPED_OUTCOMES: readonly Outcome[] = ['alreadyPaid', 'disputed', 'noWallet', 'skipped'];
 
 type Blank = null | undefined;
 
@@ -92,6 +128,7 @@ export interface ReviewedRow {
   phone?: string | Blank;
   country?: string | Blank;
   state?: string | Blank;
+  entryRevision?: bigint | Blank;
 }
 
 export const importRows = defineTable<ReviewedRow>('import_rows', {
@@ -109,7 +146,19 @@ export const importRows = defineTable<ReviewedRow>('import_rows', {
   phone: 'text',
   country: 'text',
   state: 'text',
+  entryRevision: 'bigint',
 });
+
+export const changeOutcomes = tableWriter<
+  Pick<ReviewedRow, 'importId' | 'rowNumber' | 'outcome' | 'message'>
+>(
+  'import_rows',
+  `update import_rows set outcome = given.outcome, message = given.message
+   from unnest($1::uuid[], $2::integer[], $3::text[], $4::text[]) as given (import_id, row_number, outcome, message)
+   where (import_rows.import_id, import_rows.row_number) = (given.import_id, given.row_number)`,
+  (rows) =>
+    (['importId', 'rowNumber', 'outcome', 'message'] as const).map((field) => rows.map((row) => row[field])),
+);
 
 export interface EmployerAction {
   employerId: string;

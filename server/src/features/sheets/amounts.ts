@@ -1,7 +1,6 @@
 import { MAX_AMOUNT_MINOR, powerOfTen, USD } from '@wallet/core/money';
 import type { DecimalSeparator } from '@wallet/core/typedAmount';
 import { type Cell, cellText, quoted } from './cells';
-import { visitInSlices } from './slices';
 
 /** How one column writes its amounts. Without a `mark`, nothing in it shows which mark starts the cents. */
 export interface AmountStyle {
@@ -10,10 +9,12 @@ export interface AmountStyle {
   threeDecimals: boolean;
 }
 
-export type AmountReading = { amountMinor: bigint } | { problem: string };
+/** `isRounded`: a workbook holds fractions of a cent that it does not show. */
+type AmountReading = { amountMinor: bigint; isRounded: boolean } | { problem: string };
 
 const DOLLAR_SIGN = /US ?\$|\$ ?US\b|USD|\$|d[oó]ll?ar(?:e?s)?|dlls?\.?/gi;
-export const OTHER_CURRENCY = /[€£¥]|(?:MX|CA?)\$|MXN|EUR|CAD|GBP|pesos|M\.N\./i;
+const OTHER_CURRENCY = /[€£¥]|(?:ME?X|CA?) ?\$|MXN|EUR|CAD|GBP|pesos|M\.N\./i;
+const TWO_DECIMALS_FORMAT = /^[^;.]*\.00(?![\d#?%E])/;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const NUMBER_WITH = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[, '’]\d{3})+)(?:\.(\d*))?(?:e([+-]?\d{1,2}))?$/i,
@@ -43,39 +44,42 @@ export function looksLikeAmount(cell: Cell): boolean {
 }
 
 /** The style that most of a column's cells can only be read in. */
-export async function amountStyleOf(cells: Cell[]): Promise<AmountStyle> {
+export function amountStyleOf(cells: Cell[]): AmountStyle {
   const votes = { '.': 0, ',': 0 };
   let threeDecimals = false;
   let hasDollarGroups = false;
-  await visitInSlices(cells, (cell) => {
-    if (typeof cell === 'object') return;
+  for (const cell of cells) {
+    if (typeof cell === 'object') continue;
     const { digits } = signAndDigits(cell);
     const [mark, other] = fittingMarks(digits);
     hasDollarGroups ||= /\$ ?\d{1,3},\d{3}\b/.test(cell);
-    if (!mark || other) return;
+    if (!mark || other) continue;
     votes[mark] += 1;
     threeDecimals ||= digits.at(-4) === mark;
-  });
+  }
   if (votes[','] > votes['.']) return { mark: ',', threeDecimals };
   return { mark: votes['.'] > 0 || hasDollarGroups ? '.' : undefined, threeDecimals };
 }
 
-function wholeCents(digits: string, mark: DecimalSeparator): bigint | undefined {
+function nearestCents(digits: string, mark: DecimalSeparator): { cents: bigint; isRounded: boolean } {
   const [, whole = '', fraction = '', exponent = '0'] = NUMBER_WITH[mark].exec(digits) ?? [];
   const scaled = BigInt(whole.replace(/\D/g, '') + fraction);
   const shift = USD.decimals + Number(exponent) - fraction.length;
-  if (shift >= 0) return scaled * powerOfTen(shift);
+  if (shift >= 0) return { cents: scaled * powerOfTen(shift), isRounded: false };
   const cent = powerOfTen(-shift);
   const nearest = (scaled + cent / 2n) / cent;
   const error = scaled - nearest * cent;
-  return (error < 0n ? -error : error) * NOISE_PARTS_OF_A_CENT < cent ? nearest : undefined;
+  return { cents: nearest, isRounded: (error < 0n ? -error : error) * NOISE_PARTS_OF_A_CENT >= cent };
 }
 
 /** Reads US dollars, with their sign, in the column's style. */
 export function readAmount(cell: Cell, columnStyle: AmountStyle): AmountReading {
   const text = cellText(cell);
   const refuse = (cause: string): AmountReading => ({ problem: `The net pay ${quoted(text)} ${cause}.` });
-  if (OTHER_CURRENCY.test(text)) return refuse('is not in US dollars');
+  const format = (typeof cell === 'object' && cell.format) || '';
+  // A format's "[$€-2]" shows the sign before the dash. What follows names a locale.
+  const currency = OTHER_CURRENCY.exec(`${text} ${format.replace(/-[\w-]+\]|["\\]/g, '')}`)?.[0];
+  if (currency) return refuse(`is in ${currency}, not in US dollars`);
 
   const style: AmountStyle = typeof cell === 'object' ? { mark: '.', threeDecimals: true } : columnStyle;
   const { negative, digits } = signAndDigits(cell);
@@ -91,8 +95,9 @@ export function readAmount(cell: Cell, columnStyle: AmountStyle): AmountReading 
   }
   // Files for banks pad with zeros and leave out the decimal mark.
   if (/^0+[1-9]\d*$/.test(digits)) return refuse('could be dollars or cents. Write it with two decimals');
-  const amountMinor = wholeCents(digits, mark);
-  if (amountMinor === undefined) return refuse('has a fraction of a cent. Round it to two decimals');
+  const { cents: amountMinor, isRounded } = nearestCents(digits, mark);
+  if (isRounded && !TWO_DECIMALS_FORMAT.test(format))
+    return refuse('has a fraction of a cent. Round it to two decimals');
   if (amountMinor > MAX_AMOUNT_MINOR) return refuse('is too large');
-  return { amountMinor: negative ? -amountMinor : amountMinor };
+  return { amountMinor: negative ? -amountMinor : amountMinor, isRounded };
 }

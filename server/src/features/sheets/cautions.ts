@@ -1,7 +1,6 @@
-import { OTHER_CURRENCY, looksLikeAmount } from './amounts';
-import { type Cell, cellText, columnLetter, quoted, type Sheet } from './cells';
+import { type Cell, cellText, quoted, type Sheet } from './cells';
 import { dateStyleOf, readDate, spellDate } from './dates';
-import { BARE_AMOUNT_RANK, isToDateHeading, meaningOf } from './headings';
+import { isToDateHeading } from './headings';
 import type { Layout } from './layout';
 
 const MAX_DATES = 1000;
@@ -12,64 +11,39 @@ const OTHER_DOLLAR_FORMAT = /\[\$\$-(?:80A|1009|es-MX|en-CA)\]/i;
 /** Looks, outside the columns that are paid from, for signs that a payroll file is not what it is taken for. */
 export class PayrollCautions {
   private readonly dates = new Set<string>();
-  /** Columns such as "Check Amount", until a row is found in which they differ from the net pay. */
-  private readonly otherAmounts: Set<number>;
-  private readonly found: string[] = [];
+  private readonly found = new Set<string>();
 
   constructor(
     sheet: Sheet,
     private readonly layout: Layout,
   ) {
-    const otherAmounts = layout.columns.flatMap(({ heading }, index) => {
-      const meaning = meaningOf(heading);
-      const isPay = meaning?.role === 'netPay' && meaning.rank < BARE_AMOUNT_RANK;
-      return isPay && index !== layout.columnOf.netPay ? [index] : [];
-    });
-    this.otherAmounts = new Set(otherAmounts);
-
     const titles = sheet.head.slice(0, Math.max(layout.headerRow - 1, 0));
     for (const cells of titles) this.notePayDateLine(cells);
     const [toDate] = titles.map((cells) => cellText(cells[0])).filter(isToDateHeading);
-    if (toDate)
-      this.found.push(`The title says ${quoted(toDate)}. Check that this is the pay of one period.`);
-    if (
-      sheet.looks?.numberFormats.some((code) => OTHER_CURRENCY.test(code) || OTHER_DOLLAR_FORMAT.test(code))
-    ) {
-      this.found.push(
-        'The workbook shows some cells in another currency. Every amount is paid as US dollars.',
-      );
-    }
+    if (toDate) this.found.add(`The title says ${quoted(toDate)}. Check that this is the pay of one period.`);
   }
 
   /** Takes each row under the header. */
-  see(cells: Cell[], row: number): void {
+  see(cells: Cell[]): void {
     const { netPay = 0, payDate } = this.layout.columnOf;
     const paid = cells[netPay] ?? '';
     this.notePayDateLine(cells);
     if (payDate !== undefined) this.noteDate(cellText(cells[payDate]));
-    for (const column of this.otherAmounts) {
-      const other = cellText(cells[column]);
-      // A payment by direct deposit has a check amount of zero.
-      if (other === cellText(paid) || !/[1-9]/.test(other) || !looksLikeAmount(other)) continue;
-      const [otherName, paidName] = [column, netPay].map(
-        (index) => `${columnLetter(index)} ${quoted(this.layout.columns[index]?.heading ?? '')}`,
+    if (typeof paid === 'object' && OTHER_DOLLAR_FORMAT.test(paid.format ?? ''))
+      this.found.add(
+        "The workbook shows the pay in another currency's dollar sign. It is paid as US dollars.",
       );
-      this.found.push(
-        `Column ${otherName} differs from column ${paidName}, first in row ${row}. Only ${paidName} is paid.`,
-      );
-      this.otherAmounts.delete(column);
-    }
   }
 
   /** A report over several pay dates, or last week's file, is an easy mistake to make. */
-  async warnings(payDate: string): Promise<string[]> {
+  warnings(payDate: string): string[] {
     const texts = [...this.dates];
-    const { order, assumed } = await dateStyleOf(texts);
+    const { order, assumed } = dateStyleOf(texts);
     const dates = texts
       .filter((text) => !(assumed && readDate(text, 'dayFirst', '2099') === payDate))
       .flatMap((text) => readDate(text, order, '2099') ?? []);
     const others = [...new Set(dates)].filter((date) => date !== payDate);
-    if (others.length === 0) return this.found;
+    if (others.length === 0) return [...this.found];
     const listed = others.slice(0, 3).map(spellDate).join('; ') + (others.length > 3 ? ' and more' : '');
     return [
       ...this.found,

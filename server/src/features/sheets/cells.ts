@@ -1,18 +1,31 @@
-/** Text, or a workbook's number as it is stored: with a decimal point, whatever the sheet shows. */
-export type Cell = string | { stored: string; countsFrom1904?: true };
+import { tidyPasted } from '@wallet/core/pasted';
+
+/** A workbook's number as it is stored: with a decimal point, whatever the sheet shows. */
+interface StoredNumber {
+  stored: string;
+  /** Its number format. */
+  format?: string;
+  /** As shown, where that is with leading zeros. */
+  padded?: string;
+  countsFrom1904?: boolean;
+}
+
+export type Cell = string | StoredNumber;
+
+/** Rows count from 1, as in a spreadsheet. */
+export type RowVisitor = (cells: Cell[], row: number) => unknown;
 
 export interface Sheet {
   /** Only a workbook's sheets have names. */
   name?: string;
   /** The first rows, in which the header is looked for. */
   head: Cell[][];
-  /** Every row from the first, blank ones included, a batch at a time. */
-  batches(): AsyncIterable<Cell[][]>;
-  /** What a workbook shows, or hides, that its cells do not hold. */
-  looks?: { hasHiddenRows: boolean; numberFormats: string[] };
+  visitRows(visit: RowVisitor): void;
+  hasHiddenRows?: boolean;
 }
 
 export const HEAD_ROWS = 100;
+export const MAX_COLUMNS = 1000;
 
 /** Most cells: Latin words and figures with single spaces between them, which need no cleaning. */
 const PLAIN = /^[\w$(À-ÿ](?: ?[\w.,$@()/À-ÿ-])*$/;
@@ -22,9 +35,9 @@ export function cellText(cell: Cell | undefined): string {
   if (typeof cell === 'object') return cell.stored;
   if (!cell) return '';
   if (PLAIN.test(cell)) return cell;
-  return cell
+  return tidyPasted(cell)
     .normalize('NFC')
-    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\p{Surrogate}]/gu, '')
+    .replace(/\p{Surrogate}/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(/^=?"([^"]*)"$/, '$1')

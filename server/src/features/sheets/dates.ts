@@ -1,6 +1,5 @@
 import { DAY_MS } from '../../clock';
 import { type Cell, cellText, plainWords, quoted } from './cells';
-import { visitInSlices } from './slices';
 
 export type DateOrder = 'monthFirst' | 'dayFirst';
 
@@ -70,14 +69,14 @@ export interface DateStyle {
 }
 
 /** The order that most of a column's dates can only be read in; else the one in its heading; else month first. */
-export async function dateStyleOf(cells: Cell[], heading = ''): Promise<DateStyle> {
+export function dateStyleOf(cells: Cell[], heading = ''): DateStyle {
   const votes = { monthFirst: 0, dayFirst: 0, either: 0 };
-  await visitInSlices(cells, (cell) => {
+  for (const cell of cells) {
     const parts = dateParts(cell);
-    if (!parts || parts.ordered || parts.month === parts.day) return;
+    if (!parts || parts.ordered || parts.month === parts.day) continue;
     if (parts.month <= 12) votes[parts.day > 12 ? 'monthFirst' : 'either'] += 1;
     else if (parts.day <= 12) votes.dayFirst += 1;
-  });
+  }
   if (votes.dayFirst + votes.monthFirst === 0) {
     if (/\bdd\W?mm\W?[ya]/i.test(heading)) votes.dayFirst += 1;
     if (/\bmm\W?dd\W?[ya]/i.test(heading)) votes.monthFirst += 1;

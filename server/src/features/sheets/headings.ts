@@ -18,11 +18,12 @@ export const ROLE_NAMES = {
   payDate: 'Pay date',
   currency: 'Currency',
   status: 'Status',
+  payMethod: 'Pay method',
 } as const;
 
 export type Role = keyof typeof ROLE_NAMES;
 
-/** Each kind of file needs an employee ID and its `value`. */
+/** Each kind of file needs its `value` and an employee ID. A payroll may give names in place of IDs. */
 export const ROLES: Record<FileKind, { value: Role; optional: Role[] }> = {
   roster: {
     value: 'dob',
@@ -38,7 +39,19 @@ export const ROLES: Record<FileKind, { value: Role; optional: Role[] }> = {
       'status',
     ],
   },
-  payroll: { value: 'netPay', optional: ['name', 'lastName', 'payDate', 'currency', 'status'] },
+  payroll: {
+    value: 'netPay',
+    optional: [
+      'name',
+      'firstName',
+      'lastName',
+      'secondLastName',
+      'payDate',
+      'currency',
+      'status',
+      'payMethod',
+    ],
+  },
 };
 
 export function rolesOf(kind: FileKind): Role[] {
@@ -140,6 +153,12 @@ const HEADINGS: Record<Role, string[]> = {
   status: [
     `status, employee status, employment status, position status, worker status, check status, pay status, estatus,
      estatus empleado, estado empleado`,
+  ],
+  payMethod: [
+    `pay method, method, payout method, disbursement method, delivery method, deposit method, forma de pago,
+     metodo de pago, medio de pago`,
+    'payment, paid by, paid via, deposit type, disbursement type, payout type',
+    'payment type, tipo de pago, check type',
   ],
 };
 

@@ -1,4 +1,4 @@
-import { type Cell, cellText, columnLetter, plainWords, quoted, type Sheet } from './cells';
+import { type Cell, cellText, columnLetter, MAX_COLUMNS, plainWords, quoted, type Sheet } from './cells';
 import {
   BARE_AMOUNT_RANK,
   type FileKind,
@@ -12,10 +12,9 @@ import {
 } from './headings';
 import { unreadable } from './limits';
 
-const MAX_COLUMNS = 1000;
 const MAX_HEADING_LENGTH = 120;
 /** Columns that can only stop a payment. Of two that fit, reading one is safer than reading none. */
-const SAFEGUARDS: Role[] = ['currency', 'payDate'];
+const SAFEGUARDS: Role[] = ['currency', 'payDate', 'payMethod'];
 
 export interface LayoutChoices {
   sheet?: string | undefined;
@@ -30,7 +29,10 @@ export interface Layout {
   /** Counted from 1. It is 0 when the table has no header. */
   headerRow: number;
   columns: { heading: string; sample: string }[];
-  columnOf: Partial<Record<Role, number>>;
+  /** A payroll without `employeeId` is matched on names. */
+  columnOf: Partial<Record<Role, number | undefined>>;
+  /** The values of a column of pay methods, if it has several. */
+  payMethods?: string[];
   /** What the administrator must settle before any row is read. */
   question?: string | undefined;
 }
@@ -54,7 +56,9 @@ function stackedHeadings(own: string[], above: string[]): string[] {
     if (!heading) return above[index] ?? '';
     const joined = `${group} ${heading}`.trim();
     const meaning = meaningOf(heading);
-    if (!meaning) return meaningOf(joined) || isPeriodHeading(heading) ? joined : heading;
+    // "Pay" alone may head a column of pay methods, but not under "Net".
+    if (!meaning || meaning.role === 'payMethod')
+      return meaningOf(joined) || isPeriodHeading(heading) ? joined : heading;
     if (meaning.role !== 'netPay') return meaningOf(joined)?.role === 'employeeId' ? joined : heading;
     const qualifies = isPeriodHeading(group) || meaning.rank === BARE_AMOUNT_RANK;
     return qualifies && (meaningOf(joined) || whyNotNetPay(group) || isEarningsHeading(group))
@@ -85,6 +89,11 @@ function matchHeadings(headings: string[], kind: FileKind): Map<Role, number[]> 
 
 const NEEDED_ROLE_SCORE = 1_000_000;
 const isComplete = (header: Header): boolean => header.score >= 2 * NEEDED_ROLE_SCORE;
+/** Names count for less than IDs, so that a table with IDs wins over a summary by name. */
+const NAMES_SHARE = 0.5;
+const isCompleteByName = (header: Header): boolean => header.score >= (1 + NAMES_SHARE) * NEEDED_ROLE_SCORE;
+const givesNames = (has: (role: Role) => boolean): boolean =>
+  has('name') || (has('firstName') && has('lastName'));
 const isFigure = (text: string): boolean => /\d/.test(text) && !/\p{L}{4}|^\p{L}+ ?\d$/u.test(text);
 
 /** The first row that names both needed columns; or else the one that names most, or the widest row of words. */
@@ -97,7 +106,8 @@ function findHeader(rows: string[][], kind: FileKind): Header {
     const above = rows[index - 1] ?? [];
     const headings = stackedHeadings(own, above.some(isFigure) ? [] : above);
     const matches = matchHeadings(headings, kind);
-    const needed = Number(matches.has('employeeId')) + Number(matches.has(ROLES[kind].value));
+    const namesShare = kind === 'payroll' && givesNames((role) => matches.has(role)) ? NAMES_SHARE : 0;
+    const needed = (matches.has('employeeId') ? 1 : namesShare) + Number(matches.has(ROLES[kind].value));
     const completesBest = best.row === index && index > 0 && filled.some(isPeriodHeading);
     const score = needed * NEEDED_ROLE_SCORE + matches.size * MAX_COLUMNS + filled.length - 1;
     if (completesBest || (score > best.score && !isComplete(best)))
@@ -128,15 +138,26 @@ const ROLE_NOUNS: Partial<Record<Role, string>> = {
   dob: 'date of birth',
 };
 
-function columnQuestion({ columns, columnOf }: Layout, header: Header, kind: FileKind): string | undefined {
+/** A column headed "Employee" may hold IDs, and then it holds figures. */
+function hasNames({ columns, columnOf }: Layout): boolean {
+  return givesNames((role) => /^\D+$/.test(columns[columnOf[role] ?? -1]?.sample ?? ''));
+}
+
+function columnQuestion(
+  layout: Layout,
+  rivalsFor: (role: Role) => number[],
+  kind: FileKind,
+): string | undefined {
+  const { columns, columnOf } = layout;
   const headingAt = (index: number): string => quoted(columns[index]?.heading ?? '');
   for (const role of ['employeeId', ROLES[kind].value] as const) {
     if (columnOf[role] !== undefined) continue;
-    const rivals = header.matches.get(role) ?? [];
+    const rivals = rivalsFor(role);
     if (rivals.length > 1) {
       const names = rivals.map((index) => `${columnLetter(index)} ${headingAt(index)}`).join(' and ');
       return `Columns ${names} could each be the ${ROLE_NOUNS[role]}. Choose one.`;
     }
+    if (role === 'employeeId' && kind === 'payroll' && hasNames(layout)) continue;
     const hint = role === 'netPay' ? ' Gross pay and year-to-date figures are never paid.' : '';
     return `The file has no ${ROLE_NOUNS[role]} column that we recognize. Choose it, or export the file with one.${hint}`;
   }
@@ -161,7 +182,8 @@ export function findLayout(
     .filter(({ rows }) => rows.some((row) => row.some(plainWords)))
     .map((candidate) => ({ ...candidate, header: findHeader(candidate.rows, kind) }))
     .sort((one, other) => other.header.matches.size - one.header.matches.size);
-  const complete = candidates.filter(({ header }) => isComplete(header));
+  const withIds = candidates.filter(({ header }) => isComplete(header));
+  const complete = withIds.length > 0 ? withIds : candidates.filter(({ header }) => isCompleteByName(header));
   const found = complete[0] ?? candidates[0];
   if (!found) {
     throw unreadable(
@@ -195,10 +217,17 @@ export function findLayout(
     )
       layout.columnOf[role] = match;
   }
+  // A template's column of IDs may have been left empty.
+  const { employeeId } = layout.columnOf;
+  const hasNoIds = employeeId !== undefined && body.every((row) => /^$|total/i.test(row[employeeId] ?? ''));
+  if (hasNoIds && kind === 'payroll' && hasNames(layout)) layout.columnOf.employeeId = undefined;
+
+  const rivalsFor = (role: Role): number[] =>
+    choices.columns?.[role] === undefined ? (header.matches.get(role) ?? []) : [];
   const rivalSheets = complete.flatMap((candidate) => candidate.sheet.name ?? []);
   layout.question =
     rivalSheets.length > 1
       ? `The sheets ${rivalSheets.map(quoted).join(' and ')} could each be the ${kind}. Choose one.`
-      : columnQuestion(layout, header, kind);
+      : columnQuestion(layout, rivalsFor, kind);
   return { sheet, layout };
 }

@@ -1,12 +1,12 @@
 import { moneyText, USD } from '@wallet/core/money';
-import type { DecimalSeparator } from '@wallet/core/typedAmount';
-import { amountStyleOf, readAmount } from './amounts';
+import { type AmountStyle, readAmount } from './amounts';
 import { cellText, plainWords, quoted } from './cells';
-import { type TableRow, noteOn, type RowNote } from './lines';
-import { visitInSlices } from './slices';
+import { noteOn, type RowNote, type TableRow } from './tableRows';
+import { addsUpTo, type RunningSum, totalsProblems, type TotalsRow } from './totals';
 
 export interface PayrollRow {
   row: number;
+  /** Empty in a file that names people and has no IDs. */
   employeeId: string;
   name: string | undefined;
   amountMinor: bigint;
@@ -16,116 +16,97 @@ export interface PayrollRows {
   rows: PayrollRow[];
   problems: RowNote[];
   skipped: RowNote[];
+  /** In a file without IDs, names with no amount. Only the roster can tell a person from a heading. */
+  bareNames: { row: number; name: string }[];
 }
 
-interface TotalsRow {
-  row: number;
-  label: string | undefined;
-  statedMinor: bigint;
-  /** The sum of the people's rows above it. */
-  aboveMinor: bigint;
-}
+export const NO_AMOUNT = 'The net pay is empty or a spreadsheet error. Enter 0 to pay nothing.';
+export const FURTHER_LINE = "The net pay is empty. Another row has this employee's.";
+export const EVERY_METHOD = '*';
 
-const GRAND_TOTAL =
-  /^(?:(?:grand|gran|company|report|payroll|overall) )?(?:total(?:s|es)?|summary)(?: general| gral)?$/;
-const HEAD_COUNT = /\b(?:employees|empleados|records|registros|rows|checks|count)\b/;
 const VOID = /\b(?:void|voided|reversed|cancell?ed|cancelad[oa]|anulad[oa])\b/;
 const DOLLARS = /^(?:usd?|us dollars?|dollars?|dolar(?:es)?|)$/;
 
-/** A totals row must be the sum of all rows, or a subtotal of the group that ends or starts at it. */
-function totalsProblems(totals: TotalsRow[], sumMinor: bigint, people: number): RowNote[] {
-  const grandTotals = totals.filter(({ label }) => label && GRAND_TOTAL.test(label));
-  const groupStarts = new Set([0n]);
-  return totals.flatMap((total, index) => {
-    const { row, label, statedMinor, aboveMinor } = total;
-    const mustCoverAll = totals.length === 1 || (grandTotals.length === 1 && grandTotals[0] === total);
-    const belowMinor = (totals[index + 1]?.aboveMinor ?? sumMinor) - aboveMinor;
-    const isSubtotal = groupStarts.has(aboveMinor - statedMinor) || (label && statedMinor === belowMinor);
-    const isHeadCount = label && HEAD_COUNT.test(label) && statedMinor === BigInt(people) * 100n;
-    groupStarts.add(aboveMinor);
-    if (statedMinor === sumMinor || isHeadCount || (isSubtotal && label && !mustCoverAll)) return [];
-    if (!label)
-      return [{ row, message: 'The employee ID is empty, and the amount is not the total of all rows.' }];
-
-    const actualMinor = mustCoverAll ? sumMinor : aboveMinor - (totals[index - 1]?.aboveMinor ?? 0n);
-    const gapMinor = statedMinor > actualMinor ? statedMinor - actualMinor : actualMinor - statedMinor;
-    const [stated, actual, gap] = [statedMinor, actualMinor, gapMinor].map((minor) => moneyText(minor, USD));
-    return [
-      { row, message: `The total ${stated} disagrees by ${gap} with the rows, which add up to ${actual}.` },
-    ];
-  });
+export interface PayrollTerms {
+  style: AmountStyle;
+  byName: boolean;
+  /** Rows with another pay method are skipped. Without any, all are paid. */
+  payMethods: string[] | undefined;
 }
 
-function whyNotPayable(
-  { employeeId, voidMark, texts: { status, currency } }: TableRow,
-  amountMinor: bigint,
-): string | undefined {
-  if (!employeeId) return 'The employee ID is empty.';
+export const payMethodOf = ({ texts }: TableRow): string => texts.payMethod || '(empty)';
+
+function whyNotPayable(line: TableRow, amountMinor: bigint, byName: boolean): string | undefined {
+  const { status, currency } = line.texts;
+  if (!line.employeeId && !byName) return 'The employee ID is empty.';
   if (amountMinor < 0n) {
     return `${moneyText(amountMinor, USD)} is a negative amount. Wages cannot be taken back here: remove the row, and the payment that it voids.`;
   }
   if (currency && !DOLLARS.test(plainWords(currency)))
     return `The currency is ${quoted(currency)}. Wages are paid in USD.`;
-  const mark = status && VOID.test(plainWords(status)) ? status : voidMark;
+  const mark = status && VOID.test(plainWords(status)) ? status : line.voidMark;
   return mark && `The payment is marked ${quoted(mark)}. Remove the row.`;
 }
 
-export async function readPayrollRows(
+/** Also gives the table's rows that are somebody's pay, whatever becomes of it. */
+export function readPayrollRows(
   lines: TableRow[],
-  chosenMark?: DecimalSeparator,
-): Promise<PayrollRows> {
-  const style = chosenMark
-    ? { mark: chosenMark, threeDecimals: true }
-    : await amountStyleOf(lines.map(({ value }) => value));
-  const result: PayrollRows = {
-    rows: [],
-    problems: [],
-    skipped: [],
-  };
+  { style, byName, payMethods }: PayrollTerms,
+): PayrollRows & { paychecks: TableRow[] } {
+  const result: PayrollRows = { rows: [], problems: [], skipped: [], bareNames: [] };
+  const wantedMethods = payMethods?.includes(EVERY_METHOD) ? undefined : payMethods?.map(plainWords);
   const totals: TotalsRow[] = [];
-  let sumMinor = 0n;
-  let people = 0;
-  let isSumKnown = true;
+  const paychecks: TableRow[] = [];
   const withoutAmount: TableRow[] = [];
+  let sum: RunningSum = { minor: 0n, rounded: 0 };
+  let isSumKnown = true;
 
-  await visitInSlices(lines, (line) => {
-    const { row, employeeId, totalsLabel } = line;
+  /** Someone may be called Suma. Such a row is a total only if it adds up the others, and has no ID but their count. */
+  const isSumRow = ({ sumWord, employeeId }: TableRow, amountMinor: bigint): boolean =>
+    sumWord !== undefined &&
+    paychecks.length > 1 &&
+    (!/\d/.test(employeeId) || employeeId === String(paychecks.length)) &&
+    addsUpTo(amountMinor, sum);
+
+  for (const line of lines) {
+    const { row, employeeId, name, totalsLabel } = line;
     const note = (message: string): RowNote => noteOn(line, message);
     if (!cellText(line.value) && (totalsLabel ? !line.breaksTable : !line.fault)) {
       if (!totalsLabel) withoutAmount.push(line);
-      return;
+      continue;
     }
     const amount = line.fault ? { problem: line.fault } : readAmount(line.value, style);
     if ('problem' in amount) {
       isSumKnown = false;
       result.problems.push(note(amount.problem));
-      return;
+      continue;
     }
-    const { amountMinor } = amount;
-    if (totalsLabel || (!employeeId && !line.texts.name)) {
-      totals.push({ row, label: totalsLabel, statedMinor: amountMinor, aboveMinor: sumMinor });
-      return;
+    const { amountMinor, isRounded } = amount;
+    if (totalsLabel || (!employeeId && !name) || isSumRow(line, amountMinor)) {
+      totals.push({ row, label: totalsLabel ?? line.sumWord, statedMinor: amountMinor, above: sum });
+      continue;
     }
-    sumMinor += amountMinor;
-    people += 1;
-    const objection = whyNotPayable(line, amountMinor);
+    sum = { minor: sum.minor + amountMinor, rounded: sum.rounded + Number(isRounded) };
+    paychecks.push(line);
+    const objection = whyNotPayable(line, amountMinor, byName);
     if (amountMinor === 0n) result.skipped.push(note('The net pay is zero.'));
+    else if (wantedMethods && !wantedMethods.includes(plainWords(payMethodOf(line))))
+      result.skipped.push(note(`The pay method is ${quoted(payMethodOf(line))}, which was not chosen.`));
     else if (objection) result.problems.push(note(objection));
-    else result.rows.push({ row, employeeId, name: line.texts.name || line.texts.lastName, amountMinor });
-  });
+    else result.rows.push({ row, employeeId, name: name || undefined, amountMinor });
+  }
 
   // Registers give a check one line for each earning, and its net pay on only one of them.
-  const paidIds = new Set(withoutAmount.length > 0 ? result.rows.map(({ employeeId }) => employeeId) : []);
+  const whoIs = ({ employeeId, name }: TableRow): string => employeeId || name;
+  const withAmount = new Set(withoutAmount.length > 0 ? paychecks.map(whoIs) : []);
   for (const line of withoutAmount) {
-    if (paidIds.has(line.employeeId)) {
-      result.skipped.push(noteOn(line, "The net pay is empty. Another row has this employee's."));
-    } else {
+    if (withAmount.has(whoIs(line))) result.skipped.push(noteOn(line, FURTHER_LINE));
+    else if (byName) result.bareNames.push({ row: line.row, name: line.name });
+    else {
       isSumKnown = false;
-      result.problems.push(
-        noteOn(line, 'The net pay is empty or a spreadsheet error. Enter 0 to pay nothing.'),
-      );
+      result.problems.push(noteOn(line, NO_AMOUNT));
     }
   }
-  if (isSumKnown) result.problems = result.problems.concat(totalsProblems(totals, sumMinor, people));
-  return result;
+  if (isSumKnown) result.problems = result.problems.concat(totalsProblems(totals, sum, paychecks.length));
+  return { ...result, paychecks };
 }

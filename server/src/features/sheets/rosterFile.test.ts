@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { EXPECTED, ROSTER_SAMPLES, sampleFile, workbook } from '../payroll/testing/sampleFiles';
-import { type ReadingChoices, readRosterFile } from './readFile';
+import { EXPECTED, readHere, ROSTER_SAMPLES, sampleFile, savedAs, workbook } from './testing/sampleFiles';
+import type { ReadingChoices } from './readFile';
 
 const read = async (file: string | Buffer, choices?: ReadingChoices) =>
-  (await readRosterFile(Buffer.from(file), '2027-01-06', choices)).content;
+  (await readHere('roster', file, choices)).content;
 const births = (...dates: string[]) =>
   `ID\tDOB\n${dates.map((date, index) => `${index + 1}\t${date}`).join('\n')}`;
 
@@ -27,6 +27,47 @@ describe('roster files', () => {
     const plain = Array.from({ length: 3000 }, (_, index) => `${index},Sam,1988-04-19\n`).join('');
     const content = await read(Buffer.from(`ID,Name,DOB\n${plain}X1,Peña,1988-04-19`, 'latin1'));
     expect(content?.rows.at(-1)?.name).toBe('Peña');
+  });
+
+  it('lets a stray byte harm no other name', async () => {
+    const [before, after] = ['ID,Name,DOB,Note\n1,Peña,1988-04-19,', '\n2,Nguyễn,1988-04-19,'];
+    for (const mark of ['', '\ufeff']) {
+      const file = Buffer.concat([Buffer.from(mark + before), Buffer.from([0xa0]), Buffer.from(after)]);
+      expect((await read(file))?.rows).toMatchObject([{ name: 'Peña' }, { name: 'Nguyễn' }]);
+    }
+  });
+
+  it('drops invisible characters from every cell', async () => {
+    const file =
+      'I\u200bD,Na\u00adme,DOB,Email\n\u200e007,Pe\u034fña,\u202a1988-04-19,mailto:A\u2060@b.example';
+    expect((await read(file))?.rows).toMatchObject([
+      { employeeId: '007', name: 'Peña', dob: '1988-04-19', email: 'a@b.example' },
+    ]);
+  });
+
+  it.each(['xlsx', 'biff8', 'ods', 'xlml', 'xlsb'] as const)(
+    'reads dates, padded IDs and accents from %s',
+    async (type) => {
+      const file = savedAs(type, [
+        ['ID', 'Name', 'DOB'],
+        [[7, '00000'], 'Nguyễn Peña', [32236, 'dd/mm/yyyy']],
+      ]);
+      expect((await read(file))?.rows).toMatchObject([
+        { employeeId: '00007', name: 'Nguyễn Peña', dob: '1988-04-03' },
+      ]);
+    },
+  );
+
+  it('reads the entities of a web page, and leaves its dates to the column', async () => {
+    const row = (...cells: string[]) => `<tr>${cells.map((cell) => `<td>${cell}</td>`).join('')}</tr>`;
+    const rows =
+      row('ID', 'Name', 'DOB') +
+      row('007', 'Pe&ntilde;a Jos&#233;', '03/04/1988') +
+      row('8', 'Zoë', '19/04/1988');
+    expect((await read(`\ufeff\n<!DOCTYPE html><html><table>${rows}</table></html>`))?.rows).toMatchObject([
+      { employeeId: '007', name: 'Peña José', dob: '1988-04-03' },
+      { name: 'Zoë' },
+    ]);
   });
 
   it('reads contact details and residence', async () => {
@@ -61,7 +102,7 @@ describe('roster files', () => {
     'skips the status %s',
     async (status) => {
       expect(await read(`ID,DOB,Status\n1,1988-04-19,${status}\n2,1988-04-19,A - Active`)).toMatchObject({
-        skipped: [{ row: 2 }],
+        leavers: [{ row: 2 }],
         rows: [{ row: 3 }],
       });
     },
@@ -78,7 +119,12 @@ describe('roster files', () => {
     const content = await read(
       'ID,DOB,Status\n1,1988-04-19,Active\n01,1988-04-19,Active\n2,1990-01-01,Terminated\nTotal,3,',
     );
-    expect(content).toMatchObject({ rows: [{ row: 2 }], problems: [], skipped: [{ row: 3 }, { row: 4 }] });
+    expect(content).toMatchObject({
+      rows: [{ row: 2 }],
+      problems: [],
+      skipped: [{ row: 3 }],
+      leavers: [{ row: 4 }],
+    });
   });
 
   it.each([

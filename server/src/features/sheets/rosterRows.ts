@@ -3,9 +3,8 @@ import { MAX_LENGTH } from '@wallet/core/limits';
 import { readPhone } from '@wallet/core/phone';
 import { plainWords, quoted } from './cells';
 import { type DateOrder, dateStyleOf, readBirthDate } from './dates';
-import { type TableRow, noteOn, type RowNote } from './lines';
+import { type TableRow, noteOn, type RowNote } from './tableRows';
 import { readResidence } from './places';
-import { visitInSlices } from './slices';
 
 export interface RosterRow {
   row: number;
@@ -22,6 +21,8 @@ export interface RosterRows {
   rows: RosterRow[];
   problems: RowNote[];
   skipped: RowNote[];
+  /** Rows marked as no longer employed. */
+  leavers: RowNote[];
   warnings: string[];
   /** The order that was used, where the file itself does not settle it. */
   dateOrder?: DateOrder | undefined;
@@ -30,13 +31,6 @@ export interface RosterRows {
 const NO_LONGER_EMPLOYED =
   /^[tb]$|^(?:\w )?(?:terminated|inactive|dismissed|deceased|retired|baja|inactiv[oa])\b/;
 const NOTHING = /^(?:n\/?a|none|null|[-0() ]+)$/i;
-
-function fullName({ name, firstName, lastName, secondLastName }: TableRow['texts']): string {
-  const family = [lastName, secondLastName].filter(Boolean).join(' ');
-  // Beside a column of last names, "Nombre" holds the given names alone.
-  const given = firstName || (lastName && name?.includes(lastName) ? '' : name);
-  return family && given ? `${family}, ${given}` : name || given || family;
-}
 
 /** One person's details, from a file or a form. */
 function readPerson(line: TableRow, order: DateOrder, today: string): RosterRow | { problem: string } {
@@ -48,10 +42,10 @@ function readPerson(line: TableRow, order: DateOrder, today: string): RosterRow 
   const place = readResidence(given(line.texts.state), given(line.texts.country));
   if ('problem' in place) return place;
 
-  const name = fullName(line.texts);
+  const { name } = line;
   if (name.length > MAX_LENGTH.personName)
     return { problem: `The name is longer than ${MAX_LENGTH.personName} characters.` };
-  const emailText = given(line.texts.email).replace(/^mailto:/i, '');
+  const emailText = given(line.texts.email);
   const email = emailText.length > MAX_LENGTH.email ? undefined : readEmail(emailText);
   if (emailText && !email) return { problem: `${quoted(emailText)} is not an e-mail address.` };
   const phoneText = given(line.texts.phone).replace(/\.0$/, '');
@@ -78,18 +72,18 @@ function isSamePerson(one: RosterRow, other: RosterRow): boolean {
   );
 }
 
-export async function readRosterRows(
+export function readRosterRows(
   lines: TableRow[],
   today: string,
   dobHeading: string | undefined,
   chosenOrder?: DateOrder,
-): Promise<RosterRows> {
-  const style = await dateStyleOf(
+): RosterRows {
+  const style = dateStyleOf(
     lines.map(({ value }) => value),
     dobHeading,
   );
   const order = chosenOrder ?? style.order;
-  const result: RosterRows = { rows: [], problems: [], skipped: [], warnings: [] };
+  const result: RosterRows = { rows: [], problems: [], skipped: [], leavers: [], warnings: [] };
   if (style.assumed || chosenOrder) result.dateOrder = order;
   if (style.assumed && !chosenOrder) {
     result.warnings.push(
@@ -98,13 +92,13 @@ export async function readRosterRows(
   }
 
   const firstWithKey = new Map<string, RosterRow>();
-  await visitInSlices(lines, (line) => {
+  for (const line of lines) {
     const note = (message: string): RowNote => noteOn(line, message);
     const person = readPerson(line, order, today);
     const { status = '' } = line.texts;
-    if (line.totalsLabel && 'problem' in person) return;
+    if (line.totalsLabel && 'problem' in person) continue;
     if (status && NO_LONGER_EMPLOYED.test(plainWords(status))) {
-      result.skipped.push(note(`Not added, because the status is ${quoted(status)}.`));
+      result.leavers.push(note(`The status is ${quoted(status)}.`));
     } else if ('problem' in person) {
       result.problems.push(note(person.problem));
     } else {
@@ -119,6 +113,6 @@ export async function readRosterRows(
           note(`Row ${first.row} gives the same employee ID to someone with other details.`),
         );
     }
-  });
+  }
   return result;
 }

@@ -1,94 +1,73 @@
-import { isUtf8 } from 'node:buffer';
-import { finished } from 'node:stream/promises';
-import { setImmediate } from 'node:timers/promises';
-import { analyse } from 'chardet';
-import { CsvError, parse } from 'csv-parse';
-import iconv from 'iconv-lite';
+import { CsvError, parse } from 'csv-parse/sync';
 import { Refusal } from '../../refusal';
-import { HEAD_ROWS, type Sheet } from './cells';
+import { HEAD_ROWS, type RowVisitor, type Sheet } from './cells';
 import { unreadable } from './limits';
 
 /** Commas come last: files with another separator have them in names and amounts. */
 const SEPARATORS = ['\t', ';', '|', ','];
-const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(?:\r\n|\r|\n)/i;
-const CHUNK_BYTES = 32 * 1024;
-const MAX_CHUNKS_IN_A_ROW = 8;
+const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*$/i;
+const HEAD_BYTES = 512 * 1024;
 
-function encodingOf(bytes: Buffer): 'utf-16le' | 'utf-16be' | 'utf-8' | 'windows-1252' {
-  const likeliest = analyse(bytes.subarray(0, 1024)).find(
-    ({ name, confidence }) => name.startsWith('UTF-16') && confidence > 50,
-  );
-  if (likeliest) return likeliest.name === 'UTF-16LE' ? 'utf-16le' : 'utf-16be';
-  return isUtf8(bytes) ? 'utf-8' : 'windows-1252';
+export type Decode = (bytes: Buffer) => string;
+
+interface Splitting {
+  decode: Decode;
+  delimiter: string;
+  from_line?: number;
+  to?: number;
 }
 
-function* decodedChunks(bytes: Buffer, encoding: ReturnType<typeof encodingOf>): Generator<string> {
-  const decoder = iconv.getDecoder(encoding);
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
-    const text = decoder.write(bytes.subarray(start, start + CHUNK_BYTES));
-    yield start === 0 ? text.replace(SEPARATOR_LINE, '') : text;
+/** Each cell becomes text by itself, so a stray byte harms no other. After a byte order mark the parser gives text. */
+function visitRows(bytes: Buffer, { decode, ...splitting }: Splitting, visit: RowVisitor): void {
+  let row = 0;
+  try {
+    parse(bytes, {
+      ...splitting,
+      bom: true,
+      encoding: null,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: true,
+      on_record: (cells: (string | Buffer)[]) =>
+        void visit(
+          cells.map((cell) => (typeof cell === 'string' ? cell : decode(cell))),
+          (row += 1),
+        ),
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw unreadable(`Row ${row + 1} never ends. Look there for a quotation mark that is not closed.`);
   }
 }
 
-async function* rowBatches(chunks: Iterable<string>, separator: string): AsyncGenerator<string[][]> {
-  const parser = parse({
-    delimiter: separator,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    ltrim: true,
-  });
-  const rows: string[][] = [];
-  let rowCount = 0;
-  parser.on('data', (row: string[]) => {
-    rows.push(row);
-    rowCount += 1;
-  });
-  const outcome = finished(parser).catch((error: unknown) => error);
-  const brokenRow = (): Refusal =>
-    unreadable(`Row ${rowCount + 1} never ends. Look there for a quotation mark that is not closed.`);
-
-  let chunksInRow = 0;
-  for (const chunk of chunks) {
-    parser.write(chunk);
-    await setImmediate();
-    chunksInRow = rows.length > 0 ? 0 : chunksInRow + 1;
-    if (chunksInRow > MAX_CHUNKS_IN_A_ROW) throw brokenRow();
-    yield rows.splice(0);
-  }
-  parser.end();
-  const failure = await outcome;
-  yield rows;
-  if (failure) throw failure instanceof CsvError ? brokenRow() : failure;
-}
-
-async function firstRows(batches: AsyncIterable<string[][]>): Promise<string[][]> {
+function firstRows(bytes: Buffer, splitting: Splitting): string[][] {
   const rows: string[][] = [];
   try {
-    for await (const batch of batches) {
-      if (rows.push(...batch.slice(0, HEAD_ROWS)) >= HEAD_ROWS) break;
-    }
+    visitRows(bytes.subarray(0, HEAD_BYTES), { to: HEAD_ROWS, ...splitting }, (cells) =>
+      rows.push(cells as string[]),
+    );
   } catch (error) {
     // A wrong separator can break the quoting. With the right one, reading the whole file reports it.
     if (!(error instanceof Refusal)) throw error;
   }
-  return rows.slice(0, HEAD_ROWS);
+  return rows;
 }
 
 /** The text as each possible separator would split it, the likeliest first. */
-export async function textSheets(bytes: Buffer): Promise<Sheet[]> {
-  const encoding = encodingOf(bytes);
-  const opening = iconv.decode(bytes.subarray(0, 1024), encoding);
-  if (opening.replace(/[\P{Cc}\s\0]/gu, '').length > opening.length / 20) {
-    throw unreadable('This is not a table. Upload a CSV file or an Excel workbook (.xlsx).');
-  }
-  const declared = SEPARATOR_LINE.exec(opening)?.[1];
-  const sheets = await Promise.all(
-    (declared ? [declared] : SEPARATORS).map(async (separator): Promise<Sheet> => {
-      const batches = (): AsyncIterable<string[][]> => rowBatches(decodedChunks(bytes, encoding), separator);
-      return { head: await firstRows(batches()), batches };
-    }),
-  );
+export function textSheets(bytes: Buffer, decode: Decode): Sheet[] {
+  const opening = firstRows(bytes.subarray(0, 1024), { decode, delimiter: ',' }).map((cells) => cells.join());
+  if (opening.join().replace(/[\P{Cc}\s]/gu, '').length > opening.join().length / 20)
+    throw unreadable('This is not a table. Save it as an Excel workbook (.xlsx) or as CSV UTF-8.');
+  const declared = SEPARATOR_LINE.exec(opening[0] ?? '')?.[1];
+  const splittings = declared
+    ? [{ decode, delimiter: declared, from_line: 2 }]
+    : SEPARATORS.map((delimiter) => ({ decode, delimiter }));
   const splitRows = ({ head }: Sheet): number => head.filter((row) => row.length > 1).length;
-  return sheets.sort((one, other) => splitRows(other) - splitRows(one));
+  return splittings
+    .map((splitting): Sheet => ({
+      head: firstRows(bytes, splitting),
+      visitRows: (visit) => visitRows(bytes, splitting, visit),
+    }))
+    .sort((one, other) => splitRows(other) - splitRows(one));
 }

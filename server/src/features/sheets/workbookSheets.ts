@@ -1,101 +1,80 @@
-import { once } from 'node:events';
-import { createRequire } from 'node:module';
-import { setImmediate } from 'node:timers/promises';
-import { Worker } from 'node:worker_threads';
-import { type Cell, HEAD_ROWS, type Sheet } from './cells';
-import { unreadable, MAX_FILE_BYTES, tooLarge } from './limits';
+import { type CellObject, read, SSF, type WorkBook, type WorkSheet } from '@e965/xlsx';
+import { unzipSync, zipSync } from 'fflate';
+import { unescape_html as unescapeHtml } from 'ftfy-js/fixes';
+import { Refusal } from '../../refusal';
+import { type Cell, HEAD_ROWS, MAX_COLUMNS, type Sheet } from './cells';
+import { MAX_FILE_BYTES, tooLarge, unreadable } from './limits';
+import type { Decode } from './textSheets';
 
-const WORKER_HEAP_MB = 400;
-const WORKER_TIMEOUT_MS = 60_000;
+export type WorkbookFormat = 'archive' | 'binary' | 'markup';
 
-/**
- * The library reads a workbook in one blocking call, so it gets a thread with its own memory limit. The source is
- * text so that it is the same in the bundle. The archive is unpacked to its declared sizes and packed again, so
- * the library never sees more than was counted. Rows come back as JSON, to be parsed a batch at a time.
- * The library knows the 1904 calendar only as Excel marks it, with "1"; LibreOffice writes "true".
- */
-const WORKER_SOURCE = `
-const { parentPort, workerData } = require('node:worker_threads');
-const { unzipSync, zipSync } = require(workerData.zipLibrary);
-const readWorkbook = require(workerData.workbookLibrary);
+/** As many digits as a spreadsheet shows. Those after them are noise. */
+const SHOWN_DIGITS = 15;
+/** Styles tell which rows are hidden. `raw` keeps a web page's cells as text, to be read like a CSV file's. */
+const OPTIONS = {
+  dense: true,
+  raw: true,
+  cellStyles: true,
+  cellText: false,
+  cellHTML: false,
+  cellFormula: false,
+};
 
-function plainCell(cell) {
-  if (cell instanceof Date) return Number.isNaN(cell.getTime()) ? '#DATE' : cell.toISOString().slice(0, 10);
-  return typeof cell === 'boolean' ? String(cell) : (cell ?? '');
-}
-
-async function read() {
+/** Unpacked to its declared sizes and packed again, so that the library never sees more than was counted. */
+function withinLimit(archive: Buffer): Buffer {
   let unzippedBytes = 0;
-  const parts = unzipSync(workerData.bytes, {
-    filter: ({ name, size, originalSize }) =>
-      (unzippedBytes += Math.max(size, originalSize)) <= workerData.maxBytes && /\\.(xml|rels)$/.test(name),
+  const parts = unzipSync(archive, {
+    filter: ({ size, originalSize }) => (unzippedBytes += Math.max(size, originalSize)) <= MAX_FILE_BYTES,
   });
-  if (unzippedBytes > workerData.maxBytes) return null;
-  const xmlOf = (name) => Buffer.from(parts[name] ?? []).toString();
-  const workbook = xmlOf('xl/workbook.xml').replace('date1904="true"', 'date1904="1"');
-  parts['xl/workbook.xml'] = Buffer.from(workbook);
-  const countsFrom1904 = workbook.includes('date1904="1"') || undefined;
-  const looks = {
-    hasHiddenRows: Object.keys(parts).some((name) => /<(?:\\w+:)?row [^<>]*hidden="[1t]/.test(xmlOf(name))),
-    numberFormats: xmlOf('xl/styles.xml').match(/(?<= formatCode=")[^"]*/g) ?? [],
-  };
-  const archive = Buffer.from(zipSync(parts, { level: 0 }).buffer);
-  const sheets = await readWorkbook(archive, { parseNumber: (stored) => ({ stored, countsFrom1904 }) });
-  // A sheet that is only a chart has no data.
-  return sheets.map(({ sheet, data = [] }) => ({
-    name: sheet,
-    looks,
-    batches: Array.from({ length: Math.ceil(data.length / 1000) }, (_, batch) =>
-      JSON.stringify(data.slice(batch * 1000, (batch + 1) * 1000).map((row) => row.map(plainCell))),
-    ),
-  }));
+  if (unzippedBytes > MAX_FILE_BYTES) throw tooLarge('The workbook is larger than 50 MB once unzipped');
+  return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }
 
-read().then((sheets) => parentPort.postMessage(sheets));
-`;
-
-interface PackedSheet {
-  name: string;
-  looks: Sheet['looks'];
-  batches: string[];
-}
-
-async function readInWorker(bytes: Buffer): Promise<PackedSheet[] | null> {
-  const { resolve } = createRequire(import.meta.url);
-  const worker = new Worker(WORKER_SOURCE, {
-    eval: true,
-    execArgv: [],
-    resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
-    workerData: {
-      bytes,
-      maxBytes: MAX_FILE_BYTES,
-      zipLibrary: resolve('fflate'),
-      workbookLibrary: resolve('read-excel-file/node'),
-    },
-  });
+function openWorkbook(bytes: Buffer, format: WorkbookFormat, decode: Decode): WorkBook {
   try {
-    const [sheets] = await once(worker, 'message', { signal: AbortSignal.timeout(WORKER_TIMEOUT_MS) });
-    return sheets as PackedSheet[] | null;
+    if (format !== 'markup') return read(format === 'archive' ? withinLimit(bytes) : bytes, OPTIONS);
+    const text = decode(bytes);
+    return read(text.slice(text.indexOf('<')), { ...OPTIONS, type: 'string' });
   } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
-    if (code === 'ERR_WORKER_OUT_OF_MEMORY' || code === 'ABORT_ERR')
-      throw tooLarge('The workbook has too many cells');
+    if (error instanceof Refusal) throw error;
     throw unreadable('The workbook is damaged or incomplete. Open it and save it again, as .xlsx or CSV.');
-  } finally {
-    await worker.terminate();
   }
 }
 
-export async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {
-  const sheets = await readInWorker(bytes);
-  if (!sheets) throw tooLarge('The workbook is larger than 50 MB once unzipped');
-  const unpack = (batch = '[]'): Cell[][] => JSON.parse(batch) as Cell[][];
-  return sheets.map(({ name, looks, batches }) => ({
+function cellReader({ Workbook, bookType }: WorkBook): (cell: CellObject | undefined) => Cell {
+  const date1904 = Workbook?.WBProps?.date1904 === true;
+  return (cell) => {
+    if (cell?.v === undefined || cell.t === 'z') return '';
+    if (cell.t === 'e') return '#ERROR';
+    if (cell.v instanceof Date) return cell.v.toISOString().slice(0, 10);
+    if (typeof cell.v !== 'number')
+      return bookType === 'html' ? unescapeHtml(String(cell.v)) : String(cell.v);
+    const format = String(cell.z ?? '');
+    // A format of zeros pads an ID, and one of a date makes a date of the number.
+    if (/^00+$/.test(format)) return { stored: String(cell.v), padded: SSF.format(format, cell.v) };
+    if (SSF.is_date(format)) return SSF.format('yyyy-mm-dd', cell.v, { date1904 }) || '#DATE';
+    const stored = Number.isInteger(cell.v) ? cell.v : Number(cell.v.toPrecision(SHOWN_DIGITS));
+    return { stored: String(stored), format, countsFrom1904: date1904 };
+  };
+}
+
+/** Only the cells that are there are looked at, so a note in a far corner costs nothing. */
+function sheetOf(name: string, sheet: WorkSheet, readCell: ReturnType<typeof cellReader>): Sheet {
+  const rows: (CellObject[] | undefined)[] = sheet['!data'] ?? [];
+  const cellsOf = (row: CellObject[] = []): Cell[] => {
+    const near = row.slice(0, MAX_COLUMNS);
+    return Array.from(near.slice(0, near.findLastIndex(Boolean) + 1), readCell);
+  };
+  return {
     name,
-    looks,
-    head: unpack(batches[0]).slice(0, HEAD_ROWS),
-    async *batches(): AsyncGenerator<Cell[][]> {
-      for (const batch of batches) yield await setImmediate(unpack(batch));
-    },
-  }));
+    head: Array.from(rows.slice(0, HEAD_ROWS), cellsOf),
+    hasHiddenRows: sheet['!rows']?.some((row, index) => row?.hidden && rows[index]) ?? false,
+    visitRows: (visit) => rows.forEach((row, index) => visit(cellsOf(row), index + 1)),
+  };
+}
+
+export function workbookSheets(bytes: Buffer, format: WorkbookFormat, decode: Decode): Sheet[] {
+  const workbook = openWorkbook(bytes, format, decode);
+  const readCell = cellReader(workbook);
+  return workbook.SheetNames.map((name) => sheetOf(name, workbook.Sheets[name] ?? {}, readCell));
 }

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { startSandbox } from '@wallet/sandbox';
 
 // Tells its parent the server's address, then dies by SIGKILL at the named moment of the first post.
@@ -6,27 +5,26 @@ const [dataDir = '', moment, databaseUrl] = process.argv.slice(2);
 const { url, db } = await startSandbox({ port: 0, standInPort: 0, dataDir, databaseUrl });
 const { transaction } = db;
 
-db.transaction = async (work) => {
-  let isPosting = false;
-  const dieIf = (now: string): void => {
-    if (isPosting && moment === now) process.kill(process.pid, 'SIGKILL');
-  };
-  const result = await transaction(async (tx) => {
+let slices = 0;
+
+db.transaction = (work) =>
+  transaction(async (tx) => {
+    let now = '';
+    const watch = (sql: string): void => {
+      if (sql.includes('insert into import_slices')) now = 'before the run commits';
+      if (sql.includes('insert into transactions') && (slices += 1) === 2) now = 'amid its second slice';
+    };
+    const query = <Row>(sql: string, params?: unknown[]): Promise<Row[]> => {
+      watch(sql);
+      return tx.query(sql, params);
+    };
     const outcome = await work({
       ...tx,
-      async writeWithCommit(sql, params) {
-        isPosting = sql.includes('insert into transactions');
-        const written = tx.query(sql, params);
-        await setImmediate();
-        dieIf('amid its writes');
-        await written;
-      },
+      query,
+      writeWithCommit: async (sql, params) => void (await query(sql, params)),
     });
-    dieIf('before its commit');
+    if (now === moment) process.kill(process.pid, 'SIGKILL');
     return outcome;
   });
-  dieIf('before its reply');
-  return result;
-};
 process.once('disconnect', () => process.exit());
 process.send?.(url);

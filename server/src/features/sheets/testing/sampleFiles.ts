@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
+import { type BookType, utils, write } from '@e965/xlsx';
 import { strToU8, zipSync } from 'fflate';
-import { columnLetter } from '../../sheets/cells';
+import { columnLetter } from '../cells';
+import { openSheets } from '../formats';
+import type { FileKind } from '../headings';
+import { type FileReading, type ReadingChoices, readSheets } from '../readFile';
 
 export function sampleFile(name: string): Buffer {
   return readFileSync(new URL(`../../../../test-data/payroll/${name}`, import.meta.url));
@@ -54,9 +58,9 @@ export function workbook(
   const list = (item: (name: string, index: number) => string): string =>
     entries.map(([name], index) => item(name, index)).join('');
   const parts = {
-    'xl/workbook.xml': `<workbook xmlns:r="${relations}"><sheets>${list((name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="r${index}"/>`)}</sheets></workbook>`,
+    '[Content_Types].xml': '<Types xmlns="http://schemas.openxmlformats.org/package/2006/content-types"/>',
+    'xl/workbook.xml': `<workbook xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" xmlns:r="${relations}"><sheets>${list((name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="r${index}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${list((_, index) => `<Relationship Id="r${index}" Type="${relations}/worksheet" Target="worksheets/${index}.xml"/>`)}</Relationships>`,
-    'xl/styles.xml': '<styleSheet><numFmts></numFmts></styleSheet>',
     ...Object.fromEntries(
       entries.map(([, rows], index) => [
         `xl/worksheets/${index}.xml`,
@@ -66,4 +70,22 @@ export function workbook(
   };
   const files = Object.entries(parts).map(([path, xml]) => [path, strToU8(edit(xml))] as const);
   return Buffer.from(zipSync(Object.fromEntries(files), { level: 1 }));
+}
+
+/** A workbook as a spreadsheet saves it. A cell may be a number with its format. */
+export function savedAs(bookType: BookType, rows: (WorkbookCell | [number, string])[][]): Buffer {
+  const cells = rows.map((row) =>
+    row.map((cell) => (Array.isArray(cell) ? { t: 'n', v: cell[0], z: cell[1] } : cell)),
+  );
+  return write(utils.book_new(utils.aoa_to_sheet(cells), 'Pay'), { bookType, type: 'buffer' });
+}
+
+/** Reads as the worker does, in this process. */
+export async function readHere<Kind extends FileKind>(
+  kind: Kind,
+  file: string | Buffer,
+  choices?: ReadingChoices,
+): Promise<FileReading<Kind>> {
+  const bytes = Buffer.from(file);
+  return readSheets(await openSheets(bytes), { kind, bytes, choices, date: '2027-01-08' });
 }

@@ -9,7 +9,7 @@ const outfile = join(ROOT, manifest.bin['payroll-wallet']);
 rmSync(join(ROOT, 'dist/chunks'), { recursive: true, force: true });
 await build({
   absWorkingDir: ROOT,
-  entryPoints: { cli: 'cli/src/main.ts' },
+  entryPoints: { cli: 'cli/src/main.ts', 'chunks/fileWorker': 'server/src/features/sheets/fileWorker.ts' },
   outdir: 'dist',
   // In one file, every command would load every library.
   splitting: true,

@@ -4,9 +4,11 @@ import { addEmployerCommands } from './usage/employers';
 import { addPayoutCommands } from './usage/payouts';
 import { addRateCommands } from './usage/rates';
 import { addUserCommands } from './usage/users';
+import { addWageCommands } from './usage/wages';
 
 export function addOperatorCommands(program: Command): void {
   addEmployerCommands(program);
+  addWageCommands(program);
   addUserCommands(program);
   addCardCommands(program);
   addPayoutCommands(program);

@@ -73,9 +73,10 @@ export async function addSampleWallets(server: WalletServer, actor: Administrato
     (await payroll.commit({ actor, importId: summary.id })).unwrap();
   }
 
-  const posted = await context.db.query<{ kind: string }>(
-    'select kind from imports where committed_at is not null',
+  const posted = await context.db.query<{ id: string; kind: string }>(
+    'select id, kind from imports where committed_at is not null',
   );
+  for (const { id } of posted) await payroll.finish(id);
   const isPosted = (wanted: string): boolean => posted.some(({ kind }) => kind === wanted);
 
   if (!isPosted('roster')) {

@@ -33,6 +33,8 @@ export interface ServerSettings {
   https: boolean;
   /** Where people open the web app, for links in mail. Without it, mail has none. */
   appUrl?: string | undefined;
+  /** Where employers send funding, as their Funding page says it. */
+  fundingInstructions?: string | undefined;
   /** The app's web build, served at `/app`. */
   webAppDir?: string | undefined;
   /** Past this many, a request gets 503 at once. */

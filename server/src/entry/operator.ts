@@ -10,5 +10,6 @@ export * from '../features/fx/rateTable';
 export * from '../features/fx/snapshots';
 export * from '../features/operator/desk';
 export * from '../features/payouts/operator';
+export * from '../features/payroll/operator';
 export * from '../features/users/operator';
 export * from '../features/users/sharedAddresses';

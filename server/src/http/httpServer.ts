@@ -9,6 +9,7 @@ import { serveLiveEvents } from './liveEvents';
 import { webhooks } from './webhooks';
 import { openApiDocument } from './openApi';
 import { controlTraffic } from './traffic';
+import { limitUploads } from './uploadRoom';
 import { webApp } from './webApp';
 
 const MAX_BODY_BYTES = 16 * 1024;
@@ -36,6 +37,7 @@ export async function buildHttpServer(
   const openApi = JSON.stringify(openApiDocument());
   app.get('/openapi.json', (_request, reply) => reply.type('application/json').send(openApi));
 
+  limitUploads(app, services.payroll);
   await registerApi(app, services.handlers, services.auth.sessions);
   await app.register(webhooks, { services });
   await app.register(employerPages, { services });

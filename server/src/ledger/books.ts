@@ -86,6 +86,10 @@ export class Books {
     };
   }
 
+  holds(userId: string): boolean {
+    return this.lockedWallets.has(userId);
+  }
+
   statusOf(userId: string): WalletStatus {
     const status = this.lockedWallets.get(userId);
     if (!status) throw new Error('A command used a wallet that it did not lock');

@@ -21,6 +21,8 @@ export interface Command {
 export interface CommandKind<Input extends Command, State, Result> {
   /** The wallets to lock; the actor's by default. */
   wallets?(command: Input): readonly string[];
+  /** Decides with whichever of its wallets are free (`books.holds`), and so never waits for one. */
+  takesFreeWallets?: true;
   /** Reads what the whole list needs, after the wallets are locked. */
   load?(tx: Queryable, commands: Input[]): Promise<State>;
   /**
@@ -73,14 +75,13 @@ export class MoneyPath {
         ownerOf: (command) => command.actorId,
         resourcesOf: walletsOf,
       });
-    // A command whose wallet stays busy, say in a payroll run, waits in a lane with only others like it.
+    // A command whose wallet stays busy waits in a lane with only others like it.
     const ifFree = lane(`${LOCK_WALLETS} skip locked`, LANES);
     const whenFree = lane(LOCK_WALLETS, 1);
 
     return async (command) => {
       let reply = await ifFree(command);
-      // A payroll run would seldom find all its wallets free at once, and is costly to load again.
-      for (const pauseMs of reply || walletsOf(command).length > 2 ? [] : BUSY_PAUSES_MS) {
+      for (const pauseMs of reply ? [] : BUSY_PAUSES_MS) {
         reply ??= await sleep(pauseMs).then(() => ifFree(command));
       }
       reply ??= await whenFree(command);
@@ -130,7 +131,8 @@ export class MoneyPath {
         const { actorId, idempotency } = command;
         const earlier = storedByActor.get(actorId);
         if (earlier && idempotency) return replayOf<Result>(earlier, idempotency);
-        if (!walletsOf(command).every((wallet) => locked.has(wallet))) return undefined;
+        if (!kind.takesFreeWallets && !walletsOf(command).every((wallet) => locked.has(wallet)))
+          return undefined;
 
         const reply = await decideOrRefuse(books, () => kind.decide(command, books, state as State));
         if (idempotency && isStoredStatus(reply.status)) {

@@ -39,7 +39,7 @@ export type Outbox = Job;
 const rowOf = ({ to, subject, text }: Mail): MailRow => ({ id: newId(), recipient: to, subject, body: text });
 
 /** The mails commit with the transaction, so they go out only if it does. */
-export async function queueMailIn(tx: Queryable, mails: Mail[]): Promise<void> {
+export async function queueMailIn(tx: Queryable, mails: readonly Mail[]): Promise<void> {
   await outgoingMail.insert(tx, mails.map(rowOf));
 }
 

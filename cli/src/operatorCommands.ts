@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 import { addCardCommands } from './usage/cards';
+import { addCaseCommands } from './usage/cases';
 import { addEmployerCommands } from './usage/employers';
 import { addPayoutCommands } from './usage/payouts';
 import { addRateCommands } from './usage/rates';
@@ -13,6 +14,7 @@ export function addOperatorCommands(program: Command): void {
   addCardCommands(program);
   addPayoutCommands(program);
   addRateCommands(program);
+  addCaseCommands(program);
   program
     .command('log')
     .description("Show the operators' latest changes.")

@@ -1,7 +1,6 @@
 import { email, pasted, text } from '@wallet/core/contract';
 import { MAX_LENGTH } from '@wallet/core/limits';
 import { moneyText, USD } from '@wallet/core/money';
-import { type AmountProblem, readTypedAmount } from '@wallet/core/typedAmount';
 import {
   appointAdministrator,
   dismissAdministrator,
@@ -13,18 +12,9 @@ import {
 } from '@wallet/server/operator';
 import { withDatabase } from '../database';
 import { type ChangeOptions, makeChange, printRecords, typed } from '../desk';
+import { typedAmount } from '../typedAmount';
 
 type FundingOptions = ChangeOptions & { reference: string };
-
-const AMOUNT_PROBLEMS: Record<AmountProblem, string> = {
-  empty: 'Is needed',
-  notANumber: 'Must be US dollars, such as 25,000.00',
-  negative: 'Must be more than zero',
-  ambiguous: 'Could mean two amounts. Write it with cents, such as 25,000.00',
-  tooManyDecimals: 'Has more than two decimals',
-  otherCurrency: 'Must be US dollars',
-  tooLarge: 'Is too large',
-};
 
 const employerCode = pasted(MAX_LENGTH.employerCode)
   .toUpperCase()
@@ -32,16 +22,6 @@ const employerCode = pasted(MAX_LENGTH.employerCode)
 const codeOf = (given: string): string => typed('code', employerCode, given);
 
 const referenceOf = ({ reference }: FundingOptions): string => typed('--reference', text(200), reference);
-
-export function dollarsOf(given: string): bigint {
-  const amount = readTypedAmount(given, USD, '.');
-  if ('problem' in amount)
-    throw new Error(
-      `amount: ${AMOUNT_PROBLEMS[amount.problem]}${amount.named ? `, not ${amount.named}` : ''}`,
-    );
-  if (amount.amountMinor === 0n) throw new Error(`amount: ${AMOUNT_PROBLEMS.negative}`);
-  return amount.amountMinor;
-}
 
 export async function list(): Promise<void> {
   const records = (await withDatabase(listEmployers)).map((employer) => ({
@@ -82,7 +62,7 @@ export function fund(
   options: FundingOptions,
   direction: 1n | -1n = 1n,
 ): Promise<void> {
-  const amountMinor = direction * dollarsOf(amount);
+  const amountMinor = direction * typedAmount('amount', amount, USD);
   return makeChange(options, (desk) => recordFunding(desk, codeOf(code), referenceOf(options), amountMinor));
 }
 

@@ -1,12 +1,16 @@
-import { email, type KycStatus, regionCode } from '@wallet/core/contract';
+import { email, type KycStatus, regionCode, text } from '@wallet/core/contract';
 import {
   changeEmail,
   changeKycStatus,
   changePhone,
   changeResidence,
+  closeWallet,
   describeHolder,
   endSessions,
+  findHolders,
+  MOST_FOUND,
   residenceText,
+  setHold,
   walletsSharingAddresses,
 } from '@wallet/server/operator';
 import { withDatabase } from '../database';
@@ -21,6 +25,7 @@ export async function show(who: string): Promise<void> {
       'E-mail': holder.email,
       Phone: holder.phone,
       Residence: residenceText(holder),
+      Wallet: holder.walletStatus,
       KYC: holder.kycStatus,
       Employee: `${holder.employeeId} at ${holder.employerCode}`,
       Card: holder.card,
@@ -40,6 +45,21 @@ export async function listSharedAddresses(): Promise<void> {
     })),
     'No two wallets share an address.',
   );
+}
+
+export async function find(typedText: string): Promise<void> {
+  const holders = await withDatabase((db) => findHolders(db, typed('text', text(200), typedText)));
+  const records = holders.slice(0, MOST_FOUND).map((holder) => ({
+    Id: holder.id,
+    Name: holder.name ?? '',
+    'E-mail': holder.email,
+    Phone: holder.phone,
+    Employee: `${holder.employeeId} at ${holder.employerCode}`,
+    Wallet: holder.walletStatus,
+  }));
+  printRecords(records, 'Nobody was found.');
+  if (holders.length > MOST_FOUND)
+    console.error(`These are the first ${MOST_FOUND}. Give more to narrow them.`);
 }
 
 export function setEmail(who: string, address: string, options: ChangeOptions): Promise<void> {
@@ -72,4 +92,13 @@ export function setKyc(who: string, status: KycStatus, options: ChangeOptions): 
 
 export function signOut(who: string, options: ChangeOptions): Promise<void> {
   return makeChange(options, (desk) => endSessions(desk, who));
+}
+
+export function hold(who: string, held: boolean, options: ChangeOptions): Promise<void> {
+  return makeChange(options, (desk) => setHold(desk, who, held));
+}
+
+export function close(who: string, options: ChangeOptions & { reference?: string }): Promise<void> {
+  const reference = typed('--reference', text(200).optional(), options.reference);
+  return makeChange(options, (desk) => closeWallet(desk, who, reference));
 }

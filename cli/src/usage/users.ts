@@ -16,6 +16,27 @@ export function addUserCommands(program: Command): void {
       'List wallets whose e-mail addresses differ only in invisible characters. Use set-email with an id.',
     )
     .action(async () => (await users()).listSharedAddresses());
+  user
+    .command('find')
+    .description('Find wallets by name, address, phone, employee ID or the reference on a receipt.')
+    .argument('<text...>')
+    .action(async (words) => (await users()).find(words.join(' ')));
+  user
+    .command('activity')
+    .description("Show a wallet's balances and latest transactions.")
+    .argument(...USER)
+    .option('--last <count>', 'how many', '20')
+    .action(async (who, options) => (await import('../commands/transactions')).activity(who, options));
+  changeWithReason(user, 'hold', 'Stop payments out of a wallet, and its card. Money still comes in.')
+    .argument(...USER)
+    .action(async (who, options) => (await users()).hold(who, true, options));
+  changeWithReason(user, 'release', 'End a hold.')
+    .argument(...USER)
+    .action(async (who, options) => (await users()).hold(who, false, options));
+  changeWithReason(user, 'close', 'Close a wallet, and record what it holds as paid out by the operator.')
+    .argument(...USER)
+    .option('--reference <text>', 'of the check or bank payment (default: a new one, to put on it)')
+    .action(async (who, options) => (await users()).close(who, options));
   changeWithReason(user, 'set-email', 'Change the e-mail address, and end every session.')
     .argument(...USER)
     .argument('<email>')

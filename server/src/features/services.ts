@@ -20,7 +20,7 @@ import { replyRoutes } from './replies/routes';
 import { createRequests } from './requests/feature';
 import { statementRoutes } from './statements/routes';
 import { createSending } from './transfers/feature';
-import { userRoutes } from './users/routes';
+import { createUsers } from './users/feature';
 import { createXborder } from './xborder/feature';
 
 export interface Services {
@@ -45,6 +45,7 @@ export async function createServices(context: Context): Promise<Services> {
   const fx = createFx(context);
   const payouts = createPayouts(context);
   const uses = { auth, fx, payouts, sending: createSending(context, { fx }) };
+  const users = createUsers(context);
   const accounts = createAccounts(context, uses, endPlansOfAccount);
   const bills = createBills(context, uses);
   const requests = createRequests(context, uses);
@@ -55,7 +56,18 @@ export async function createServices(context: Context): Promise<Services> {
   const payroll = createPayroll(context);
 
   // Money that arrives is shown to the features in this order.
-  const features = [...Object.values(uses), accounts, bills, requests, xborder, payroll, cards, cases, plans];
+  const features = [
+    ...Object.values(uses),
+    users,
+    accounts,
+    bills,
+    requests,
+    xborder,
+    payroll,
+    cards,
+    cases,
+    plans,
+  ];
   followArrivals(
     context,
     features.flatMap(({ follower }) => follower ?? []),
@@ -68,7 +80,7 @@ export async function createServices(context: Context): Promise<Services> {
 
   const handlers = {
     ...auth.handlers,
-    ...userRoutes(context),
+    ...users.handlers,
     ...replyRoutes(context),
     ...enrollmentRoutes(context),
     ...accounts.handlers,

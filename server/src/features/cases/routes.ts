@@ -6,6 +6,7 @@ import { ownedBy, Refusal } from '../../refusal';
 import type { Context } from '../context';
 import type { Call, HandlersUnder } from '../handler';
 import { cursorPage, seqBefore } from '../paging';
+import { askNetworkAgain } from '../payouts/payouts';
 import { openCase } from './steps';
 import { type CaseRow, cases, openCasesOf, toSupportCase } from './tables';
 
@@ -70,6 +71,7 @@ export function caseRoutes({ db, money }: Context): HandlersUnder<'/cases'> {
           throw new Refusal('LIMIT', `You can have up to ${MAX_OPEN_CASES} open cases.`, {
             reason: 'openCases',
           });
+        if (transactionId) askNetworkAgain(books, transactionId);
         return toSupportCase(
           openCase(books, { userId, transactionId, reason: body.reason, note: body.note || null }),
         );

@@ -5,6 +5,8 @@ import type { Database, Queryable } from '../../db/database';
 import { announcer } from '../../ledger/announcements';
 import { Refusal } from '../../refusal';
 import { readWhereabouts } from '../enrollment/application';
+import { tellIn } from '../messages/tell';
+import { type WalletChange, walletChanged } from './messages';
 import { type Holder, isHolder, type UserRow, users } from './users';
 import { act, type Desk } from '../operator/desk';
 
@@ -17,7 +19,7 @@ export interface HolderSummary extends Holder {
 const saveDetails = users.update('id', ['email', 'phone', 'residenceCountry', 'residenceState', 'kycStatus']);
 
 /** `who` is an id, an e-mail address or a phone number. Locks the wallet until `tx` ends. */
-async function lockHolder(tx: Queryable, who: string): Promise<Holder> {
+export async function lockHolder(tx: Queryable, who: string): Promise<Holder> {
   const [user] = await tx.query<UserRow>(
     `${users.select} where id = $1 or email in ($2, $4) or phone = $3
      order by email = $4 desc limit 1 for no key update`,
@@ -44,6 +46,20 @@ export function changeHolder(
   });
 }
 
+function changeAndTell(
+  desk: Desk,
+  who: string,
+  change: WalletChange,
+  make: (tx: Queryable, holder: Holder) => Promise<string>,
+): Promise<string> {
+  return changeHolder(desk, who, async (tx, holder) => {
+    const description = await make(tx, holder);
+    await tellIn(tx, desk.clock.now(), walletChanged, [{ userId: holder.id, facts: { change } }]);
+    await announcer(tx)([[holder.id, 'wallet.changed', 'profile']]);
+    return description;
+  });
+}
+
 /** Servers hear of it at the commit, and close the user's sockets. */
 async function signOutEverywhere(tx: Queryable, userId: string): Promise<number> {
   const ended = await tx.query('delete from sessions where user_id = $1 returning 1', [userId]);
@@ -53,7 +69,7 @@ async function signOutEverywhere(tx: Queryable, userId: string): Promise<number>
 
 /** The address is the only key to a wallet, so whoever was signed in with the old one is signed out. */
 export function changeEmail(desk: Desk, who: string, email: string): Promise<string> {
-  return changeHolder(desk, who, async (tx, holder) => {
+  return changeAndTell(desk, who, 'email', async (tx, holder) => {
     const [other] = await tx.query<UserRow>(`${users.select} where email = $1 and id <> $2 for update`, [
       email,
       holder.id,
@@ -71,7 +87,7 @@ export function changeEmail(desk: Desk, who: string, email: string): Promise<str
 }
 
 export function changePhone(desk: Desk, who: string, typedPhone: string): Promise<string> {
-  return changeHolder(desk, who, async (tx, holder) => {
+  return changeAndTell(desk, who, 'phone', async (tx, holder) => {
     const phone = readPhone(typedPhone, holder.residenceCountry);
     if (!phone) throw Refusal.ofField('phone', 'Must be a phone number');
     const others = await tx.query('select id from users where phone = $1 and id <> $2', [phone, holder.id]);
@@ -91,7 +107,7 @@ export function changeResidence(
   country: string,
   state: string | undefined,
 ): Promise<string> {
-  return changeHolder(desk, who, async (tx, holder) => {
+  return changeAndTell(desk, who, 'residence', async (tx, holder) => {
     const place = readWhereabouts(country, state);
     await saveDetails(tx, [{ ...holder, ...place }]);
     return `Changed the residence of ${holder.email} from ${residenceText(holder)} to ${residenceText(place)}`;
@@ -99,14 +115,14 @@ export function changeResidence(
 }
 
 export function changeKycStatus(desk: Desk, who: string, kycStatus: KycStatus): Promise<string> {
-  return changeHolder(desk, who, async (tx, holder) => {
+  return changeAndTell(desk, who, 'kyc', async (tx, holder) => {
     await saveDetails(tx, [{ ...holder, kycStatus }]);
     return `Changed the KYC status of ${holder.email} from ${holder.kycStatus} to ${kycStatus}`;
   });
 }
 
 export function endSessions(desk: Desk, who: string): Promise<string> {
-  return changeHolder(desk, who, async (tx, { id, email }) => {
+  return changeAndTell(desk, who, 'signedOut', async (tx, { id, email }) => {
     await tx.query(`delete from sign_in_codes where audience = 'user' and email = $1`, [email]);
     return `Ended the sessions of ${email} (${await signOutEverywhere(tx, id)})`;
   });

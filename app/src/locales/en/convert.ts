@@ -63,7 +63,6 @@ export const convert = {
     put: 'And put it in',
     lastPay: 'Your last pay',
     takes: 'The plan takes',
-    leaves: 'Left to spend',
     tooMuch: 'That is more than your last pay. The plan skips a payday that it does not fit.',
     moves: 'It moves as soon as your wages arrive. Pause or stop it at any time.',
     converts:

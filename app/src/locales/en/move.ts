@@ -46,6 +46,7 @@ export const move = {
     USD: 'You send',
     MXN: 'They get',
     enterAmount: 'Enter an amount to see the rate, the fee and what they get.',
-    arrives: 'Usually arrives at once.',
+    total: 'Total {{total}}, with the {{fee}} fee',
+    arrives: 'It usually arrives at once, in {{partner}}.',
   },
 };

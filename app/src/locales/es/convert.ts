@@ -65,7 +65,6 @@ export const convert = {
     put: 'Y ponlo en',
     lastPay: 'Tu último sueldo',
     takes: 'El plan toma',
-    leaves: 'Te queda',
     tooMuch: 'Es más que tu último sueldo. Si un sueldo no alcanza, el plan se lo salta.',
     moves: 'Se aparta en cuanto llega tu sueldo. Puedes pausarlo o terminarlo cuando quieras.',
     converts:

@@ -46,6 +46,7 @@ export const move = {
     USD: 'Envías',
     MXN: 'Recibe',
     enterAmount: 'Escribe un monto para ver el tipo de cambio, la comisión y cuánto recibe.',
-    arrives: 'Suele llegar al instante.',
+    total: 'Total {{total}}, con cargo de {{fee}}',
+    arrives: 'Suele llegar al instante, a {{partner}}.',
   },
 };

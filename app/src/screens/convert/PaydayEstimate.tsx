@@ -45,8 +45,6 @@ export function PaydayEstimate({ to, amountMinor, percent }: PaydayEstimateProps
       value: money(takenMinor, USD.code),
       strong: !boughtMinor,
     });
-  if (wageMinor && takenMinor && fits)
-    lines.push({ label: t('convert.payday.leaves'), value: money(wageMinor - takenMinor, USD.code) });
   if (boughtMinor)
     lines.push({ label: t('convert.review.about'), value: money(boughtMinor, to.currency), strong: true });
 

@@ -14,7 +14,7 @@ import { usePlanPreview } from '../../hooks/usePlanPreview';
 import { useTypedAmount } from '../../hooks/useTypedAmount';
 import type { ScreenProps } from '../routes';
 import { PaydayEstimate } from './PaydayEstimate';
-import { destinationOf, pick, usePockets } from './pockets';
+import { destinationOf, isHeld, pick, usePockets } from './pockets';
 import { ReviewPlanButton } from './ReviewPlanButton';
 import { useFigure } from './useFigure';
 import { WithPlan } from './WithPlan';
@@ -37,7 +37,9 @@ function PaydayForm({ start, planId }: { start: PaydayStart; planId?: string }):
   const { t, money } = useWording();
   const { navigate } = useNavigation();
   const { error, refetch } = useAccounts();
-  const choices = usePockets().filter(({ value }) => value !== USD.code);
+  const pockets = usePockets().filter(({ value }) => value !== USD.code);
+  // The user's own accounts come before currencies that they have never held.
+  const choices = [...pockets.filter(isHeld), ...pockets.filter((pocket) => !isHeld(pocket))];
   const [chosen, choose] = useState(start.toAccountId ?? start.toCurrency);
   const [measure, setMeasure] = useState<(typeof MEASURES)[number]>(start.percent ? 'percent' : 'amount');
   const [percentText, typePercent] = useState(String(start.percent ?? 10));
@@ -66,7 +68,10 @@ function PaydayForm({ start, planId }: { start: PaydayStart; planId?: string }):
       footer={
         <ReviewPlanButton
           label={t('convert.payday.review')}
-          title={t('convert.payday.title', { share, account: to.name })}
+          title={t('convert.payday.title', {
+            share,
+            account: to.value === to.currency ? to.currency : to.name,
+          })}
           terms={terms}
           outlook={outlook}
           planId={planId}

@@ -40,14 +40,15 @@ function Drawing({
   plot,
   width,
   touched,
+  live,
 }: {
   plot: Plot;
   width: number;
   touched?: Plot['points'][number];
+  live?: Plot['points'][number];
 }): ReactNode {
   const line = plot.points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ');
   const { target, average } = plot.levels;
-  const last = plot.points.at(-1);
   return (
     <Svg width={width + DOT_RADIUS} height={CHART_HEIGHT}>
       <Polygon
@@ -71,7 +72,7 @@ function Drawing({
       <Polyline points={line} fill="none" stroke={colors.link} strokeWidth={2} strokeLinejoin="round" />
       {touched && <Line x1={touched.x} x2={touched.x} y2={CHART_HEIGHT} stroke={colors.muted} />}
       {touched && <Circle cx={touched.x} cy={touched.y} r={DOT_RADIUS} fill={colors.link} />}
-      {last && <Circle cx={last.x} cy={last.y} r={DOT_RADIUS} fill={colors.text} />}
+      {live && <Circle cx={live.x} cy={live.y} r={DOT_RADIUS} fill={colors.text} />}
     </Svg>
   );
 }
@@ -87,6 +88,8 @@ export function RateChart({ readings, endsLive, target, average, byHour }: RateC
   if (!first || !last) return null;
 
   const touched = touchedIndex === undefined ? undefined : points[touchedIndex];
+  // A recorded rate must not pass for the present one.
+  const live = endsLive ? last : undefined;
   const { low, high } = rangeOf(readings.map(({ rate }) => rate));
   const readout = touched
     ? dotted(dateTimeText(t, touched.at), rough(touched.rate))
@@ -100,7 +103,7 @@ export function RateChart({ readings, endsLive, target, average, byHour }: RateC
 
   const labelled: { tone: Tone; rate?: bigint; y?: number }[] = [
     { tone: 'positive', rate: target, y: levels.target },
-    { tone: 'text', rate: last.rate, y: last.y },
+    { tone: 'text', rate: live?.rate, y: live?.y },
     { tone: 'muted', rate: average, y: levels.average },
   ];
   const labels = labelled.flatMap(({ tone, rate, y }) => (rate && y !== undefined ? { tone, rate, y } : []));
@@ -142,7 +145,7 @@ export function RateChart({ readings, endsLive, target, average, byHour }: RateC
       >
         {/* Touches are then measured from the plot's own edge, whatever lies under the finger. */}
         <View style={styles.untouched}>
-          <Drawing plot={plot} width={width} touched={touched} />
+          <Drawing plot={plot} width={width} touched={touched} live={live} />
           {spreadOut(labels, CHART_HEIGHT).map(({ tone, rate, y }) => (
             <AppText
               key={tone}

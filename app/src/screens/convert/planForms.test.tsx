@@ -97,7 +97,7 @@ describe('a target', () => {
 describe('a payday plan', () => {
   it('takes a percentage, shown on the last pay and rounded down', async () => {
     const { saved } = serverWith(PAYDAY_PLAN);
-    await renderApp('PaydayPlan');
+    await renderApp('PaydayPlan', { toCurrency: 'MXN' });
     await type('Amount', '1000');
     expect(await screen.findByText(en.convert.payday.tooMuch)).toBeOnTheScreen();
     await press('A percentage', 'radio');

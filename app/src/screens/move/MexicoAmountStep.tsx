@@ -2,6 +2,7 @@ import type { XBorderRecipient } from '@wallet/core/contract';
 import { USD } from '@wallet/core/money';
 import { phoneText } from '@wallet/core/phoneText';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AmountField } from '../../components/AmountField';
 import { AppText } from '../../components/AppText';
 import { Available } from '../../components/Available';
@@ -13,14 +14,15 @@ import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { useConfig, useWording } from '../../hooks/resources';
+import { useWording } from '../../hooks/resources';
 import { useLiveQuote } from '../../hooks/useLiveQuote';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { useTypedAmount } from '../../hooks/useTypedAmount';
 import { shortfallText } from '../../text/errorText';
-import { dotted } from '../../text/wording';
+import { space } from '../../theme';
 import { ConfirmQuoteButton } from '../convert/ConfirmQuoteButton';
 import { type MexicoForm, PESOS } from './useMexicoForm';
+import { usePartnerName } from './usePartnerName';
 import { usePaidInMexico } from './usePeoplePaid';
 
 interface MexicoAmountStepProps {
@@ -37,8 +39,8 @@ export function MexicoAmountStep({
   onSent,
 }: MexicoAmountStepProps): ReactNode {
   const wording = useWording();
-  const { t, amount } = wording;
-  const { partnerName } = useConfig();
+  const { t, amount, money } = wording;
+  const partner = usePartnerName();
   const { from, figure, typedIn } = form;
   const paidIn = from?.currency ?? USD.code;
   const { amountMinor, problem } = useTypedAmount(figure.textIn(typedIn), typedIn);
@@ -77,19 +79,35 @@ export function MexicoAmountStep({
           value={isTyped ? figure.textIn(currency) : quoted}
           onChangeText={(text) => figure.type(currency, text)}
         />
+        {currency === paidIn && <Available minor={from?.balanceMinor} currency={paidIn} />}
       </Field>
     );
   }
 
   return (
-    <Screen footer={<ConfirmQuoteButton action={action} live={live} disabled={shortfall !== undefined} />}>
+    <Screen
+      footer={
+        <>
+          {/* On a small phone the disclosure is out of view. */}
+          {quote && (
+            <AppText variant="meta" style={styles.total}>
+              {t('move.mexico.total', {
+                total: money(quote.debitMinor + quote.feeMinor, quote.from),
+                fee: money(quote.feeMinor, quote.from),
+              })}
+            </AppText>
+          )}
+          <ConfirmQuoteButton action={action} live={live} disabled={shortfall !== undefined} />
+        </>
+      }
+    >
       <Card list>
         <Row
           first
           initialsOf={recipient.maskedName}
           title={recipient.maskedName}
           flag="MX"
-          subtitle={dotted(phoneText(recipient.phone), partnerName)}
+          subtitle={phoneText(recipient.phone)}
         >
           <TextLink label={t('move.change')} disabled={locked} onPress={onChangeRecipient} />
         </Row>
@@ -102,29 +120,35 @@ export function MexicoAmountStep({
       )}
       <Card>
         {form.choices.length > 1 && (
-          <Field label={t('move.mexico.payFrom')}>
+          <View style={styles.line}>
+            <AppText variant="label">{t('move.mexico.payFrom')}</AppText>
             <Chips
+              alignEnd
               label={t('move.mexico.payFrom')}
               choices={form.choices}
               value={from?.value}
               onChange={choose}
               disabled={locked}
             />
-          </Field>
+          </View>
         )}
         {paidIn === USD.code && amountField('USD', quote?.debitMinor)}
         {amountField(PESOS, quote?.creditMinor)}
-        <Available minor={from?.balanceMinor} currency={paidIn} />
       </Card>
       {live.status === 'idle' && <AppText tone="muted">{t('move.mexico.enterAmount')}</AppText>}
       {(quote || live.status === 'loading') && (
         <>
           <Disclosure quote={quote} />
           <AppText variant="meta" tone="muted">
-            {t('move.mexico.arrives')}
+            {t('move.mexico.arrives', { partner })}
           </AppText>
         </>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  total: { marginBottom: -space.sm },
+});

@@ -8,10 +8,10 @@ import { ErrorNotice } from '../../components/Notice';
 import { PhoneField } from '../../components/PhoneField';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { useConfig } from '../../hooks/resources';
 import type { Submission } from '../../hooks/useSubmit';
 import { useOnline } from '../../state/connectivity';
 import { ContactPicker } from './ContactPicker';
+import { usePartnerName } from './usePartnerName';
 import { usePaidInMexico } from './usePeoplePaid';
 
 interface MexicoRecipientStepProps {
@@ -23,7 +23,7 @@ interface MexicoRecipientStepProps {
 
 export function MexicoRecipientStep({ phone, onPhone, find }: MexicoRecipientStepProps): ReactNode {
   const { t } = useTranslation();
-  const partner = useConfig().partnerName ?? t('move.mexico.partner');
+  const partner = usePartnerName();
   const paidBefore = usePaidInMexico();
   const online = useOnline();
   const canFind = online && phone !== '';

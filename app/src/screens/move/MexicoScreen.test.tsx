@@ -27,6 +27,7 @@ it('counts the fee when it checks the balance', async () => {
   await openMexico(aQuote({ debitMinor: 46000, feeMinor: 299 }));
   await enterAmount('460');
   expect(await screen.findByText('Not enough money: you are USD 2.99 short.')).toBeOnTheScreen();
+  expect(screen.getByText('Total USD 462.99, with the USD 2.99 fee')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
 });
 
@@ -104,7 +105,7 @@ it("names the partner's app", async () => {
   expect(screen.getByText(/that they use in Monedero/)).toBeOnTheScreen();
 });
 
-it("goes back a step on Android's Back, and keeps the amount", async () => {
+it('goes back a step on Back, and keeps the amount', async () => {
   await openMexico(aQuote());
   await enterAmount('100');
   await act(async () => navigationRef.goBack());

@@ -5,13 +5,14 @@ import { Notice } from '../../components/Notice';
 import { PaymentNotice } from '../../components/PaymentNotice';
 import { Screen } from '../../components/Screen';
 import { TransferSummary } from '../../components/TransferSummary';
-import { useAccounts, useConfig, useBalanceMinor, useWording } from '../../hooks/resources';
+import { useAccounts, useBalanceMinor, useWording } from '../../hooks/resources';
 import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { shortfallText } from '../../text/errorText';
 import type { ScreenProps } from '../routes';
 import { ContinueButton, PersonFields } from './PersonFields';
 import { TransferGate } from './TransferGate';
+import { usePartnerName } from './usePartnerName';
 import { usePersonForm } from './usePersonForm';
 
 export function SendScreen({ navigation, route }: ScreenProps<'Send'>): ReactNode {
@@ -32,7 +33,7 @@ export function SendScreen({ navigation, route }: ScreenProps<'Send'>): ReactNod
     ? undefined
     : shortfallText(wording, form.amountMinor, balanceMinor, currency);
 
-  const partner = useConfig().partnerName ?? t('move.mexico.partner');
+  const partner = usePartnerName();
 
   function sendToMexico(): void {
     const accountId = balances?.find((balance) => balance.currency === currency)?.id;

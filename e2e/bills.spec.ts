@@ -161,7 +161,7 @@ test("a bill whose network's reply and notice are both lost is paid once", async
 test('a bill that settles while the phone is offline catches up on reconnecting', async ({ app, page }) => {
   await payWaterBill(app);
   await page.routeWebSocket(/socket\.io/, () => undefined);
-  await page.reload();
+  await app.open(ana);
   await app.button(/^SACMEX.*Pending$/).click();
   await page.context().setOffline(true);
   await expect(app.button('Cancel payment')).toBeDisabled();

@@ -40,10 +40,11 @@ test('the total follows the display currency, and is unavailable while it lacks 
   await expect(app.balance('USD')).toContainText('USD 100.00');
 });
 
-test("the server's language follows the app's", async ({ app, backstage }) => {
+test("the server's language follows the user's choice", async ({ app, backstage }) => {
   const ana = await backstage.newUser();
-  await app.open(ana, { language: 'es' });
-  await expect(app.text('Aún no hay movimientos')).toBeVisible();
+  await app.open(ana);
+  await app.button('Profile').click();
+  await app.chip('Language', 'Español').click();
   await expect.poll(async () => (await ana.call('GET /me')).language).toBe('es');
 });
 

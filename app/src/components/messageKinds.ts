@@ -22,6 +22,8 @@ const MARKS: Partial<Record<string, Mark>> = {
   planBlocked: WARNING,
   rateReached: { icon: 'target', tint: 'positive' },
   cardDeclined: { icon: 'slash', tint: 'negative' },
+  claimDisputed: WARNING,
+  wageReversed: WARNING,
   cardOwed: WARNING,
   newSignIn: { icon: 'smartphone' },
   caseAnswered: { icon: 'message-circle' },

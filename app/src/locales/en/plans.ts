@@ -62,6 +62,7 @@ export const plans = {
   getsAbout: 'You get about',
   ends: 'Ends',
   since: 'Set up',
+  seeRate: 'See the rate',
   seeBill: 'See the bill',
   change: 'Change',
   pause: 'Pause',

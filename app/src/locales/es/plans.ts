@@ -67,6 +67,7 @@ export const plans = {
   getsAbout: 'Recibes unos',
   ends: 'Termina',
   since: 'Creado',
+  seeRate: 'Ver el tipo de cambio',
   seeBill: 'Ver el recibo',
   change: 'Cambiar',
   pause: 'Pausar',

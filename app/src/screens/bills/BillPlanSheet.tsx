@@ -93,6 +93,7 @@ export function BillPlanSheet({ onClose, ...source }: BillPlanSource & { onClose
   return (
     <WriteSheet
       open
+      tall
       title={t(`plans.form.titles.${kind}`, { biller: payee.biller.name })}
       subtitle={payeeDetail(t, payee)}
       confirm={{ label: confirmLabel(source, preview, wording), disabled: !preview, onPress: save }}

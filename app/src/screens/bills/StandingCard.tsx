@@ -17,7 +17,7 @@ function standingLines(standing: Standing, currency: string, { t, money }: Wordi
   const { onItsWayMinor, cancellingMinor, paidMinor } = standing;
   const { due, leftMinor } = figuresOf(standing);
   const less = (label: string, minor: number): Detail[] =>
-    minor > 0 ? [{ label, value: `${due ? '−' : ''}${money(minor, currency)}` }] : [];
+    minor > 0 ? [{ label, value: `${due ? '−' : ''}${money(minor, currency)}`, tone: 'link' }] : [];
   const pending = [
     ...less(t('bills.states.onItsWay'), onItsWayMinor),
     ...less(t('bills.states.cancelling'), cancellingMinor),

@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../navigation/AppNavigator';
 import { fakeServer } from '../../testing/fakeServer';
 import { aMessage, inboxOf } from '../../testing/messages';
+import { aRequest } from '../../testing/people';
+import { aBill } from '../../testing/records';
 import { press, renderApp } from '../../testing/renderApp';
 
 const news = (changes) =>
@@ -37,6 +39,19 @@ it('lists what needs the user first and once, and the rest by day', async () => 
   expect(headings.slice(-3)).toEqual(['Needs you', 'Today', 'Jan 5, 2020']);
   expect(screen.getAllByText('Water is due')).toHaveLength(1);
   expect(screen.getByRole('button', { name: 'Pay · Water is due' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['transaction.updated', aBill()],
+  ['wallet.changed', 'payees'],
+  ['request.updated', aRequest()],
+])('finds that a message has been settled after %s', async (event, payload) => {
+  const server = fakeServer(inboxOf(aMessage()));
+  await renderApp();
+  await screen.findByText('Needs you');
+  Object.assign(server.replies, inboxOf(aMessage({ needsAction: false, read: true })));
+  await server.emit(event, payload);
+  await waitFor(() => expect(screen.queryByText('Needs you')).not.toBeOnTheScreen());
 });
 
 it.each([

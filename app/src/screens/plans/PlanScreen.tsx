@@ -49,12 +49,23 @@ function PlanCard({ plan }: { plan: Plan }): ReactNode {
   );
 }
 
-/** A bill that the plan will not pay needs the user. */
-function BillButton({ plan }: { plan: Plan & { payeeId: string } }): ReactNode {
+/** Leads to what the plan is about. A bill that it will not pay, and a rate that it has told of, need the user. */
+function SubjectButton({ plan }: { plan: Exclude<Plan, { kind: 'payday' }> }): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  if (plan.kind === 'targetRate') {
+    const pair = { from: plan.currency, to: plan.toCurrency };
+    const told = plan.lastRun?.outcome === 'told';
+    return (
+      <Button
+        variant={told ? 'primary' : 'secondary'}
+        label={t('plans.seeRate')}
+        onPress={() => navigate('Rate', pair)}
+      />
+    );
+  }
   const { payeeId, waiting, pausedBecause } = plan;
-  if (pausedBecause)
+  if (pausedBecause && plan.status === 'paused')
     return <Button label={t('receipt.next.checkNumber')} onPress={() => navigate('Payee', { payeeId })} />;
   return (
     <Button
@@ -79,7 +90,10 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactNode {
   }
   const ended = plan.status === 'ended';
   return (
-    <Screen refreshable footer={!ended && 'payeeId' in plan && <BillButton plan={plan} />}>
+    <Screen
+      refreshable
+      footer={plan.kind !== 'payday' && plan.endedBecause !== 'payeeRemoved' && <SubjectButton plan={plan} />}
+    >
       {online && <ErrorNotice error={error} onRetry={refetch} />}
       <PlanCard plan={plan} />
       {!ended && <PlanActions plan={plan} />}

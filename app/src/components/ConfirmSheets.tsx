@@ -12,6 +12,7 @@ interface ConfirmProps extends PropsWithChildren {
   onClose: () => void;
   title: string;
   subtitle?: string;
+  tall?: boolean;
   /** The label of the button that changes nothing, if not Cancel. */
   closeLabel?: string;
 }

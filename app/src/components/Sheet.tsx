@@ -18,12 +18,23 @@ interface SheetProps extends PropsWithChildren {
   subtitle?: string;
   /** Stays above the scrolling content, such as a search field. It makes the sheet full height. */
   header?: ReactNode;
+  /** Full height, for a form whose content grows and shrinks under the fields. */
+  tall?: boolean;
   /** The buttons, which never scroll away. */
   footer: ReactNode;
 }
 
 /** The one bottom sheet, for confirming and for picking. It hides while its screen is covered by another, or a later sheet is open. */
-export function Sheet({ open, onClose, title, subtitle, header, footer, children }: SheetProps): ReactNode {
+export function Sheet({
+  open,
+  onClose,
+  title,
+  subtitle,
+  header,
+  tall,
+  footer,
+  children,
+}: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   // A native Modal would show above the app lock's cover.
@@ -63,7 +74,7 @@ export function Sheet({ open, onClose, title, subtitle, header, footer, children
             onAccessibilityEscape={onClose}
             style={[
               styles.sheet,
-              header !== undefined && styles.tall,
+              (tall || header !== undefined) && styles.tall,
               { paddingBottom: Math.max(insets.bottom, space.gutter) },
             ]}
           >

@@ -10,14 +10,22 @@ import type {
 export type ReadPath = PathOf<RouteName> | `${PathOf<RouteName>}/*`;
 type PathOf<Name> = Name extends `GET ${infer Path}` ? Path : never;
 
-const MONEY: ReadPath[] = ['/accounts', '/transactions', '/statement', '/bills/summary', '/plans/*'];
+// A message is settled with no event of its own, so the inbox follows whatever can settle one.
+const MONEY: ReadPath[] = [
+  '/accounts',
+  '/transactions',
+  '/statement',
+  '/bills/summary',
+  '/plans/*',
+  '/messages',
+];
 
 /** What each `wallet.changed` event makes old. */
 const BY_EVENT: Record<ChangedPart, ReadPath[]> = {
   messages: ['/messages'],
-  payees: ['/payees', '/bills/summary', '/plans/*'],
-  plans: ['/plans/*', '/payees', '/bills/summary'],
-  card: ['/card/*'],
+  payees: ['/payees', '/bills/summary', '/plans/*', '/messages'],
+  plans: ['/plans/*', '/payees', '/bills/summary', '/messages'],
+  card: ['/card/*', '/messages'],
   cases: ['/cases/*'],
   profile: ['/me'],
   sessions: ['/sessions'],

@@ -28,7 +28,7 @@ function keepCurrent(token: string, queries: QueryClient): (() => void)[] {
       onConnectionLost: probeServer,
       onTurnedAway: () => void refetch(queries, ['/me']),
       onTransaction: (transaction) => takeTransaction(queries, transaction),
-      onRequest: () => void refetch(queries, ['/requests']),
+      onRequest: () => void refetch(queries, ['/requests', '/messages']),
       onChanged: (part) => void refetch(queries, changedByEvent(part)),
     }),
   ];

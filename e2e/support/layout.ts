@@ -42,6 +42,8 @@ export function layoutFaults(page: Page) {
     const boxOf = (element) => element.getBoundingClientRect();
     const overlap = (one, other) =>
       one.left < other.right && other.left < one.right && one.top < other.bottom && other.top < one.bottom;
+    const scrolls = (element) =>
+      element !== null && (getComputedStyle(element).overflowY === 'auto' || scrolls(element.parentElement));
     function inView(element) {
       element.scrollIntoView({ block: 'nearest' });
       const { left, right, top, bottom } = boxOf(element);
@@ -63,7 +65,7 @@ export function layoutFaults(page: Page) {
       'past the edge': texts.filter((text) => boxOf(text).left < 0 || boxOf(text).right > innerWidth),
       'split in a word': texts.filter(splitsShortWord),
       'over the title': shown('button').filter(
-        (link) => title && boxOf(link).top < 20 && overlap(boxOf(title), boxOf(link)),
+        (link) => title && !scrolls(link) && overlap(boxOf(title), boxOf(link)),
       ),
       'cut off': shown('input[inputmode=decimal]').filter((input) => input.scrollWidth > input.clientWidth),
       'out of reach': shown('button:not([disabled])').filter((button) => !inView(button)),

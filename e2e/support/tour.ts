@@ -10,6 +10,8 @@ const require = createRequire(import.meta.url);
 const { en } = require('../../app/src/locales/en');
 const { es } = require('../../app/src/locales/es');
 
+export const WORDS = { en, es };
+
 interface Tour {
   app: AppPage;
   backstage: Backstage;
@@ -22,7 +24,7 @@ const startingWith = (text: string) => new RegExp(`^${text}`);
 
 function stepsOf({ app, language, look }: Tour) {
   return {
-    words: { en, es }[language],
+    words: WORDS[language],
     tap: (name: string | RegExp) => app.button(name).first().click(),
     fill: (name: string, text: string) => app.page.getByRole('textbox', { name, exact: true }).fill(text),
     async stop(name: string, landmark: string | RegExp) {
@@ -86,10 +88,11 @@ async function movingMoney(tour: Tour) {
 
   await openFromHub(words.titles.Mexico);
   await fill(words.move.mexico.phone, '5512345678');
-  await stop('mexico-recipient', words.move.mexico.find);
   await tap(words.move.mexico.find);
-  await fill(words.common.amount, '100');
+  await fill(words.move.mexico.USD, '100');
   await stop('mexico-amount', 'MXN 1,782.00');
+  await app.back();
+  await stop('mexico-recipient', words.move.mexico.find);
   await app.back();
 
   await openFromHub(words.titles.Convert);
@@ -118,10 +121,22 @@ async function keepingTrack(tour: Tour) {
   await tap(words.requests.pay);
   await stop('request-pay', words.common.fee);
   await tap(words.common.cancel);
+  await tap(words.activity.filters);
+  await app.chip(words.activity.dates, words.activity.periods.chosen).click();
+  await stop('activity-filters', words.activity.from);
   await app.back();
 
   await tap(words.titles.Profile);
   await stop('profile', words.profile.details);
+  for (const [screen, landmark] of [
+    ['Statement', words.titles.Statement],
+    ['Sessions', words.titles.Sessions],
+    ['Help', words.help.contact],
+  ]) {
+    await tap(startingWith(`${words.titles[screen]} · `));
+    await stop(screen.toLowerCase(), landmark);
+    await app.back();
+  }
   await tap(words.profile.changeEmployer);
   await stop('change-employer', words.enrollment.introAgain);
   await app.back();

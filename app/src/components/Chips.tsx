@@ -22,6 +22,8 @@ interface ChipsProps<Value> {
   onChange: (value: Value) => void;
   disabled?: boolean;
   alignEnd?: boolean;
+  /** Takes more lines instead of scrolling, so that no choice is hidden. */
+  wrap?: boolean;
 }
 
 /** One choice out of a few. The row scrolls sideways and keeps the chosen one in view. */
@@ -32,6 +34,7 @@ export function Chips<Value extends string>({
   onChange,
   disabled,
   alignEnd,
+  wrap,
 }: ChipsProps<Value>): ReactNode {
   const maxWidth = MAX_CHIP_WIDTH * useWindowDimensions().fontScale;
   const scroller = useRef<ScrollView>(null);
@@ -39,6 +42,44 @@ export function Chips<Value extends string>({
   const reveal = (x = 0): void => scroller.current?.scrollTo({ x: Math.max(0, x - 2 * space.lg) });
   useEffect(() => reveal(offsets.current.get(value)), [value]);
 
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, alignEnd && styles.end, wrap && styles.wrap]}
+    >
+      {choices.map((choice) => {
+        const chosen = choice.value === value;
+        return (
+          <Tappable
+            key={choice.value}
+            role="radio"
+            label={choice.label}
+            aria-checked={chosen}
+            disabled={disabled}
+            onPress={() => onChange(choice.value)}
+            onLayout={({ nativeEvent: { layout } }) => {
+              offsets.current.set(choice.value, layout.x);
+              if (chosen) reveal(layout.x);
+            }}
+          >
+            <View style={[styles.chip, { maxWidth }, chosen && styles.chosen]}>
+              {choice.flag !== undefined && <Flag of={choice.flag} />}
+              <AppText
+                variant={chosen ? 'label' : 'body'}
+                numberOfLines={1}
+                align="center"
+                style={styles.text}
+              >
+                {choice.label}
+              </AppText>
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+  if (wrap) return group;
   return (
     <ScrollView
       ref={scroller}
@@ -48,37 +89,7 @@ export function Chips<Value extends string>({
       style={styles.scroller}
       contentContainerStyle={styles.content}
     >
-      <View role="radiogroup" aria-label={label} style={[styles.group, alignEnd && styles.end]}>
-        {choices.map((choice) => {
-          const chosen = choice.value === value;
-          return (
-            <Tappable
-              key={choice.value}
-              role="radio"
-              label={choice.label}
-              aria-checked={chosen}
-              disabled={disabled}
-              onPress={() => onChange(choice.value)}
-              onLayout={({ nativeEvent: { layout } }) => {
-                offsets.current.set(choice.value, layout.x);
-                if (chosen) reveal(layout.x);
-              }}
-            >
-              <View style={[styles.chip, { maxWidth }, chosen && styles.chosen]}>
-                {choice.flag !== undefined && <Flag of={choice.flag} />}
-                <AppText
-                  variant={chosen ? 'label' : 'body'}
-                  numberOfLines={1}
-                  align="center"
-                  style={styles.text}
-                >
-                  {choice.label}
-                </AppText>
-              </View>
-            </Tappable>
-          );
-        })}
-      </View>
+      {group}
     </ScrollView>
   );
 }
@@ -87,6 +98,7 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 1, width: '100%' },
   content: { flexGrow: 1 },
   group: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
+  wrap: { flexGrow: 0, flexWrap: 'wrap', rowGap: 0 },
   end: { justifyContent: 'flex-end' },
   chip: {
     flexDirection: 'row',

@@ -9,6 +9,7 @@ interface CurrencyChipsProps {
   /** The choices, if not every currency. */
   codes?: string[];
   disabled?: boolean;
+  wrap?: boolean;
 }
 
 export function CurrencyChips({ codes, ...chips }: CurrencyChipsProps): ReactNode {

@@ -90,6 +90,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
           {t('profile.displayCurrencyHint')}
         </AppText>
         <CurrencyChips
+          wrap
           label={t('profile.displayCurrency')}
           value={user.displayCurrency}
           disabled={!online || change.busy}

@@ -74,6 +74,7 @@ export function DetailsSheet({ account, open, onClose }: DetailsSheetProps): Rea
       {!account && (
         <Field label={t('common.currency')}>
           <CurrencyChips
+            wrap
             label={t('common.currency')}
             value={currency}
             // A goal of 100 pesos must not become one of 100 dollars.

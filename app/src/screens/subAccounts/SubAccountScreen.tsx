@@ -25,6 +25,7 @@ const DIRECTIONS = ['in', 'out'] as const;
 function Balance({ account }: { account: Account }): ReactNode {
   const wording = useWording();
   const goal = goalText(wording, account);
+  const toGoMinor = (account.goalMinor ?? 0) - account.balanceMinor;
   return (
     <Card title={account.name}>
       <AppText variant="title" tabular>
@@ -34,6 +35,13 @@ function Balance({ account }: { account: Account }): ReactNode {
       {goal !== undefined && (
         <AppText variant="meta" tone="muted">
           {goal}
+        </AppText>
+      )}
+      {goal !== undefined && (
+        <AppText tone={toGoMinor > 0 ? 'text' : 'positive'}>
+          {toGoMinor > 0
+            ? wording.t('subAccounts.toGo', { amount: wording.money(toGoMinor, account.currency) })
+            : wording.t('subAccounts.reached')}
         </AppText>
       )}
     </Card>

@@ -1,3 +1,4 @@
+import type { Account } from '@wallet/core/contract';
 import { MAX_SUB_ACCOUNTS } from '@wallet/core/limits';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,26 @@ import { space } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { DetailsSheet } from './DetailsSheet';
 import { GoalBar, goalText } from './GoalProgress';
+
+/** The sum in each currency. No rate is needed, so it is right offline too. */
+function SetAside({ accounts }: { accounts: Account[] }): ReactNode {
+  const { t, money } = useWording();
+  const sums = new Map<string, bigint>();
+  for (const { currency, balanceMinor } of accounts)
+    sums.set(currency, (sums.get(currency) ?? 0n) + BigInt(balanceMinor));
+  return (
+    <Card>
+      <AppText variant="meta" tone="muted">
+        {t('subAccounts.setAside')}
+      </AppText>
+      {[...sums].map(([currency, sumMinor]) => (
+        <AppText key={currency} variant="title" tabular>
+          {money(sumMinor, currency)}
+        </AppText>
+      ))}
+    </Card>
+  );
+}
 
 export function SubAccountsScreen({ navigation }: ScreenProps<'SubAccounts'>): ReactNode {
   const wording = useWording();
@@ -41,6 +62,7 @@ export function SubAccountsScreen({ navigation }: ScreenProps<'SubAccounts'>): R
         </>
       }
     >
+      {subAccounts && subAccounts.length > 1 && <SetAside accounts={subAccounts} />}
       {subAccounts ? (
         <Card list>
           {subAccounts.length === 0 && (

@@ -37,7 +37,7 @@ const planEnding = z.enum([
   'walletClosed',
 ]);
 
-export const planRun = z.object({
+const planRun = z.object({
   id: field.id,
   outcome: z
     .enum(['paid', 'told', 'skipped', 'missed'])
@@ -155,7 +155,7 @@ const planChanges = z
   })
   .partial();
 
-export const planPreview = z.object({
+const planPreview = z.object({
   ...outlook,
   currency: field.currencyCode,
   paysAtOnce: z.boolean().describe('Whether it is due now, with nothing known in its way'),

@@ -3,7 +3,7 @@ import { groupBy, indexBy } from '../../db/table';
 import type { Arrival } from '../../ledger/arrivals';
 import type { Books } from '../../ledger/books';
 import type { Follower } from '../../ledger/followers';
-import { wake } from './steps';
+import { isShort, wake } from './steps';
 import { livePlansOf, paydays, type PlanRow } from './tables';
 
 interface ArrivedWage {
@@ -66,7 +66,7 @@ export const wakeForMoney: Follower = async (tx, userIds) => {
   return (books, userId, arrived) => {
     const active = (byUser.get(userId) ?? []).filter(({ status }) => status === 'active');
     const onPayday = active.filter(({ kind }) => kind === 'payday');
-    const short = active.filter(({ progress }) => progress?.waiting?.reason === 'funds');
+    const short = active.filter(isShort);
     const funded = short.filter((plan) => arrived.some(({ accountId }) => accountId === plan.accountId));
     for (const plan of new Set([...funded, ...openPaydays(books, onPayday, arrived, wagesById)]))
       wake(books, plan);

@@ -1,4 +1,6 @@
 import type { Language } from '@wallet/core/contract';
+import { MAX_PLANS } from '@wallet/core/limits';
+import { DAY_MS } from '../../clock';
 import type { MessageKind } from '../messages/kinds';
 import type { BlockedFacts, DoneFacts, TargetFacts, TermsFacts, UpcomingFacts } from './facts';
 import { english } from './wording/english';
@@ -15,6 +17,7 @@ const wordsFor = <Part extends keyof PlanWords>(part: Part): Record<Language, Pl
 export const planTerms: MessageKind<TermsFacts> = {
   name: 'planTerms',
   mail: 'always',
+  mailCap: { limit: 2 * MAX_PLANS, withinMs: DAY_MS },
   words: wordsFor('terms'),
 };
 

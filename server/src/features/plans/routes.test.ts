@@ -97,7 +97,7 @@ test('a change takes only fields of its kind, and an ended plan takes none', asy
     'VALIDATION',
   );
 
-  for (const _ of [1, 2])
+  for (let times = 0; times < 2; times += 1)
     expect(await ana.user.call('DELETE /plans/{id}', { params })).toMatchObject({ status: 'ended' });
   const resumed = await ana.user.attempt('PATCH /plans/{id}', { params, body: { status: 'active' } });
   expect([resumed.outcome, (await ana.user.attempt('POST /plans/{id}/skip', { params })).outcome]).toEqual([

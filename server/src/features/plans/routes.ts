@@ -8,7 +8,7 @@ import type { Bills } from '../bills/feature';
 import { payeesById } from '../bills/payees';
 import type { Context } from '../context';
 import type { Fx } from '../fx/feature';
-import type { RateTable } from '../fx/rateTable';
+import { NO_RATES, type RateTable } from '../fx/rateTable';
 import type { Call, HandlersUnder } from '../handler';
 import { settle, tell } from '../messages/tell';
 import { phrasingIn } from '../messages/wording';
@@ -17,11 +17,11 @@ import { reviewPayee } from '../payouts/aftermath';
 import { changed, skipNext, termsDiffer } from './changes';
 import { PLAN_WORDS, planTerms } from './messages';
 import { runsBefore, ShownPlans } from './reading';
-import { aboutPlan, endPlan, resumeTopic, wake } from './steps';
+import { aboutPlan, endPlan, isShort, resumeTopic, wake } from './steps';
 import { type PlanRow, plansById } from './tables';
 import { newPlan, termsOf, withTerms } from './terms';
 import { termsFactsOf, toPlan, toPreview } from './views';
-import { positionOf, type WalletPlans } from './walletPlans';
+import { exchanges, positionOf, type WalletPlans } from './walletPlans';
 
 /** A preview is asked for at every keystroke. */
 const PREVIEW_LOOK_UP_MS = 5 * MINUTE_MS;
@@ -47,7 +47,8 @@ function keep(books: Books, shown: ShownPlans, others: WalletPlans, plan: PlanRo
   const wallet = including(others, plan);
   const outlook = shown.outlooks(wallet, userId).get(plan.id);
   wake(books, plan);
-  if (plan.kind === 'payday') books.change(books.account(userId, plan.accountId), { watched: true });
+  if (plan.kind === 'payday' || isShort(plan))
+    books.change(books.account(userId, plan.accountId), { watched: true });
   if (plan.payeeId) reviewPayee(books, positionOf(wallet, plan).payee);
   if (before?.pausedBecause && plan.status === 'active') settle(books, userId, resumeTopic(plan));
   if (!before || termsDiffer(before, plan)) {
@@ -77,13 +78,14 @@ export function planRoutes(
     };
   }
 
-  async function readWallet(userId: string, newPayeeIds: string[] = []): Promise<[ShownPlans, WalletPlans]> {
+  /** `proposed` is a plan that does not exist yet. */
+  async function readWallet(userId: string, proposed?: NewPlan): Promise<[ShownPlans, WalletPlans]> {
     const now = clock.now();
-    const [shown, held, rates] = await Promise.all([
-      ShownPlans.read(db, [userId], newPayeeIds, now),
+    const [shown, held] = await Promise.all([
+      ShownPlans.read(db, [userId], proposed ? newPayeeOf(proposed) : [], now),
       accounts.all(userId),
-      fx.rates.withoutDelay(),
     ]);
+    const rates = proposed || shown.loaded.all.some(exchanges) ? await fx.rates.withoutDelay() : NO_RATES;
     return [shown, walletOf(shown, userId, { now, accounts: held, rates })];
   }
 
@@ -94,7 +96,7 @@ export function planRoutes(
   async function lookUpForAutopay(userId: string, body: NewPlan, unlessSince: Date): Promise<void> {
     const [payee] = body.kind === 'autopay' ? await payeesById(db, [body.payeeId]) : [];
     if (payee?.userId === userId && !(payee.lookedUpAt && payee.lookedUpAt > unlessSince))
-      await bills.lookUps.forPlan(payee);
+      await bills.lookUps.forUser(userId, payee);
   }
 
   const readFor = (tx: Queryable, calls: Command[], newPayeeIds: string[] = []): Promise<ShownPlans> =>
@@ -173,7 +175,7 @@ export function planRoutes(
 
     'POST /plans/preview': async ({ user, query, body }) => {
       await lookUpForAutopay(user.id, body, later(clock.now(), -PREVIEW_LOOK_UP_MS));
-      const [shown, others] = await readWallet(user.id, newPayeeOf(body));
+      const [shown, others] = await readWallet(user.id, body);
       const before = query.planId ? requireLive(await ownPlan(user.id, query.planId)) : undefined;
       if (before && before.kind !== body.kind) throw Refusal.ofField('kind', "Is not that plan's");
       const plan = before ? withTerms(others, before, termsOf(body)) : newPlan(others, user.id, body);

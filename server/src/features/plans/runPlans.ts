@@ -36,7 +36,7 @@ function finish(turn: Turn): void {
   books.write(savePlans, plan);
   announcePlans(books, plan.userId);
 
-  // Reminders count on plans, so they must hear of one that will not pay after all.
+  // Reminders count on plans, so they must hear of one that will not pay after all, unless its payee is gone.
   const [latest] = turn.runs;
   const gaveUp = latest?.createdAt === books.now && latest.outcome !== 'paid';
   const lostItsAccount = before.endedBecause === 'accountDeleted';

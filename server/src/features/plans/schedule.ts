@@ -2,7 +2,9 @@
 import type { Biller } from '@wallet/core/contract';
 import { addBusinessDays, addDays, atHour } from '../../calendar';
 import { DAY_MS, later } from '../../clock';
+import { sumOf } from '../bills/payments';
 import type { Position } from '../bills/position';
+import { fallsSince } from '../bills/sightings';
 import { dayOfMonth } from './facts';
 import type { Obstacle, PlanRow, Progress, RunRow } from './tables';
 
@@ -16,7 +18,14 @@ export interface NextBill extends Omit<Progress, 'waiting'> {
   obstacle?: Obstacle | undefined;
 }
 
-export const morningOf = (date: string): Date => atHour(date, PAY_FROM_HOUR);
+/** Time zones are slow to work out, and all plans share a few hundred dates. */
+const mornings = new Map<string, Date>();
+
+export function morningOf(date: string): Date {
+  const morning = mornings.get(date) ?? atHour(date, PAY_FROM_HOUR);
+  mornings.set(date, morning);
+  return morning;
+}
 
 export const scheduledTimeEnds = (date: string): Date => morningOf(addDays(date, SCHEDULED_TIME_DAYS));
 
@@ -43,6 +52,15 @@ export function hasPaid(runs: RunRow[], occurrence: string): boolean {
 export function repeatsRecentPayment({ payments }: Position, amountMinor: number, now: Date): boolean {
   const since = later(now, -NO_REPEAT_MS);
   return payments.some((payment) => payment.amountMinor === amountMinor && payment.createdAt > since);
+}
+
+/**
+ * Whether the user's own payments that the biller has yet to show would leave less than seems to be left. That is so
+ * when a bill was lowered before they paid it, since what is left is counted from its highest amount.
+ */
+export function mayBeOverstated({ payee, due, leftMinor, toward }: Position): boolean {
+  const notShown = toward.filter(({ createdAt }) => fallsSince(payee.seen, createdAt).length === 0);
+  return (leftMinor ?? 0) > (due?.amountMinor ?? 0) - sumOf(notShown);
 }
 
 export function nextScheduled(plan: PlanRow, runs: RunRow[], now: Date): NextBill | undefined {

@@ -16,6 +16,8 @@ export function aboutPlan({ id, payeeId, payee }: PlanRow): About {
 /** Settled when a plan that paused itself is resumed or ends. */
 export const resumeTopic = ({ id }: PlanRow): string => `resume:${id}`;
 
+export const isShort = ({ progress }: PlanRow): boolean => progress?.waiting?.reason === 'funds';
+
 export const announcePlans = (books: Books, userId: string): void =>
   books.announce([userId, 'wallet.changed', 'plans']);
 

@@ -38,6 +38,10 @@ const claimFrom = (queue: string): string => `
     from plans where user_id = wallets.user_id and (status <> 'ended' or wake_at is not null)
       and coalesce(wake_at <= $1, false)) as due`;
 
+const END_LEASES = `
+  update plans set attempts = 0, next_attempt_at = now() where id = any (array(
+    select id from plans where user_id = $1 and wake_at <= $2 for no key update skip locked))`;
+
 /** Finds the plans that are due, asks the providers what they need, and hands their wallets to the money path. */
 export function startPlanWorker(context: Context, { bills, fx }: { bills: Bills; fx: Fx }): Job {
   const { db, clock, jobs } = context;
@@ -47,7 +51,7 @@ export function startPlanWorker(context: Context, { bills, fx }: { bills: Bills;
     const toLookUp = new Set(due.flatMap(({ payeeToLookUp }) => payees.get(payeeToLookUp ?? '') ?? []));
     await Promise.all([...toLookUp].map((payee) => bills.lookUps.forPlan(payee)));
     const [reading, rates] = due.some(({ exchanges }) => exchanges)
-      ? await Promise.all([fx.heldRates.read(), fx.rates.current()])
+      ? await Promise.all([fx.heldRates.read(), fx.rates.withoutDelay()])
       : [undefined, NO_RATES];
     const lookedUp = new Set([...toLookUp].map(({ id }) => id));
     (await run({ actorId, lookedUp, reading, rates })).unwrap();
@@ -55,8 +59,9 @@ export function startPlanWorker(context: Context, { bills, fx }: { bills: Bills;
 
   const queues = Object.entries(QUEUES).map(([name, queue]) => {
     const claim = claimFrom(queue);
-    let underWay = 0;
-    const hasRoom = (): boolean => underWay + CLAIMED_AT_ONCE <= WALLETS_UNDER_WAY;
+    // By wallet, whether it was claimed again meanwhile, as when its lease ran out during a slow look-up.
+    const underWay = new Map<string, boolean>();
+    const hasRoom = (): boolean => underWay.size + CLAIMED_AT_ONCE <= WALLETS_UNDER_WAY;
 
     const job = jobs.every(CHECK_EVERY_MS, name, async () => {
       if (!hasRoom()) return;
@@ -65,14 +70,23 @@ export function startPlanWorker(context: Context, { bills, fx }: { bills: Bills;
       const payeeIds = due.flatMap(({ payeeToLookUp }) => payeeToLookUp ?? []);
       const payees = indexBy(payeeIds.length > 0 ? await payeesById(db, payeeIds) : [], ({ id }) => id);
       for (const [userId, plans] of groupBy(due, (plan) => plan.userId)) {
-        underWay += 1;
-        const done = runWallet(userId, plans, payees).finally(() => {
-          underWay -= 1;
-          if (underWay + CLAIMED_AT_ONCE === WALLETS_UNDER_WAY) job.wake();
-        });
-        jobs.inBackground(name, done);
+        const again = underWay.has(userId);
+        underWay.set(userId, again);
+        if (!again) jobs.inBackground(name, seeThrough(userId, runWallet(userId, plans, payees)));
       }
     });
+
+    async function seeThrough(userId: string, running: Promise<void>): Promise<void> {
+      let claimedAgain;
+      try {
+        await running;
+        claimedAgain = underWay.get(userId);
+      } finally {
+        underWay.delete(userId);
+        if (underWay.size + CLAIMED_AT_ONCE === WALLETS_UNDER_WAY) job.wake();
+      }
+      if (claimedAgain) await db.query(END_LEASES, [userId, clock.now()]);
+    }
     return job;
   });
   return { wake: () => queues.forEach((job) => job.wake()) };

@@ -1,7 +1,7 @@
 import type { PlanReason } from '@wallet/core/contract';
 import { DAY_MS, HOUR_MS, later, MINUTE_MS } from '../../../clock';
 import type { Position } from '../../bills/position';
-import { morningOf, type NextBill, nextAutopay, openBill } from '../schedule';
+import { mayBeOverstated, morningOf, type NextBill, nextAutopay, openBill } from '../schedule';
 import type { Obstacle } from '../tables';
 import type { Turn } from '../turn';
 import { positionOf } from '../walletPlans';
@@ -76,10 +76,9 @@ export function runAutopay(turn: Turn): void {
   plan.lookUpAt = startsAt;
   if (pass.now < startsAt) return awaitDay(turn, bill);
   if (!hasJustLookedUp(turn, bill)) return;
-  const inTheWay: Obstacle | undefined = pass.payees.anotherMayHavePaid(position.payee)
-    ? { reason: 'maybePaid' }
-    : payOccurrence(turn, bill);
-  if (!inTheWay) return void (plan.lookUpAt = null);
+  const inDoubt = pass.payees.anotherMayHavePaid(position.payee) || mayBeOverstated(position);
+  const inTheWay: Obstacle | undefined = inDoubt ? { reason: 'maybePaid' } : payOccurrence(turn, bill);
+  if (!inTheWay) return;
   turn.wait(bill, inTheWay);
   // Time alone clears these two.
   if (inTheWay.reason === 'maybePaid' || inTheWay.reason === 'repeat')

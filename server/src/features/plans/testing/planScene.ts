@@ -24,8 +24,18 @@ export class Planner {
     return this.user.mainAccountId;
   }
 
-  addPayee(billerId: string, accountNumber?: string, beneficiaryName?: string): Promise<Payee> {
-    return this.user.call('POST /payees', { body: { ...payeeAt(billerId, accountNumber), beneficiaryName } });
+  /** The network knows no bill of it until the test sets one, since the stand-in's own depend on the day. */
+  async addPayee(billerId: string, accountNumber?: string, beneficiaryName?: string): Promise<Payee> {
+    const body = { ...payeeAt(billerId, accountNumber), beneficiaryName };
+    await this.backstage.control('PUT /control/due', { ...body, amountMinor: null });
+    return this.samePayee(body);
+  }
+
+  /** Saves a biller account that someone else has saved already. */
+  samePayee({ billerId, accountNumber, beneficiaryName }: Partial<Payee>): Promise<Payee> {
+    return this.user.call('POST /payees', {
+      body: { ...payeeAt(String(billerId), accountNumber), beneficiaryName },
+    });
   }
 
   async subAccount(name: string, currency = 'USD'): Promise<string> {

@@ -46,9 +46,9 @@ function whatItDoes({ plan, businessDaysBeforeDue }: TermsFacts, say: Phrasing):
 
 const HOW_LONG = {
   autopay: 'while the bill stands',
-  scheduledBill: 'within 7 days',
+  scheduledBill: 'within 7 days of its date',
   targetRate: 'while the rate holds',
-  payday: 'within 24 hours',
+  payday: 'within 24 hours of your wages',
 };
 
 function whyNot({ plan, reason, passedOver, amount, short }: BlockedFacts, say: Phrasing): string {
@@ -78,7 +78,10 @@ function whyNot({ plan, reason, passedOver, amount, short }: BlockedFacts, say: 
     case 'maybePaid':
       return sentences('This bill may already be paid.', later('We pay nothing until that is clear.'));
     case 'repeat':
-      return `Paying ${sum} now might repeat a payment that you have made. If you do want to pay it, do so in the app.`;
+      return sentences(
+        `Paying ${sum} now might repeat a payment that you have made. If you do want to pay it, do so in the app.`,
+        later('Unless you skip this bill, we pay what is still left once that payment is 7 days old.'),
+      );
     case 'amountRefused':
       return plan.payee
         ? `The biller does not take a payment of ${sum} here.`
@@ -128,7 +131,7 @@ export const english: PlanWords = {
     title: `We pay ${payeeOf(plan)} on ${say.day(date)}`,
     body: sentences(
       `${say.money(amount)}${estimate ? `, about ${say.money(estimate)},` : ''} from ${say.account(plan.from)}.`,
-      short && `It is ${say.money(short)} short. Add money before then.`,
+      short && `That account is ${say.money(short)} short. Add money before then.`,
     ),
   }),
 
@@ -139,7 +142,7 @@ export const english: PlanWords = {
         title: `${got} is on its way to ${payeeOf(plan)}`,
         body: `${plan.kind === 'autopay' ? 'Autopay' : 'Your scheduled payment'} took ${spent} from ${say.account(plan.from)}${rate ? `, at ${rateLine(plan, rate)}` : ''}.`,
       };
-    const who = plan.kind === 'payday' ? 'Your payday plan' : 'Your target was reached, and';
+    const who = plan.kind === 'payday' ? 'Your payday plan' : 'Your target was reached, and we';
     return {
       title: `${rate ? 'Converted' : 'Set aside'} ${spent}`,
       body: `${who} put ${got} in ${say.account(plan.to)}${rate ? `, at ${rateLine(plan, rate)}` : ''}.`,

@@ -38,7 +38,7 @@ function whatItDoes({ plan, businessDaysBeforeDue }: TermsFacts, say: Phrasing):
       );
     case 'payday':
       return sentences(
-        `Cuando llegue tu sueldo, ${exchanges(plan) ? 'convertimos' : 'pasamos'} ${amount ?? `el ${plan.percent}%`} de ${from} a ${to}${amount ? ', una vez por cada fecha de pago' : ''}.`,
+        `Cuando llegue tu sueldo, ${exchanges(plan) ? 'convertimos' : 'pasamos'} ${amount ?? `el ${plan.percent}% de ese sueldo`} desde ${from} a ${to}${amount ? ', una vez por cada fecha de pago' : ''}.`,
         'Primero va lo que debas en tu tarjeta, los recibos que esperan dinero y los planes de día de pago más antiguos. Si no queda suficiente del sueldo, lo omitimos y te avisamos.',
       );
   }
@@ -46,9 +46,9 @@ function whatItDoes({ plan, businessDaysBeforeDue }: TermsFacts, say: Phrasing):
 
 const HOW_LONG = {
   autopay: 'mientras el recibo siga vigente',
-  scheduledBill: 'en un plazo de 7 días',
+  scheduledBill: 'dentro de los 7 días siguientes a su fecha',
   targetRate: 'mientras se mantenga el tipo de cambio',
-  payday: 'en un plazo de 24 horas',
+  payday: 'dentro de las 24 horas siguientes a tu sueldo',
 };
 
 function whyNot({ plan, reason, passedOver, amount, short }: BlockedFacts, say: Phrasing): string {
@@ -87,9 +87,14 @@ function whyNot({ plan, reason, passedOver, amount, short }: BlockedFacts, say: 
         later('No pagaremos nada hasta que quede claro.'),
       );
     case 'repeat':
-      return `Pagar ${sum} ahora podría repetir un pago que ya hiciste. Si de todos modos quieres pagarlo, hazlo en la app.`;
+      return sentences(
+        `Pagar ${sum} ahora podría repetir un pago que ya hiciste. Si de todos modos quieres pagarlo, hazlo en la app.`,
+        later('Si no omites este recibo, pagaremos lo que aún falte cuando ese pago tenga 7 días.'),
+      );
     case 'amountRefused':
-      return plan.payee ? `La compañía no acepta aquí un pago de ${sum}.` : `No se puede convertir ${sum}.`;
+      return plan.payee
+        ? `La compañía no acepta que se le pague aquí ${sum}.`
+        : `No se puede convertir ${sum}.`;
     case 'billerGone':
       return 'La compañía ya no acepta pagos desde esta billetera. Págale por otro medio.';
     case 'paymentFailed':

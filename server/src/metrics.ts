@@ -21,6 +21,11 @@ const BACKLOG = {
     `count(*) from currencies, (select per_base from rate_fetches order by seq desc limit 1) as latest
      where code <> 'USD' and per_base ->> code is null`,
   ],
+  plans_oldest_due_seconds: [
+    'How long the plan that has been due longest has waited to be run',
+    `greatest(0, extract(epoch from now() - least(
+       (select min(wake_at) from plans where payee_id is null), (select min(wake_at) from plans where payee_id is not null))))`,
+  ],
   card_orders_waiting: [
     'Cards that the issuer has yet to close or replace',
     'count(*) from card_orders where not done',

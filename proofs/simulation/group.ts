@@ -1,7 +1,9 @@
 import { addFundedEmployer } from '@wallet/testkit';
 import type { Random } from '../support/random';
 import { assertHas, Caller } from './caller';
-import { type Account, type Actor, type Payout, type Purchase, type Request, Wallet } from './model/wallet';
+import type { BillerAccount } from './model/bills';
+import type { Purchase } from './model/card';
+import { type Account, type Actor, type Payout, type Request, Wallet } from './model/wallet';
 import type { Weather } from './model/weather';
 import type { Stage } from './stage';
 
@@ -32,6 +34,7 @@ export class Group {
   readonly pendingPayouts = new Set<Payout>();
   /** Each confirms a quote that was given earlier. */
   readonly offers: (() => Promise<void>)[] = [];
+  readonly billerAccounts: BillerAccount[] = [];
   requests: Request[] = [];
   purchases: Purchase[] = [];
   /** Older ones are dropped, since no later file repeats them. */
@@ -70,10 +73,13 @@ export class Group {
       await caller.keepSignedIn(wallet);
       const body = { employerCode, employeeId: wallet.employeeId, dob: BORN, phone, ...home };
       await caller.write(wallet, 'POST /enroll', { body });
-      assertHas(await caller.read(wallet, 'GET /me'), { p2pAllowed: !gated });
-      wallet.issuerRef = (await caller.read(wallet, 'GET /card')).issuerRef;
+      const me = await caller.read(wallet, 'GET /me');
+      assertHas(me, { p2pAllowed: !gated });
+      wallet.id = me.id;
+      wallet.card.issuerRef = (await caller.read(wallet, 'GET /card')).issuerRef;
       this.wallets.push(wallet);
     }
+    caller.mayDiscard = true;
   }
 
   anyWallet(): Wallet {

@@ -5,8 +5,9 @@ import { Random } from '../support/random';
 import { compareBalances, compareHistories, compareWithNetworks } from './compare';
 import { Group } from './group';
 import { Weather } from './model/weather';
+import { chargeAgain, lookUp, openPayee } from './operations/billers';
 import { managePayees, payBill } from './operations/bills';
-import { purchase, releaseOldHolds, stepPurchase, toggleFreeze } from './operations/card';
+import { purchase, releaseOldHolds, replace, stepPurchase, toggleFreeze } from './operations/card';
 import { convert } from './operations/convert';
 import { sendToMexico } from './operations/mexico';
 import { cancelPayout, catchUp, hearFromNetwork } from './operations/payouts';
@@ -14,6 +15,7 @@ import { runPayroll } from './operations/payroll';
 import { answerRequest, requestMoney, sendMoney } from './operations/people';
 import { confirmEarlierQuote } from './operations/quotes';
 import { manageSubAccounts } from './operations/subAccounts';
+import { followBackground } from './background';
 import { Stage } from './stage';
 
 export interface Plan {
@@ -44,11 +46,14 @@ const MIX: [weight: number, operate: (group: Group) => Promise<void>][] = [
   [3, cancelPayout],
   [8, hearFromNetwork],
   [3, managePayees],
+  [3, chargeAgain],
+  [2, openPayee],
   [12, sendMoney],
   [4, requestMoney],
   [5, answerRequest],
   [6, purchase],
-  [7, stepPurchase],
+  [10, stepPurchase],
+  [1, replace],
   [2, toggleFreeze],
   [9, manageSubAccounts],
   [4, ({ caller }) => caller.reuseOldKey()],
@@ -83,27 +88,40 @@ async function fetchedRates({ caller, wallets: [wallet], weather }: Group): Prom
   return status === 200 || weather.source !== 'up';
 }
 
-async function beginRound(stage: Stage, groups: Group[], jumpMs: number): Promise<void> {
+async function moveClock(stage: Stage, groups: Group[], jumpMs: number): Promise<void> {
   stage.weather.advance(jumpMs);
   await inEach(
     groups,
-    async (group) => {
-      releaseOldHolds(group);
-      for (const actor of [group.administrator, ...group.wallets]) await group.caller.keepSignedIn(actor);
+    async ({ administrator, wallets, caller }) => {
+      for (const actor of [administrator, ...wallets]) await caller.keepSignedIn(actor);
     },
     FEW,
   );
-  await stage.holdsExpired();
   // On a starved machine the fetch can time out. A second later the server asks again.
-  if (!(await fetchedRates(groups[0] as Group))) return beginRound(stage, groups, 1000);
+  if (!(await fetchedRates(groups[0] as Group))) return moveClock(stage, groups, 1000);
   stage.weather.judgeRates();
+}
+
+async function playRound(group: Group, length: number): Promise<void> {
+  const { caller, random } = group;
+  releaseOldHolds(group);
+  await followBackground(group);
+  for (const goal = caller.operations + length; caller.operations < goal;) {
+    await random.weighted(MIX)(group);
+    await followBackground(group);
+  }
+  await compareBalances(group);
 }
 
 async function endOutages(stage: Stage, groups: Group[]): Promise<void> {
   for (const network of ['billers', 'partner'] as const) {
     if (stage.weather.networks[network].outcome !== 'down') continue;
     await stage.setNetwork(network, { outcome: 'hold', delayMs: 0 });
-    await inEach(groups, (group) => catchUp(group, network));
+    await inEach(groups, async (group) => {
+      await catchUp(group, network);
+      if (network === 'billers') for (const account of group.billerAccounts) await lookUp(group, account);
+      await followBackground(group);
+    });
   }
 }
 
@@ -118,18 +136,16 @@ async function play(stage: Stage, plan: Plan): Promise<Report> {
   weather.advance(0);
   await inEach(groups, (group) => group.hire().then(() => runPayroll(group)), FEW);
   await inEach(groups, compareBalances);
-  await beginRound(stage, groups, 1000);
+  await stage.withJobsAtRest(() => moveClock(stage, groups, 1000));
 
   let rounds = 0;
   for (; done() < plan.operations; rounds += 1) {
-    weather.changeProviders();
-    await stage.applyWeather();
-    await beginRound(stage, groups, weather.anyJump());
-    await inEach(groups, async (group) => {
-      const goal = group.caller.operations + plan.roundLength;
-      while (group.caller.operations < goal) await group.random.weighted(MIX)(group);
-      await compareBalances(group);
+    await stage.withJobsAtRest(async () => {
+      weather.changeProviders();
+      await stage.applyWeather();
+      await moveClock(stage, groups, weather.anyJump());
     });
+    await inEach(groups, (group) => playRound(group, plan.roundLength));
     await endOutages(stage, groups);
     plan.onRound?.(done());
   }

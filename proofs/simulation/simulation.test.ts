@@ -15,21 +15,38 @@ const MUST_MEET = [
     'two keys raced',
     'old key repeated',
     'session ended',
+    'discarded before it arrived',
+    'discarded too late',
   ],
   ...[
     'network paid, and its reply was lost',
     'cancel after a lost reply',
     'stray notice',
-    'purchase: hold expired',
+    'xborder: from pesos',
+    'debt collected',
   ],
   ...['completed', 'rejected', 'returned', 'cancelled'].flatMap((end) => [
     `bill: pending, then ${end}`,
     `xborder: pending, then ${end}`,
   ]),
   'bill: completed, then returned',
-  ...['pending, then settle', 'pending, then void', 'completed, then refund', 'declined, frozen'].map(
-    (step) => `purchase: ${step}`,
-  ),
+  ...[
+    'within its hold',
+    'above its hold',
+    'in parts',
+    'after its release',
+    'with no hold',
+    "at the operator's cost",
+  ].map((shape) => `purchase: settled ${shape}`),
+  ...[
+    'voided',
+    'hold expired',
+    'refunded',
+    'refunded while owed',
+    'event repeated',
+    'declined, frozen',
+    'declined, closed',
+  ].map((step) => `purchase: ${step}`),
   ...Object.entries({
     'POST /admin/api/imports/{id}/commit': ['OK', 'DUPLICATE_RUN'],
     'POST /fx/quote': ['RATES_UNAVAILABLE'],
@@ -42,6 +59,7 @@ const MUST_MEET = [
     'POST /sub-accounts/{id}/move': ['OK'],
     'DELETE /sub-accounts/{id}': ['OK', 'BALANCE_NOT_ZERO'],
     'PATCH /payees/{id}': ['OK'],
+    'POST /card/replace': ['OK'],
   }).flatMap(([route, outcomes]) => outcomes.map((outcome) => `${route}: ${outcome}`)),
 ];
 

@@ -3,14 +3,37 @@ import { type StandIn, startStandIn } from '@wallet/sandbox/standIn';
 import { createLog, DEFAULT_RULES } from '@wallet/server/basics';
 import { batchedLookup, type Database, DatabaseUnavailable, migrate } from '@wallet/server/database';
 import { createServer, type WalletServer } from '@wallet/server';
+import type { Desk } from '@wallet/server/operator';
 import { bodyOf, send, until } from '@wallet/testkit';
 import { Tally } from '../support/tally';
+import type { BillerAccount } from './model/bills';
 import { CODES, pointed } from './model/prices';
 import type { Payout } from './model/wallet';
 import type { Behaviour, Weather } from './model/weather';
 
 const STALE_BY_MS = 121_000;
 const CONTROLS = { billers: 'PUT /control/bills', partner: 'PUT /control/partner' };
+
+/** A plan's payment, or its telling of a rate. */
+export interface PlanDeed {
+  id: string;
+  planId: string;
+  transactionId: string | null;
+}
+
+/** For each list of wallets and plans: whether work on them is waiting, and what the plans have done at this time. */
+const BACKGROUND = `
+  select given,
+    exists (select from arrivals where user_id = any (given::uuid[]))
+      or exists (select from payee_reviews where user_id = any (given::uuid[]))
+      or exists (select from plans where id = any (given::uuid[]) and wake_at <= $2) as busy,
+    (select json_agg(json_build_object('id', id, 'planId', plan_id, 'transactionId', transaction_id) order by seq)
+     from plan_runs where plan_id = any (given::uuid[]) and outcome in ('paid', 'told') and created_at = $2) as deeds
+  from unnest($1::text[]) as given`;
+
+const FALLEN_DUE = `
+  select where exists (select from card_purchases where hold_ends_at <= $1)
+    or exists (select from due_lookups where due_at <= $1)`;
 
 /**
  * The real server and the stand-in, on the model's clock. The database is read here only to wait for background
@@ -25,6 +48,14 @@ export class Stage {
         [ids],
       ),
     ({ id }) => id,
+  );
+  private readonly readBackground = batchedLookup(
+    (lists) =>
+      this.query<{ given: string; busy: boolean; deeds: PlanDeed[] | null }>(BACKGROUND, [
+        lists,
+        new Date(this.weather.now),
+      ]),
+    ({ given }) => given,
   );
 
   private constructor(
@@ -51,7 +82,7 @@ export class Stage {
       mailer: { send: async ({ to, text }) => void (/\b\d{8}\b/.test(text) && newestMail.set(to, text)) },
       settings: {
         ...DEFAULT_RULES,
-        rates: { ...DEFAULT_RULES.rates, maxMovePercent: 25, totalWaitMs: 60_000 },
+        rates: { ...DEFAULT_RULES.rates, maxMovePercent: 25, planPollSeconds: 1, totalWaitMs: 60_000 },
         host: '127.0.0.1',
         port: 0,
         secret: SANDBOX_SECRETS.serverSecret,
@@ -67,11 +98,21 @@ export class Stage {
     return new Stage(db, weather, server, url, standIn, newestMail);
   }
 
+  get desk(): Desk {
+    return {
+      db: this.db,
+      clock: this.server.services.context.clock,
+      operator: 'simulation',
+      reason: 'A test',
+    };
+  }
+
   async control<Body>(route: string, body?: object): Promise<Body> {
     return bodyOf(await send(this.standIn.url, { route, body }));
   }
 
   async setNetwork(network: Payout['network'], behaviour: Behaviour): Promise<void> {
+    this.weather.networks[network] = behaviour;
     await this.control(CONTROLS[network], behaviour);
   }
 
@@ -100,15 +141,37 @@ export class Stage {
     await until(`the network has ${id}`, async () => (await send(this.standIn.url, call)).status === 200);
   }
 
-  async holdsExpired(): Promise<void> {
-    const due = 'select from card_purchases where hold_ends_at <= $1 limit 1';
+  /** As the server's own jobs do, so that it also reaches an account that nobody has saved. */
+  lookUp({ biller, accountNumber }: BillerAccount): Promise<void> {
+    const billerAccount = `${biller.billerId}:${accountNumber}`;
+    return this.server.services.bills.lookUps.forPlan({ billerAccount });
+  }
+
+  /** No job sees the weather half changed. Afterwards, what the new time has made due is done. */
+  async withJobsAtRest(change: () => Promise<void>): Promise<void> {
+    const { jobs } = this.server.services.context;
+    await jobs.stop();
+    await change();
+    jobs.start();
     await until(
-      'old holds are released',
-      async () => !(await this.query(due, [new Date(this.weather.now)]))[0],
+      'what has fallen due is done',
+      async () => (await this.query(FALLEN_DUE, [new Date(this.weather.now)])).length === 0,
     );
   }
 
-  /** The pool is the server's too, and on a starved machine it can run dry. */
+  /** Waits until the server has nothing more to do for these wallets and plans. */
+  async deedsOnceQuiet(ids: string[]): Promise<PlanDeed[]> {
+    return until(
+      'the wallets are quiet',
+      async () => {
+        const background = await this.readBackground(`{${ids.join()}}`);
+        return !background?.busy && (background?.deeds ?? []);
+      },
+      { everyMs: 40 },
+    );
+  }
+
+  /** The pool is  /** The pool is the server's too, and on a starved machine it can run dry. */
   private query<Row>(sql: string, params: unknown[]): Promise<Row[]> {
     return until('the database answers', () =>
       this.db.query<Row>(sql, params).catch((error: unknown) => {

@@ -68,11 +68,19 @@ export function priceOf(
   return { midRate: pointed(mid, 8), clientRate: pointed(client, 8), debitMinor, creditMinor, spreadMinor };
 }
 
-/** What an amount counts for toward the daily cap. */
-export function inDollarsRoundedUp(feed: Feed, code: Code, amountMinor: number): number | undefined {
-  if (code === 'USD') return amountMinor;
-  const mid = midRate(feed, code, 'USD');
+export function worthAtMid(
+  feed: Feed,
+  { from, to, rounded }: { from: Code; to: Code; rounded: 'up' | 'down' },
+  amountMinor: number,
+): number | undefined {
+  if (from === to) return amountMinor;
+  const mid = midRate(feed, from, to);
   if (mid === undefined) return undefined;
-  const { whole, exact } = times(amountMinor, mid, code, 'USD');
-  return exact ? whole : whole + 1;
+  const { whole, exact } = times(amountMinor, mid, from, to);
+  return exact || rounded === 'down' ? whole : whole + 1;
+}
+
+/** What an amount counts for toward a daily cap. */
+export function inDollarsRoundedUp(feed: Feed, from: Code, amountMinor: number): number | undefined {
+  return worthAtMid(feed, { from, to: 'USD', rounded: 'up' }, amountMinor);
 }

@@ -1,6 +1,6 @@
+import type { BillerAccount, Charge } from './bills';
+import type { Card, Purchase } from './card';
 import type { Code } from './prices';
-
-export const DAY = 86_400_000;
 
 export interface Actor {
   email: string;
@@ -31,9 +31,7 @@ export interface Row {
 
 export interface Payee {
   id: string;
-  billerId: string;
-  currency: Code;
-  accountNumber: string;
+  billerAccount: BillerAccount;
   removed?: boolean;
 }
 
@@ -44,19 +42,16 @@ export interface Payout {
   account: Account;
   row: Row;
   delivers: { amountMinor: number; currency: Code };
-  destination: string;
+  /** Of a bill, with the charge that it goes toward. */
+  bill?: { account: BillerAccount; charge: Charge | undefined; counted?: boolean };
+  /** Of a transfer to Mexico, toward the daily cap. */
+  worthUsdMinor?: number;
+  /** What the operator has credited for it. */
+  creditedMinor: number;
   at: number;
   day: string;
   atNetwork: 'unsent' | 'pending' | 'completed' | 'rejected' | 'returned' | 'cancelled';
   cancelAsked?: boolean;
-}
-
-export interface Purchase {
-  reference: string;
-  wallet: Wallet;
-  row: Row;
-  at: number;
-  refundedMinor: number;
 }
 
 export interface Request {
@@ -74,8 +69,13 @@ export class Wallet implements Actor {
   readonly prefix = '';
   token?: string;
   sessionEndsAt = 0;
-  issuerRef = '';
-  frozen = false;
+  id = '';
+  held = false;
+  card: Card = { issuerRef: '', status: 'active' };
+  oldCard?: Card;
+  readonly newCardsAt: number[] = [];
+  /** Oldest first. */
+  readonly debts = new Set<Purchase>();
   readonly main: Account = { kind: 'main', currency: 'USD', balanceMinor: 0 };
   accounts = [this.main];
   payees: Payee[] = [];
@@ -112,7 +112,20 @@ export class Wallet implements Actor {
   refund(row: Row, account: Account, status: 'failed' | 'reversed'): void {
     row.status = status;
     row.refundedMinor = row.amountMinor + row.feeMinor;
-    (account.deleted ? this.balanceIn(account.currency) : account).balanceMinor += row.refundedMinor;
+    this.credit(account, row.refundedMinor);
+  }
+
+  credit(account: Account, amountMinor: number): void {
+    (account.deleted ? this.balanceIn(account.currency) : account).balanceMinor += amountMinor;
+  }
+
+  get owedMinor(): number {
+    return [...this.debts].reduce((sum, { owedMinor }) => sum + owedMinor, 0);
+  }
+
+  /** Gives how much. */
+  collectDebts(): number {
+    return [...this.debts].reduce((sum, debt) => sum + debt.collect(), 0);
   }
 
   sentOn(day: string): number {

@@ -1,8 +1,8 @@
 import type { Random } from '../../support/random';
+import { DAY, dayOf, HOUR } from './calendar';
 import { type Code, CODES, type Feed } from './prices';
-import { DAY, type Payout } from './wallet';
+import type { Payout } from './wallet';
 
-const HOUR = 3_600_000;
 const USUAL: Record<Code, bigint> = {
   USD: 1_000_000n,
   MXN: 18_000_000n,
@@ -12,7 +12,6 @@ const USUAL: Record<Code, bigint> = {
   JPY: 151_300_000n,
   KWD: 307_000n,
 };
-const inChicago = new Intl.DateTimeFormat('sv', { timeZone: 'America/Chicago', dateStyle: 'short' });
 
 export interface Behaviour {
   outcome: 'complete' | 'reject' | 'hold' | 'silent' | 'down';
@@ -70,7 +69,7 @@ export class Weather {
 
   advance(milliseconds: number): void {
     this.now += milliseconds;
-    this.day = inChicago.format(this.now);
+    this.day = dayOf(this.now);
   }
 
   /** References stay within 10% of the usual rates, so the guard's 25% takes every ordinary rate and no outlier. */

@@ -1,40 +1,33 @@
 import assert from 'node:assert/strict';
 import { assertHas } from '../caller';
 import type { Group } from '../group';
+import { type BillerAccount, LEAST_MINOR, MOST_MINOR } from '../model/bills';
 import { priceOf } from '../model/prices';
-import { DAY, type Payee, type Wallet } from '../model/wallet';
+import type { Account, Payee, Wallet } from '../model/wallet';
+import { anyBillerAccount, BILLERS, lookUp } from './billers';
 import { follow } from './payouts';
 import { type Offer, quoteThen } from './quotes';
 
-const BILLERS = [
-  { billerId: 'us-comed', country: 'US', category: 'electric', currency: 'USD', digits: 10 },
-  { billerId: 'us-chicago-water', country: 'US', category: 'water', currency: 'USD', digits: 12 },
-  { billerId: 'mx-sacmex', country: 'MX', category: 'water', currency: 'MXN', digits: 16 },
-  { billerId: 'mx-ecogas', country: 'MX', category: 'gas', currency: 'MXN', digits: 7 },
-  { billerId: 'ca-rogers', country: 'CA', category: 'cable', currency: 'CAD', digits: 12 },
-  { billerId: 'gb-british-gas', country: 'GB', category: 'gas', currency: 'GBP', digits: 12 },
-  { billerId: 'es-endesa', country: 'ES', category: 'electric', currency: 'EUR', digits: 12 },
-] as const;
-const [LEAST_MINOR, MOST_MINOR] = [100, 2_000_000];
 const USUAL_PAYEES = 5;
 
-function savedAs(wallet: Wallet, billerId: string, accountNumber: string): Payee | undefined {
-  return wallet.payees.find(
-    (payee) => !payee.removed && payee.billerId === billerId && payee.accountNumber === accountNumber,
-  );
+function savedAs(wallet: Wallet, billerAccount: BillerAccount): Payee | undefined {
+  return wallet.payees.find((payee) => !payee.removed && payee.billerAccount === billerAccount);
 }
 
-async function addPayee({ caller, random }: Group, wallet: Wallet): Promise<void> {
-  const { currency, digits, ...biller } = random.oneOf(BILLERS);
+export async function addPayee(group: Group, wallet: Wallet): Promise<void> {
+  const { caller, random } = group;
+  const biller = random.percent(30) ? BILLERS[0] : random.oneOf(BILLERS);
+  const billerAccount = await anyBillerAccount(group, biller);
+  const [{ billerId, country, category }, { accountNumber }] = [biller, billerAccount];
   const ACCOUNT_NUMBER_INVALID = random.percent(10);
-  // Few enough numbers that one is often saved twice.
-  const accountNumber = random.digits(1).padStart(ACCOUNT_NUMBER_INVALID ? digits + 1 : digits, '0');
-  const body = { ...biller, accountNumber: `${accountNumber.slice(0, 3)} - ${accountNumber.slice(3)}` };
+  const typed = `${accountNumber.slice(0, 3)} - ${accountNumber.slice(3)}${ACCOUNT_NUMBER_INVALID ? 0 : ''}`;
+  const body = { billerId, country, category, accountNumber: typed };
   const saved = await caller.write(wallet, 'POST /payees', { body }, { ACCOUNT_NUMBER_INVALID });
+  await lookUp(group, billerAccount);
   if (!saved) return;
-  const twin = savedAs(wallet, biller.billerId, accountNumber);
+  const twin = savedAs(wallet, billerAccount);
   assertHas(saved, { accountNumber, id: twin?.id ?? saved.id });
-  if (!twin) wallet.payees.push({ id: saved.id, billerId: biller.billerId, currency, accountNumber });
+  if (!twin) wallet.payees.push({ id: saved.id, billerAccount });
 }
 
 export async function managePayees(group: Group): Promise<void> {
@@ -50,11 +43,28 @@ export async function managePayees(group: Group): Promise<void> {
     payee.removed = true;
     return;
   }
-  const accountNumber = payee.accountNumber.slice(0, -1) + random.digits(1);
-  const DUPLICATE_PAYEE = (savedAs(wallet, payee.billerId, accountNumber) ?? payee) !== payee;
-  const input = { params, body: { accountNumber } };
-  if (await caller.write(wallet, 'PATCH /payees/{id}', input, { NOT_FOUND, DUPLICATE_PAYEE }))
-    payee.accountNumber = accountNumber;
+  const billerAccount = await anyBillerAccount(group, payee.billerAccount.biller);
+  const DUPLICATE_PAYEE = (savedAs(wallet, billerAccount) ?? payee) !== payee;
+  const input = { params, body: { accountNumber: billerAccount.accountNumber } };
+  const changed = await caller.write(wallet, 'PATCH /payees/{id}', input, { NOT_FOUND, DUPLICATE_PAYEE });
+  await lookUp(group, billerAccount);
+  if (changed) payee.billerAccount = billerAccount;
+}
+
+/** Enters a payment that a tap or a plan has made. */
+export function billPayout(
+  { billerAccount }: Payee,
+  paid: { id: string; wallet: Wallet; account: Account },
+  { debitMinor, creditMinor }: { debitMinor: number; creditMinor: number },
+): Parameters<typeof follow>[1] {
+  const { wallet, account } = paid;
+  return {
+    ...paid,
+    network: 'billers',
+    row: wallet.record('bill', debitMinor, account.currency, { status: 'pending' }),
+    delivers: { amountMinor: creditMinor, currency: billerAccount.biller.currency },
+    bill: { account: billerAccount, charge: billerAccount.charge },
+  };
 }
 
 export async function payBill(group: Group): Promise<void> {
@@ -62,14 +72,19 @@ export async function payBill(group: Group): Promise<void> {
   const wallet = group.anyWallet();
   const payee = random.oneOf(wallet.payees);
   if (!payee) return addPayee(group, wallet);
-  const { currency, billerId } = payee;
+  const { currency } = payee.billerAccount.biller;
   const account = group.anyAccount(wallet);
   const affordable =
     account.currency === currency
       ? account.balanceMinor
       : priceOf(weather.feed, account.currency, currency, account.balanceMinor, 'debit')?.creditMinor;
   // One amount comes up often, so that payments repeat.
-  const amountMinor = random.percent(30) ? 12_34 : group.amountUpTo(Math.min(affordable ?? 500, MOST_MINOR));
+  const leftMinor = payee.billerAccount.leftFor(wallet, weather.now);
+  const amountMinor = random.weighted([
+    [2, 12_34],
+    [leftMinor > 0 ? 5 : 0, group.amountUpTo(leftMinor)],
+    [4, group.amountUpTo(Math.min(affordable ?? 500, MOST_MINOR))],
+  ]);
   const body = { payeeId: payee.id, accountId: account.id, amountMinor };
   const outOfRange = {
     'LIMIT minimum': amountMinor < LEAST_MINOR,
@@ -78,15 +93,13 @@ export async function payBill(group: Group): Promise<void> {
 
   const pay = async (offer?: Offer): Promise<void> => {
     const debitMinor = offer?.debitMinor ?? amountMinor;
-    const destination = `${billerId} ${payee.accountNumber}`;
-    const allowDuplicate = random.percent(20);
-    const repeats = wallet
-      .payoutsStandingSince(weather.now - DAY)
-      .some((earlier) => earlier.destination === destination && earlier.delivers.amountMinor === amountMinor);
+    const allowDuplicate = random.percent(30);
+    const repeats = payee.billerAccount.needsSecondConfirmation(wallet, amountMinor, weather.now);
     const refusals = {
       ...outOfRange,
       NOT_FOUND: payee.removed || account.deleted,
       INSUFFICIENT_FUNDS: account.balanceMinor < debitMinor,
+      WALLET_HELD: wallet.held,
       DUPLICATE_PAYMENT: repeats && !allowDuplicate,
       ...offer?.refusalsNow(),
     };
@@ -96,9 +109,10 @@ export async function payBill(group: Group): Promise<void> {
     if (offer) offer.used = true;
     assertHas(bill, { status: 'pending', amountMinor: debitMinor, currency: account.currency, feeMinor: 0 });
     assert.equal(bill.externalRef, bill.id);
-    const row = wallet.record('bill', debitMinor, account.currency, { status: 'pending' });
-    const delivers = { amountMinor, currency };
-    await follow(group, { id: bill.id, wallet, network: 'billers', account, row, delivers, destination });
+    await follow(
+      group,
+      billPayout(payee, { id: bill.id, wallet, account }, { debitMinor, creditMinor: amountMinor }),
+    );
   };
 
   if (account.currency === currency) return pay();

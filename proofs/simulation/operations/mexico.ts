@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { assertHas } from '../caller';
 import type { Group } from '../group';
-import { DAY, type Wallet } from '../model/wallet';
+import { DAY } from '../model/calendar';
+import { inDollarsRoundedUp, type Price, worthAtMid } from '../model/prices';
+import type { Wallet } from '../model/wallet';
 import { follow } from './payouts';
 import { quoteThen } from './quotes';
 
@@ -14,7 +16,7 @@ function leftToday({ weather }: Group, wallet: Wallet): number {
   return wallet
     .payoutsStandingSince(weather.now - 2 * DAY)
     .filter(({ network, day }) => network === 'partner' && day === weather.day)
-    .reduce((left, { row }) => left - row.amountMinor, DAILY_CAP_MINOR);
+    .reduce((left, { worthUsdMinor = 0 }) => left - worthUsdMinor, DAILY_CAP_MINOR);
 }
 
 async function lookUp({ caller, random }: Group, wallet: Wallet): Promise<void> {
@@ -25,36 +27,58 @@ async function lookUp({ caller, random }: Group, wallet: Wallet): Promise<void> 
   if (found) recipientOf.set(wallet, found.id);
 }
 
+function withNoExchange(amountMinor: number): Price {
+  const rate = '1.00000000';
+  return {
+    midRate: rate,
+    clientRate: rate,
+    debitMinor: amountMinor,
+    creditMinor: amountMinor,
+    spreadMinor: 0,
+  };
+}
+
 export async function sendToMexico(group: Group): Promise<void> {
   const { caller, random, weather } = group;
   const wallet = group.anyWallet();
-  const account = wallet.main;
+  const pesos = wallet.accounts.filter(({ id, currency }) => id && currency === 'MXN');
+  const account = (random.percent(50) && random.oneOf(pesos)) || wallet.main;
+  const fromPesos = account !== wallet.main;
   if (weather.networks.partner.outcome !== 'down' && (!recipientOf.has(wallet) || random.percent(10)))
     await lookUp(group, wallet);
 
-  const currency = random.oneOf(['USD', 'MXN']);
-  const room = Math.min(account.balanceMinor - FEE_MINOR, leftToday(group, wallet));
-  const amountMinor = group.amountUpTo(currency === 'USD' ? room : room * 17);
+  const { feed } = weather;
+  const currency = fromPesos ? 'MXN' : random.oneOf(['USD', 'MXN']);
+  const fee = worthAtMid(feed, { from: 'USD', to: account.currency, rounded: 'down' }, FEE_MINOR);
+  const feeMinor = fee ?? 0;
+  const room = Math.min(account.balanceMinor - feeMinor, leftToday(group, wallet) * (fromPesos ? 18 : 1));
+  const amountMinor = group.amountUpTo(currency === account.currency ? room : room * 17);
+  const recipientId = recipientOf.get(wallet) ?? randomUUID();
   const order = {
     route: 'POST /xborder/quote',
-    body: { recipientId: recipientOf.get(wallet) ?? randomUUID(), amountMinor, currency },
-    from: 'USD',
+    body: { recipientId, amountMinor, currency, accountId: fromPesos ? account.id : undefined },
+    from: account.currency,
     to: 'MXN',
     amountMinor,
     typed: currency === 'USD' ? 'debit' : 'exactly',
-    feeMinor: FEE_MINOR,
+    feeMinor,
+    fixedPrice: fromPesos ? withNoExchange(amountMinor) : undefined,
     refusals: {
       P2P_BLOCKED: wallet.gated,
-      NOT_FOUND: !recipientOf.has(wallet),
+      RATES_UNAVAILABLE: fee === undefined,
+      NOT_FOUND: !recipientOf.has(wallet) || account.deleted,
       'LIMIT minimum': amountMinor < 100,
     },
   } as const;
 
   await quoteThen(group, wallet, order, async (offer) => {
     const { debitMinor, creditMinor, id: quoteId } = offer;
+    const worthUsdMinor = inDollarsRoundedUp(feed, account.currency, debitMinor) ?? NaN;
     const refusals = {
-      INSUFFICIENT_FUNDS: account.balanceMinor < debitMinor + FEE_MINOR,
-      'LIMIT dailyCap': debitMinor > leftToday(group, wallet),
+      NOT_FOUND: account.deleted,
+      WALLET_HELD: wallet.held,
+      INSUFFICIENT_FUNDS: account.balanceMinor < debitMinor + feeMinor,
+      'LIMIT dailyCap': worthUsdMinor > leftToday(group, wallet),
       ...offer.refusalsNow(),
     };
     const sent = await caller.write(
@@ -66,8 +90,9 @@ export async function sendToMexico(group: Group): Promise<void> {
     );
     if (!sent) return;
     offer.used = true;
-    assertHas(sent, { amountMinor: debitMinor, counterAmountMinor: creditMinor, feeMinor: FEE_MINOR });
-    const row = wallet.record('xborder', debitMinor, 'USD', { status: 'pending', feeMinor: FEE_MINOR });
+    assertHas(sent, { amountMinor: debitMinor, currency: account.currency, feeMinor });
+    if (fromPesos) group.stage.tally.add('xborder: from pesos');
+    const row = wallet.record('xborder', debitMinor, account.currency, { status: 'pending', feeMinor });
     const delivers = { amountMinor: creditMinor, currency: 'MXN' } as const;
     await follow(group, {
       id: sent.id,
@@ -76,7 +101,7 @@ export async function sendToMexico(group: Group): Promise<void> {
       account,
       row,
       delivers,
-      destination: 'Mexico',
+      worthUsdMinor,
     });
   });
 }

@@ -2,10 +2,20 @@ import assert from 'node:assert/strict';
 import { assertHas } from '../caller';
 import type { Group } from '../group';
 import type { Payout } from '../model/wallet';
+import { lookUp } from './billers';
 
 type Ending = Exclude<Payout['atNetwork'], 'unsent' | 'pending'>;
 
 const CONTROL_FOR = { completed: 'complete', rejected: 'reject', returned: 'return' } as const;
+
+/** A biller counts a payment for as long as it is completed. */
+async function countAtBiller(group: Group, { bill, delivers }: Payout, counted: boolean): Promise<void> {
+  if (!bill) return;
+  if (bill.charge && counted !== (bill.counted ?? false))
+    bill.charge.paidMinor += counted ? delivers.amountMinor : -delivers.amountMinor;
+  bill.counted = counted;
+  await lookUp(group, bill.account);
+}
 
 /** Applies the network's verdict to the model, and holds the server's record to it once the server has heard. */
 async function end(group: Group, payout: Payout, ending: Ending): Promise<void> {
@@ -17,6 +27,7 @@ async function end(group: Group, payout: Payout, ending: Ending): Promise<void> 
   group.pendingPayouts.delete(payout);
   if (ending === 'completed') row.status = 'completed';
   else wallet.refund(row, account, ending === 'returned' ? 'reversed' : 'failed');
+  await countAtBiller(group, payout, ending === 'completed');
 
   const shown = await group.caller.read(wallet, 'GET /transactions/{id}', { params: { id } });
   assert.deepEqual([shown.status, shown.refund?.amountMinor], [row.status, row.refundedMinor]);
@@ -29,11 +40,21 @@ async function takenAsPending({ stage }: Group, payout: Payout): Promise<void> {
 }
 
 /** Follows a new payout as far as the network's present behaviour takes it. */
-export async function follow(group: Group, started: Omit<Payout, 'at' | 'day' | 'atNetwork'>): Promise<void> {
+export async function follow(
+  group: Group,
+  started: Omit<Payout, 'at' | 'day' | 'atNetwork' | 'creditedMinor'>,
+): Promise<void> {
   const { stage, weather, random } = group;
-  const payout: Payout = { ...started, at: weather.now, day: weather.day, atNetwork: 'unsent' };
+  const payout: Payout = {
+    ...started,
+    at: weather.now,
+    day: weather.day,
+    atNetwork: 'unsent',
+    creditedMinor: 0,
+  };
   payout.account.balanceMinor -= payout.row.amountMinor + payout.row.feeMinor;
   payout.wallet.payouts.push(payout);
+  payout.bill?.account.payments.push(payout);
   group.pendingPayouts.add(payout);
 
   switch (weather.networks[payout.network].outcome) {
@@ -48,6 +69,7 @@ export async function follow(group: Group, started: Omit<Payout, 'at' | 'day' | 
       return;
     case 'silent':
       await stage.reachedNetwork(payout);
+      await countAtBiller(group, payout, true);
       return afterLostReply(group, payout);
   }
 }

@@ -1,7 +1,8 @@
 import { assertHas, type Refusals } from '../caller';
 import type { Group } from '../group';
+import { DAY } from '../model/calendar';
 import { type Code, inDollarsRoundedUp, wholeUnit } from '../model/prices';
-import { DAY, type Request, type Wallet } from '../model/wallet';
+import type { Request, Wallet } from '../model/wallet';
 
 const DAILY_CAP_MINOR = 2500_00;
 const KEPT_REQUESTS = 6;
@@ -13,6 +14,7 @@ function refusalsToPay({ weather }: Group, { payer, amountMinor, currency }: Pay
   const worth = inDollarsRoundedUp(weather.feed, currency, amountMinor);
   return {
     P2P_BLOCKED: payer.gated,
+    WALLET_HELD: payer.held,
     RATES_UNAVAILABLE: worth === undefined,
     INSUFFICIENT_FUNDS: payer.heldIn(currency) < amountMinor,
     'LIMIT dailyCap': payer.sentOn(weather.day) + (worth ?? 0) > DAILY_CAP_MINOR,

@@ -2,8 +2,9 @@ import type { Quote } from '@wallet/core/contract';
 import type { Input } from '@wallet/testkit';
 import { assertHas, type Refusals } from '../caller';
 import type { Group } from '../group';
+import { DAY } from '../model/calendar';
 import { type Code, type Price, priceOf, type Typed } from '../model/prices';
-import { DAY, type Wallet } from '../model/wallet';
+import type { Wallet } from '../model/wallet';
 
 const QUOTE_LASTS_MS = 30_000;
 const KEPT_OFFERS = 4;
@@ -22,6 +23,8 @@ interface Order {
   amountMinor: number;
   typed: Typed;
   feeMinor?: number;
+  /** Where nothing is exchanged. */
+  fixedPrice?: Price | undefined;
   refusals: Refusals;
 }
 
@@ -29,18 +32,18 @@ interface Order {
 export async function quoteThen(
   { caller, weather, random, offers }: Group,
   wallet: Wallet,
-  { route, body, from, to, amountMinor, typed, feeMinor = 0, refusals }: Order,
+  { route, body, from, to, amountMinor, typed, feeMinor = 0, fixedPrice, refusals }: Order,
   confirm: (offer: Offer) => Promise<void>,
 ): Promise<void> {
-  const price = priceOf(weather.feed, from, to, amountMinor, typed);
+  const price = fixedPrice ?? priceOf(weather.feed, from, to, amountMinor, typed);
   const quote: Quote | undefined = await caller.ask(
     wallet,
     route,
     { body },
     {
       ...refusals,
-      VALIDATION: from === to,
-      RATES_UNAVAILABLE: !price,
+      VALIDATION: from === to && !fixedPrice,
+      RATES_UNAVAILABLE: !price || refusals.RATES_UNAVAILABLE,
       'LIMIT creditsNothing': price?.creditMinor === 0,
     },
   );

@@ -13,21 +13,27 @@ const valid = serveEnvironment({
   providers: { rates: provider, billers: provider, partner: provider, issuer: provider },
   secret: freshSecrets().serverSecret,
   smtpUrl: 'smtps://wallet:password@mail.example',
-  env: { PORT: undefined, METRICS_PORT: undefined, HTTPS: '' },
+  env: { PORT: undefined, METRICS_PORT: undefined, HTTPS: '', PROXY_HOPS: '1' },
 });
 
-test('defaults to loopback, HTTPS, no proxy, no web app and the Illinois licence', () => {
+test('defaults to loopback, HTTPS, no web app and the Illinois licence', () => {
   expect(readServeSettings(valid)).toMatchObject({
     metrics: { host: '127.0.0.1', port: 9464 },
     server: {
       host: '127.0.0.1',
       https: true,
-      proxyHops: 0,
       webAppDir: undefined,
       rates: { maxAgeSeconds: 120, reuseSeconds: 1, maxMovePercent: 10 },
       gate: { licensedStates: ['IL'], prohibitedCountries: ['CU', 'IR', 'KP'] },
     },
   });
+});
+
+test('behind HTTPS, the number of proxies must be given, and is asked for along with the other settings', () => {
+  const hopsWith = (env) => () => readServeSettings({ ...valid, ...env }).server.proxyHops;
+  expect(hopsWith({ PROXY_HOPS: '', SMTP_URL: '' })).toThrow(/SMTP_URL is missing.*PROXY_HOPS is missing/s);
+  expect(hopsWith({ PROXY_HOPS: '0' })()).toBe(0);
+  expect(hopsWith({ PROXY_HOPS: '', HTTPS: 'false' })()).toBe(0);
 });
 
 test('reads lists and contacts', () => {

@@ -12,6 +12,7 @@ import { port, postgresUrl, readEnvironment, unlessMissing, wholeNumber } from '
 export interface ServeSettings {
   server: ServerSettings;
   databaseUrl: string;
+  databasePoolSize: number | undefined;
   mail: { url: string; from: string };
   metrics: { host: string; port: number };
   logLevel: string;
@@ -70,52 +71,62 @@ const regulators = z.string().transform((text, context) => {
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http(s) address' });
 const yesOrNo = z.stringbool({ error: 'must be true or false' });
 
-const serveEnvironment = z.object({
-  DATABASE_URL: postgresUrl,
-  SERVER_SECRET: secret.min(32, 'must have at least 32 characters'),
-  SMTP_URL: smtpUrl,
-  MAIL_FROM: z
-    .string()
-    .refine((text) => readEmail(text.replace(/^.*<(.*)>$/, '$1')), 'must be an address, or Name <address>'),
-  OPERATOR_NAME: z.string(),
-  OPERATOR_CONTACT: z.string(),
-  PRIVACY_URL: webAddress.optional(),
-  APP_URL: webAddress.optional(),
-  FUNDING_INSTRUCTIONS: z.string().optional(),
-  RATES_URL: providerUrl,
-  RATES_API_KEY: apiKey,
-  RATES_KEY_IN: z.string().regex(KEY_PLACE, 'must be bearer, token, header:NAME or query:NAME').optional(),
-  BILLERS_URL: providerUrl,
-  BILLERS_API_KEY: apiKey,
-  BILLERS_SIGNING_SECRET: signingSecret,
-  PARTNER_NAME: z.string().optional(),
-  PARTNER_URL: providerUrl,
-  PARTNER_API_KEY: apiKey,
-  PARTNER_SIGNING_SECRET: signingSecret,
-  ISSUER_URL: providerUrl,
-  ISSUER_API_KEY: apiKey,
-  ISSUER_SIGNING_SECRET: signingSecret,
+const serveEnvironment = z
+  .object({
+    DATABASE_URL: postgresUrl,
+    SERVER_SECRET: secret.min(32, 'must have at least 32 characters'),
+    SMTP_URL: smtpUrl,
+    MAIL_FROM: z
+      .string()
+      .refine((text) => readEmail(text.replace(/^.*<(.*)>$/, '$1')), 'must be an address, or Name <address>'),
+    OPERATOR_NAME: z.string(),
+    OPERATOR_CONTACT: z.string(),
+    PRIVACY_URL: webAddress.optional(),
+    APP_URL: webAddress.optional(),
+    FUNDING_INSTRUCTIONS: z.string().optional(),
+    RATES_URL: providerUrl,
+    RATES_API_KEY: apiKey,
+    RATES_KEY_IN: z.string().regex(KEY_PLACE, 'must be bearer, token, header:NAME or query:NAME').optional(),
+    BILLERS_URL: providerUrl,
+    BILLERS_API_KEY: apiKey,
+    BILLERS_SIGNING_SECRET: signingSecret,
+    PARTNER_NAME: z.string().optional(),
+    PARTNER_URL: providerUrl,
+    PARTNER_API_KEY: apiKey,
+    PARTNER_SIGNING_SECRET: signingSecret,
+    ISSUER_URL: providerUrl,
+    ISSUER_API_KEY: apiKey,
+    ISSUER_SIGNING_SECRET: signingSecret,
 
-  HOST: z.string().default('127.0.0.1'),
-  PORT: port.default(4000),
-  METRICS_HOST: z.string().default('127.0.0.1'),
-  METRICS_PORT: port.default(9464),
-  PROXY_HOPS: wholeNumber(0, 10).default(0),
-  HTTPS: yesOrNo.default(true),
-  WEB_APP: yesOrNo.default(false),
-  LICENSED_STATES: codes('state', (code) => US_STATES.includes(code)).default(
-    DEFAULT_RULES.gate.licensedStates,
-  ),
-  PROHIBITED_COUNTRIES: codes('country', isKnownCountry).default(DEFAULT_RULES.gate.prohibitedCountries),
-  RATE_MAX_AGE_SECONDS: wholeNumber(1, 86_400).default(DEFAULT_RULES.rates.maxAgeSeconds),
-  RATE_REUSE_SECONDS: wholeNumber(1, 60).default(DEFAULT_RULES.rates.reuseSeconds),
-  RATE_MAX_MOVE_PERCENT: wholeNumber(1, 100).default(DEFAULT_RULES.rates.maxMovePercent),
-  RATE_PLAN_POLL_SECONDS: wholeNumber(1, 30).default(DEFAULT_RULES.rates.planPollSeconds),
-  REGULATORS: regulators.default(DEFAULT_RULES.regulators),
-  MAX_REQUESTS_IN_FLIGHT: wholeNumber(1, 100_000).optional(),
-  DRAIN_SECONDS: wholeNumber(0, 300).default(5),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error').default('info'),
-});
+    HOST: z.string().default('127.0.0.1'),
+    PORT: port.default(4000),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: port.default(9464),
+    DATABASE_POOL_SIZE: wholeNumber(5, 200).optional(),
+    PROXY_HOPS: wholeNumber(0, 10).optional(),
+    HTTPS: yesOrNo.default(true),
+    WEB_APP: yesOrNo.default(false),
+    LICENSED_STATES: codes('state', (code) => US_STATES.includes(code)).default(
+      DEFAULT_RULES.gate.licensedStates,
+    ),
+    PROHIBITED_COUNTRIES: codes('country', isKnownCountry).default(DEFAULT_RULES.gate.prohibitedCountries),
+    RATE_MAX_AGE_SECONDS: wholeNumber(1, 86_400).default(DEFAULT_RULES.rates.maxAgeSeconds),
+    RATE_REUSE_SECONDS: wholeNumber(1, 60).default(DEFAULT_RULES.rates.reuseSeconds),
+    RATE_MAX_MOVE_PERCENT: wholeNumber(1, 100).default(DEFAULT_RULES.rates.maxMovePercent),
+    RATE_PLAN_POLL_SECONDS: wholeNumber(1, 30).default(DEFAULT_RULES.rates.planPollSeconds),
+    REGULATORS: regulators.default(DEFAULT_RULES.regulators),
+    MAX_REQUESTS_IN_FLIGHT: wholeNumber(1, 100_000).optional(),
+    DRAIN_SECONDS: wholeNumber(0, 300).default(5),
+    LOG_LEVEL: z
+      .enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error')
+      .default('info'),
+  })
+  // A server speaks no TLS, so HTTPS means a proxy, and only its operator knows how many.
+  .refine((env) => env.PROXY_HOPS !== undefined || env.HTTPS === false, {
+    path: ['PROXY_HOPS'],
+    error: 'is missing: say how many proxies add to X-Forwarded-For, which is usually 1',
+    when: () => true,
+  });
 
 export function readServeSettings(environment: NodeJS.ProcessEnv): ServeSettings {
   const env = readEnvironment(serveEnvironment, environment);
@@ -126,6 +137,7 @@ export function readServeSettings(environment: NodeJS.ProcessEnv): ServeSettings
   });
   return {
     databaseUrl: env.DATABASE_URL,
+    databasePoolSize: env.DATABASE_POOL_SIZE,
     mail: { url: env.SMTP_URL, from: env.MAIL_FROM },
     metrics: { host: env.METRICS_HOST, port: env.METRICS_PORT },
     logLevel: env.LOG_LEVEL,
@@ -153,7 +165,7 @@ export function readServeSettings(environment: NodeJS.ProcessEnv): ServeSettings
       appUrl: env.APP_URL,
       operator: { name: env.OPERATOR_NAME, contact: env.OPERATOR_CONTACT, privacyUrl: env.PRIVACY_URL },
       regulators: env.REGULATORS,
-      proxyHops: env.PROXY_HOPS,
+      proxyHops: env.PROXY_HOPS ?? 0,
       https: env.HTTPS,
       webAppDir: env.WEB_APP ? packagePath('dist/web') : undefined,
       maxRequestsInFlight: env.MAX_REQUESTS_IN_FLIGHT,

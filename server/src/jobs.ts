@@ -15,6 +15,7 @@ export class Jobs {
   constructor(
     private readonly log: Log,
     private readonly countFailure?: (job: string) => void,
+    private readonly isPaused?: () => boolean,
   ) {}
 
   every(everyMs: number, name: string, work: () => Promise<unknown>): Job {
@@ -22,7 +23,7 @@ export class Jobs {
     let wanted = false;
     const runWhileWanted = async (): Promise<void> => {
       busy = true;
-      while (wanted && this.started) {
+      while (wanted && this.started && !this.isPaused?.()) {
         wanted = false;
         await work().catch((err: unknown) => this.report(name, err));
       }

@@ -1,5 +1,7 @@
 import { Counter, Gauge, Histogram, Registry } from 'prom-client';
-import type { Queryable } from './db/database';
+import type { Clock } from './clock';
+import type { Database } from './db/database';
+import { sharedProbe } from './db/deadline';
 
 /** The same on every server, since they are read from the database. */
 const BACKLOG = {
@@ -55,16 +57,33 @@ export class Metrics {
     registers: [this.registry],
   });
 
-  constructor(db: Queryable) {
+  /** Fails, and soon, unless the database takes writes. */
+  readonly checkWrites: () => Promise<void>;
+
+  constructor(db: Database, clock: Clock) {
+    this.checkWrites = sharedProbe(() => db.checkWrites());
     // A scrape must still work without the database, which is when it matters most.
-    const read = (select: string, otherwise: number): Promise<number> =>
-      db.query<{ value: number }>(`select coalesce((select ${select}), 0)::float8 as value`).then(
-        ([row]) => row?.value ?? otherwise,
-        () => otherwise,
+    const reader = (select: string, otherwise: number): (() => Promise<number>) => {
+      const ask = sharedProbe(() =>
+        db.query<{ value: number }>(`select coalesce((select ${select}), 0)::float8 as value`),
       );
-    this.gauge('database_up', 'Whether the database answers', () => read('1', 0));
-    for (const [name, [help, select]] of Object.entries(BACKLOG))
-      this.gauge(name, help, () => read(select, NaN));
+      return () =>
+        ask().then(
+          ([row]) => row?.value ?? otherwise,
+          () => otherwise,
+        );
+    };
+    this.gauge('database_up', 'Whether the database answers', reader('1', 0));
+    this.gauge('database_writable', 'Whether the database takes writes', () =>
+      this.checkWrites().then(
+        () => 1,
+        () => 0,
+      ),
+    );
+    this.gauge('clock_in_step', "Whether this machine's clock agrees with the database's", () =>
+      Number(!clock.fault?.()),
+    );
+    for (const [name, [help, select]] of Object.entries(BACKLOG)) this.gauge(name, help, reader(select, NaN));
   }
 
   /** `read` is called at each scrape. */

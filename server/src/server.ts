@@ -41,9 +41,13 @@ export interface WalletServer {
 
 export async function createServer(parts: ServerParts): Promise<WalletServer> {
   const { db, clock, log, settings } = parts;
-  const metrics = new Metrics(db);
+  const metrics = new Metrics(db, clock);
   const leaving = new AbortController();
-  const jobs = new Jobs(log, (job) => metrics.jobFailures.inc({ job }));
+  const jobs = new Jobs(
+    log,
+    (job) => metrics.jobFailures.inc({ job }),
+    () => Boolean(clock.fault?.()),
+  );
   const notifyServers = announcer(db);
   const announce = (announcements: Announcement[]): void =>
     jobs.inBackground('announce', notifyServers(announcements));

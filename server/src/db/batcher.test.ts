@@ -35,3 +35,14 @@ test('a list that takes long holds up only the calls that need its resources', a
   finishLong();
   expect(await Promise.all([long, behind])).toEqual(['a long', 'a short']);
 });
+
+test('a list that is stuck gives its lane to the next', async () => {
+  const started = [];
+  const read = batched(async (items) => {
+    started.push(...items);
+    return items.includes('stuck') ? new Promise(() => {}) : items;
+  });
+  void read('stuck');
+  await expect.poll(() => started).toEqual(['stuck']);
+  expect(await read('next')).toBe('next');
+});

@@ -20,14 +20,25 @@ export interface Listener {
   onGap(): void;
 }
 
-export interface Database extends Queryable {
+/** Some of a database's connections. */
+export interface DatabaseShare extends Queryable {
   transaction<Result>(work: (tx: DbTransaction) => Promise<Result>): Promise<Result>;
+}
+
+export interface Database extends DatabaseShare {
+  /** Kept for card approvals, so that a till never waits behind other work. */
+  reserved: DatabaseShare;
+  /** Fails unless a write can be committed now. */
+  checkWrites(): Promise<void>;
   listen(channel: string, listener: Listener): Promise<void>;
   close(): Promise<void>;
 }
 
 /** The database is out of reach or overloaded. A commit that was under way may or may not have happened. */
 export class DatabaseUnavailable extends Error {}
+
+/** One connection failed while the database still answers on others, so that a new try is likely to work. */
+export class ConnectionSilent extends DatabaseUnavailable {}
 
 export const BIGINT_TYPE_ID = 20;
 export const DATE_TYPE_ID = 1082;

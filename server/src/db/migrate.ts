@@ -33,6 +33,10 @@ async function isBehind(migrator: Postgrator): Promise<boolean> {
 /** Applies what is missing, all or nothing, one process at a time. Gives the names applied. */
 export function migrate(db: Database): Promise<string[]> {
   return db.transaction(async (tx) => {
+    // The sandbox migrates on a server's connections, whose limits are meant for requests.
+    await tx.script(
+      `set local statement_timeout = 0; set local idle_in_transaction_session_timeout = '120s'`,
+    );
     await tx.query('select pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
     const migrator = migratorOn(tx);
     await isBehind(migrator);

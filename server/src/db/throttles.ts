@@ -1,7 +1,9 @@
 import { type Clock, later } from '../clock';
 import { Refusal } from '../refusal';
 import { batched } from './batcher';
-import type { Queryable } from './database';
+import { DatabaseUnavailable, type Queryable } from './database';
+import { within } from './deadline';
+import { deleteInBatches } from './oldRows';
 import { groupBy, indexBy } from './table';
 
 /** At most `limit` hits per subject in a window that opens with the first. */
@@ -24,6 +26,7 @@ interface Count {
 }
 
 const HITS_AHEAD = 20;
+const COUNT_WITHIN_MS = 2000;
 const keyOf = (rule: ThrottleRule, subject: string): string => `${rule.name}:${subject}`;
 
 export function tooManyUntil(until: Date, now: Date): Refusal {
@@ -35,7 +38,7 @@ export function tooManyUntil(until: Date, now: Date): Refusal {
 export class Throttles {
   private readonly count = batched((hits: Hits[]) => this.countAll(hits));
   /** Hits that this server has counted ahead and not yet used. */
-  private readonly countedAhead = new Map<string, { left: number; resetsAt: Date }>();
+  private readonly countedAhead = new Map<string, Count & { left: number }>();
   private readonly counting = new Map<string, Promise<void>>();
 
   constructor(
@@ -74,19 +77,27 @@ export class Throttles {
   async forgetOld(): Promise<void> {
     const now = this.clock.now();
     for (const [key, { resetsAt }] of this.countedAhead) if (resetsAt <= now) this.countedAhead.delete(key);
-    await this.db.query(
-      'delete from throttles where key in (select key from throttles where resets_at <= $1 for update skip locked)',
-      [now],
-    );
+    await deleteInBatches(this.db, 'throttles', 'resets_at <= $1', [now]);
   }
 
   private async countAhead({ limit, windowMs }: ThrottleRule, key: string): Promise<void> {
-    const count = await this.count({ key, hits: HITS_AHEAD, windowMs }).finally(() =>
-      this.counting.delete(key),
-    );
+    const count = await within(COUNT_WITHIN_MS, this.count({ key, hits: HITS_AHEAD, windowMs }))
+      .catch((error: unknown) => {
+        if (error instanceof DatabaseUnavailable) return this.countHere(key, windowMs);
+        throw error;
+      })
+      .finally(() => this.counting.delete(key));
     const left = Math.min(HITS_AHEAD, limit - (count.hits - HITS_AHEAD));
     if (left <= 0) throw tooManyUntil(count.resetsAt, this.clock.now());
-    this.countedAhead.set(key, { left, resetsAt: count.resetsAt });
+    this.countedAhead.set(key, { ...count, left });
+  }
+
+  /** While the database takes no writes, each server counts alone, so that reads are still answered. */
+  private countHere(key: string, windowMs: number): Count {
+    const [last, now] = [this.countedAhead.get(key), this.clock.now()];
+    return last && last.resetsAt > now
+      ? { ...last, hits: last.hits + HITS_AHEAD }
+      : { key, hits: HITS_AHEAD, resetsAt: later(now, windowMs) };
   }
 
   private async countAll(hits: Hits[]): Promise<Count[]> {

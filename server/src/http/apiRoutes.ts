@@ -7,10 +7,14 @@ import { isHolder } from '../features/users/users';
 import { Reply } from '../ledger/replies';
 import { Refusal } from '../refusal';
 import { checked, idempotencyOf } from './checkInput';
+import { limitForEach } from './openRequests';
+
+/** Of all a user's sessions together, and until the work ends, though the caller may have hung up. */
+const RUNNING_FOR_A_USER = 100;
 
 declare module 'fastify' {
   interface FastifyRequest {
-    caller: object | null;
+    caller: { actorId: string } | null;
   }
 }
 
@@ -18,7 +22,7 @@ async function identify(
   sessions: Sessions,
   access: RouteSpec['access'],
   request: FastifyRequest,
-): Promise<object | null> {
+): Promise<{ actorId: string } | null> {
   if (access === 'public') return null;
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (access === 'administrator') return sessions.administrator(token);
@@ -27,7 +31,12 @@ async function identify(
   return caller;
 }
 
-function routeOf(name: RouteName, handlers: Handlers, sessions: Sessions): RouteOptions {
+function routeOf(
+  name: RouteName,
+  handlers: Handlers,
+  sessions: Sessions,
+  withinShare: ReturnType<typeof limitForEach>,
+): RouteOptions {
   const spec: RouteSpec = routes[name];
   const handle = handlers[name] as (call: object) => Promise<unknown>;
   const [method, path = ''] = name.split(' ');
@@ -51,7 +60,8 @@ function routeOf(name: RouteName, handlers: Handlers, sessions: Sessions): Route
         file: spec.upload && (request.body ?? Buffer.alloc(0)),
         idempotency: spec.keyed && idempotencyOf(request.headers['idempotency-key'], [name, params, body]),
       };
-      const result = await handle(Object.assign(input, request.caller));
+      const work = (): Promise<unknown> => handle(Object.assign(input, request.caller));
+      const result = await (request.caller ? withinShare(request.caller.actorId, work) : work());
       const answer = result instanceof Reply ? result : Reply.of(result);
       reply.code(answer.status).type('application/json; charset=utf-8');
       return answer.body;
@@ -67,6 +77,7 @@ export async function registerApi(
 ): Promise<void> {
   const names = Object.keys(routes) as RouteName[];
   const isUpload = (name: RouteName): boolean => 'upload' in routes[name];
+  const withinShare = limitForEach(RUNNING_FOR_A_USER);
   app.decorateRequest('caller', null);
 
   await app.register((scope, _options, done) => {
@@ -75,14 +86,15 @@ export async function registerApi(
     scope.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, parsed) =>
       text === '' ? parsed(null, undefined) : parseJson(request, text, parsed),
     );
-    for (const name of names) if (!isUpload(name)) scope.route(routeOf(name, handlers, sessions));
+    for (const name of names)
+      if (!isUpload(name)) scope.route(routeOf(name, handlers, sessions, withinShare));
     done();
   });
 
   await app.register((scope, _options, done) => {
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, parsed) => parsed(null, bytes));
-    for (const name of names.filter(isUpload)) scope.route(routeOf(name, handlers, sessions));
+    for (const name of names.filter(isUpload)) scope.route(routeOf(name, handlers, sessions, withinShare));
     done();
   });
 }

@@ -65,24 +65,27 @@ export async function serveLiveEvents(
   }
 
   // One list at a time, so that a newer state is never followed by an older one.
-  const deliver = batched(async (announcements: Announcement[]) => {
-    const idsOf = (kind: string): string[] =>
-      announcements.filter(([, event]) => event.startsWith(kind)).map(([, , id]) => id);
-    const [transactions, requests] = await Promise.all([
-      transactionsById(db, idsOf('transaction')).then((rows) => indexBy(rows, ({ id }) => id)),
-      requestsById(db, idsOf('request')),
-      // Before anything is sent, so that a session which has just expired hears nothing more.
-      dropEndedSessions([...new Set(announcements.flatMap(([userId]) => socketIdsOf(userId)))]),
-    ]);
-    for (const [userId, event, id] of announcements) {
-      const [transaction, request] = [transactions.get(id), requests.get(id)];
-      if (event === 'wallet.changed') io.to(userId).emit(event, id);
-      else if (transaction) io.to(userId).emit('transaction.updated', toTransaction(transaction));
-      else if (request && event !== 'transaction.updated')
-        io.to(userId).emit(event, toMoneyRequest(request, clock.now()));
-    }
-    return [];
-  });
+  const deliver = batched(
+    async (announcements: Announcement[]) => {
+      const idsOf = (kind: string): string[] =>
+        announcements.filter(([, event]) => event.startsWith(kind)).map(([, , id]) => id);
+      const [transactions, requests] = await Promise.all([
+        transactionsById(db, idsOf('transaction')).then((rows) => indexBy(rows, ({ id }) => id)),
+        requestsById(db, idsOf('request')),
+        // Before anything is sent, so that a session which has just expired hears nothing more.
+        dropEndedSessions([...new Set(announcements.flatMap(([userId]) => socketIdsOf(userId)))]),
+      ]);
+      for (const [userId, event, id] of announcements) {
+        const [transaction, request] = [transactions.get(id), requests.get(id)];
+        if (event === 'wallet.changed') io.to(userId).emit(event, id);
+        else if (transaction) io.to(userId).emit('transaction.updated', toTransaction(transaction));
+        else if (request && event !== 'transaction.updated')
+          io.to(userId).emit(event, toMoneyRequest(request, clock.now()));
+      }
+      return [];
+    },
+    { lanes: 1, inOrder: true },
+  );
 
   await hearAnnouncements(
     db,

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { savedClock } from '@wallet/sandbox/savedClock';
 import { type Clock, createLog } from '@wallet/server/basics';
-import { type Database, openPostgres, requireMigrated } from '@wallet/server/database';
+import { checkedClock, type Database, openPostgres, requireMigrated } from '@wallet/server/database';
 import { z } from 'zod';
 import { dataDir, postgresUrl, readEnvironment } from './environment';
 
@@ -25,7 +25,9 @@ async function openSandbox(sandboxFolder: string): Promise<[Database, Clock]> {
 async function open(): Promise<[Database, Clock]> {
   const { DATABASE_URL, DATA_DIR } = readEnvironment(environment);
   if (!DATABASE_URL) return openSandbox(path.resolve(DATA_DIR));
-  return [openPostgres(DATABASE_URL, createLog('silent')), { now: () => new Date() }];
+  const log = createLog('silent');
+  const db = openPostgres(DATABASE_URL, log);
+  return [db, await checkedClock(db, log)];
 }
 
 /** Works on DATABASE_URL, or else on the embedded database of a sandbox that is not running. */

@@ -40,7 +40,7 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
 
   try {
     const db = databaseUrl
-      ? openPostgres(databaseUrl, log)
+      ? openPostgres(databaseUrl, log, { serving: true })
       : await openEmbedded(path.join(dataDir, 'database'));
     started.push(db);
     await claimForSandbox(db);

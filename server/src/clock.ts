@@ -1,6 +1,8 @@
 /** The time that business rules use. Signatures and job timers use real time instead. */
 export interface Clock {
   now(): Date;
+  /** Why this machine's clock cannot be trusted at the moment. No money moves and no job runs meanwhile. */
+  fault?(): string | undefined;
 }
 
 export const MINUTE_MS = 60_000;

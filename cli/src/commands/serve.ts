@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createLog } from '@wallet/server/basics';
-import { openPostgres, refuseSandboxDatabase, requireMigrated } from '@wallet/server/database';
+import { checkedClock, openPostgres, refuseSandboxDatabase, requireMigrated } from '@wallet/server/database';
 import { createServer, metricsServer } from '@wallet/server';
 import { smtpMailer } from '@wallet/server/providers';
 import { readServeSettings } from '../serveSettings';
@@ -19,14 +19,14 @@ export async function serve(): Promise<void> {
   // Node would print the error whole, with whatever a driver has hung on it.
   process.on('uncaughtException', giveUp);
 
-  const db = openPostgres(settings.databaseUrl, log);
+  const db = openPostgres(settings.databaseUrl, log, { serving: true, poolSize: settings.databasePoolSize });
   await refuseSandboxDatabase(db);
   await requireMigrated(db);
   const mailer = smtpMailer(settings.mail);
   const server = await createServer({
     db,
     log,
-    clock: { now: () => new Date() },
+    clock: await checkedClock(db, log),
     mailer,
     settings: settings.server,
   });

@@ -4,10 +4,16 @@ const MAX_LIST = 256;
 /** Short lists cost more per item. While one list is under way, the next waits a moment for this many. */
 const WORTH_A_LANE = 44;
 const LONGEST_GATHERING_MS = 25;
+/** A list that takes this long gives its lane to the next. So many may, or a slow database would get ever more. */
+const STUCK_AFTER_MS = 1000;
+const MOST_STUCK = 2;
+const LONGEST_WAIT_MS = 30_000;
 
 export interface BatchRules<Item> {
   /** How many lists may run at once. */
   lanes: number;
+  /** No list overtakes another, however long that takes. */
+  inOrder?: true;
   /** Items with the same owner never share a list. */
   ownerOf?(item: Item): string;
   /** Lists that run at once never share a resource. */
@@ -16,13 +22,15 @@ export interface BatchRules<Item> {
 
 interface Waiting<Item, Result> {
   item: Item;
+  queuedAtMs: number;
   resolve(result: Result): void;
   reject(error: unknown): void;
 }
 
 /**
  * Gathers concurrent calls into lists; a lone call goes at once. `runList` gives one result per item, in order.
- * By default one list runs at a time. A list that fails is split and run again, so one bad item cannot fail its neighbours.
+ * By default one list runs at a time, unless it is stuck.
+ * A list that fails is split and run again, so one bad item cannot fail its neighbours.
  */
 export function batched<Item, Result>(
   runList: (items: Item[]) => Promise<Result[]>,
@@ -31,6 +39,7 @@ export function batched<Item, Result>(
   type Entry = Waiting<Item, Result>;
   let queue: Entry[] = [];
   let freeLanes = rules.lanes;
+  let stuckLists = 0;
   let starting: NodeJS.Immediate | undefined;
   let gathering: NodeJS.Timeout | undefined;
   const held = new Set<string>();
@@ -53,7 +62,12 @@ export function batched<Item, Result>(
   function takeList(): Entry[] {
     const list: Entry[] = [];
     const owners = new Set<string | undefined>();
+    const tooOldMs = performance.now() - LONGEST_WAIT_MS;
     queue = queue.filter((entry) => {
+      if (entry.queuedAtMs < tooOldMs) {
+        entry.reject(new DatabaseUnavailable('The wait for the database was too long'));
+        return false;
+      }
       if (list.length === MAX_LIST) return true;
       const owner = rules.ownerOf?.(entry.item);
       if (owner !== undefined && owners.has(owner)) return true;
@@ -74,9 +88,19 @@ export function batched<Item, Result>(
     const resources = rules.resourcesOf ? list.map(({ item }) => item).flatMap(rules.resourcesOf) : [];
     for (const resource of resources) held.add(resource);
     freeLanes -= 1;
-    void settle(list).then(() => {
-      for (const resource of resources) held.delete(resource);
+    let isStuck = false;
+    const patience = setTimeout(() => {
+      if (rules.inOrder || stuckLists === MOST_STUCK) return;
+      isStuck = true;
+      stuckLists += 1;
       freeLanes += 1;
+      schedule();
+    }, STUCK_AFTER_MS);
+    void settle(list).then(() => {
+      clearTimeout(patience);
+      for (const resource of resources) held.delete(resource);
+      if (isStuck) stuckLists -= 1;
+      else freeLanes += 1;
       schedule();
     });
     schedule();
@@ -91,7 +115,7 @@ export function batched<Item, Result>(
 
   return (item) =>
     new Promise((resolve, reject) => {
-      queue.push({ item, resolve, reject });
+      queue.push({ item, queuedAtMs: performance.now(), resolve, reject });
       schedule();
     });
 }

@@ -1,5 +1,6 @@
 // Opening, migrating and querying a database.
 export * from '../db/batcher';
+export * from '../db/checkedClock';
 export * from '../db/currencies';
 export * from '../db/database';
 export * from '../db/ids';

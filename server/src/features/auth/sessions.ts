@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS, later, MINUTE_MS } from '../../clock';
 import { batchedLookup } from '../../db/batcher';
 import type { Queryable } from '../../db/database';
+import { deleteInBatches } from '../../db/oldRows';
 import type { ThrottleRule } from '../../db/throttles';
 import { Refusal } from '../../refusal';
 import type { Context } from '../context';
@@ -85,7 +86,7 @@ export class Sessions {
   }
 
   async forgetOld(): Promise<void> {
-    await this.context.db.query('delete from sessions where expires_at <= $1', [this.context.clock.now()]);
+    await deleteInBatches(this.context.db, 'sessions', 'expires_at <= $1', [this.context.clock.now()]);
   }
 
   private async admit<Row extends { id: string }>(

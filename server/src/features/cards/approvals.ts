@@ -1,5 +1,5 @@
 import { batchedLookup } from '../../db/batcher';
-import type { Queryable } from '../../db/database';
+import type { Database, Queryable } from '../../db/database';
 import { indexBy } from '../../db/table';
 import type { Books } from '../../ledger/books';
 import type { Command, MoneyPath } from '../../ledger/moneyPath';
@@ -56,13 +56,14 @@ function answer(
   return { approved: false, reason };
 }
 
-/** Answers the issuer's questions, in lanes of their own and with no outside call, so that a till never waits. */
+/** Answers the issuer's questions, on connections of their own and with no outside call, so that a till never waits. */
 export function purchaseApprover(
-  db: Queryable,
+  db: Database,
   money: MoneyPath,
 ): (question: PurchaseQuestion) => Promise<PurchaseAnswer> {
-  const findCard = cardLookup(db);
+  const findCard = cardLookup(db.reserved);
   const ask = money.define({
+    reserved: true,
     load: (tx, commands: Asking[]) =>
       Promise.all([
         cardsById(

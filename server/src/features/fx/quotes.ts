@@ -4,6 +4,7 @@ import { DAY_MS, later } from '../../clock';
 import { batched } from '../../db/batcher';
 import type { Queryable } from '../../db/database';
 import { newId } from '../../db/ids';
+import { deleteInBatches } from '../../db/oldRows';
 import { defineTable, indexBy } from '../../db/table';
 import type { AccountRow } from '../../ledger/accounts';
 import { Refusal } from '../../refusal';
@@ -98,7 +99,7 @@ export class Quoter {
   }
 
   async forgetOld(): Promise<void> {
-    await this.context.db.query('delete from quotes where expires_at < $1', [
+    await deleteInBatches(this.context.db, 'quotes', 'expires_at < $1', [
       later(this.context.clock.now(), -DAY_MS),
     ]);
   }

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '../../clock';
+import { deleteInBatches } from '../../db/oldRows';
 import type { Context } from '../context';
 import type { Feature } from '../handler';
 import type { Outbox } from '../mail/outbox';
@@ -25,7 +26,7 @@ export function createMessages(
     mailing.wake();
   });
   jobs.every(HOUR_MS, 'forget old messages', () =>
-    db.query(`delete from messages where created_at < $1::timestamptz - interval '13 months'`, [clock.now()]),
+    deleteInBatches(db, 'messages', `created_at < $1::timestamptz - interval '13 months'`, [clock.now()]),
   );
   return { handlers: messageRoutes(context, wording) };
 }

@@ -73,7 +73,7 @@ test('closing the app after the server took the conversion shows its receipt fro
   await page.route('**/fx/confirm', (route) => route.fetch());
   await app.button('Confirm').click();
   await expect.poll(() => ana.transactions('fx')).toHaveLength(1);
-  await page.reload();
+  await page.goto(new URL('/app/', page.url()).href);
 
   await expect(app.text('Your conversion of USD 100.00 went through')).toBeVisible();
   await app.button('View receipt').click();
@@ -87,7 +87,7 @@ test.describe('closing the app before the server got the conversion', () => {
   test.beforeEach(async ({ app, page }) => {
     await page.route('**/fx/confirm', (route) => route.abort(), { times: 1 });
     [heldUp] = await Promise.all([page.waitForRequest('**/fx/confirm'), app.button('Confirm').click()]);
-    await page.reload();
+    await page.goto(new URL('/app/', page.url()).href);
     await expect(app.text(/^It has not reached us so far/)).toBeVisible();
   });
 

@@ -53,9 +53,10 @@ export async function openPayee(app: AppPage) {
   await app.button(/ · For Mamá · ••4471/).click();
 }
 
-/** From Home to the confirm sheet for the amount due. */
-export async function reviewBill(app: AppPage) {
+/** From Home to the confirm sheet for what is left, or for another `amount`. */
+export async function reviewBill(app: AppPage, amount?: string) {
   await openPayee(app);
+  if (amount) await app.field('Amount').fill(amount);
   await app.button(/^Review [A-Z]{3} /).click();
 }
 

@@ -18,6 +18,7 @@ export const receipt = {
   givenBack: 'Given back',
   chargedOnTop: 'Charged on top',
   paidBy: 'Paid by',
+  payer: 'Payer',
   payDate: 'Pay date',
   credited: 'Credited by us',
   copyNumber: 'Copy number',

@@ -18,6 +18,7 @@ export const receipt = {
   givenBack: 'Devuelto',
   chargedOnTop: 'Cargo adicional',
   paidBy: 'Pagado por',
+  payer: 'Remitente',
   payDate: 'Fecha de pago',
   credited: 'Te abonamos',
   copyNumber: 'Copiar número',

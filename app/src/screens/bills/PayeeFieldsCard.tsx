@@ -11,12 +11,13 @@ import { space } from '../../theme';
 import { accountNumberMask, groupedNumber } from './billRules';
 import type { PayeeFields } from './usePayeeFields';
 
+const NO_BREAK_SPACE = '\u00a0';
 const OWNERS = ['mine', 'someoneElse'] as const;
 
 export function PayeeFieldsCard({ biller, fields }: { biller: Biller; fields: PayeeFields }): ReactNode {
   const { t } = useTranslation();
   const { typed, change } = fields;
-  const example = groupedNumber(biller, biller.accountExample);
+  const example = groupedNumber(biller, biller.accountExample).replaceAll(' ', NO_BREAK_SPACE);
   return (
     <Card style={styles.form}>
       <TextField

@@ -6,7 +6,6 @@ import { searchable } from '../../text/places';
 import type { Wording } from '../../text/wording';
 
 const ANY_CHARACTER = /[\da-z]/i;
-const NO_BREAK_SPACE = '\u00a0';
 
 /** It grows with the text: a number that is too long must be refused, as cutting it could name a stranger's account. */
 export function accountNumberMask({ accountMask }: Biller, text = ''): (string | RegExp)[] {
@@ -15,12 +14,9 @@ export function accountNumberMask({ accountMask }: Biller, text = ''): (string |
   return [...mask, ...Array<RegExp>(Math.max(0, extra)).fill(ANY_CHARACTER)];
 }
 
-/** A number grouped as on the bill, and kept on one line. */
+/** A number grouped as on the bill. */
 export function groupedNumber(biller: Biller, text: string): string {
-  return formatWithMask({ text, mask: accountNumberMask(biller, text) }).masked.replaceAll(
-    ' ',
-    NO_BREAK_SPACE,
-  );
+  return formatWithMask({ text, mask: accountNumberMask(biller, text) }).masked;
 }
 
 /** The billers whose name holds every word searched for, whatever the case and accents. */

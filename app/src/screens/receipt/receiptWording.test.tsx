@@ -94,3 +94,13 @@ it.each([
   await renderApp('Receipt', { id: transaction.id });
   for (const text of texts) expect(await screen.findByText(text)).toBeOnTheScreen();
 });
+
+it.each([
+  [outgoing('card', 'Shop'), 'Approved and held'],
+  [refunded(aBill({ payerName: 'Ana Torres' }), 'REJECTED'), 'Paid by'],
+])('does not claim what never happened: %#', async (transaction, claim) => {
+  fakeServer({ 'GET /transactions/{id}': transaction });
+  await renderApp('Receipt', { id: transaction.id });
+  await screen.findByText('What happened');
+  expect(screen.queryByText(claim)).not.toBeOnTheScreen();
+});

@@ -99,7 +99,10 @@ function particulars(transaction: Transaction, context: ReceiptContext): Detail[
     recipientPhone,
   } = transaction;
   return [
-    ...line(t('receipt.paidBy'), transaction.payerName),
+    ...line(
+      t(transaction.status === 'completed' ? 'receipt.paidBy' : 'receipt.payer'),
+      transaction.payerName,
+    ),
     ...line(t('receipt.recipient'), isPayout(transaction) && transaction.counterpartyName),
     ...line(t('receipt.for'), bill?.beneficiaryName),
     ...line(t('receipt.accountNumber'), bill && (bill.accountNumber ?? `••${bill.accountLast4}`)),

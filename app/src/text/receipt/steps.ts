@@ -58,7 +58,9 @@ export function receiptSteps(transaction: Transaction, context: ReceiptContext):
   const { type, status, debitAccountId, timeline } = transaction;
   const isPurchase = type === 'card' && debitAccountId !== undefined && !transaction.adjustment;
   if (!isPayout(transaction) && !isPurchase) return [];
-  const past = timeline.map(({ step, at }) => ({
+  // A merchant can settle without asking first, and then nothing was ever held.
+  const neverHeld = isPurchase && timeline[1]?.step === 'completed' && timeline[1].at === timeline[0]?.at;
+  const past = timeline.slice(neverHeld ? 1 : 0).map(({ step, at }) => ({
     ...MARKS[step],
     label: labelOf(step, transaction, context),
     when: dateTimeText(context.t, at),

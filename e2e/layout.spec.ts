@@ -26,7 +26,7 @@ test('with text at 200%, a warning leaves the buttons of its sheet in reach', as
   await ana.payBill();
   await doubleTextSize(page);
   await app.open(ana);
-  await reviewBill(app);
+  await reviewBill(app, '500');
   await app.button('Pay USD 28.06').click();
   await expect(app.button('Yes, pay again')).toBeVisible();
   await expectWhole(page);

@@ -56,3 +56,17 @@ test('an address fills in no payment, and an unknown one opens Home', async ({ a
   await page.goto(`${backstage.url}/app/no/such/screen`);
   await expect(app.balance('USD')).toBeVisible();
 });
+
+test('Home comes without the other screens, and one that could not be fetched is tried again', async ({
+  app,
+  backstage,
+  page,
+}) => {
+  await page.route('**/laterScreens-*', (route) => route.abort());
+  await app.open(await backstage.newUser());
+  await app.button('Profile').click();
+  await expect(app.text(/could not reach the server/)).toBeVisible();
+  await page.unroute('**/laterScreens-*');
+  await app.button('Try again').click();
+  await expect(app.text('Your details')).toBeVisible();
+});

@@ -37,7 +37,7 @@ it.each([200, 450])("ignores a double tap's second half, %i ms later and a littl
   expect(pressed).toEqual(['Confirm', 'Done']);
 });
 
-it('takes a press elsewhere, or by a screen reader, at once', () => {
+it('takes a press elsewhere, or without a touch, at once', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
   tap('Done', { pageX: 160, pageY: 460 });
   expect(pressed).toEqual(['Confirm', 'Done', 'Done']);

@@ -17,7 +17,7 @@ interface TappableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A press by keyboard or screen reader has none. */
+/** A press by keyboard has none. */
 function pointOf(event?: GestureResponderEvent): Point | undefined {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
   return x && y ? { x, y } : undefined;

@@ -1,5 +1,5 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { APP_PATHS } from '@wallet/core/appPaths';
+import { APP_BASE, APP_PATHS } from '@wallet/core/appPaths';
 import { Platform } from 'react-native';
 import type { StackRoutes, TabRoutes } from '../screens/routes';
 
@@ -37,7 +37,6 @@ const TAB_ADDRESSES: Record<keyof TabRoutes, string> = {
 
 export const ADDRESSED_SCREENS = Object.keys(ADDRESSES) as AddressedScreen[];
 
-const BASE = '/app';
 const withoutQuery = (path: string): string => path.replace(/[?#].*/, '');
 
 export const linking: LinkingOptions<StackRoutes> = {
@@ -45,6 +44,6 @@ export const linking: LinkingOptions<StackRoutes> = {
   prefixes: [],
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: TAB_ADDRESSES }, ...ADDRESSES } },
   // Without a query no address can hold a name or a number, or fill in a payment.
-  getPathFromState: (state, config) => BASE + withoutQuery(getPathFromState(state, config)),
-  getStateFromPath: (path, config) => getStateFromPath(withoutQuery(path).slice(BASE.length), config),
+  getPathFromState: (state, config) => APP_BASE + withoutQuery(getPathFromState(state, config)),
+  getStateFromPath: (path, config) => getStateFromPath(withoutQuery(path).slice(APP_BASE.length), config),
 };

@@ -12,7 +12,7 @@ export interface Point {
   y: number;
 }
 
-export interface Control {
+interface Control {
   isAt: (point: Point) => boolean;
 }
 

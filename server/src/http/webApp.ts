@@ -1,5 +1,6 @@
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
+import { APP_BASE } from '@wallet/core/appPaths';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../refusal';
 import { sendRefusal } from './errors';
@@ -30,6 +31,6 @@ export async function webApp(scope: FastifyInstance, { root }: { root: string })
     if (reply.statusCode < 400 && NAMED_BY_CONTENT.test(request.url))
       reply.header('cache-control', 'public, max-age=31536000, immutable');
   });
-  await scope.register(filesAndScreens, { root, prefix: '/app' });
-  for (const path of ['/', '/app']) scope.get(path, (_request, reply) => reply.redirect('/app/'));
+  await scope.register(filesAndScreens, { root, prefix: APP_BASE });
+  for (const path of ['/', APP_BASE]) scope.get(path, (_request, reply) => reply.redirect(`${APP_BASE}/`));
 }

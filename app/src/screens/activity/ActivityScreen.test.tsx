@@ -148,3 +148,12 @@ it('searches by words, dates and Refunded, and does not keep the search', async 
     expect(await AsyncStorage.getItem('wallet.cache.user-ana')).not.toContain('Mamá'),
   );
 });
+
+it('does not promise that a request can be paid, since the other person may be behind the gate', async () => {
+  fakeServer({ 'POST /users/lookup': { maskedName: 'Luis M.' } });
+  await renderApp('Request');
+  await type('Phone or e-mail', 'luis@example.com');
+  await type('Amount', '25');
+  await press('Continue');
+  expect(await screen.findByText(/or live where it cannot be paid/)).toBeOnTheScreen();
+});

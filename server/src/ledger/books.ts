@@ -26,6 +26,8 @@ const changeAccounts = accounts.update('id', [
   'archived',
   'watched',
   'latestMonth',
+  'sentDay',
+  'sentMinor',
   'balanceMinor',
 ]);
 const changeTransactions = transactions.update('id', ['status', 'creditAccountId', 'amountMinor', 'details']);
@@ -140,6 +142,8 @@ export class Books {
       archived: false,
       watched: false,
       latestMonth: null,
+      sentDay: null,
+      sentMinor: 0n,
       createdAt: this.now,
     };
     this.append(this.accountsOf(fields.userId), [account]);
@@ -153,7 +157,9 @@ export class Books {
 
   change(
     account: AccountRow,
-    changes: Partial<Pick<AccountRow, 'name' | 'goalMinor' | 'archived' | 'watched'>>,
+    changes: Partial<
+      Pick<AccountRow, 'name' | 'goalMinor' | 'archived' | 'watched' | 'sentDay' | 'sentMinor'>
+    >,
   ): AccountRow {
     const before = { ...account };
     const toSave = this.unopened.has(account) ? this.opened : this.changed;

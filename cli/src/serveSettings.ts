@@ -12,7 +12,7 @@ import { port, postgresUrl, readEnvironment, unlessMissing, wholeNumber } from '
 export interface ServeSettings {
   server: ServerSettings;
   databaseUrl: string;
-  databasePoolSize: number | undefined;
+  asked: { processes: number | undefined; connections: number | undefined };
   mail: { url: string; from: string };
   metrics: { host: string; port: number };
   logLevel: string;
@@ -102,7 +102,8 @@ const serveEnvironment = z
     PORT: port.default(4000),
     METRICS_HOST: z.string().default('127.0.0.1'),
     METRICS_PORT: port.default(9464),
-    DATABASE_POOL_SIZE: wholeNumber(5, 200).optional(),
+    PROCESSES: wholeNumber(1, 64).optional(),
+    DATABASE_CONNECTIONS: wholeNumber(12, 2000).optional(),
     PROXY_HOPS: wholeNumber(0, 10).optional(),
     HTTPS: yesOrNo.default(true),
     WEB_APP: yesOrNo.default(false),
@@ -137,7 +138,7 @@ export function readServeSettings(environment: NodeJS.ProcessEnv): ServeSettings
   });
   return {
     databaseUrl: env.DATABASE_URL,
-    databasePoolSize: env.DATABASE_POOL_SIZE,
+    asked: { processes: env.PROCESSES, connections: env.DATABASE_CONNECTIONS },
     mail: { url: env.SMTP_URL, from: env.MAIL_FROM },
     metrics: { host: env.METRICS_HOST, port: env.METRICS_PORT },
     logLevel: env.LOG_LEVEL,

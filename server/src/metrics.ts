@@ -1,4 +1,4 @@
-import { Counter, Gauge, Histogram, Registry } from 'prom-client';
+import { type Aggregator, Counter, Gauge, Histogram, Registry } from 'prom-client';
 import type { Clock } from './clock';
 import type { Database } from './db/database';
 import { sharedProbe } from './db/deadline';
@@ -73,24 +73,31 @@ export class Metrics {
           () => otherwise,
         );
     };
-    this.gauge('database_up', 'Whether the database answers', reader('1', 0));
-    this.gauge('database_writable', 'Whether the database takes writes', () =>
+    const gauge: Metrics['gauge'] = (name, help, read) => this.gauge(name, help, read, 'min');
+    gauge('database_up', 'Whether the database answers', reader('1', 0));
+    gauge('database_writable', 'Whether the database takes writes', () =>
       this.checkWrites().then(
         () => 1,
         () => 0,
       ),
     );
-    this.gauge('clock_in_step', "Whether this machine's clock agrees with the database's", () =>
+    gauge('clock_in_step', "Whether this machine's clock agrees with the database's", () =>
       Number(!clock.fault?.()),
     );
-    for (const [name, [help, select]] of Object.entries(BACKLOG)) this.gauge(name, help, reader(select, NaN));
+    for (const [name, [help, select]] of Object.entries(BACKLOG)) gauge(name, help, reader(select, NaN));
   }
 
-  /** `read` is called at each scrape. */
-  gauge(name: string, help: string, read: () => number | Promise<number>): void {
+  /** `read` is called at each scrape. `aggregator` makes one value of those of a server's processes. */
+  gauge(
+    name: string,
+    help: string,
+    read: () => number | Promise<number>,
+    aggregator: Aggregator = 'sum',
+  ): void {
     new Gauge({
       name: `wallet_${name}`,
       help,
+      aggregator,
       registers: [this.registry],
       async collect() {
         this.set(await read());

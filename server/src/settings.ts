@@ -39,6 +39,8 @@ export interface ServerSettings {
   webAppDir?: string | undefined;
   /** Past this many, a request gets 503 at once. */
   maxRequestsInFlight?: number | undefined;
+  /** Set if another process holds the sockets. Gives its port on loopback, while it has one. */
+  socketsAt?: (() => number | undefined) | undefined;
 }
 
 export const DEFAULT_RULES = {

@@ -61,6 +61,7 @@ export function serveEnvironment({
     METRICS_PORT: '0',
     HTTPS: 'false',
     DRAIN_SECONDS: '0',
+    PROCESSES: '1',
     ...env,
   };
 }

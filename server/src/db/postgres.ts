@@ -18,13 +18,13 @@ import { CONNECT_WITHIN_MS } from './sessionSetup';
 export interface PostgresOptions {
   /** For a server, whose waits end soon. Without it, as for migrations and audits, a statement may take any time. */
   serving?: boolean;
-  /** A server opens up to seven more: four for card approvals, and one each to listen, watch and check health. */
-  poolSize?: number | undefined;
+  /** The most that it opens, of every kind. */
+  connections?: number;
 }
 
-/** Twenty in all, which is what PgBouncer allows by default. */
-const POOL_SIZE = 13;
 const RESERVED_SIZE = 4;
+/** Those for card approvals, and one each to listen, watch and check health. */
+const OUTSIDE_POOL = RESERVED_SIZE + 3;
 const DISK_FULL_FOR_MS = 5000;
 const ONLY_READS = /^\s*select\b/;
 
@@ -105,7 +105,7 @@ function shareOf(connections: Connections, size: number): DatabaseShare {
 export function openPostgres(
   url: string,
   log: Log,
-  { serving, poolSize = POOL_SIZE }: PostgresOptions = {},
+  { serving, connections: most = 20 }: PostgresOptions = {},
 ): Database {
   const types = new pg.TypeOverrides();
   types.setTypeParser(BIGINT_TYPE_ID, BigInt);
@@ -124,7 +124,7 @@ export function openPostgres(
   const forHealth = shareOf(connections, 1);
 
   return {
-    ...shareOf(connections, poolSize),
+    ...shareOf(connections, most - OUTSIDE_POOL),
     reserved: shareOf(connections, RESERVED_SIZE),
     async checkWrites() {
       await forHealth.query(TRY_WRITING);

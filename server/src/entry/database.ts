@@ -1,6 +1,7 @@
 // Opening, migrating and querying a database.
 export * from '../db/batcher';
 export * from '../db/checkedClock';
+export * from '../db/connectionsOnOffer';
 export * from '../db/currencies';
 export * from '../db/database';
 export * from '../db/ids';

@@ -1,4 +1,3 @@
 // Building and running a server.
 export * from '../features/context';
-export * from '../http/metricsServer';
 export * from '../server';

@@ -8,6 +8,7 @@ import { refusalFor, sendRefusal } from './errors';
 import { serveLiveEvents } from './liveEvents';
 import { webhooks } from './webhooks';
 import { openApiDocument } from './openApi';
+import { relaySockets } from './socketRelay';
 import { controlTraffic } from './traffic';
 import { limitUploads } from './uploadRoom';
 import { webApp } from './webApp';
@@ -43,7 +44,9 @@ export async function buildHttpServer(
   await app.register(employerPages, { services });
   if (settings.webAppDir) await app.register(webApp, { root: settings.webAppDir });
 
-  const stopLiveEvents = await serveLiveEvents(app.server, services, metrics);
+  const stopLiveEvents = settings.socketsAt
+    ? relaySockets(app.server, settings.socketsAt)
+    : await serveLiveEvents(app.server, services, metrics);
   app.addHook('preClose', (done) => {
     stopLiveEvents();
     done();

@@ -15,6 +15,9 @@ export interface AccountRow {
   watched: boolean;
   /** Of its latest opening balance. */
   latestMonth: Date | null;
+  /** On the USD balance only: its owner's latest day of sending to other users, and that day's worth in USD. */
+  sentDay: string | null;
+  sentMinor: bigint;
   createdAt: Date;
 }
 
@@ -29,6 +32,8 @@ export const accounts = defineTable<AccountRow>('accounts', {
   archived: 'boolean',
   watched: 'boolean',
   latestMonth: 'timestamptz',
+  sentDay: 'date',
+  sentMinor: 'bigint',
   createdAt: 'timestamptz',
 });
 
@@ -36,7 +41,13 @@ export function openAccountsOf(db: Queryable, userIds: readonly string[]): Promi
   return db.query(`${accounts.select} where user_id = any ($1::uuid[]) and not archived`, [userIds]);
 }
 
-export function toAccount({ watched: _watched, latestMonth: _latestMonth, ...row }: AccountRow): Account {
+export function toAccount({
+  watched: _watched,
+  latestMonth: _latestMonth,
+  sentDay: _sentDay,
+  sentMinor: _sentMinor,
+  ...row
+}: AccountRow): Account {
   return {
     ...row,
     balanceMinor: Number(row.balanceMinor),

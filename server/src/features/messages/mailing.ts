@@ -9,6 +9,7 @@ import type { Context } from '../context';
 import { freshMailCount, queueMailIn } from '../mail/outbox';
 import { type UserRow, usersById } from '../users/users';
 import type { MessageKind } from './kinds';
+import { RushWatch } from './rush';
 import { type MessageRow, messages } from './tables';
 import type { MessageWording } from './wording';
 
@@ -50,18 +51,23 @@ function isPastCap({ mailCap }: MessageKind, row: MessageRow, mailed: MessageRow
 
 /** Turns messages into mail in the outbox, each once, in the language that its reader has by then. */
 export class MessageMailer {
+  private readonly rush: RushWatch;
+
   constructor(
     private readonly context: Pick<Context, 'db' | 'settings'>,
     private readonly wording: MessageWording,
-  ) {}
+  ) {
+    this.rush = new RushWatch(context.db);
+  }
 
   /** Gives how many messages it dealt with. */
-  queueSome(): Promise<number> {
+  async queueSome(): Promise<number> {
+    const lastWanted: MessageRow['mail'] = (await this.rush.isOn()) ? 'urgent' : 'waiting';
     return this.context.db.transaction(async (tx) => {
       const rows = await tx.query<MessageRow>(
-        `${messages.select} where mail in ('urgent', 'waiting') and kind = any ($1::text[])
+        `${messages.select} where mail in ('urgent', 'waiting') and mail <= $3 and kind = any ($1::text[])
          order by mail, seq limit $2 for no key update skip locked`,
-        [this.wording.knownKinds, Math.max(OUTBOX_LENGTH - (await freshMailCount(tx)), 0)],
+        [this.wording.knownKinds, Math.max(OUTBOX_LENGTH - (await freshMailCount(tx)), 0), lastWanted],
       );
       if (rows.length === 0) return 0;
       const [readers, mailed] = await Promise.all([

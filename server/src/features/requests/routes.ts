@@ -123,11 +123,11 @@ export function requestRoutes(
 
   const pay = money.define({
     wallets: (command: Answering & { worthUsdMinor: bigint | Refusal | undefined }) => bothWallets(command),
-    load: (tx, commands) => Promise.all([loadRequests(tx, commands), transfers.loadUsage(tx, commands)]),
-    decide(command, books, [latest, usage]) {
+    load: (tx, commands) => loadRequests(tx, commands),
+    decide(command, books, latest) {
       const request = stillOpen(command, latest, books.now);
       requireOpenGate(command.user, settings.gate);
-      const sent = transfers.post(books, usage, {
+      const sent = transfers.post(books, {
         from: { id: request.toUserId, maskedName: request.toName },
         to: { id: request.fromUserId, maskedName: request.fromName },
         amountMinor: request.amountMinor,

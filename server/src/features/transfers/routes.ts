@@ -31,9 +31,7 @@ export function transferRoutes(
   const send = money.define({
     wallets: ({ actorId, transfer }: Sending) =>
       transfer instanceof Refusal ? [actorId] : [actorId, transfer.to.id],
-    load: (tx, commands) => transfers.loadUsage(tx, commands),
-    decide: ({ transfer }, books, usage) =>
-      toTransaction(transfers.post(books, usage, unlessRefused(transfer))),
+    decide: ({ transfer }, books) => toTransaction(transfers.post(books, unlessRefused(transfer))),
   });
 
   return {

@@ -1,8 +1,6 @@
 import { USD } from '@wallet/core/money';
 import { worthAtMid } from '@wallet/core/rates';
 import { operatorDay } from '../../clock';
-import type { Queryable } from '../../db/database';
-import { defineTable, indexBy } from '../../db/table';
 import type { Books } from '../../ledger/books';
 import type { TransactionRow } from '../../ledger/transactions';
 import { Refusal } from '../../refusal';
@@ -25,19 +23,6 @@ export interface Transfer {
   idempotencyKey: string;
 }
 
-interface UsageRow {
-  userId: string;
-  day: string;
-  usedMinor: bigint;
-}
-
-export type DailyUsage = Map<string, UsageRow>;
-
-const dailyUsage = defineTable<UsageRow>('daily_usage', { userId: 'uuid', day: 'date', usedMinor: 'bigint' });
-const saveUsage = dailyUsage.upsert(
-  'on conflict (user_id) do update set day = excluded.day, used_minor = excluded.used_minor',
-);
-
 /** Moves money between two users, for Send and for paying a request. */
 export class Transfers {
   constructor(
@@ -51,23 +36,17 @@ export class Transfers {
     return worthAtMid(amountMinor, (await this.rates.current()).pair(currency, USD), 'up');
   }
 
-  async loadUsage(tx: Queryable, senders: { actorId: string }[]): Promise<DailyUsage> {
-    const rows = await tx.query<UsageRow>(`${dailyUsage.select} where user_id = any ($1::uuid[])`, [
-      senders.map(({ actorId }) => actorId),
-    ]);
-    return indexBy(rows, ({ userId }) => userId);
-  }
-
   /** Gives the sender's transaction. Both wallets must be locked. */
-  post(books: Books, usage: DailyUsage, transfer: Transfer): TransactionRow {
+  post(books: Books, transfer: Transfer): TransactionRow {
     const { from, to, amountMinor, currency, worthUsdMinor, note } = transfer;
     books.requireOpenWallet(from.id);
     if (books.statusOf(to.id) === 'closed') throw new Refusal('RECIPIENT_NOT_FOUND');
     const today = operatorDay(books.now);
-    const latest = usage.get(from.id);
+    const usage = books.balanceIn(from.id, USD.code);
     // A server whose clock is behind must not reopen a day that another has left.
-    const used = latest && latest.day >= today ? latest : { userId: from.id, day: today, usedMinor: 0n };
-    requireWithinCap('p2p', used.usedMinor, worthUsdMinor);
+    const sentDay = usage.sentDay && usage.sentDay > today ? usage.sentDay : today;
+    const usedMinor = usage.sentDay === sentDay ? usage.sentMinor : 0n;
+    requireWithinCap('p2p', usedMinor, worthUsdMinor);
 
     const [debited, credited] = [books.balanceIn(from.id, currency), books.balanceIn(to.id, currency)];
     const sent = books.draft({
@@ -100,7 +79,7 @@ export class Transfers {
       ],
       [sent, received],
     );
-    books.write(saveUsage, { ...used, usedMinor: used.usedMinor + worthUsdMinor });
+    books.change(usage, { sentDay, sentMinor: usedMinor + worthUsdMinor });
     tell(books, moneyReceived, {
       userId: to.id,
       about: { transactionId: received.id },

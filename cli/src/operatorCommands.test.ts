@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { ACCOUNT_NUMBER, ledgerFaults, payWaterBill, runCli } from '@wallet/testkit';
 import {
   eventually,

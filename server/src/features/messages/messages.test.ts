@@ -18,7 +18,7 @@ const order = (to: User, note?: string) => ({
 test("money received is told once, in the reader's language, and mailed without the sender's note", async () => {
   const [ana, luis] = await pair();
   await luis.call('PATCH /me', { body: { language: 'es' } });
-  for (const _repeat of [1, 2])
+  for (let sent = 0; sent < 2; sent += 1)
     await ana.call('POST /transfers', { ...order(luis, 'Click evil.example'), key: 'once' });
 
   const [received] = await luis.transactions();
@@ -86,7 +86,7 @@ test('a failure is settled by paying the bill again, also through a payee saved 
 
 test("pages follow each other, and only one's own messages are marked read", async () => {
   const [ana, luis] = await pair();
-  for (const _transfer of [1, 2, 3, 4]) await ana.call('POST /transfers', order(luis));
+  for (let sent = 0; sent < 4; sent += 1) await ana.call('POST /transfers', order(luis));
   const first = await inbox(luis, { limit: 2 });
   const ids = [...first.items, ...(await inbox(luis, { cursor: first.nextCursor })).items].map(
     ({ id }) => id,

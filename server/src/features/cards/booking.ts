@@ -28,10 +28,6 @@ export interface PurchaseHistory extends PurchaseOnCard {
   booked: BookedEvent[];
 }
 
-const keepBooked = bookedEvents.upsert(
-  'on conflict (reference, type, event_id) do update set amount_minor = card_events.amount_minor + excluded.amount_minor',
-);
-
 /** Finds whose a report is: by the card that it names, or else by its purchase. */
 export function reportRouter(db: Queryable): (report: Report) => Promise<AboutPurchase | undefined> {
   const namedCard = cardLookup(db);
@@ -89,9 +85,18 @@ export async function loadHistories(
   };
 }
 
-export function bookedOf({ booked }: PurchaseHistory, report: Pick<Report, 'event' | 'eventId'>): bigint {
-  const earlier = booked.find(({ type, eventId }) => type === report.event && eventId === report.eventId);
-  return earlier?.amountMinor ?? 0n;
+/** What the operator books of an event later is a row of its own, named after the amount that it follows. */
+const partId = (eventId: string, afterMinor: bigint): string =>
+  afterMinor === 0n ? eventId : `${eventId} after ${afterMinor}`;
+
+export function bookedOf(
+  history: PurchaseHistory,
+  report: Pick<Report, 'event' | 'eventId'>,
+  afterMinor = 0n,
+): bigint {
+  const id = partId(report.eventId, afterMinor);
+  const part = history.booked.find(({ type, eventId }) => type === report.event && eventId === id);
+  return part ? bookedOf(history, report, afterMinor + part.amountMinor) : afterMinor;
 }
 
 /** Release 1.0.0 listed a refund without its id, so the operator books it under this one. */
@@ -106,10 +111,10 @@ export function bookAmount(books: Books, history: PurchaseHistory, report: Repor
   if (isLoss) chargeOperator(books, history.purchase, amountMinor);
   else if (type === 'settle')
     chargeHolder(books, history, { settledMinor: amountMinor, endsHold: eventId === NO_ID });
-  books.write(keepBooked, {
+  books.write(bookedEvents.insert, {
     reference: history.purchase.reference,
     type,
-    eventId,
+    eventId: partId(eventId, bookedOf(history, report)),
     amountMinor,
     transactionId: credit?.id ?? null,
     bookedAt: books.now,

@@ -1,7 +1,7 @@
 import type { Context } from '../context';
 import type { Feature } from '../handler';
 import { debtCollector } from './debts';
-import { cardChanged, cardCollected, cardDeclined, cardOwed, cardReady } from './messages';
+import { cardChanged, cardCollected, cardDeclined, cardOwed, cardReady, cardRefunded } from './messages';
 import { fillCardOrders } from './orders';
 import { Purchases } from './purchases';
 import { cardRoutes } from './routes';
@@ -16,6 +16,6 @@ export function createCards(context: Context): Cards {
     purchases: new Purchases(context),
     handlers: cardRoutes(context),
     follower: debtCollector,
-    messageKinds: [cardDeclined, cardOwed, cardCollected, cardReady, cardChanged],
+    messageKinds: [cardDeclined, cardOwed, cardCollected, cardRefunded, cardReady, cardChanged],
   };
 }

@@ -76,6 +76,21 @@ export const cardCollected: MessageKind<PurchaseFacts & { paidOff: boolean }> = 
   },
 };
 
+export const cardRefunded: MessageKind<PurchaseFacts> = {
+  name: 'cardRefunded',
+  mail: 'moneyIn',
+  words: {
+    en: ({ amount, merchant }, say) => ({
+      title: `${merchant ?? 'A merchant'} refunded ${say.money(amount)}`,
+      body: 'It went to your main account.',
+    }),
+    es: ({ amount, merchant }, say) => ({
+      title: `${merchant ?? 'Un comercio'} te reembolsó ${say.money(amount)}`,
+      body: 'Llegó a tu cuenta principal.',
+    }),
+  },
+};
+
 export const cardReady: MessageKind<{ last4: string; closedLast4: string }> = {
   name: 'cardReady',
   mail: 'always',
@@ -92,7 +107,7 @@ export const cardReady: MessageKind<{ last4: string; closedLast4: string }> = {
 };
 
 export type CardChange =
-  { change: 'closed' | 'replaced'; last4: string } | ({ change: 'settle' | 'refund' } & PurchaseFacts);
+  { change: 'closed' | 'replaced'; last4: string } | ({ change: 'settle' } & PurchaseFacts);
 
 /** What the operator did. */
 export const cardChanged: MessageKind<CardChange> = {
@@ -108,16 +123,10 @@ export const cardChanged: MessageKind<CardChange> = {
               ? 'We have ordered a new one for you.'
               : 'Contact us if you need a new one.',
         };
-      const what = `${say.money(facts.amount)}${at(facts.merchant)}`;
-      return facts.change === 'settle'
-        ? {
-            title: 'We corrected a card purchase',
-            body: `A charge of ${what} had not been taken. Now it has.`,
-          }
-        : {
-            title: 'We corrected a card refund',
-            body: `A refund of ${what} had not reached you. Now it has.`,
-          };
+      return {
+        title: 'We corrected a card purchase',
+        body: `A charge of ${say.money(facts.amount)}${at(facts.merchant)} had not been taken. Now it has.`,
+      };
     },
     es(facts, say) {
       if ('last4' in facts)
@@ -128,16 +137,10 @@ export const cardChanged: MessageKind<CardChange> = {
               ? 'Ya pedimos una nueva para ti.'
               : 'Contáctanos si necesitas una nueva.',
         };
-      const what = `${say.money(facts.amount)}${en(facts.merchant)}`;
-      return facts.change === 'settle'
-        ? {
-            title: 'Corregimos una compra con tarjeta',
-            body: `Faltaba aplicar un cargo de ${what}. Ya se aplicó.`,
-          }
-        : {
-            title: 'Corregimos un reembolso de tarjeta',
-            body: `Faltaba aplicar un reembolso de ${what}. Ya se aplicó.`,
-          };
+      return {
+        title: 'Corregimos una compra con tarjeta',
+        body: `Faltaba aplicar un cargo de ${say.money(facts.amount)}${en(facts.merchant)}. Ya se aplicó.`,
+      };
     },
   },
 };

@@ -98,15 +98,14 @@ function bookListed(books: Books, history: PurchaseHistory, listed: CardConflict
   books.write(resolve, listed);
   if (event === 'void' || amountMinor === 0n) return `Nothing was missing of ${what}, which is off the list`;
   const booked = `Booked ${moneyText(amountMinor, USD)} of ${what}`;
-  const refundedBeforeMinor = history.purchase.refundedMinor;
   if (bookAmount(books, history, missing)) return `${booked}, at the operator's cost`;
-  const { merchant, transactionId, refundedMinor } = history.purchase;
-  const holdersMinor = event === 'settle' ? amountMinor : refundedMinor - refundedBeforeMinor;
-  if (holdersMinor > 0n)
+  const { merchant, transactionId } = history.purchase;
+  // A refund is told like any other.
+  if (event === 'settle')
     tell(books, cardChanged, {
       userId: history.card.userId,
       about: { transactionId: transactionId ?? undefined },
-      facts: { change: event, amount: inUsd(holdersMinor), merchant },
+      facts: { change: event, amount: inUsd(amountMinor), merchant },
     });
   return booked;
 }

@@ -117,6 +117,20 @@ describe('a settlement', () => {
 });
 
 describe('a refund', () => {
+  test('that comes again with more is listed, and the operator books each difference', async () => {
+    const ana = await holder(100_00);
+    const purchase = await ana.buy(50_00);
+    await purchase.settle(50_00);
+    await purchase.refund(10_00, 'grown');
+    for (const amountMinor of [25_00, 30_00]) {
+      await purchase.refund(amountMinor, 'grown');
+      await bookCardEvents(scene.desk, purchase.reference);
+      expect(await ana.standing()).toEqual([50_00 + amountMinor, 0]);
+    }
+    await purchase.refund(30_00, 'grown');
+    expect([await ana.standing(), await listed(purchase)]).toEqual([[80_00, 0], []]);
+  });
+
   test('is credited whatever its size, order or purchase, once for each id on each purchase', async () => {
     const ana = await holder(100_00);
     const [first, second] = [await ana.buy(50_00), await ana.buy(10_00)];

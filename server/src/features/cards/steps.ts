@@ -9,10 +9,11 @@ import type { HouseLine } from '../../ledger/postings';
 import { refund } from '../../ledger/refund';
 import { advanced, type TransactionRow } from '../../ledger/transactions';
 import { found } from '../../refusal';
+import { tellOfReturnedCredit } from '../cases/credits';
 import { tell } from '../messages/tell';
 import type { CardRow } from './cards';
 import { collect, owe, smallest } from './debts';
-import { cardDeclined, inUsd } from './messages';
+import { cardDeclined, cardRefunded, inUsd } from './messages';
 import { type PurchaseRow, purchases, savePurchase } from './tables';
 
 const HOLD_MS = CARD_HOLD_DAYS * DAY_MS;
@@ -190,9 +191,14 @@ export function creditRefund(
     details: { counterpartyName: purchase.merchant ?? undefined, correctsId: payment?.id },
   });
   books.post([...houseLines, { account, transactionId: credit.id, amountMinor }], [credit]);
+  tell(books, cardRefunded, {
+    userId: card.userId,
+    about: { transactionId: credit.id },
+    facts: { amount: inUsd(amountMinor), merchant: purchase.merchant },
+  });
   if (payment) {
     const collectedMinor = collect(books, { purchase, payment }, amountMinor);
-    returnCredit(books, payment, account, amountMinor - collectedMinor);
+    tellOfReturnedCredit(books, payment, returnCredit(books, payment, account, amountMinor - collectedMinor));
   }
   return credit;
 }

@@ -102,6 +102,10 @@ describe('cases', () => {
       undefined,
     ]);
     await expect(close(again, { creditMinor: 1n })).rejects.toThrow('Only USD 0.00');
+    expect((await payer.call('GET /messages')).items.slice(0, 2)).toMatchObject([
+      { kind: 'creditReturned', title: 'We took back our credit of USD 10.00' },
+      { kind: 'paymentFailed', needsAction: true },
+    ]);
   });
 
   test('a bill that is credited in full counts as refunded', async () => {
@@ -109,6 +113,40 @@ describe('cases', () => {
     await expect(payer.pay(500_00)).rejects.toThrow('DUPLICATE_PAYMENT');
     await close(await report(payer, id), { creditMinor: 28_06n });
     expect(await payer.pay(500_00)).toMatchObject({ status: 'pending' });
+
+    // It has been paid again, so its return must not ask for a third payment.
+    await scene.backstage.control(`POST /control/payments/${id}/return`);
+    await payer.once(id, 'reversed');
+    expect(await payer.balances()).toEqual({ USD: 71_94 });
+    expect([await payer.alerts(), (await payer.call('GET /messages')).needingAction]).toEqual([
+      [],
+      expect.not.arrayContaining([expect.objectContaining({ kind: 'paymentFailed' })]),
+    ]);
+  });
+
+  test("a merchant's refunds repay the operator's credit and no more, and each step is told", async () => {
+    const holder = await newCardholder(scene, 100_00);
+    const purchase = await holder.buy(100_00);
+    await purchase.settle(100_00);
+    const [{ id }] = await holder.transactions('card');
+    await close(await report(holder, id), { creditMinor: 40_00n });
+
+    await purchase.refund(30_00);
+    expect(await holder.standing()).toEqual([40_00, 0]);
+    await expect(close(await report(holder, id), { creditMinor: 60_01n })).rejects.toThrow('Only USD 60.00');
+    await purchase.refund(70_00);
+    expect(await holder.standing()).toEqual([100_00, 0]);
+    expect(
+      (await holder.call('GET /messages')).items
+        .slice(0, 4)
+        .map(({ title }) => title)
+        .sort(),
+    ).toEqual([
+      'La Chiquita refunded USD 30.00',
+      'La Chiquita refunded USD 70.00',
+      'We took back our credit of USD 10.00',
+      'We took back our credit of USD 30.00',
+    ]);
   });
 
   test.each([
@@ -173,5 +211,17 @@ onPostgres('an operator on a call', () => {
     expect(await scene.mailsTo(payer.email, /answered/)).toMatchObject([
       { text: expect.stringContaining('Sorry. We credited you USD 5.00.') },
     ]);
+  });
+
+  test("works by the sandbox's moved clock", async () => {
+    const ana = await scene.backstage.newUser({ usdMinor: 50_00 });
+    const [wage] = await ana.transactions();
+    await scene.backstage.advance(12 * DAY_MS);
+    await run('wage', 'reverse', wage.id, '--reason', 'Too late');
+    await run('user', 'hold', ana.email, '--reason', 'A test');
+
+    expect(await ana.balances()).toEqual({ USD: 50_00 });
+    const [held] = (await ana.call('GET /messages')).items;
+    expect(Date.parse(held.createdAt) - Date.parse(wage.createdAt)).toBeGreaterThan(12 * DAY_MS);
   });
 });

@@ -3,6 +3,7 @@ import type { Follower } from '../../ledger/followers';
 import type { Context } from '../context';
 import type { Feature } from '../handler';
 import { tell } from '../messages/tell';
+import { creditReturned } from './credits';
 import { caseAnswered, moneyAfterClosing } from './messages';
 import { caseRoutes } from './routes';
 import { openCase } from './steps';
@@ -30,7 +31,7 @@ const noticeLateMoney: Follower = async (tx, userIds) => {
 export function createCases(context: Context): Feature<'/cases'> {
   return {
     handlers: caseRoutes(context),
-    messageKinds: [caseAnswered, moneyAfterClosing],
+    messageKinds: [caseAnswered, creditReturned, moneyAfterClosing],
     follower: noticeLateMoney,
   };
 }

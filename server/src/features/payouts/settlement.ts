@@ -5,6 +5,7 @@ import { refund } from '../../ledger/refund';
 import { advanced, type TransactionRow } from '../../ledger/transactions';
 import type { PayoutState } from '../../providers/protocol';
 import { found } from '../../refusal';
+import { isFullyCredited, tellOfReturnedCredit } from '../cases/credits';
 import { moneyOf } from '../messages/kinds';
 import { tell } from '../messages/tell';
 import type { About } from '../messages/tables';
@@ -100,8 +101,10 @@ export function giveBack(
       sent: moneyOf(payout),
       refund: found(payment.details.refund),
     },
-    topics: topicsOf(payment, payout.destination),
+    // Its owner has had the money back before, and may have paid again with it.
+    ...(isFullyCredited(paid) ? { read: true } : { topics: topicsOf(payment, payout.destination) }),
   });
+  tellOfReturnedCredit(books, paid, payment);
   return payment;
 }
 

@@ -274,3 +274,27 @@ test('abroad it waits for a rate, says so after an hour, and then pays the ordin
     { amountMinor: 4_49, counterAmountMinor: 80_00, rate: '17.82000000', feeMinor: 0 },
   ]);
 });
+
+test('a bill that was paid by hand just before an outage is not called missed after it', async () => {
+  const { ana, payee, dueDate } = await household();
+  const plan = await ana.autopay(payee);
+  await scene.settle();
+  await ana.payByHand(payee, 80_00);
+  await scene.settle();
+  await scene.bill(payee, 90_00, addDays(dueDate, 30));
+  await scene.goTo(addDays(dueDate, 1));
+  expect([await ana.outcomes(plan), await ana.told('planBlocked')]).toEqual([[], []]);
+});
+
+test('a reminder stays open while autopay is a little short, each time that it asks for a rate again', async () => {
+  const { ana, payee, payDay } = await household({ usdMinor: 4_40, billerId: 'mx-sacmex' });
+  await ana.autopay(payee);
+  await scene.goTo(payDay);
+  await scene.letRateHold();
+  await scene.goTo(addBusinessDays(payDay, 1), 23);
+  await scene.letRateHold();
+  await scene.advance(DAY_MS);
+  await scene.letRateHold();
+  expect(await ana.told('planBlocked')).toMatchObject([{ needsAction: true }]);
+  expect(await ana.told('billDue')).toMatchObject([{ needsAction: true }]);
+});

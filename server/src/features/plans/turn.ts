@@ -89,7 +89,8 @@ export class Turn {
     const { books } = pass;
     if (books.statusOf(plan.userId) !== 'open') return { reason: 'walletHeld' };
     const rate = exchanges(plan) ? this.rate : undefined;
-    if (rate && rate.state !== 'held') return this.plainShortfall(amountMinor) ?? { reason: 'rate' };
+    if (rate && rate.state !== 'held')
+      return this.plainShortfall(occurrence, amountMinor) ?? { reason: 'rate' };
 
     const paid = books.attempt(() =>
       step({
@@ -167,12 +168,14 @@ export class Turn {
     return `plan:${this.plan.id}`;
   }
 
-  private plainShortfall(amountMinor: bigint): Obstacle | undefined {
+  private plainShortfall(occurrence: string, amountMinor: bigint): Obstacle | undefined {
     const { pass, plan } = this;
     const debitMinor = plan.payeeId ? estimateOf(pass, plan, amountMinor)?.debitMinor : amountMinor;
     if (debitMinor === undefined) return undefined;
     const shortMinor = debitMinor - balanceOf(pass, plan);
-    const doubtMinor = plan.payeeId ? (debitMinor * PLAINLY_SHORT_PERCENT) / 100n : 0n;
+    // One that was short stays so, or for that minute it would count as paying, and its reminder be cleared.
+    const wasShort = waitingOn(this.before, occurrence)?.reason === 'funds';
+    const doubtMinor = plan.payeeId && !wasShort ? (debitMinor * PLAINLY_SHORT_PERCENT) / 100n : 0n;
     return shortMinor > doubtMinor ? { reason: 'funds', shortMinor: Number(shortMinor) } : undefined;
   }
 

@@ -13,6 +13,8 @@ import { endClaims } from '../employers/claims';
 import { type Desk, logInBooks, withMoneyPath } from '../operator/desk';
 import { hasWagesDue } from '../payroll/slices';
 import { endPlansOfWallet, wakePlansOfWallet } from '../plans/steps';
+import { type RequestRow, requests, statusAt } from '../requests/requests';
+import { closeRequest } from '../requests/steps';
 import { lockHolder } from '../users/operator';
 import { setWalletStatus } from '../users/steps';
 import type { Holder } from '../users/users';
@@ -21,6 +23,8 @@ interface Loose {
   card: CurrentCard | undefined;
   pending: { id: string }[];
   wagesDue: boolean;
+  /** Made or received. An answer locks both wallets, so this one's lock keeps them as they are. */
+  unanswered: RequestRow[];
 }
 
 async function changeWallet<State>(
@@ -60,15 +64,19 @@ export function setHold(desk: Desk, who: string, held: boolean): Promise<string>
 }
 
 async function looseEndsOf(tx: Queryable, userId: string): Promise<Loose> {
-  const [cards, pending, wagesDue] = await Promise.all([
+  const [cards, pending, wagesDue, unanswered] = await Promise.all([
     currentCards(tx, [userId]),
     tx.query<{ id: string }>(
       `select id from transactions where user_id = $1 and status = 'pending' limit 10`,
       [userId],
     ),
     hasWagesDue(tx, userId),
+    tx.query<RequestRow>(
+      `${requests.select} where (from_user_id = $1 or to_user_id = $1) and status = 'open'`,
+      [userId],
+    ),
   ]);
-  return { card: cards.get(userId), pending, wagesDue };
+  return { card: cards.get(userId), pending, wagesDue, unanswered };
 }
 
 function requireNothingLoose({ card, pending, wagesDue }: Loose): void {
@@ -114,6 +122,8 @@ export async function closeWallet(
     setWalletStatus(books, id, 'closed');
     endPlansOfWallet(books, id);
     if (loose.card) closeCardForGood(books, loose.card);
+    for (const request of loose.unanswered.filter((each) => statusAt(each, books.now) === 'open'))
+      closeRequest(books, request, request.fromUserId === id ? 'cancelled' : 'declined');
     books.write(endClaims, { userId: id });
     return `Closed the wallet of ${email}, ${payment ? `and ${payment}` : 'which was empty'}`;
   });

@@ -70,6 +70,22 @@ test('closing waits for what is pending or owed, ends everything, and money that
   expect(await closeWallet(scene.desk, holder.email, 'CHECK-8')).toContain('USD 7.00');
 });
 
+test('closing ends the requests that a wallet made or got, and it can make no more', async () => {
+  const [ana, luis] = [await scene.backstage.newUser(), await scene.backstage.newUser()];
+  const ask = (from, to) =>
+    from.attempt('POST /requests', { body: { to: to.email, amountMinor: 5_00, currency: 'USD' } });
+  await ask(ana, luis);
+  await ask(luis, ana);
+  await closeWallet(scene.desk, ana.email);
+
+  expect((await luis.call('GET /requests')).items.map(({ status }) => status)).toEqual([
+    'declined',
+    'cancelled',
+  ]);
+  expect((await luis.call('GET /messages')).needingAction).toEqual([]);
+  expect((await ask(ana, luis)).outcome).toBe('WALLET_CLOSED');
+});
+
 test('a caller is found by name without accents, by part of a phone, or by employee ID', async () => {
   const { id, phone, employeeId } = await scene.backstage.newUser();
   await scene.db.query(`update users set name = 'Peña O’Brien, Ángel' where id = $1`, [id]);

@@ -1,5 +1,6 @@
 import type { PlanReason } from '@wallet/core/contract';
 import { DAY_MS, HOUR_MS, later, MINUTE_MS } from '../../../clock';
+import { sumOf } from '../../bills/payments';
 import type { Position } from '../../bills/position';
 import { mayBeOverstated, morningOf, type NextBill, nextAutopay, openBill } from '../schedule';
 import type { Obstacle } from '../tables';
@@ -13,11 +14,14 @@ const SOONEST_RETRY_MS = 5 * MINUTE_MS;
 const LATEST_RETRY_MS = HOUR_MS;
 
 /** A bill that was due to be paid has given way to the next, unpaid. */
-function passOverReplacedBill(turn: Turn, { bill, payments }: Position): void {
+function passOverReplacedBill(turn: Turn, { payee, bill, payments }: Position): void {
   const { progress } = turn.before;
   if (!progress?.date || !bill || bill.id === progress.occurrence) return;
   const startedAt = morningOf(progress.date);
+  const replaced = payee.seen?.bills.find(({ id }) => id === progress.occurrence);
+  const toward = payments.filter(({ createdAt }) => replaced && createdAt.getTime() >= replaced.firstSeenMs);
   const dealtWith =
+    (replaced && sumOf(toward) >= replaced.highestMinor) ||
     turn.runs.some(({ occurrence }) => occurrence === progress.occurrence) ||
     payments.some(({ createdAt }) => createdAt >= startedAt);
   if (startedAt <= turn.pass.now && !dealtWith)

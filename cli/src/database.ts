@@ -1,8 +1,13 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { savedClock } from '@wallet/sandbox/savedClock';
 import { type Clock, createLog } from '@wallet/server/basics';
-import { checkedClock, type Database, openPostgres, requireMigrated } from '@wallet/server/database';
+import {
+  checkedClock,
+  clockOfDatabase,
+  type Database,
+  openPostgres,
+  requireMigrated,
+} from '@wallet/server/database';
 import { z } from 'zod';
 import { dataDir, postgresUrl, readEnvironment } from './environment';
 
@@ -19,7 +24,7 @@ async function openSandbox(sandboxFolder: string): Promise<[Database, Clock]> {
     );
   console.error(`DATABASE_URL is not set, so this works on the sandbox in ${sandboxFolder}.`);
   const db = await (await import('@wallet/server/embedded')).openEmbedded(folder);
-  return [db, savedClock(sandboxFolder)];
+  return [db, await clockOfDatabase(db, { now: () => new Date() })];
 }
 
 async function open(): Promise<[Database, Clock]> {
@@ -27,7 +32,7 @@ async function open(): Promise<[Database, Clock]> {
   if (!DATABASE_URL) return openSandbox(path.resolve(DATA_DIR));
   const log = createLog('silent');
   const db = openPostgres(DATABASE_URL, log);
-  return [db, await checkedClock(db, log)];
+  return [db, await clockOfDatabase(db, await checkedClock(db, log))];
 }
 
 /** Works on DATABASE_URL, or else on the embedded database of a sandbox that is not running. */

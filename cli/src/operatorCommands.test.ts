@@ -168,7 +168,7 @@ onPostgres("the operator's commands, beside a server", () => {
     expect(await change('set-residence', 'us tx')).toMatchObject({ residenceState: 'TX', p2pAllowed: false });
     expect(await change('set-residence', 'mx')).toMatchObject({ residenceCountry: 'MX', p2pAllowed: true });
     expect(await change('set-kyc', 'rejected')).toMatchObject({ kycStatus: 'rejected', p2pAllowed: false });
-    expect(await run('user show +17732025862')).toMatch(/Residence +MX\nKYC +rejected/);
+    expect(await run('user show +17732025862')).toMatch(/Residence +MX\nWallet +open\nKYC +rejected/);
     await expect(run('user show nobody@example.com')).rejects.toThrow('No wallet has');
   });
 

@@ -1,6 +1,12 @@
 import path from 'node:path';
 import { type Clock, createLog, DEFAULT_RULES, type ServerSettings } from '@wallet/server/basics';
-import { claimForSandbox, type Database, migrate, openPostgres } from '@wallet/server/database';
+import {
+  claimForSandbox,
+  type Database,
+  migrate,
+  openPostgres,
+  saveSandboxClock,
+} from '@wallet/server/database';
 import { openEmbedded } from '@wallet/server/embedded';
 import { createServer, type WalletServer } from '@wallet/server';
 import { seedSamples } from './seeding';
@@ -47,6 +53,7 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
     await migrate(db);
     const standIn = await startStandIn({ port: options.standInPort, stateDir: dataDir });
     started.push(standIn);
+    await standIn.clock.follow((aheadMs) => saveSandboxClock(db, aheadMs));
 
     const server = await createServer({
       db,

@@ -24,8 +24,8 @@ export function addControlRoutes(server: FastifyInstance, world: World): void {
 
   server.get('/control/mail', ({ query }) => ({ items: mailbox.list(mailFilter.parse(query).to) }));
   server.put('/control/rates', ({ body }) => rates.change(rateChange.parse(body)));
-  server.post('/control/clock', ({ body }) => {
-    clock.advance(Math.round(clockMove.parse(body).advanceSeconds * 1000));
+  server.post('/control/clock', async ({ body }) => {
+    await clock.advance(Math.round(clockMove.parse(body).advanceSeconds * 1000));
     return { now: clock.now() };
   });
   server.put('/control/due', ({ body }) => {

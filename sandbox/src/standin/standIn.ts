@@ -1,6 +1,6 @@
-import type { Clock } from '@wallet/server/basics';
 import { type Mailer, ProviderClient, type ProviderSettings } from '@wallet/server/providers';
 import { z } from 'zod';
+import type { MovableClock } from './movableClock';
 import { SANDBOX_SECRETS, type Secrets } from './secrets';
 import { standInServer } from './standInServer';
 import { openWorld } from './world';
@@ -8,7 +8,7 @@ import { openWorld } from './world';
 export interface StandIn {
   url: string;
   /** Real time plus the saved offset. */
-  clock: Clock;
+  clock: MovableClock;
   providers: ProviderSettings;
   mailer: Mailer;
   /** Where notices and the issuer's questions go. After a failure, the next address is used. */

@@ -65,7 +65,7 @@ export function subAccountRoutes(
       load: (tx, calls: Call<'DELETE /sub-accounts/{id}'>[]) =>
         tx.query<{ id: string }>(
           `select distinct debit_account_id as id from transactions
-           where user_id = any ($1::uuid[]) and type = 'bill' and status = 'pending'`,
+           where user_id = any ($1::uuid[]) and type in ('bill', 'xborder') and status = 'pending'`,
           [calls.map(({ actorId }) => actorId)],
         ),
       decide(call, books, payingAccounts) {

@@ -1,15 +1,13 @@
-import type { MoneyRequest } from '@wallet/core/contract';
 import { MAX_OPEN_REQUESTS, REQUEST_LIFETIME_DAYS } from '@wallet/core/limits';
 import { DAY_MS, later } from '../../clock';
 import { batchedLookup } from '../../db/batcher';
 import type { Queryable } from '../../db/database';
 import { newId } from '../../db/ids';
-import type { Books } from '../../ledger/books';
 import { deferRefusal, found, Refusal, unlessRefused } from '../../refusal';
 import type { Context } from '../context';
 import type { Call, HandlersUnder } from '../handler';
 import { moneyOf } from '../messages/kinds';
-import { settle, tell } from '../messages/tell';
+import { tell } from '../messages/tell';
 import { cursorPage } from '../paging';
 import { type Party, type Recipients } from '../transfers/recipients';
 import { requireMinimum } from '../transfers/sendingLimits';
@@ -25,13 +23,12 @@ import {
   toMoneyRequest,
   usersAtRequestLimit,
 } from './requests';
+import { closeRequest } from './steps';
 
 type Role = 'fromUserId' | 'toUserId';
 /** `seen` is the request as read before the lock, if it is the actor's to answer. */
 type Answering = Call<'POST /requests/{id}/pay'> & { seen: RequestRow | undefined };
 type Ending = Answering & { status: 'declined' | 'cancelled' };
-
-const saveAnswer = requests.update('id', ['status', 'transactionId']);
 
 function bothWallets({ actorId, seen }: Answering): string[] {
   return seen ? [seen.fromUserId, seen.toUserId] : [actorId];
@@ -48,20 +45,6 @@ function stillOpen({ seen }: Answering, latest: Map<string, RequestRow>, now: Da
   const request = found(seen && latest.get(seen.id));
   if (statusAt(request, now) !== 'open') throw new Refusal('REQUEST_CLOSED');
   return request;
-}
-
-/** Changes the loaded row too, since the other party's answer may be next in the same list. */
-function close(
-  books: Books,
-  request: RequestRow,
-  status: RequestRow['status'],
-  transactionId: string | null = null,
-): MoneyRequest {
-  books.write(saveAnswer, Object.assign(request, { status, transactionId }));
-  for (const userId of [request.fromUserId, request.toUserId])
-    books.announce([userId, 'request.updated', request.id]);
-  settle(books, request.toUserId, requestTopic(request.id));
-  return toMoneyRequest(request, books.now);
 }
 
 export function requestRoutes(
@@ -87,6 +70,7 @@ export function requestRoutes(
         clock.now(),
       ),
     decide({ user, body, payer }, books, atLimit) {
+      if (books.statusOf(user.id) === 'closed') throw new Refusal('WALLET_CLOSED');
       const { id: toUserId, maskedName: toName } = unlessRefused(payer);
       requireMinimum(body.amountMinor, currencies.get(body.currency));
       if (atLimit.has(user.id)) {
@@ -136,14 +120,15 @@ export function requestRoutes(
         note: request.note,
         idempotencyKey: command.idempotency.key,
       });
-      return close(books, request, 'paid', sent.id);
+      return closeRequest(books, request, 'paid', sent.id);
     },
   });
 
   const end = money.define({
     wallets: (command: Ending) => bothWallets(command),
     load: (tx, commands: Ending[]) => loadRequests(tx, commands),
-    decide: (command, books, latest) => close(books, stillOpen(command, latest, books.now), command.status),
+    decide: (command, books, latest) =>
+      closeRequest(books, stillOpen(command, latest, books.now), command.status),
   });
 
   return {

@@ -4,7 +4,7 @@ import { createLog } from '@wallet/server/basics';
 import { type Database, openPostgres } from '@wallet/server/database';
 import { freePort, type LocalPostgres, requirePostgres, startPostgres, until } from '@wallet/testkit';
 
-function signal(pid: number, name: NodeJS.Signals): void {
+export function signalIfAlive(pid: number, name: NodeJS.Signals): void {
   try {
     process.kill(pid, name);
   } catch (error) {
@@ -47,7 +47,7 @@ export class Cluster {
   async failOver(): Promise<void> {
     await this.standbyInStep();
     const senders = await this.db.query<{ pid: number }>('select pid from pg_stat_replication');
-    for (const { pid } of senders) signal(pid, 'SIGSTOP');
+    for (const { pid } of senders) signalIfAlive(pid, 'SIGSTOP');
     await this.untilRow(
       'a commit waits for the standby',
       `select from pg_stat_activity where wait_event = 'SyncRep'`,
@@ -91,8 +91,8 @@ export class Cluster {
     const backends = await until('the primary answers', () =>
       this.db.query<{ pid: number }>('select pid from pg_stat_activity').catch(() => undefined),
     );
-    signal(parseInt(fs.readFileSync(pidFile, 'utf8')), 'SIGKILL');
-    for (const { pid } of backends) signal(pid, 'SIGKILL');
+    signalIfAlive(parseInt(fs.readFileSync(pidFile, 'utf8')), 'SIGKILL');
+    for (const { pid } of backends) signalIfAlive(pid, 'SIGKILL');
     // Where nothing reaps orphans, the dead process would seem to hold the folder for ever.
     fs.rmSync(pidFile);
   }

@@ -2,17 +2,21 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import type { Quote, RouteName, RouteReply, Transaction } from '@wallet/core/contract';
 import { decimalText } from '@wallet/core/money';
+import { atHour, operatorDay } from '@wallet/server/basics';
 import { HOOK_PATHS } from '@wallet/server/providers';
-import { bodyOf, type Input, outcomeOf, signedCall, type User } from '@wallet/testkit';
+import { bodyOf, type Input, outcomeOf, payeeAt, signedCall, until, type User } from '@wallet/testkit';
 import type { Random } from '../support/random';
 import type { HttpLink } from './httpLink';
 
 export const FIRST_WAGES_MINOR = 500_000_00;
+const SAVED_PERCENT = 10;
+/** Each has a payee of its own, of which a user may have 100. */
+const MOST_SCHEDULED_BILLS = 90;
 
 /** Something that a server has said is done. */
 export interface Acknowledged {
   type: Transaction['type'];
-  /** Unknown for wages, purchases and money received. */
+  /** Unknown for wages, payday plans, purchases and money received. */
   id?: string;
   origin?: string;
   /** By currency, or by the sub-account's name. A payout's count only if the network has paid it. */
@@ -30,6 +34,8 @@ type Belongings = Record<'jarId' | 'payeeId' | 'recipientId' | 'issuerRef', stri
 /** A user who keeps moving money, and notes each movement once a server has acknowledged it. */
 export class Customer {
   readonly acknowledged: Acknowledged[] = [{ type: 'payroll', changes: { USD: FIRST_WAGES_MINOR } }];
+  /** The amounts, by plan. */
+  private readonly scheduledBills = new Map<string, number>();
 
   private constructor(
     readonly user: User,
@@ -46,6 +52,9 @@ export class Customer {
       recipientId: (await user.call('POST /xborder/lookup', { body: { phone: '55 1234 5678' } })).id,
       issuerRef: (await user.call('GET /card')).issuerRef,
     };
+    await user.call('POST /plans', {
+      body: { kind: 'payday', toAccountId: has.jarId, percent: SAVED_PERCENT },
+    });
     return new Customer(user, has, around, random);
   }
 
@@ -61,7 +70,30 @@ export class Customer {
       [2, () => this.purchase(amountMinor)],
       [1, () => this.save(amountMinor)],
       [1, () => this.getPaid(amountMinor)],
+      [1, () => this.scheduleBill(amountMinor)],
     ])();
+  }
+
+  /** Returns the moment that the plans are due, so that a kill can meet them. */
+  async makePlansDue(): Promise<void> {
+    await Promise.all([this.getPaid(this.random.between(1_00, 2_00)), this.scheduleBill(1_00)]);
+  }
+
+  /** Waits for each scheduled bill to be paid, once, and counts it among what the history must hold. */
+  async collectScheduledBills(): Promise<void> {
+    for (const [id, amountMinor] of this.scheduledBills) {
+      const paid = async (): Promise<Transaction[] | false> => {
+        const { items } = await this.must('GET /plans/{id}/runs', { params: { id } });
+        return items.length > 0 && items.flatMap(({ transaction }) => transaction ?? []);
+      };
+      const [payment, ...more] = await until('a scheduled bill is paid', paid, { everyMs: 500 });
+      assert(payment && more.length === 0, 'A scheduled bill was not paid exactly once');
+      this.acknowledged.push({
+        type: 'bill',
+        id: payment.id,
+        changes: { USD: -amountMinor - payment.feeMinor },
+      });
+    }
   }
 
   async must<Name extends RouteName>(
@@ -117,6 +149,19 @@ export class Customer {
     });
   }
 
+  private async scheduleBill(amountMinor: number): Promise<void> {
+    const now = new Date();
+    const date = operatorDay(now);
+    // Before 09:00 it would wait for hours, and at midnight its date could pass on the way.
+    const isTime = now > atHour(date, 9) && now < atHour(date, 23);
+    if (!isTime || this.scheduledBills.size >= MOST_SCHEDULED_BILLS) return;
+    const { id: payeeId } = await this.must('POST /payees', {
+      body: payeeAt('us-comed', this.random.digits(10)),
+    });
+    const body = { kind: 'scheduledBill', payeeId, accountId: this.user.mainAccountId, amountMinor, date };
+    this.scheduledBills.set((await this.must('POST /plans', { body })).id, amountMinor);
+  }
+
   private async sendToMexico(amountMinor: number): Promise<void> {
     const body = { recipientId: this.has.recipientId, amountMinor, currency: 'USD' };
     await this.payOut('POST /xborder/send', await this.must('POST /xborder/quote', { body }));
@@ -170,6 +215,10 @@ export class Customer {
       { params: { id }, body: { allowDuplicate: true } },
       token,
     );
-    this.acknowledged.push({ type: 'payroll', changes: { USD: amountMinor } });
+    const savedMinor = Math.floor((amountMinor * SAVED_PERCENT) / 100);
+    this.acknowledged.push(
+      { type: 'payroll', changes: { USD: amountMinor } },
+      { type: 'internal', changes: { USD: -savedMinor, Jar: savedMinor } },
+    );
   }
 }

@@ -16,6 +16,7 @@ test.skipIf(!findPostgres())(
     const counts = await runServerFaults(cluster, { ...LOAD, serverKills: 3, databaseKills: 1 });
     expect(counts['tried again after UNAVAILABLE']).toBeGreaterThan(0);
     expect(counts['acknowledged fx']).toBeGreaterThan(0);
+    expect(counts['by a plan: internal']).toBeGreaterThan(0);
   },
 );
 

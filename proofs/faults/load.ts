@@ -53,11 +53,17 @@ export class Load {
     if (!this.running) await this.work;
   }
 
+  async makePlansDue(): Promise<void> {
+    const some = this.customers.filter((_, place) => (place + this.actions) % 5 === 0);
+    await Promise.all(some.map((customer) => customer.makePlansDue()));
+  }
+
   /** Lets every call get its answer, and leaves the networks working. */
   async finish(): Promise<void> {
     this.running = false;
     await this.work;
     for (const network of NETWORKS) await this.link.control(network, { outcome: 'complete', delayMs: 0 });
+    for (const customer of this.customers) await customer.collectScheduledBills();
   }
 
   private async keepBusy(customer: Customer): Promise<void> {

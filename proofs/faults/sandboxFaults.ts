@@ -28,6 +28,7 @@ export async function runSandboxFaults(kills: number, plan: LoadPlan): Promise<R
     const load = await Load.start(backstage, link, SANDBOX_SECRETS.issuerSigningSecret, plan);
     for (let done = 0; done < kills; done += 1) {
       await load.progress(4 * plan.customers);
+      await load.makePlansDue();
       await kill();
       kill = await start(storage, link);
     }

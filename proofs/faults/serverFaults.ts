@@ -44,6 +44,13 @@ class Servers {
       assert.equal(await exit, null, `A server had ended by itself:\n${server.output.slice(-30).join('\n')}`);
   }
 
+  async noteDuePlans(): Promise<void> {
+    const due = 'select from plans where wake_at <= now() union all select from arrivals limit 1';
+    // The first question after a kill of the database can meet a dead connection.
+    const rows = await this.deployment.db.query(due).catch(() => []);
+    if (rows.length > 0) this.link.tally.add('kills while a plan was due');
+  }
+
   private publish(running: ServeProcess[]): void {
     this.running = running;
     this.link.origins = running.map(({ url }) => url);
@@ -79,7 +86,9 @@ async function inflictFaults(cluster: Cluster, servers: Servers, load: Load, pla
     const count = Math.min(random.percent(20) ? 2 : 1, plan.serverKills - kills);
     kills += count;
     await fault(`kill -9 of ${count === 1 ? 'a server' : 'both servers'}`, async () => {
+      await load.makePlansDue();
       await servers.killOldest(count);
+      await servers.noteDuePlans();
       await Promise.all(Array.from({ length: count }, () => servers.add()));
     });
     for (; (crashes + 1) * plan.serverKills <= kills * plan.databaseKills; crashes += 1)

@@ -64,16 +64,21 @@ export async function judge(customers: Customer[], link: HttpLink, earlier?: AtN
     const ended = async (): Promise<[Transaction[], AtNetwork] | false> => {
       const [history, atNetwork] = [await historyOf(customer), await networkPayments(link)];
       return (
+        history.length >= acknowledged.length &&
         history.filter(isPayout).every((payout) => hasEndedInAgreement(payout, atNetwork)) && [
           history,
           atNetwork,
         ]
       );
     };
-    const [history, atNetwork] = await until(`the payouts of ${user.email} end as the network's did`, ended, {
-      everyMs: 1000,
-      withinMs: 360_000,
-    });
+    const [history, atNetwork] = await until(
+      `nothing of ${user.email} is missing, and the payouts end as the network's did`,
+      ended,
+      {
+        everyMs: 1000,
+        withinMs: 360_000,
+      },
+    );
     assertSameMovements(history, acknowledged);
     assert.deepEqual(
       balancesByName(await customer.must('GET /accounts')),
@@ -82,7 +87,9 @@ export async function judge(customers: Customer[], link: HttpLink, earlier?: AtN
 
     payouts.push(...history.filter(isPayout));
     for (const row of history)
-      link.tally.add(`acknowledged ${row.type}${isPayout(row) ? `, ${row.status}` : ''}`);
+      link.tally.add(
+        `${row.planId ? 'by a plan:' : 'acknowledged'} ${row.type}${isPayout(row) ? `, ${row.status}` : ''}`,
+      );
   }
 
   const atNetwork = await networkPayments(link);

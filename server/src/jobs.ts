@@ -1,5 +1,8 @@
 import type { Log } from './log';
 
+const ROUND_MS = 1000;
+const MOST_STRAGGLERS = 100;
+
 export interface Job {
   /** Runs the job now, or once more if it is running. */
   wake(): void;
@@ -9,6 +12,7 @@ export interface Job {
 export class Jobs {
   private readonly schedule: { job: Job; everyMs: number }[] = [];
   private readonly running = new Set<Promise<void>>();
+  private readonly unfinished = new Map<string, number>();
   private timers: NodeJS.Timeout[] = [];
   private started = false;
 
@@ -45,6 +49,26 @@ export class Jobs {
       .catch((err: unknown) => this.report(name, err))
       .then(() => void this.running.delete(tracked));
     this.running.add(tracked);
+  }
+
+  /** Waits for a job's round of work, but not long for its last few, so that one busy wallet delays no other. */
+  finishRound(name: string, round: Promise<unknown>[]): Promise<void> {
+    const count = (change: number): number => {
+      const left = (this.unfinished.get(name) ?? 0) + change;
+      this.unfinished.set(name, left);
+      return left;
+    };
+    count(round.length);
+    return new Promise((resolve) => {
+      const impatience = setInterval(() => count(0) <= MOST_STRAGGLERS && resolve(), ROUND_MS);
+      const outcomes = Promise.allSettled(round.map((work) => work.finally(() => count(-1))));
+      const ended = outcomes.then(() => {
+        clearInterval(impatience);
+        resolve();
+        return Promise.all(round);
+      });
+      this.inBackground(name, ended);
+    });
   }
 
   start(): void {

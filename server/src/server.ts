@@ -18,6 +18,9 @@ import { connectProviders } from './providers/connect';
 import type { Mailer } from './providers/types';
 import type { ServerSettings } from './settings';
 
+/** Past Node's 511, one caller's burst makes everyone's new connections try again a second later. */
+const CONNECTIONS_ARRIVING = 4096;
+
 export interface ServerParts {
   /** Already migrated. Whoever opened it closes it. */
   db: Database;
@@ -69,7 +72,7 @@ export async function createServer(parts: ServerParts): Promise<WalletServer> {
     http,
     metrics,
     async listen() {
-      await http.listen({ host: settings.host, port: settings.port });
+      await http.listen({ host: settings.host, port: settings.port, backlog: CONNECTIONS_ARRIVING });
       jobs.start();
       return (http.server.address() as AddressInfo).port;
     },

@@ -1,6 +1,6 @@
 import { Refusal } from '../refusal';
 
-const LONGEST_WAIT_MS = 10_000;
+const LONGEST_WAIT_MS = 30_000;
 
 interface Waiting {
   start(): void;

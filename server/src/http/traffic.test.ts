@@ -105,6 +105,7 @@ onPostgres('a database that takes no writes', () => {
 
   test('makes /health 503, still answers reads, and is used again once it does', async () => {
     const ana = await scene.backstage.newUser({ usdMinor: 5_00 });
+    await ana.confirm(await ana.quote(1_00));
     const admin = await scene.sandbox.storage.open();
     onTestFinished(() => admin.close());
     const setReadOnly = (value) =>
@@ -115,10 +116,18 @@ onPostgres('a database that takes no writes', () => {
     await setReadOnly('on');
     await admin.query(`select pg_terminate_backend(pid, 30000) from pg_stat_activity
                        where datname = current_database() and pid <> pg_backend_pid()`);
-    // So that the next call has to be counted afresh.
-    scene.stopClockAt(scene.now().getTime() + 2 * MINUTE_MS);
-    await eventually(async () => expect(await ana.balances()).toEqual({ USD: 5_00 }));
-    for (const route of ['GET /me', 'GET /transactions', 'GET /card', 'GET /payees', 'GET /messages'])
+    // So that the next call has to be counted, and the rates fetched, afresh.
+    await scene.backstage.advance(2 * MINUTE_MS);
+    await eventually(async () => expect(await ana.balances()).toEqual({ USD: 4_00, MXN: 17_82 }));
+    for (const route of [
+      'GET /me',
+      'GET /transactions',
+      'GET /card',
+      'GET /payees',
+      'GET /messages',
+      'GET /plans',
+      'GET /bills/summary',
+    ])
       expect((await ana.attempt(route)).outcome, route).toBe('OK');
     expect((await ana.attempt('PATCH /me', { body: { language: 'es' } })).outcome).toBe('UNAVAILABLE');
     expect(await health()).toBe(503);

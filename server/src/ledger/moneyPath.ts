@@ -51,7 +51,7 @@ const LANES = 3;
 /** A wallet is nearly always free again within these pauses. The last is then repeated. */
 const BUSY_PAUSES_MS = [5, 10, 20, 40, 80, 160];
 /** After so many tries a command queues for its wallet in the database, so that a much used one cannot starve it. */
-const TRIES_BEFORE_QUEUING = 4;
+const TRIES_BEFORE_QUEUING = 2;
 const LONGEST_BUSY_MS = 10_000;
 const RETRIES = 3;
 const LOCK_FREE_WALLETS =

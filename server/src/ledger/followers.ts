@@ -61,7 +61,10 @@ export function followArrivals(
     const due = await claimDueRows<Pick<Arrival, 'userId'>>(db, UNFOLLOWED, ARRIVALS_AT_ONCE);
     if (due.length === ARRIVALS_AT_ONCE) job.wake();
     const wallets = new Set(due.map(({ userId }) => userId));
-    await Promise.all([...wallets].map(async (actorId) => (await follow({ actorId })).unwrap()));
+    await jobs.finishRound(
+      'follow arrivals',
+      [...wallets].map(async (actorId) => (await follow({ actorId })).unwrap()),
+    );
   });
   money.wakeAfter(arrivals.insert, job);
 }

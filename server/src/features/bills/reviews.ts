@@ -71,7 +71,7 @@ export function reviewPayees({ db, clock, money, jobs }: Context, hooks: BillHoo
     const due = await claimDueRows<Pick<PayeeReview, 'userId'>>(db, UNREVIEWED, REVIEWS_AT_ONCE);
     if (due.length === REVIEWS_AT_ONCE) job.wake();
     const wallets = new Set(due.map(({ userId }) => userId));
-    await Promise.all([...wallets].map(ofWallet));
+    await jobs.finishRound('review payees', [...wallets].map(ofWallet));
   });
   money.wakeAfter(payeeReviews.insert, job);
   return { ...job, ofWallet };

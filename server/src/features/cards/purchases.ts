@@ -74,7 +74,10 @@ export class Purchases {
        where hold_ends_at <= $1 order by hold_ends_at limit ${EXPIRE_AT_ONCE}`,
       [this.context.clock.now()],
     );
-    await Promise.all(due.map(async (about) => (await this.expire(about)).unwrap()));
+    await this.context.jobs.finishRound(
+      'expire card holds',
+      due.map(async (about) => (await this.expire(about)).unwrap()),
+    );
     return due.length;
   }
 }

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { USD } from '@wallet/core/money';
 import { isWithinPercent, rateText } from '@wallet/core/rates';
 import { later } from '../../clock';
+import { DatabaseUnavailable } from '../../db/database';
 import { ProviderError, type RateFeed } from '../../providers/types';
 import type { Context } from '../context';
 import { type DatedRates, NO_RATES, RateTable } from './rateTable';
@@ -64,7 +65,10 @@ export class LiveRates {
     const fetch = await this.ask(at);
     this.isHanging = fetch.problem !== null && performance.now() - startedMs > totalWaitMs;
     this.logChange(fetch);
-    await recordFetch(db, fetch);
+    // Balances are still read while the database takes no writes.
+    await recordFetch(db, fetch).catch((error: unknown) => {
+      if (!(error instanceof DatabaseUnavailable)) throw error;
+    });
 
     const { stampedAt, perBase } = fetch;
     const goodUntil = stampedAt

@@ -93,8 +93,8 @@ export async function judge(customers: Customer[], link: HttpLink, earlier?: AtN
   }
 
   const atNetwork = await networkPayments(link);
-  for (const { id, counterAmountMinor } of payouts) {
-    assert.equal(atNetwork.get(id)?.amountMinor ?? counterAmountMinor, counterAmountMinor);
+  for (const { id, amountMinor, counterAmountMinor: deliveredMinor = amountMinor } of payouts) {
+    assert.equal(atNetwork.get(id)?.amountMinor ?? deliveredMinor, deliveredMinor);
     atNetwork.delete(id);
   }
   const unexplained = [...atNetwork.keys()].filter((reference) => !earlier?.has(reference));

@@ -59,8 +59,8 @@ export function rateSource(client: ProviderClient): RateSource {
         timeoutMs: QUICK_TIMEOUT_MS,
         // Each number stays the text that the feed wrote, so no rate becomes a float.
         readJson: (text) => parse(text, null, (number) => number),
-        onStatus(status, headers) {
-          if (REFUSING_STATUSES.includes(status)) backOff.start(`status ${status}`, headers['retry-after']);
+        onStatus(status) {
+          if (REFUSING_STATUSES.includes(status)) backOff.start(`status ${status}`);
         },
       });
       if ('errorCode' in reply) {

@@ -8,6 +8,8 @@ export const shownTopic = ({ id }: SeenBill): string => `shown:${id}`;
 
 interface DueFacts extends Whom {
   left: Money;
+  /** The message stays open after a part payment, so it dates its amount. */
+  leftOn: string;
   dueDate: string;
   payBy: string;
   /** `late`: Pay by has passed, and the due date has not. */
@@ -27,7 +29,7 @@ export const billDue: MessageKind<DueFacts> = {
   name: 'billDue',
   mail: 'reminders',
   words: {
-    en({ left, dueDate, payBy, when, ...whom }, say) {
+    en({ left, leftOn, dueDate, payBy, when, ...whom }, say) {
       const { name, account } = whomIn('en', whom);
       const [due, by] = [say.day(dueDate), say.day(payBy)];
       const [title, advice] = (
@@ -43,9 +45,12 @@ export const billDue: MessageKind<DueFacts> = {
           ],
         } as const
       )[when];
-      return { title, body: `${say.money(left)} is left to pay${account}. ${advice}` };
+      return {
+        title,
+        body: `On ${say.day(leftOn)}, ${say.money(left)} was left to pay${account}. ${advice}`,
+      };
     },
-    es({ left, dueDate, payBy, when, ...whom }, say) {
+    es({ left, leftOn, dueDate, payBy, when, ...whom }, say) {
       const { name, account } = whomIn('es', whom);
       const [due, by] = [say.day(dueDate), say.day(payBy)];
       const [title, advice] = (
@@ -64,7 +69,7 @@ export const billDue: MessageKind<DueFacts> = {
           ],
         } as const
       )[when];
-      return { title, body: `Falta pagar ${say.money(left)}${account}. ${advice}` };
+      return { title, body: `El ${say.day(leftOn)} faltaba pagar ${say.money(left)}${account}. ${advice}` };
     },
   },
 };

@@ -33,7 +33,7 @@ function remindToPay(books: Books, { payee, due, payBy, leftMinor }: Position, b
   if (once === after) settle(books, payee.userId, before);
   tell(books, billDue, {
     ...address,
-    facts: { ...whom, left: { amountMinor: leftMinor, currency }, dueDate, payBy, when },
+    facts: { ...whom, left: { amountMinor: leftMinor, currency }, leftOn: today, dueDate, payBy, when },
     once,
     topics: [dueTopic(bill), once],
   });

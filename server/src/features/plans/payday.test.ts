@@ -143,3 +143,16 @@ test('a pause drops the occurrence that waits, without a word; a skip leaves out
   await scene.letRateHold();
   expect(await ana.outcomes(plan)).toEqual(['skipped', 'paid']);
 });
+
+test.each([
+  [{ amountMinor: 100_00 }, { amountMinor: 150_00 }],
+  [{ percent: 20 }, { percent: 30 }],
+])('a plan of %j that is changed while it waits states and takes the new amount', async (first, change) => {
+  const ana = await scene.planner();
+  const plan = await ana.make({ kind: 'payday', toCurrency: 'MXN', ...first });
+  await ana.earn(500_00);
+  await scene.settle();
+  expect((await ana.change(plan, change)).estimate.debit.amountMinor).toBe(150_00);
+  await scene.letRateHold();
+  expect((await ana.user.balances()).USD).toBe(350_00);
+});

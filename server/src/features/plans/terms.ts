@@ -103,6 +103,10 @@ export function withTerms(wallet: WalletPlans, before: PlanRow, changes: TermCha
   if (plan.kind === 'payday') setShare(plan, changes);
 
   if (changes.targetRate) plan.targetRate = eightDecimals(changes.targetRate);
+  // A conversion that waits takes the new amount, so what it had worked out is void.
+  if (!plan.payeeId && (plan.amountMinor !== before.amountMinor || plan.percent !== before.percent))
+    plan.progress &&= { ...plan.progress, amountMinor: undefined };
+
   const samePair = plan.fromCurrency === before.fromCurrency && plan.toCurrency === before.toCurrency;
   if (plan.kind === 'targetRate' && !samePair && !changes.targetRate)
     throw Refusal.ofField('targetRate', 'Is needed with other currencies');

@@ -18,12 +18,14 @@ export interface Party {
 type Named = Pick<Holder, 'id' | 'name' | 'email'>;
 type Listed = Named & { address: string };
 
+const NOT_CLOSED = `wallet_status <> 'closed'`;
+
 const HOLDERS_BY_ADDRESS = `
-  select email as address, id, name, email from users where email = any ($1::text[]) and employer_id is not null
-  union all select phone, id, name, email from users where phone = any ($2::text[])`;
+  select email as address, id, name, email from users where email = any ($1::text[]) and employer_id is not null and ${NOT_CLOSED}
+  union all select phone, id, name, email from users where phone = any ($2::text[]) and ${NOT_CLOSED}`;
 
 const HOLDER_PAID_BEFORE = `
-  select id, name, email from users where id = $2
+  select id, name, email from users where id = $2 and ${NOT_CLOSED}
     and exists (select from transactions where user_id = $1 and type = 'p2p_out' and counterparty_id = $2)`;
 
 const STORED_PHONE = /^\+\d+$/;
@@ -62,7 +64,7 @@ export class Recipients {
     const { db } = this.context;
     const payments = await lastPayments(db, userId, 'p2p_out');
     const holders = await db.query<Named>(
-      `select id, name, email from users where id = any ($1::uuid[]) and wallet_status <> 'closed'`,
+      `select id, name, email from users where id = any ($1::uuid[]) and ${NOT_CLOSED}`,
       [payments.map(({ counterpartyId }) => counterpartyId)],
     );
     const byId = indexBy(holders, ({ id }) => id);

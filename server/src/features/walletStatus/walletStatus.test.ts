@@ -84,6 +84,7 @@ test('closing ends the requests that a wallet made or got, and it can make no mo
   ]);
   expect((await luis.call('GET /messages')).needingAction).toEqual([]);
   expect((await ask(ana, luis)).outcome).toBe('WALLET_CLOSED');
+  expect((await ask(luis, ana)).outcome).toBe('RECIPIENT_NOT_FOUND');
 });
 
 test('a caller is found by name without accents, by part of a phone, or by employee ID', async () => {

@@ -1,4 +1,4 @@
-import { type Dispatcher, Pool } from 'undici';
+import { Pool } from 'undici';
 import type { z } from 'zod';
 import { withKey } from './rateSourceKey';
 import { type ProviderAccess, ProviderBusy, ProviderError } from './types';
@@ -24,7 +24,7 @@ interface Call<Reply> {
   reference?: string;
   timeoutMs?: number;
   readJson?: (text: string) => unknown;
-  onStatus?: (status: number, headers: Dispatcher.ResponseData['headers']) => void;
+  onStatus?: (status: number) => void;
 }
 
 interface RawReply {
@@ -108,7 +108,7 @@ export class ProviderClient {
         body: call.body && JSON.stringify(call.body),
         signal,
       });
-      call.onStatus?.(statusCode, headers);
+      call.onStatus?.(statusCode);
       return { status: statusCode, retryAfter: headers['retry-after'], text: await body.text() };
     } catch (error) {
       const { code = 'unknown cause' } = error as { code?: string };

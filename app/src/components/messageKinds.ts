@@ -40,7 +40,7 @@ export function markOf({ kind, category, planId }: Message): Mark {
 
 /** Whether the screen that it opens says all the rest, so that its row can stop after two lines. */
 export function isToldElsewhere({ kind }: Message): boolean {
-  return ['paymentFailed', 'billDue', 'planTerms'].includes(kind);
+  return ['paymentFailed', 'billDue', 'planTerms', 'cardOwed'].includes(kind);
 }
 
 /** The thing that a message is about. */

@@ -9,6 +9,7 @@ import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { AppLockProvider } from '../state/AppLock';
 import { useSession } from '../state/SessionProvider';
 import { ADDRESSED_SCREENS, linking } from './addresses';
+import { closedWalletLayout } from './closedWallet';
 import { FetchLaterScreens, laterScreen } from './laterScreen';
 import { headerLook, navigationTheme } from './options';
 import { Tabs } from './Tabs';
@@ -26,6 +27,7 @@ function StackOf({ addressed, children }: PropsWithChildren<{ addressed?: boolea
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator
+        screenLayout={closedWalletLayout}
         screenOptions={({ route }) => ({
           ...headerLook,
           title: t(`titles.${route.name}`),

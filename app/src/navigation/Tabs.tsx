@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge } from '../components/CountBadge';
+import { DrawnSecond } from '../components/DrawnSecond';
 import { HeaderLink } from '../components/HeaderLink';
 import { Icon } from '../components/Icon';
 import { useOpenRequests, useUser } from '../hooks/resources';
@@ -16,6 +17,7 @@ import { InboxBell } from '../screens/home/InboxBell';
 import type { ScreenProps, TabRoutes } from '../screens/routes';
 import { colors, space, typography } from '../theme';
 import type { IconName } from '../theme/icons';
+import { closedWalletLayout } from './closedWallet';
 import { laterScreen } from './laterScreen';
 import { headerLook } from './options';
 
@@ -41,11 +43,11 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const narrow = useWindowDimensions().width < ROOM_FOR_BELL_ON_RIGHT;
-  const userId = useUser().id;
+  const { id: userId, walletStatus } = useUser();
   const toAnswer = useOpenRequests().filter(({ toUserId }) => toUserId === userId).length;
   const activityLabel = toAnswer > 0 ? `${t('titles.Activity')} (${toAnswer})` : t('titles.Activity');
-  const toPay =
-    useRead('GET /payees', {}).data?.items.filter(({ standing }) => needsPaying(standing)).length ?? 0;
+  const payees = useRead('GET /payees', {}).data?.items ?? [];
+  const toPay = walletStatus === 'closed' ? 0 : payees.filter(({ standing }) => needsPaying(standing)).length;
 
   const optionsOf = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
     ...headerLook,
@@ -69,8 +71,10 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
 
   return (
     <>
-      <ReadAhead />
-      <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
+      <DrawnSecond>
+        <ReadAhead />
+      </DrawnSecond>
+      <Tab.Navigator screenLayout={closedWalletLayout} screenOptions={({ route }) => optionsOf(route.name)}>
         <Tab.Screen
           name="Home"
           component={HomeScreen}

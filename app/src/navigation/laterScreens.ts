@@ -9,7 +9,7 @@ export { PaydayPlanScreen as PaydayPlan } from '../screens/convert/PaydayPlanScr
 export { RateScreen as Rate } from '../screens/convert/RateScreen';
 export { EnrollmentScreen as ChangeEmployer } from '../screens/enrollment/EnrollmentScreen';
 export { InboxScreen as Inbox } from '../screens/inbox/InboxScreen';
-export { HelpScreen as Help } from '../screens/help/HelpScreen';
+export { FeesAndHelpScreen as Help } from '../screens/help/FeesAndHelpScreen';
 export { MexicoScreen as Mexico } from '../screens/move/MexicoScreen';
 export { MoveScreen as Move } from '../screens/move/MoveScreen';
 export { RequestScreen as Request } from '../screens/move/RequestScreen';

@@ -3,6 +3,7 @@ import type { Receipt } from './receipt';
 import type { Detail } from './wording';
 
 export const PAPER_STYLE = `
+  @page { margin: 32px 0; }
   body { font: 13px/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${paperColors.ink}; margin: 32px; }
   h1 { font-size: 24px; margin: 24px 0 4px; }
   h2 { font-size: 14px; margin: 0; }

@@ -181,7 +181,7 @@ export const receipt = {
     seeLater: 'Ver ese pago',
     payRest: 'Pagar lo que falta',
     payNewNumber: 'Pagar al nuevo número, ••{{last4}}',
-    checkNumber: 'Revisar el número de cuenta',
+    checkNumber: 'Revisar número',
     checkAmount: 'Revisar el monto',
     payAgain: 'Pagar de nuevo',
     addPayee: 'Agregar de nuevo el servicio',

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { byUrgency } from '@wallet/core/billRules';
-import type { Transaction } from '@wallet/core/contract';
+import type { Payee, Transaction } from '@wallet/core/contract';
 import type { ReactNode } from 'react';
 import { PillButton } from '../../components/Button';
 import { Card, EmptyNote } from '../../components/Card';
+import { DrawnSecond } from '../../components/DrawnSecond';
 import { ErrorNotice } from '../../components/Notice';
 import { PaymentNotice } from '../../components/PaymentNotice';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { TransactionsCard } from '../../components/TransactionsCard';
+import { WalletStatusNotice } from '../../components/WalletStatusNotice';
 import { useWording } from '../../hooks/resources';
 import { useRead } from '../../hooks/useRead';
 import { useOnline } from '../../state/connectivity';
@@ -18,6 +20,11 @@ import { dotted, type Wording } from '../../text/wording';
 import { LeftToPay } from './LeftToPay';
 import { PayeeRow } from './PayeeRow';
 import { SampleMark } from './SampleMark';
+
+/** More than a phone's screen holds. */
+const FIRST_PAYEES = 12;
+
+const payeeRow = (payee: Payee): ReactNode => <PayeeRow key={payee.id} payee={payee} />;
 
 /** What the biller got, if that differs from what left, and how the payment came about. */
 function paymentDetail(payment: Transaction, wording: Wording): string {
@@ -39,6 +46,7 @@ export function BillsScreen(): ReactNode {
 
   return (
     <Screen refreshable>
+      <WalletStatusNotice />
       <PaymentNotice />
       {(online || !payees) && <ErrorNotice error={saved.error} onRetry={saved.refetch} />}
       {payees && payees.length > 0 && <LeftToPay />}
@@ -51,17 +59,18 @@ export function BillsScreen(): ReactNode {
         {payees?.length === 0 && (
           <EmptyNote icon="file-text" title={t('bills.noPayees')} hint={t('bills.noPayeesHint')} />
         )}
-        {payees?.map((payee) => (
-          <PayeeRow key={payee.id} payee={payee} />
-        ))}
+        {payees?.slice(0, FIRST_PAYEES).map(payeeRow)}
+        <DrawnSecond>{payees?.slice(FIRST_PAYEES).map(payeeRow)}</DrawnSecond>
       </Card>
-      <TransactionsCard
-        title={t('bills.payments')}
-        filter={{ type: 'bill' }}
-        empty={{ icon: 'clock', title: t('bills.noPayments') }}
-        rowOf={(payment) => ({ badgeCompleted: true, subtitle: paymentDetail(payment, wording) })}
-      />
-      <SampleMark billers={payees?.map(({ biller }) => biller) ?? []} />
+      <DrawnSecond>
+        <TransactionsCard
+          title={t('bills.payments')}
+          filter={{ type: 'bill' }}
+          empty={{ icon: 'clock', title: t('bills.noPayments') }}
+          rowOf={(payment) => ({ badgeCompleted: true, subtitle: paymentDetail(payment, wording) })}
+        />
+        <SampleMark billers={payees?.map(({ biller }) => biller) ?? []} />
+      </DrawnSecond>
     </Screen>
   );
 }

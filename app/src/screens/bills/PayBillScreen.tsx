@@ -6,6 +6,7 @@ import { LinkInHeader } from '../../components/HeaderLink';
 import { PaymentNotice } from '../../components/PaymentNotice';
 import { Screen } from '../../components/Screen';
 import { Unloaded } from '../../components/Unloaded';
+import { WalletStatusNotice } from '../../components/WalletStatusNotice';
 import { useAccounts, useWording } from '../../hooks/resources';
 import { useOnline } from '../../state/connectivity';
 import type { ScreenProps } from '../routes';
@@ -61,6 +62,7 @@ function PayBillForm({ payee: saved, navigation, route }: PayBillProps & { payee
         disabled={locked}
         onPress={() => navigation.navigate('Payee', { payeeId: payee.id })}
       />
+      <WalletStatusNotice />
       <StandingCard payee={payee} live={live} />
       <AmountCard biller={biller} standing={standing} form={form} />
       <PayeePlans payee={payee} start={{ amountMinor, accountId: account?.id }} disabled={locked} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextLink } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ComingPaymentRow } from '../../components/ComingPaymentRow';
+import { useUser } from '../../hooks/resources';
 import { useComingPayments } from '../../hooks/useComingPayments';
 
 const SHOWN = 3;
@@ -13,7 +14,8 @@ export function ComingUp(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const soonest = useComingPayments().slice(0, SHOWN);
-  if (soonest.length === 0) return null;
+  const { walletStatus } = useUser();
+  if (soonest.length === 0 || walletStatus === 'closed') return null;
   return (
     <Card
       list

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DrawnSecond } from '../../components/DrawnSecond';
 import { ErrorNotice } from '../../components/Notice';
 import { PaymentNotice } from '../../components/PaymentNotice';
 import { Screen } from '../../components/Screen';
@@ -36,12 +37,14 @@ export function HomeScreen(): ReactNode {
       {online && <ErrorNotice error={accounts.error} onRetry={accounts.refetch} />}
       <Overview accounts={accounts.data} outdated={online && accounts.isError} />
       {accounts.data && <Balances accounts={accounts.data.items} />}
-      <ComingUp />
-      <TransactionsCard
-        title={t('home.latest')}
-        count={LATEST_COUNT}
-        empty={{ icon: 'inbox', title: t('transaction.none'), hint: t('home.noneHint') }}
-      />
+      <DrawnSecond>
+        <ComingUp />
+        <TransactionsCard
+          title={t('home.latest')}
+          count={LATEST_COUNT}
+          empty={{ icon: 'inbox', title: t('transaction.none'), hint: t('home.noneHint') }}
+        />
+      </DrawnSecond>
     </Screen>
   );
 }

@@ -2,25 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { USD } from '@wallet/core/money';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/Notice';
-import { useConfig, useUser, useWording } from '../../hooks/resources';
+import { WalletStatusNotice } from '../../components/WalletStatusNotice';
+import { useWording } from '../../hooks/resources';
 import { useRead } from '../../hooks/useRead';
 
 /** What limits the use of the balances below: a hold on the wallet, and money owed on the card. */
 export function WalletNotices(): ReactNode {
   const { t, money } = useWording();
   const { navigate } = useNavigation();
-  const { walletStatus } = useUser();
-  const { operator } = useConfig();
   const owedMinor = useRead('GET /card', {}).data?.owedMinor ?? 0;
   return (
     <>
-      {(walletStatus === 'held' || walletStatus === 'closed') && (
-        <Notice
-          icon="lock"
-          title={t(`home.${walletStatus}.title`)}
-          detail={t(`home.${walletStatus}.detail`, operator)}
-        />
-      )}
+      <WalletStatusNotice />
       {owedMinor > 0 && (
         <Notice
           icon="credit-card"

@@ -14,6 +14,7 @@ import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { WalletStatusNotice } from '../../components/WalletStatusNotice';
 import { useWording } from '../../hooks/resources';
 import { useLiveQuote } from '../../hooks/useLiveQuote';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
@@ -101,6 +102,7 @@ export function MexicoAmountStep({
         </>
       }
     >
+      <WalletStatusNotice />
       <Card list>
         <Row
           first

@@ -8,6 +8,7 @@ import { ErrorNotice } from '../../components/Notice';
 import { PhoneField } from '../../components/PhoneField';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { WalletStatusNotice } from '../../components/WalletStatusNotice';
 import type { Submission } from '../../hooks/useSubmit';
 import { useOnline } from '../../state/connectivity';
 import { ContactPicker } from './ContactPicker';
@@ -50,6 +51,7 @@ export function MexicoRecipientStep({ phone, onPhone, find }: MexicoRecipientSte
         </>
       }
     >
+      <WalletStatusNotice />
       <Card>
         <PhoneField
           country="MX"

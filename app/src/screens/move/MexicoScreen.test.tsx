@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { navigationRef } from '../../navigation/AppNavigator';
 import { fakeServer, refusal } from '../../testing/fakeServer';
 import { phone } from '../../testing/phone';
@@ -105,10 +106,11 @@ it("names the partner's app", async () => {
   expect(screen.getByText(/that they use in Monedero/)).toBeOnTheScreen();
 });
 
-it('goes back a step on Back, and keeps the amount', async () => {
+it("goes back a step on the platform's Back, and keeps the amount", async () => {
   await openMexico(aQuote());
   await enterAmount('100');
-  await act(async () => navigationRef.goBack());
+  if (Platform.OS === 'android') expect(await phone.pressBack()).toBe(true);
+  else await act(async () => navigationRef.goBack());
   await press('Find recipient');
   expect(await screen.findByLabelText('You send')).toHaveDisplayValue('100');
 });

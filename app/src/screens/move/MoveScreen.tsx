@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { WalletStatusNotice } from '../../components/WalletStatusNotice';
 import { useUser, useWording } from '../../hooks/resources';
 import { useRate } from '../../hooks/useRate';
 import { rateLine } from '../../text/wording';
@@ -34,6 +35,7 @@ export function MoveScreen(): ReactNode {
 
   return (
     <Screen refreshable>
+      <WalletStatusNotice />
       {p2pAllowed && <SendAgain />}
       <Card list>
         {ways.map(({ route, icon, hint }, index) => (

@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { PaymentNotice } from '../../components/PaymentNotice';
 import { Screen } from '../../components/Screen';
 import { TransferSummary } from '../../components/TransferSummary';
+import { WalletStatusNotice } from '../../components/WalletStatusNotice';
 import { useAccounts, useBalanceMinor, useWording } from '../../hooks/resources';
 import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
@@ -51,6 +52,7 @@ export function SendScreen({ navigation, route }: ScreenProps<'Send'>): ReactNod
           </>
         }
       >
+        <WalletStatusNotice />
         <PersonFields
           form={form}
           codes={balances?.map((balance) => balance.currency) ?? [currency]}

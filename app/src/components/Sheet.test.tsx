@@ -8,20 +8,23 @@ import { press, renderApp, type } from '../testing/renderApp';
 const presented = () => screen.UNSAFE_queryAllByType(Modal).map(({ props }) => props['aria-label']);
 const finishDismissal = () => act(async () => phone.dismissals.shift()());
 
-it('presents one sheet at a time, and the next only once the last has gone', async () => {
-  let answer;
-  fakeServer({ 'POST /users/lookup': () => new Promise((resolve) => (answer = resolve)) });
-  await renderApp('Send');
-  await type('Phone or e-mail', 'luis@example.com');
-  await type('Amount', '40');
-  await press('Continue');
-  await act(async () => navigationRef.goBack());
-  expect(presented()).toEqual(['Leave this screen?']);
+it.each(['Send', 'Request'])(
+  'presents one sheet at a time in %s, and the next once the last has gone',
+  async (route) => {
+    let answer;
+    fakeServer({ 'POST /users/lookup': () => new Promise((resolve) => (answer = resolve)) });
+    await renderApp(route);
+    await type('Phone or e-mail', 'luis@example.com');
+    await type('Amount', '40');
+    await press('Continue');
+    await act(async () => navigationRef.goBack());
+    expect(presented()).toEqual(['Leave this screen?']);
 
-  phone.dismissals = [];
-  await act(async () => answer({ maskedName: 'Luis M.' }));
-  expect(presented()).toEqual([]);
-  await finishDismissal();
-  expect(presented()).toEqual([expect.stringContaining('Luis M.')]);
-  phone.dismissals = undefined;
-});
+    phone.dismissals = [];
+    await act(async () => answer({ maskedName: 'Luis M.' }));
+    expect(presented()).toEqual([]);
+    await finishDismissal();
+    expect(presented()).toEqual([expect.stringContaining('Luis M.')]);
+    phone.dismissals = undefined;
+  },
+);

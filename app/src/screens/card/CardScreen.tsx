@@ -8,7 +8,8 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Toggle } from '../../components/Toggle';
 import { Unloaded } from '../../components/Unloaded';
-import { useConfig, useWording } from '../../hooks/resources';
+import { WalletStatusNotice } from '../../components/WalletStatusNotice';
+import { useConfig, useUser, useWording } from '../../hooks/resources';
 import { useRead } from '../../hooks/useRead';
 import { useWrite } from '../../hooks/useWrite';
 import { useOnline } from '../../state/connectivity';
@@ -64,6 +65,8 @@ function CardControls({ card }: { card: PayrollCard }): ReactNode {
 function ClosedNotice({ replacing }: Pick<PayrollCard, 'replacing'>): ReactNode {
   const { t } = useTranslation();
   const { contact } = useConfig().operator;
+  // Its hint is that the money is still there.
+  if (useUser().walletStatus === 'closed') return null;
   return replacing ? (
     <Notice busy tone="link" title={t('card.replacing')} detail={t('card.replacingHint')} />
   ) : (
@@ -77,6 +80,7 @@ export function CardScreen(): ReactNode {
 
   return (
     <Screen refreshable>
+      <WalletStatusNotice />
       {card ? (
         <>
           <CardFace card={card} />

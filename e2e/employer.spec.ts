@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { addDays, operatorDay } from '@wallet/server/basics';
 import { expect, test } from './support';
 
 const ADMINISTRATOR = 'payroll@demo.example';
@@ -11,7 +12,10 @@ async function signIn(page, backstage) {
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
-test('an administrator signs in, chooses columns and posts a payroll once', async ({ page, backstage }) => {
+test('an administrator signs in, chooses columns, schedules a payroll once and cancels it', async ({
+  page,
+  backstage,
+}) => {
   const ana = await backstage.newUser();
   const withoutWallet = await backstage.hire();
   const button = (name: string) => page.getByRole('button', { name });
@@ -20,7 +24,10 @@ test('an administrator signs in, chooses columns and posts a payroll once', asyn
   await page.getByRole('link', { name: 'Run payroll' }).click();
   const buffer = Buffer.from(`Who;Owed\n${ana.employeeId};1.234,56\n${withoutWallet.employeeId};9,70\n`);
   await page.locator('[type=file]').setInputFiles({ name: 'week.csv', mimeType: 'text/csv', buffer });
-  await page.getByLabel('Pay date').first().fill(new Date().toISOString().slice(0, 10));
+  await page
+    .getByLabel('Pay date')
+    .first()
+    .fill(addDays(operatorDay(await backstage.now()), 2));
   await button('Review file').click();
 
   await page.getByRole('combobox', { name: 'Employee ID' }).selectOption('A');
@@ -29,9 +36,12 @@ test('an administrator signs in, chooses columns and posts a payroll once', asyn
   await expect(page.getByText('USD 9.70 to pay another way')).toBeVisible();
   expect(await ana.balances()).toEqual({ USD: 0 });
 
-  await button('Post USD 1,234.56').dblclick();
-  await expect(page.getByText('Posted on')).toBeVisible();
-  expect(await ana.balances()).toEqual({ USD: 123456 });
+  await button('Schedule USD 1,234.56').dblclick();
+  await expect(page.getByText('Scheduled on')).toBeVisible();
+  expect(await ana.balances()).toEqual({ USD: 0 });
+  await page.getByLabel('Yes, cancel 1 payment.').check();
+  await button('Cancel this run').click();
+  await expect(page.getByText('Cancelled on')).toBeVisible();
 });
 
 test('an administrator finds an entry, releases its claim and removes it, all within a phone', async ({
@@ -58,15 +68,16 @@ test('an administrator finds an entry, releases its claim and removes it, all wi
 
   await follow('link', 'Roster', 'Roster');
   await openEntry();
-  await follow('button', 'Release claim', 'Roster');
-  await openEntry();
-  await expect(page.getByText('Not enrolled')).toBeVisible();
-  await follow('button', 'Remove from roster', 'Roster');
+  await follow('button', 'Release claim', /Inés/);
+  await expect(page.getByText('Not enrolled', { exact: true })).toBeVisible();
+  await follow('link', 'Remove from roster', /^Remove .*\?$/);
+  await follow('button', /^Remove/, 'Roster');
 
   await follow('link', /^Log$/, 'Log');
   await expect(page.getByText(`Released the claim on ${ana.employeeId}`)).toBeVisible();
   await expect(page.getByText(`Removed ${ana.employeeId}`)).toBeVisible();
   await follow('link', /^Posted USD 5.00/, /^Posted payroll/);
   await follow('link', /^Payroll$/, 'Payroll');
+  await follow('link', /^Funding$/, 'Funding');
   expect(await ana.balances()).toEqual({ USD: 5_00 });
 });

@@ -21,7 +21,7 @@ import {
   table,
   type Viewer,
 } from './parts';
-import { payDateLink, stageBadge } from './runs';
+import { payDateLink, stageBadge, stageOf } from './runs';
 
 const DONE = {
   released:
@@ -33,14 +33,19 @@ const DONE = {
 const entryQuery = z.object({ done: z.enum(['released', 'kept', 'allowed']).optional().catch(undefined) });
 const actionForm = z.object({ version: z.string().catch(''), release: contractField.id.optional() });
 
+function paymentBadge(payment: EmployeePayment): Html {
+  if (payment.outcome !== 'pay')
+    return badge('dim', payment.outcome === 'returned' ? 'Sent back' : 'Taken back');
+  return payment.wasReleased && stageOf(payment) === 'Scheduled'
+    ? badge('dim', 'Will be sent back')
+    : stageBadge(payment);
+}
+
 const PAYMENT_COLUMNS: Column<EmployeePayment>[] = [
   { heading: 'Pay date', cell: ({ importId, payDate }) => payDateLink(importId, payDate), style: 'whole' },
   {
     heading: 'Status',
-    cell: (payment) =>
-      payment.outcome === 'pay'
-        ? stageBadge(payment)
-        : badge('dim', payment.outcome === 'returned' ? 'Sent back' : 'Taken back'),
+    cell: paymentBadge,
   },
   {
     heading: 'Wallet',
@@ -63,7 +68,7 @@ function entryForm({ csrfToken }: Viewer, entry: OpenedEntry, action: string, co
 
 function claimCards(viewer: Viewer, entry: OpenedEntry): Html {
   const wallet = entry.maskedWalletEmail;
-  const action = (title: string, path: string, effect: string, style: '' | 'danger'): Html =>
+  const action = (title: string, path: string, effect: string, style: 'quiet' | 'danger'): Html =>
     card(
       title,
       entryForm(
@@ -74,8 +79,8 @@ function claimCards(viewer: Viewer, entry: OpenedEntry): Html {
           ${submit(title, 'Saving', style)}`,
       ),
     );
-  return html`${entry.disputedAt && action('Keep claim', 'keep', `If ${wallet} is the employee's, their wages go on reaching that wallet.`, '')}
-  ${wallet && action('Release claim', 'release', `If ${wallet} is not the employee's, this stops wages going to that wallet, scheduled ones too, and lets the right person enroll. Wages already paid are not taken back: contact us within five business days for that.`, 'danger')}`;
+  return html`${entry.disputedAt && action('Keep claim', 'keep', `If the employee has the wallet of ${wallet}, their wages go on reaching it.`, 'quiet')}
+  ${wallet && action('Release claim', 'release', `If the wallet of ${wallet} is someone else's, this stops wages going to that wallet, scheduled ones too, and lets the right person enroll. Wages already paid are not taken back: contact us within five business days for that.`, 'danger')}`;
 }
 
 function disputeNotice({ disputedAt, disputedBy, maskedWalletEmail, areWagesStopped }: OpenedEntry): Html {
@@ -83,7 +88,7 @@ function disputeNotice({ disputedAt, disputedBy, maskedWalletEmail, areWagesStop
   const wages = areWagesStopped ? 'Their wages are skipped' : 'Their wages still go to that wallet';
   return notice(
     'warn',
-    `${maskedWalletEmail} holds this entry, and ${disputedBy} gave the same ID and date of birth on ${timeText(disputedAt)}. Ask the employee which address is theirs. ${wages} until you keep or release the claim.`,
+    `${maskedWalletEmail} holds this entry, and ${disputedBy} gave the same ID and date of birth on ${timeText(disputedAt)}. Ask the employee in person whether they have a wallet in the app, or were refused. ${wages} until you keep or release the claim.`,
   );
 }
 

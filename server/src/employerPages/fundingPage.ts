@@ -15,9 +15,8 @@ export const fundingPage: Pages = {
       reports.runs(actor, page),
     ]);
     const { operator, fundingInstructions } = settings;
-    const howToSend = html`<p class="lines">
-        ${fundingInstructions ?? `Ask ${operator.name} for its bank details.`}
-      </p>
+    const bank = fundingInstructions ?? `Ask ${operator.name} for its bank details.`;
+    const howToSend = html`<p class="lines">${bank}</p>
       <p class="dim">
         Send US dollars by bank transfer, with your employer code, ${code}, in the memo. It shows here once
         ${operator.name} has recorded it, so send it some days before the pay date. Questions:

@@ -22,6 +22,6 @@ export function disputeClaim(books: Books, entry: OfferedEntry, claimant: UserRo
   tell(books, claimDisputed, { userId: claimedBy, facts: { employer: employerName } });
   mailAdministrators(books, entry.administrators, `Two people claim to be employee ${employeeId}`, [
     `Employee ${employeeId}${name ? ` (${name})` : ''} of ${employerName} has a wallet, and a second person has tried to enroll with the same ID and date of birth. One of them may be a coworker.`,
-    'Ask the employee which e-mail address is theirs. Then open their entry under Roster on the employer pages, and keep or release the claim. Until then their wages may be skipped.',
+    'Ask the employee in person whether they have a wallet in the app, or were refused. Then open their entry under Roster on the employer pages, and keep or release the claim. Until then their wages may be skipped.',
   ]);
 }

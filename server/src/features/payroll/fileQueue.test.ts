@@ -3,13 +3,16 @@ import { MAX_UPLOAD_BYTES } from '@wallet/core/limits';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { FileQueue } from './fileQueue';
 
+const LARGE = Buffer.alloc(100_000);
+
 it("works on two files at a time and on one of each employer, so that another's goes ahead of a pile", async () => {
   const queue = new FileQueue();
   const started: string[] = [];
   const finish: (() => void)[] = [];
   for (const name of ['a1', 'a2', 'a3', 'b1', 'c1'])
-    void queue.inTurn(name[0], () => new Promise((done) => started.push(name) && finish.push(done)));
+    void queue.inTurn(name[0], LARGE, () => new Promise((done) => started.push(name) && finish.push(done)));
   await setImmediate();
+  expect(await queue.inTurn('a', Buffer.from('ID,Net'), async () => 'a small one')).toBe('a small one');
   expect(started).toEqual(['a1', 'b1']);
   while (finish.length > 0) await setImmediate(finish.shift()());
   expect(started).toEqual(['a1', 'b1', 'c1', 'a2', 'a3']);
@@ -19,8 +22,8 @@ it('tells a file to wait rather than keep it waiting without end, and lets the o
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
   const queue = new FileQueue();
-  const slow = queue.inTurn('a', () => new Promise((done) => setTimeout(done, 600_000, 'read')));
-  const waiting = queue.inTurn('a', async () => 'read').catch(({ code }) => code);
+  const slow = queue.inTurn('a', LARGE, () => new Promise((done) => setTimeout(done, 600_000, 'read')));
+  const waiting = queue.inTurn('a', LARGE, async () => 'read').catch(({ code }) => code);
   await vi.runAllTimersAsync();
   expect([await slow, await waiting]).toEqual(['read', 'RATE_LIMITED']);
 });

@@ -1,11 +1,12 @@
 import { MAX_UPLOAD_BYTES } from '@wallet/core/limits';
 import PQueue from 'p-queue';
 import { Refusal } from '../../refusal';
+import { isSmallText } from '../sheets/offThread';
 
 const FILES_AT_ONCE = 2;
 const LONGEST_WAIT_MS = 120_000;
 const ROOM_BYTES = 5 * MAX_UPLOAD_BYTES;
-/** A form is a little longer than its file. */
+/** Two of the largest files, each in a form. */
 const EMPLOYER_ROOM_BYTES = 2.1 * MAX_UPLOAD_BYTES;
 
 const toldToWait = (): Refusal =>
@@ -13,13 +14,10 @@ const toldToWait = (): Refusal =>
     retryAfterSeconds: 60,
   });
 
-/** Bounds the bytes that uploads hold, and the files that are worked on. No employer gets more than half of either. */
-export class FileQueue {
-  private readonly working = new PQueue({ concurrency: FILES_AT_ONCE });
-  private readonly lines = new Map<string, PQueue>();
+class Room {
   private readonly heldBytes = new Map<string, number>();
 
-  /** Call it before taking a file in. Gives the function that frees the room. */
+  /** Gives the function that frees it. */
   reserve(employerId: string, bytes: number): () => void {
     const heldBy = (): number => this.heldBytes.get(employerId) ?? 0;
     const heldByAll = [...this.heldBytes.values()].reduce((sum, held) => sum + held, 0);
@@ -30,8 +28,14 @@ export class FileQueue {
       else this.heldBytes.delete(employerId);
     };
   }
+}
 
-  async inTurn<Result>(employerId: string, work: () => Promise<Result>): Promise<Result> {
+/** Each employer has one line, so one employer's pile never takes every place. */
+class Turns {
+  private readonly working = new PQueue({ concurrency: FILES_AT_ONCE });
+  private readonly lines = new Map<string, PQueue>();
+
+  take<Result>(employerId: string, work: () => Promise<Result>): Promise<Result> {
     const line = this.lines.get(employerId) ?? new PQueue({ concurrency: 1 });
     if (!this.lines.has(employerId)) line.once('idle', () => this.lines.delete(employerId));
     this.lines.set(employerId, line);
@@ -44,5 +48,25 @@ export class FileQueue {
       return work();
     };
     return line.add(() => this.working.add(start, { signal }), { signal });
+  }
+}
+
+/** Bounds the bytes that uploads hold, and the files that are worked on. No employer gets more than half of either. */
+export class FileQueue {
+  private readonly arriving = new Room();
+  /** Counted apart, since a file stays in the queue though whoever sent it has left. */
+  private readonly queued = new Room();
+  private readonly small = new Turns();
+  private readonly large = new Turns();
+
+  /** Call it before taking a file in. Gives the function that frees the room. */
+  reserve(employerId: string, bytes: number): () => void {
+    return this.arriving.reserve(employerId, bytes);
+  }
+
+  async inTurn<Result>(employerId: string, file: Buffer, work: () => Promise<Result>): Promise<Result> {
+    if (isSmallText(file)) return this.small.take(employerId, work);
+    const freeRoom = this.queued.reserve(employerId, file.length);
+    return this.large.take(employerId, work).finally(freeRoom);
   }
 }

@@ -1,6 +1,5 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
 import { ledgerFaults } from '@wallet/testkit';
 import { eventually, onBothEngines, scratchSandbox } from '@wallet/testkit/vitest';
 import { expect, it, onTestFinished } from 'vitest';

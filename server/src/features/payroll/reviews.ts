@@ -4,7 +4,7 @@ import { newId } from '../../db/ids';
 import { Refusal } from '../../refusal';
 import { employerById, requireContract } from '../employers/employers';
 import type { FileKind } from '../sheets/headings';
-import { isSmallText, readOffThread } from '../sheets/offThread';
+import { readOffThread } from '../sheets/offThread';
 import type { FileReading, ReadingChoices } from '../sheets/readFile';
 import type { FileQueue } from './fileQueue';
 import { batchesOf, IN_BATCH } from './pacing';
@@ -125,8 +125,7 @@ export class Reviews {
       if (!file.payDate) throw Refusal.ofField('payDate', 'A payroll needs a pay date');
       requireContract(await employerById(this.db, employerId));
     }
-    const examine = (): Promise<Review> => this.examine(employerId, file, uploadId);
-    return isSmallText(file.bytes) ? examine() : this.queue.inTurn(employerId, examine);
+    return this.queue.inTurn(employerId, file.bytes, () => this.examine(employerId, file, uploadId));
   }
 
   private async examine(employerId: string, file: FileToReview, uploadId: string | null): Promise<Review> {

@@ -21,7 +21,7 @@ export interface FormerHolder {
 
 export type OpenedEntry = ListedEntry & { areWagesStopped: boolean; released: FormerHolder[] };
 
-export const ROSTER_FILTERS = {
+const ROSTER_FILTERS = {
   all: 'true',
   notEnrolled: 'claimed_by is null',
   disputed: 'disputed_at is not null',

@@ -31,7 +31,7 @@ export function differingAmounts(
   for (const { row, value, otherAmounts = [] } of paychecks) {
     const other = otherAmounts.find(({ cell }) => differs(cell, value, style));
     if (other)
-      return `Column ${columnName(layout, other.column)} differs from column ${columnName(layout, layout.columnOf.netPay ?? 0)}, first in row ${row}: ${cellText(other.cell)} against ${cellText(value)}.`;
+      return `Column ${columnName(layout, other.column)} differs from column ${columnName(layout, layout.columnOf.netPay ?? 0)}, first in row ${row} (${quoted(cellText(other.cell))} against ${quoted(cellText(value))}).`;
   }
   return undefined;
 }

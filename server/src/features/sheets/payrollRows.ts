@@ -22,7 +22,7 @@ export interface PayrollRows {
 
 export const NO_AMOUNT = 'The net pay is empty or a spreadsheet error. Enter 0 to pay nothing.';
 export const FURTHER_LINE = "The net pay is empty. Another row has this employee's.";
-export const EVERY_METHOD = '*';
+const EVERY_METHOD = '*';
 
 const VOID = /\b(?:void|voided|reversed|cancell?ed|cancelad[oa]|anulad[oa])\b/;
 const DOLLARS = /^(?:usd?|us dollars?|dollars?|dolar(?:es)?|)$/;

@@ -88,6 +88,13 @@ export function defineTable<Row>(name: string, types: Record<Field<Row>, ColumnT
   };
 }
 
+/**
+ * `any` of a list, for a look-up by key that most requests make. It hides the list's length from the planner, which
+ * would otherwise plan each short list anew, at more cost than running it.
+ */
+export const anyOf = (place: number, type: 'uuid' | 'text'): string =>
+  `any ((select $${place}::${type}[])::${type}[])`;
+
 export function indexBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string): Map<string, Row> {
   return new Map(rows.map((row) => [keyOf(row), row]));
 }

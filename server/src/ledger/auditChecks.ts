@@ -9,7 +9,15 @@ import {
 } from './auditRules';
 
 const sideOf = (amount: string): string => `case when ${amount} < 0 then 'debit' else 'credit' end`;
-const rowsOf = (lines: string[]): string => lines.map((line) => `(${line})`).join(', ');
+
+/** The lines that apply to a row. With `values`, PostgreSQL would prepare every expression anew for each row. */
+function applying(lines: string[], target: 'account' | 'house'): string {
+  const each = lines.map(
+    (line) =>
+      `select ${target}, currency, minor from (select ${line}) as line (${target}, currency, minor, applies) where applies`,
+  );
+  return `lateral (${each.join(' union all ')} offset 0) as line`;
+}
 
 /** A purchase can be booked in several steps, so the cards' own rules give its lines. */
 const IS_PURCHASE = `(type = 'card' and adjustment is null and debit_account_id is not null)`;
@@ -40,7 +48,7 @@ function walletLinesCheck(features: AuditRules[]): string {
       from postings join transactions on transactions.id = transaction_id join accounts on accounts.id = account_id`,
     expected: `
       select id, line.account, user_id, line.currency, ${sideOf('line.minor')}, line.minor
-      from transactions, lateral (values ${rowsOf(lines)}) as line (account, currency, minor, applies) where applies`,
+      from transactions, ${applying(lines, 'account')}`,
   });
 }
 
@@ -57,8 +65,7 @@ function houseLinesCheck(features: AuditRules[]): string {
       from postings where house is not null`,
     expected: `
       select entry_id, line.house, line.currency, direction * line.minor
-      from (${MOVED} offset 0) as moved, lateral (values ${rowsOf(lines)}) as line (house, currency, minor, applies)
-      where applies`,
+      from (${MOVED} offset 0) as moved, ${applying(lines, 'house')}`,
   });
 }
 

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../clock';
 import type { Queryable } from '../../db/database';
 
-const RUSH_TRANSACTIONS_A_SECOND = 500;
+const RUSH_TRANSACTIONS_A_SECOND = 100;
 const SHORTEST_LOOK_MS = 400;
 const LONGEST_RUSH_MS = 5 * MINUTE_MS;
 

@@ -1,9 +1,10 @@
 import { groupBy, migrate } from '@wallet/server/database';
-import { auditLedger, ledgerSize } from '@wallet/server/operator';
+import { auditOnConnections } from '@wallet/server/operator';
 import { withAnyDatabase, withDatabase } from '../database';
 
 /** Apart from 1, so that a script can tell wrong books from an audit that could not run. */
 const BOOKS_DIFFER = 2;
+const AUDIT_CONNECTIONS = 3;
 
 export async function runMigrations(): Promise<void> {
   const applied = await withAnyDatabase(migrate);
@@ -12,14 +13,9 @@ export async function runMigrations(): Promise<void> {
 }
 
 export async function audit(): Promise<void> {
-  const [size, differences] = await withDatabase((db) =>
-    db.transaction(async (tx) => {
-      await tx.script(
-        `set transaction isolation level repeatable read, read only; set local work_mem = '64MB'`,
-      );
-      return [await ledgerSize(tx), await auditLedger(tx)] as const;
-    }),
-  );
+  // The embedded database has one connection.
+  const connections = process.env.DATABASE_URL ? AUDIT_CONNECTIONS : 1;
+  const [size, differences] = await withDatabase((db) => auditOnConnections(db, connections));
   console.log(
     `Audited ${size.postings} postings, ${size.transactions} transactions and ${size.accounts} accounts.`,
   );

@@ -1,6 +1,6 @@
 import type { Account } from '@wallet/core/contract';
 import type { Queryable } from '../db/database';
-import { defineTable } from '../db/table';
+import { anyOf, defineTable } from '../db/table';
 
 export interface AccountRow {
   id: string;
@@ -38,7 +38,7 @@ export const accounts = defineTable<AccountRow>('accounts', {
 });
 
 export function openAccountsOf(db: Queryable, userIds: readonly string[]): Promise<AccountRow[]> {
-  return db.query(`${accounts.select} where user_id = any ($1::uuid[]) and not archived`, [userIds]);
+  return db.query(`${accounts.select} where user_id = ${anyOf(1, 'uuid')} and not archived`, [userIds]);
 }
 
 export function toAccount({

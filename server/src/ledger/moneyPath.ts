@@ -12,7 +12,7 @@ import {
   lostRace,
   type Queryable,
 } from '../db/database';
-import { indexBy, type RowWriter } from '../db/table';
+import { anyOf, indexBy, type RowWriter } from '../db/table';
 import type { Job } from '../jobs';
 import { Refusal } from '../refusal';
 import { openAccountsOf } from './accounts';
@@ -54,8 +54,7 @@ const BUSY_PAUSES_MS = [5, 10, 20, 40, 80, 160];
 const TRIES_BEFORE_QUEUING = 2;
 const LONGEST_BUSY_MS = 10_000;
 const RETRIES = 3;
-const LOCK_FREE_WALLETS =
-  'select id, wallet_status as status from users where id = any ($1::uuid[]) order by id for no key update skip locked';
+const LOCK_FREE_WALLETS = `select id, wallet_status as status from users where id = ${anyOf(1, 'uuid')} order by id for no key update skip locked`;
 const WAIT_FOR_WALLET = 'select from users where id = $1 for no key update';
 
 /** A command's reply, or the id of a wallet that it needs and another holds. */

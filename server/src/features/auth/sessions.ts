@@ -3,6 +3,7 @@ import { DAY_MS, later, MINUTE_MS } from '../../clock';
 import { batchedLookup } from '../../db/batcher';
 import type { Queryable } from '../../db/database';
 import { deleteInBatches } from '../../db/oldRows';
+import { anyOf } from '../../db/table';
 import type { ThrottleRule } from '../../db/throttles';
 import { Refusal } from '../../refusal';
 import type { Context } from '../context';
@@ -101,7 +102,7 @@ export class Sessions {
 
   private ownerLookup<Row>(columns: string, join: string): FindOwner<Row> {
     const sql = `select ${columns}, token_hash as "tokenHash" from sessions join ${join}
-                 where token_hash = any ($1::text[]) and expires_at > $2`;
+                 where token_hash = ${anyOf(1, 'text')} and expires_at > $2`;
     return batchedLookup(
       (hashes) => this.context.db.query<WithSession<Row>>(sql, [hashes, this.context.clock.now()]),
       ({ tokenHash }) => tokenHash,

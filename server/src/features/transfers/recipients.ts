@@ -2,7 +2,7 @@ import { id as idField, type UserPaid } from '@wallet/core/contract';
 import { readEmail } from '@wallet/core/identifiers';
 import { readPhone } from '@wallet/core/phone';
 import { batchedLookup } from '../../db/batcher';
-import { indexBy } from '../../db/table';
+import { anyOf, indexBy } from '../../db/table';
 import { Refusal } from '../../refusal';
 import type { Context } from '../context';
 import { type Holder, maskedNameOf, requireOpenGate } from '../users/users';
@@ -21,8 +21,8 @@ type Listed = Named & { address: string };
 const NOT_CLOSED = `wallet_status <> 'closed'`;
 
 const HOLDERS_BY_ADDRESS = `
-  select email as address, id, name, email from users where email = any ($1::text[]) and employer_id is not null and ${NOT_CLOSED}
-  union all select phone, id, name, email from users where phone = any ($2::text[]) and ${NOT_CLOSED}`;
+  select email as address, id, name, email from users where email = ${anyOf(1, 'text')} and employer_id is not null and ${NOT_CLOSED}
+  union all select phone, id, name, email from users where phone = ${anyOf(2, 'text')} and ${NOT_CLOSED}`;
 
 const HOLDER_PAID_BEFORE = `
   select id, name, email from users where id = $2 and ${NOT_CLOSED}

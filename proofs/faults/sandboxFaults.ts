@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { SANDBOX_SECRETS } from '@wallet/sandbox/secrets';
 import { Backstage, newStorage, startSandboxProcess, type Storage } from '@wallet/testkit';
 import { assertAuditIsClean } from '../support/audit';

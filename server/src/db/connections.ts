@@ -96,13 +96,15 @@ export class Connections {
   }
 
   private newPool(max: number): pg.Pool {
-    const pool = new pg.Pool({
+    // The pool waits for `onConnect`, though its types do not say so.
+    const config = {
       ...this.config,
       max,
       connectionTimeoutMillis: CONNECT_WITHIN_MS,
       idleTimeoutMillis: IDLE_FOR_MS,
-      onConnect: (client) => this.adopt(client as pg.PoolClient),
-    });
+      onConnect: (client: pg.ClientBase) => this.adopt(client as pg.PoolClient),
+    };
+    const pool = new pg.Pool(config);
     const markInUse = (client: pg.PoolClient, isInUse: boolean): void => {
       const connection = this.open.get(client);
       if (connection) connection.isInUse = isInUse;

@@ -27,7 +27,9 @@ const attempt = (call: Call) => unthrottled(() => send(scene.sandbox.url, { key:
 
 async function newOwner(employer: 'demo' | 'other'): Promise<Owner> {
   const { backstage } = scene;
-  const user = await unthrottled(() => backstage.newUser({ usdMinor: 2000_00 }));
+  const user = await unthrottled(() =>
+    backstage.newUser({ usdMinor: 2000_00, employerCode: employer.toUpperCase() }),
+  );
   const friend = await backstage.newUser();
   return {
     backstage,

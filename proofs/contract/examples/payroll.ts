@@ -1,3 +1,4 @@
+import { addDays, operatorDay } from '@wallet/server/basics';
 import { type Examples, named, signInAttempt } from './example';
 
 const ROSTER = 'Employee ID,Date of Birth\nR1,1990-06-15\n';
@@ -28,7 +29,7 @@ export const PAYROLL_EXAMPLES = {
   'POST /admin/api/imports/{id}/cancel': async ({ backstage, administrator: { token }, user }) => {
     const { params } = await named(
       backstage.call(token, 'POST /admin/api/imports', {
-        query: { kind: 'payroll', payDate: '2099-01-02' },
+        query: { kind: 'payroll', payDate: addDays(operatorDay(await backstage.now()), 7) },
         body: `Employee ID,Net Pay\n${user.employeeId},12.34\n`,
       }),
     );

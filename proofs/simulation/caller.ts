@@ -14,7 +14,7 @@ import {
 } from '@wallet/testkit';
 import type { Random } from '../support/random';
 import { DAY } from './model/calendar';
-import type { Actor } from './model/wallet';
+import { type Actor, Wallet } from './model/wallet';
 import type { Stage } from './stage';
 
 /** Which refusals the rules call for. If several do, any of them is right; if none does, the call must succeed. */
@@ -44,6 +44,10 @@ export class Caller {
   note(name: string, detail: unknown): void {
     this.operations += 1;
     this.stage.tally.add(name);
+    this.remember(name, detail);
+  }
+
+  remember(name: string, detail: unknown): void {
     if (this.lastSteps.push(`${name} ${JSON.stringify(detail)}`) > KEPT_STEPS) this.lastSteps.shift();
   }
 
@@ -96,7 +100,7 @@ export class Caller {
   ): Promise<RouteReply<Name> | undefined> {
     const call = { route, token: actor.token, key: `key-${this.operations}`, ...input };
     const due = dueIn(refusals);
-    if (due.length === 0 && this.mayDiscard && actor.prefix === '' && this.random.percent(2))
+    if (due.length === 0 && this.mayDiscard && actor instanceof Wallet && this.random.percent(2))
       return this.discardFirst(actor, call);
     if (loserGets && due.length === 0 && this.random.percent(8)) {
       const [won, lost] = (
@@ -142,7 +146,8 @@ export class Caller {
     const old = this.random.oneOf(this.written);
     if (!old) return;
     const { actor, call, answer } = old;
-    if (actor.prefix === '' && this.random.percent(25)) {
+    await this.keepSignedIn(actor);
+    if (actor instanceof Wallet && this.random.percent(25)) {
       const other = { route: 'PATCH /me', token: actor.token, key: call.key, body: { language: 'es' } };
       return this.judge(actor, other, await this.deliver(other), { IDEMPOTENCY_MISMATCH: true });
     }
@@ -188,7 +193,7 @@ export class Caller {
 
     const twin = mishap === 'sent twice at once' ? this.deliver(call) : undefined;
     const answer = await this.deliver(call);
-    if ((mishap === 'reply looked up' || mishap === 'discarded too late') && actor.prefix === '') {
+    if ((mishap === 'reply looked up' || mishap === 'discarded too late') && actor instanceof Wallet) {
       const stored = await (mishap === 'reply looked up'
         ? this.read(actor, 'GET /operations/{key}', { params: { key: call.key } })
         : this.discard(actor, call.key));

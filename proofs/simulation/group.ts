@@ -3,12 +3,15 @@ import type { Random } from '../support/random';
 import { assertHas, Caller } from './caller';
 import type { BillerAccount } from './model/bills';
 import type { Purchase } from './model/card';
+import { type Deed, type Plan, ScheduledBill } from './model/plans';
 import { type Account, type Actor, type Payout, type Request, Wallet } from './model/wallet';
 import type { Weather } from './model/weather';
+import type { Case } from './operations/cases';
+import type { PayrollFile, ScheduledRun } from './operations/payroll';
 import type { Stage } from './stage';
 
 const BORN = '1990-06-15';
-const FUNDING_MINOR = 1_000_000_000_000n;
+export const FUNDING_MINOR = 1_000_000_000_000n;
 const HOMES = [
   { residenceCountry: 'US', residenceState: 'IL', gated: false },
   { residenceCountry: 'US', residenceState: 'IL', gated: false },
@@ -19,11 +22,6 @@ const GATED_HOMES = [
   { residenceCountry: 'PR', gated: true },
   { residenceCountry: 'CU', gated: true },
 ] as const;
-
-export interface Run {
-  payDate: string;
-  rows: { wallet: Wallet; amountMinor: number }[];
-}
 
 /** One employer and its staff. They deal only with each other, so groups run side by side and each stays repeatable. */
 export class Group {
@@ -38,7 +36,19 @@ export class Group {
   requests: Request[] = [];
   purchases: Purchase[] = [];
   /** Older ones are dropped, since no later file repeats them. */
-  lastRun: Run | undefined;
+  lastFile: PayrollFile | undefined;
+  lastRunId: string | undefined;
+  scheduledRun: ScheduledRun | undefined;
+  /** The administrator, as the server's services know them. */
+  clerk = { id: '', employerId: '', email: '' };
+  /** Has no wallet, and knows the others' details. */
+  readonly coworker: Actor;
+  coworkerTriedAt: number[] = [];
+  readonly cases: Case[] = [];
+  /** What the operator credited last, so that it can come back later. */
+  credited: Case['subject'] | undefined;
+  readonly enteredRuns = new Set<string>();
+  readonly dueMeanwhile = new Map<Plan, (Deed | undefined)[]>();
 
   constructor(
     readonly stage: Stage,
@@ -48,12 +58,26 @@ export class Group {
     this.caller = new Caller(stage, random, `2001:db8:${index}::1`);
     this.weather = stage.weather;
     this.administrator = { email: `payroll@group${index}.example`, prefix: '/admin/api', sessionEndsAt: 0 };
+    this.coworker = { email: `coworker@group${index}.example`, prefix: '', sessionEndsAt: 0 };
+  }
+
+  get plans(): Plan[] {
+    return this.wallets.flatMap(({ plans }) => plans);
+  }
+
+  /** A plan can act while a payment is still on its way, on a state that is gone by the time the model looks. */
+  noteWhatIsDue(): void {
+    for (const plan of this.plans) {
+      const deed = plan.due(this.weather);
+      if (deed || (plan instanceof ScheduledBill && plan.isRepeat(this.weather)))
+        this.dueMeanwhile.set(plan, [...(this.dueMeanwhile.get(plan) ?? []), deed]);
+    }
   }
 
   async hire(): Promise<void> {
     const { caller, administrator, index, stage } = this;
     const employerCode = `GROUP${index}`;
-    await addFundedEmployer(stage.db, {
+    this.clerk = await addFundedEmployer(stage.db, {
       name: `Employer ${index}`,
       code: employerCode,
       fundingMinor: FUNDING_MINOR,
@@ -72,6 +96,7 @@ export class Group {
       const wallet = new Wallet(`e${seat}@group${index}.example`, phone, `E${seat}`, gated);
       await caller.keepSignedIn(wallet);
       const body = { employerCode, employeeId: wallet.employeeId, dob: BORN, phone, ...home };
+      wallet.application = body;
       await caller.write(wallet, 'POST /enroll', { body });
       const me = await caller.read(wallet, 'GET /me');
       assertHas(me, { p2pAllowed: !gated });

@@ -2,20 +2,23 @@ import assert from 'node:assert/strict';
 import type { Database } from '@wallet/server/database';
 import { ledgerFaults } from '@wallet/testkit';
 import { Random } from '../support/random';
-import { compareBalances, compareHistories, compareWithNetworks } from './compare';
+import { followBackground } from './background';
+import { compareBalances, compareFunding, compareHistories, compareWithNetworks } from './compare';
 import { Group } from './group';
 import { Weather } from './model/weather';
 import { chargeAgain, lookUp, openPayee } from './operations/billers';
 import { managePayees, payBill } from './operations/bills';
 import { purchase, releaseOldHolds, replace, stepPurchase, toggleFreeze } from './operations/card';
+import { close, holdOrRelease, manageCases } from './operations/cases';
+import { manageClaims } from './operations/claims';
 import { convert } from './operations/convert';
 import { sendToMexico } from './operations/mexico';
 import { cancelPayout, catchUp, hearFromNetwork } from './operations/payouts';
-import { runPayroll } from './operations/payroll';
+import { cancelRun, creditScheduledRun, runPayroll, takeWageBack } from './operations/payroll';
 import { answerRequest, requestMoney, sendMoney } from './operations/people';
+import { managePlans } from './operations/plans';
 import { confirmEarlierQuote } from './operations/quotes';
 import { manageSubAccounts } from './operations/subAccounts';
-import { followBackground } from './background';
 import { Stage } from './stage';
 
 export interface Plan {
@@ -38,8 +41,14 @@ export interface Report {
 const FEW = 20;
 
 const MIX: [weight: number, operate: (group: Group) => Promise<void>][] = [
-  [3, runPayroll],
-  [12, convert],
+  [6, runPayroll],
+  [1, cancelRun],
+  [2, takeWageBack],
+  [3, manageClaims],
+  [20, managePlans],
+  [12, manageCases],
+  [2, holdOrRelease],
+  [10, convert],
   [12, payBill],
   [5, sendToMexico],
   [5, confirmEarlierQuote],
@@ -103,8 +112,13 @@ async function moveClock(stage: Stage, groups: Group[], jumpMs: number): Promise
 }
 
 async function playRound(group: Group, length: number): Promise<void> {
-  const { caller, random } = group;
+  const { caller, random, weather } = group;
+  const { now, source, networks } = weather;
+  caller.remember('round', [new Date(now), source, networks.billers.outcome, networks.partner.outcome]);
+  await group.stage.repeatFailedLookUps(group.billerAccounts);
   releaseOldHolds(group);
+  for (const wallet of group.wallets) wallet.collectDebts();
+  creditScheduledRun(group);
   await followBackground(group);
   for (const goal = caller.operations + length; caller.operations < goal;) {
     await random.weighted(MIX)(group);
@@ -136,7 +150,7 @@ async function play(stage: Stage, plan: Plan): Promise<Report> {
   weather.advance(0);
   await inEach(groups, (group) => group.hire().then(() => runPayroll(group)), FEW);
   await inEach(groups, compareBalances);
-  await stage.withJobsAtRest(() => moveClock(stage, groups, 1000));
+  await stage.withJobsAtRest(() => moveClock(stage, groups, 0));
 
   let rounds = 0;
   for (; done() < plan.operations; rounds += 1) {
@@ -152,6 +166,8 @@ async function play(stage: Stage, plan: Plan): Promise<Report> {
 
   await inEach(groups, (group) => compareBalances(group).then(() => compareHistories(group)), FEW);
   await compareWithNetworks(stage, groups);
+  await compareFunding(stage, groups);
+  await inEach(groups, (group) => close(group, group.anyWallet()), FEW);
   assert.deepEqual(await ledgerFaults(stage.db), []);
   const simulatedDays = Math.round((weather.now - startedAt) / 86_400_000);
   return { operations: done(), rounds, simulatedDays, counts: stage.tally.sorted() };

@@ -15,7 +15,7 @@ const STALE_BY_MS = 121_000;
 const CONTROLS = { billers: 'PUT /control/bills', partner: 'PUT /control/partner' };
 
 /** A plan's payment, or its telling of a rate. */
-export interface PlanDeed {
+export interface PlanRun {
   id: string;
   planId: string;
   transactionId: string | null;
@@ -28,12 +28,15 @@ const BACKGROUND = `
       or exists (select from payee_reviews where user_id = any (given::uuid[]))
       or exists (select from plans where id = any (given::uuid[]) and wake_at <= $2) as busy,
     (select json_agg(json_build_object('id', id, 'planId', plan_id, 'transactionId', transaction_id) order by seq)
-     from plan_runs where plan_id = any (given::uuid[]) and outcome in ('paid', 'told') and created_at = $2) as deeds
+     from plan_runs where plan_id = any (given::uuid[]) and outcome in ('paid', 'told') and created_at = $2) as runs
   from unnest($1::text[]) as given`;
 
 const FALLEN_DUE = `
   select where exists (select from card_purchases where hold_ends_at <= $1)
+    or exists (select from import_slices where due_at <= $1)
     or exists (select from due_lookups where due_at <= $1)`;
+
+const keyOf = ({ biller, accountNumber }: BillerAccount): string => `${biller.billerId}:${accountNumber}`;
 
 /**
  * The real server and the stand-in, on the model's clock. The database is read here only to wait for background
@@ -49,9 +52,17 @@ export class Stage {
       ),
     ({ id }) => id,
   );
+  private readonly readFailedLookUp = batchedLookup(
+    (ids) =>
+      this.query<{ id: string }>(
+        `select id from biller_accounts where id = any ($1::text[]) and lookup = 'failed'`,
+        [ids],
+      ),
+    ({ id }) => id,
+  );
   private readonly readBackground = batchedLookup(
     (lists) =>
-      this.query<{ given: string; busy: boolean; deeds: PlanDeed[] | null }>(BACKGROUND, [
+      this.query<{ given: string; busy: boolean; runs: PlanRun[] | null }>(BACKGROUND, [
         lists,
         new Date(this.weather.now),
       ]),
@@ -142,9 +153,22 @@ export class Stage {
   }
 
   /** As the server's own jobs do, so that it also reaches an account that nobody has saved. */
-  lookUp({ biller, accountNumber }: BillerAccount): Promise<void> {
-    const billerAccount = `${biller.billerId}:${accountNumber}`;
-    return this.server.services.bills.lookUps.forPlan({ billerAccount });
+  async lookUp(account: BillerAccount): Promise<void> {
+    await this.server.services.bills.lookUps.forPlan({ billerAccount: keyOf(account) });
+    await this.repeatFailedLookUps([account]);
+  }
+
+  /** On a starved machine a look-up can time out while the network is up. */
+  async repeatFailedLookUps(accounts: BillerAccount[]): Promise<void> {
+    if (this.weather.networks.billers.outcome === 'down') return;
+    const failed = await Promise.all(accounts.map((account) => this.readFailedLookUp(keyOf(account))));
+    for (const account of accounts.filter((_, place) => failed[place])) await this.lookUp(account);
+  }
+
+  async lookUpAsDue(account: BillerAccount): Promise<void> {
+    const hasten = 'update due_lookups set due_at = $2 where biller_account = $1';
+    await this.query(hasten, [keyOf(account), new Date(this.weather.now)]);
+    await this.lookUp(account);
   }
 
   /** No job sees the weather half changed. Afterwards, what the new time has made due is done. */
@@ -160,12 +184,12 @@ export class Stage {
   }
 
   /** Waits until the server has nothing more to do for these wallets and plans. */
-  async deedsOnceQuiet(ids: string[]): Promise<PlanDeed[]> {
+  async runsOnceQuiet(ids: string[]): Promise<PlanRun[]> {
     return until(
       'the wallets are quiet',
       async () => {
         const background = await this.readBackground(`{${ids.join()}}`);
-        return !background?.busy && (background?.deeds ?? []);
+        return !background?.busy && (background?.runs ?? []);
       },
       { everyMs: 40 },
     );

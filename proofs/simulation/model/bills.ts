@@ -103,6 +103,12 @@ export class BillerAccount {
     );
   }
 
+  /** A bill that was lowered before the user paid it is still counted from its highest amount. */
+  mayBeOverstatedFor(wallet: Wallet, now: number): boolean {
+    const notShown = this.paidToward(wallet, now).filter(({ at }) => this.fallenSince(at) === 0);
+    return this.leftFor(wallet, now) > this.shownMinor - total(notShown);
+  }
+
   /** A payment that the operator has credited in full counts as refunded. */
   private standing(): Payout[] {
     return this.payments.filter(

@@ -34,7 +34,7 @@ export function timeAt(day: string, hour: number): number {
 }
 
 /** A month without that day uses its last. */
-export function addMonths(day: string, months: number): string {
+export function monthsLater(day: string, months: number): string {
   const date = new Date(day);
   const [year, month] = [date.getUTCFullYear(), date.getUTCMonth() + months];
   return written(Math.min(Date.UTC(year, month, date.getUTCDate()), Date.UTC(year, month + 1, 0)));

@@ -1,6 +1,6 @@
 // The model's own arithmetic. It must import nothing from the product, or it would agree with the product's mistakes.
 
-export const DECIMALS = { USD: 2, MXN: 2, EUR: 2, CAD: 2, GBP: 2, JPY: 0, KWD: 3 } as const;
+const DECIMALS = { USD: 2, MXN: 2, EUR: 2, CAD: 2, GBP: 2, JPY: 0, KWD: 3 } as const;
 export type Code = keyof typeof DECIMALS;
 export const CODES = Object.keys(DECIMALS) as [Code, ...Code[]];
 
@@ -27,11 +27,16 @@ export function pointed(units: bigint | number, places: number): string {
 
 export const wholeUnit = (code: Code): number => 10 ** DECIMALS[code];
 
-function midRate(feed: Feed, from: Code, to: Code): bigint | undefined {
+export function midRate(feed: Feed, from: Code, to: Code): bigint | undefined {
   const [given, got] = [feed[from], feed[to]];
   if (!given || !got) return undefined;
   const nineDecimals = (got * ONE * 10n) / given;
   return nineDecimals / 10n + (nineDecimals % 10n >= 5n ? 1n : 0n);
+}
+
+export function clientRate(feed: Feed, from: Code, to: Code): bigint | undefined {
+  const mid = midRate(feed, from, to);
+  return mid && (mid * 99n) / 100n;
 }
 
 function times(amountMinor: number, rate: bigint, from: Code, to: Code): { whole: number; exact: boolean } {
@@ -58,9 +63,8 @@ export function priceOf(
   amountMinor: number,
   typed: Typed,
 ): Price | undefined {
-  const mid = midRate(feed, from, to);
-  if (mid === undefined) return undefined;
-  const client = (mid * 99n) / 100n;
+  const [mid, client] = [midRate(feed, from, to), clientRate(feed, from, to)];
+  if (mid === undefined || client === undefined) return undefined;
   const bought = (debit: number): number => times(debit, client, from, to).whole;
   const debitMinor = typed === 'debit' ? amountMinor : smallestThat((debit) => bought(debit) >= amountMinor);
   const creditMinor = typed === 'exactly' ? amountMinor : bought(debitMinor);

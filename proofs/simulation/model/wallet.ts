@@ -1,6 +1,9 @@
 import type { BillerAccount, Charge } from './bills';
 import type { Card, Purchase } from './card';
+import type { Payday } from './payday';
+import type { Plan } from './plans';
 import type { Code } from './prices';
+import type { Wage } from './wages';
 
 export interface Actor {
   email: string;
@@ -52,6 +55,7 @@ export interface Payout {
   day: string;
   atNetwork: 'unsent' | 'pending' | 'completed' | 'rejected' | 'returned' | 'cancelled';
   cancelAsked?: boolean;
+  plan?: Plan;
 }
 
 export interface Request {
@@ -70,6 +74,13 @@ export class Wallet implements Actor {
   token?: string;
   sessionEndsAt = 0;
   id = '';
+  /** What its holder enrolled with. */
+  application: object = {};
+  claim: { disputed?: boolean; kept?: boolean; released?: boolean; allowed?: boolean } = {};
+  readonly wages: Wage[] = [];
+  /** Oldest first. */
+  plans: Plan[] = [];
+  paydays: Payday[] = [];
   held = false;
   card: Card = { issuerRef: '', status: 'active' };
   oldCard?: Card;

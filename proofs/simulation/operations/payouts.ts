@@ -14,11 +14,13 @@ async function countAtBiller(group: Group, { bill, delivers }: Payout, counted: 
   if (bill.charge && counted !== (bill.counted ?? false))
     bill.charge.paidMinor += counted ? delivers.amountMinor : -delivers.amountMinor;
   bill.counted = counted;
+  group.noteWhatIsDue();
   await lookUp(group, bill.account);
+  group.noteWhatIsDue();
 }
 
 /** Applies the network's verdict to the model, and holds the server's record to it once the server has heard. */
-async function end(group: Group, payout: Payout, ending: Ending): Promise<void> {
+export async function end(group: Group, payout: Payout, ending: Ending): Promise<void> {
   const { wallet, row, account, id } = payout;
   await group.stage.movedOn(payout, 'pending');
   if (ending === 'returned') await group.stage.movedOn(payout, 'completed');
@@ -27,6 +29,12 @@ async function end(group: Group, payout: Payout, ending: Ending): Promise<void> 
   group.pendingPayouts.delete(payout);
   if (ending === 'completed') row.status = 'completed';
   else wallet.refund(row, account, ending === 'returned' ? 'reversed' : 'failed');
+  if (ending === 'returned' && payout.creditedMinor > 0) {
+    group.stage.tally.add('payout: returned after a credit');
+    wallet.credit(account, -payout.creditedMinor);
+  }
+  // The stand-in's reason is "account not found".
+  if (ending === 'rejected' && payout.plan?.status === 'active') payout.plan.status = 'paused';
   await countAtBiller(group, payout, ending === 'completed');
 
   const shown = await group.caller.read(wallet, 'GET /transactions/{id}', { params: { id } });
@@ -56,6 +64,7 @@ export async function follow(
   payout.wallet.payouts.push(payout);
   payout.bill?.account.payments.push(payout);
   group.pendingPayouts.add(payout);
+  group.noteWhatIsDue();
 
   switch (weather.networks[payout.network].outcome) {
     case 'complete':
@@ -64,7 +73,8 @@ export async function follow(
       return end(group, payout, 'rejected');
     case 'hold':
       // A cancel this early races the submission.
-      return random.percent(15) ? cancel(group, payout) : takenAsPending(group, payout);
+      if (random.percent(15)) await cancel(group, payout);
+      return payout.atNetwork === 'unsent' ? takenAsPending(group, payout) : undefined;
     case 'down':
       return;
     case 'silent':
@@ -88,7 +98,7 @@ async function afterLostReply(group: Group, payout: Payout): Promise<void> {
   await end(group, payout, 'completed');
 }
 
-async function settle(group: Group, payout: Payout, ending: keyof typeof CONTROL_FOR): Promise<void> {
+export async function settle(group: Group, payout: Payout, ending: keyof typeof CONTROL_FOR): Promise<void> {
   group.caller.note(`network says ${ending}`, payout.id);
   await group.stage.control(`POST /control/payments/${payout.id}/${CONTROL_FOR[ending]}`);
   if (payout.atNetwork !== ending) await end(group, payout, ending);

@@ -13,6 +13,7 @@ export * from '../features/fx/snapshots';
 export * from '../features/operator/desk';
 export * from '../features/operator/references';
 export * from '../features/payouts/operator';
+export { versionOf } from '../features/payroll/entryActions';
 export * from '../features/payroll/operator';
 export * from '../features/users/finding';
 export * from '../features/users/operator';

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { aStanding, aSummary, notKnown, nothingLeft } from '../../testing/bills';
 import { fakeServer, noReply } from '../../testing/fakeServer';
@@ -57,7 +57,7 @@ it.each([
   [{ unknownCount: 1 }, /Nothing that we know of/],
 ])('says what is left to pay, and whether it is covered: %#', async (summary, words) => {
   await openBills({ 'GET /bills/summary': aSummary(summary) });
-  expect(await screen.findByTestId('left-to-pay')).toHaveTextContent(words);
+  await waitFor(() => expect(screen.getByTestId('left-to-pay')).toHaveTextContent(words));
 });
 
 it.each([

@@ -36,7 +36,11 @@ it('lists what needs the user first and once, and the rest by day', async () => 
   await renderApp('Inbox');
   await screen.findByText('Your wages arrived');
   const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
-  expect(headings.slice(-3)).toEqual(['Needs you', 'Today', 'Jan 5, 2020']);
+  expect(headings.filter((title) => title !== 'Inbox').slice(-3)).toEqual([
+    'Needs you',
+    'Today',
+    'Jan 5, 2020',
+  ]);
   expect(screen.getAllByText('Water is due')).toHaveLength(1);
   expect(screen.getByRole('button', { name: 'Pay · Water is due' })).toBeOnTheScreen();
 });

@@ -97,7 +97,7 @@ class Supervisor {
     worker.emit('reported');
     if (share.holdsSockets) this.sendSocketsTo(undefined);
     const pauseMs = REPLACE_AFTER_MS[report ? 'served' : 'neverListened'];
-    if (this.replacing) setTimeout(() => this.replacing && this.fork(share), pauseMs);
+    if (this.replacing) setTimeout(() => void (this.replacing && this.fork(share)), pauseMs);
   }
 
   private sendSocketsTo(port: number | undefined): void {

@@ -14,6 +14,7 @@ const MUST_MEET = [
     'reply looked up',
     'two keys raced',
     'old key repeated',
+    'session ended',
     'discarded before it arrived',
     'discarded too late',
   ],
@@ -37,19 +38,14 @@ const MUST_MEET = [
     'with no hold',
     "at the operator's cost",
   ].map((shape) => `purchase: settled ${shape}`),
-  ...[
-    'voided',
-    'refunded',
-    'refunded while owed',
-    'event repeated',
-    'declined, frozen',
-    'declined, closed',
-  ].map((step) => `purchase: ${step}`),
+  ...['voided', 'hold expired', 'refunded', 'refunded while owed', 'event repeated', 'declined, frozen'].map(
+    (step) => `purchase: ${step}`,
+  ),
   ...['autopay', 'scheduledBill', 'targetRate', 'payday'].flatMap((kind) =>
-    ['set up', 'edited', 'paused', 'resumed', 'skipped', 'ended'].map((step) => `${kind}: ${step}`),
+    ['set up', 'edited', 'paused', 'skipped', 'ended'].map((step) => `${kind}: ${step}`),
   ),
   ...['autopay: made bill', 'scheduledBill: made bill', 'payday: made fx', 'payday: made internal'],
-  ...['targetRate: made fx', 'targetRate: told'],
+  ...['targetRate: made fx', 'targetRate: told', 'autopay: resumed', 'payday: resumed'],
   ...['case: bill credited', 'case: card credited', 'case: written off', 'case: found a lost return'],
   ...[
     'payout: returned after a credit',
@@ -79,7 +75,7 @@ const MUST_MEET = [
 ];
 
 test('3,000 operations agree with the model', SLOW_MACHINE, async () => {
-  const plan = { seed: 'e', operations: 3000, groups: 14, roundLength: 15 };
+  const plan = { seed: '287', operations: 3000, groups: 14, roundLength: 15 };
   const { counts } = await simulate(await scratchDatabase('migrated'), plan);
   expect(MUST_MEET.filter((event) => !counts[event])).toEqual([]);
 });

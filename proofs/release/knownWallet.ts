@@ -107,6 +107,8 @@ export async function makeKnownWallet(backstage: Backstage): Promise<KnownWallet
   );
   const reads: KnownWallet['reads'] = {};
   for (const path of READS) reads[path] = bodyOf(await send(backstage.url, { route: `GET ${path}`, token }));
+  // A payee's standing follows the network's look-ups, and so is not something stored for good.
+  for (const payee of (reads['/payees'] as { items: { standing?: unknown }[] }).items) delete payee.standing;
   const recordedAt = new Date().toISOString();
   return {
     recordedAt,

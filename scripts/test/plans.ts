@@ -33,7 +33,9 @@ export function allStages(): Stage[] {
   return [
     // Packing also builds the command and the web app, so it ends before any test uses them.
     [[npmScript('lint')], [npmScript('build:native')], [npmScript('test:package'), npmScript('typecheck')]],
-    [[vitest('server', []), onEmbedded], [jest([], { TEST_BOTH_PLATFORMS: '1' })], inBrowser()],
+    // The long tests meet real time-outs, so they do not share the machine with a browser.
+    [[vitest('server', []), onEmbedded]],
+    [[jest([], { TEST_BOTH_PLATFORMS: '1' })], inBrowser()],
   ];
 }
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { getI18n } from 'react-i18next';
 import { App } from '../../App';
 import { navigationRef } from '../navigation/AppNavigator';
 import { saveSession } from '../state/savedSession';
@@ -14,6 +15,9 @@ export async function renderApp(route?, params?) {
   await saveSession({ token: 'token-ana', userId: 'user-ana', enrolled: true });
   await startApp();
   await screen.findByTestId('balance:USD');
+  // Home's lower cards come a frame later, and their requests must not fall into the test's own steps.
+  await screen.findByText(getI18n().t('home.latest'));
+  await act(async () => undefined);
   if (route) await goTo(route, params);
 }
 

@@ -2,7 +2,8 @@ import { newPayer, type Payer } from '@wallet/testkit';
 import { onBothEngines, Scene } from '@wallet/testkit/vitest';
 import { expect, test } from 'vitest';
 import { Refusal } from '../refusal';
-import { loadBillState, payBill } from './bills/steps';
+import { loadPayeeBook } from './bills/payeeBook';
+import { payBill } from './bills/steps';
 import { exchangeAt } from './fx/pricing';
 import { convert } from './fx/steps';
 
@@ -24,7 +25,7 @@ onBothEngines('steps chained in one command', (engine) => {
       origin: { idempotencyKey: 'chain' },
     };
     return scene.services.context.money.define({
-      load: (tx) => loadBillState(tx, [wanted], scene.now()),
+      load: (tx) => loadPayeeBook(tx, [wanted], scene.now()),
       decide(_command, books, state) {
         const buy = () =>
           convert(books, {

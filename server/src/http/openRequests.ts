@@ -7,7 +7,7 @@ interface Waiting {
   patience: NodeJS.Timeout;
 }
 
-interface Line {
+interface CallerQueue {
   running: number;
   waiting?: Set<Waiting>;
 }
@@ -38,7 +38,7 @@ export function limitForEach(
  * that need not wait costs a counter, and no promise or queue.
  */
 export class OpenRequests {
-  private readonly lines = new Map<string, Line>();
+  private readonly queues = new Map<string, CallerQueue>();
   private allWaiting = 0;
 
   constructor(
@@ -48,12 +48,12 @@ export class OpenRequests {
 
   /** Calls `start` or `refuse`, at once or later. Gives the function to call, once, when the request has ended. */
   enter(caller: string, start: () => void, refuse: () => void): () => void {
-    const line = this.lines.get(caller) ?? { running: 0 };
-    this.lines.set(caller, line);
-    if (line.running < this.runningForEach) {
-      line.running += 1;
+    const queue = this.queues.get(caller) ?? { running: 0 };
+    this.queues.set(caller, queue);
+    if (queue.running < this.runningForEach) {
+      queue.running += 1;
       start();
-      return () => this.passOn(caller, line);
+      return () => this.passOn(caller, queue);
     }
     if (this.allWaiting >= this.mostWaiting) {
       refuse();
@@ -67,25 +67,25 @@ export class OpenRequests {
         start();
       },
       patience: setTimeout(() => {
-        this.stopWaiting(line, entry);
+        this.stopWaiting(queue, entry);
         refuse();
       }, LONGEST_WAIT_MS),
     };
-    (line.waiting ??= new Set()).add(entry);
+    (queue.waiting ??= new Set()).add(entry);
     this.allWaiting += 1;
-    return () => (hasStarted ? this.passOn(caller, line) : this.stopWaiting(line, entry));
+    return () => (hasStarted ? this.passOn(caller, queue) : this.stopWaiting(queue, entry));
   }
 
-  private stopWaiting(line: Line, entry: Waiting): void {
+  private stopWaiting(queue: CallerQueue, entry: Waiting): void {
     clearTimeout(entry.patience);
-    if (line.waiting?.delete(entry)) this.allWaiting -= 1;
+    if (queue.waiting?.delete(entry)) this.allWaiting -= 1;
   }
 
-  private passOn(caller: string, line: Line): void {
-    const [next] = line.waiting ?? [];
+  private passOn(caller: string, queue: CallerQueue): void {
+    const [next] = queue.waiting ?? [];
     if (next) {
-      this.stopWaiting(line, next);
+      this.stopWaiting(queue, next);
       next.start();
-    } else if (--line.running === 0) this.lines.delete(caller);
+    } else if (--queue.running === 0) this.queues.delete(caller);
   }
 }

@@ -113,11 +113,11 @@ onPostgres('a database that takes no writes', () => {
         tx.script(`set transaction read write;
           alter database ${scene.sandbox.storage.name} set default_transaction_read_only = ${value}`),
       );
+    // So that the next call has to be counted, and the rates fetched, afresh.
+    await scene.backstage.advance(2 * MINUTE_MS);
     await setReadOnly('on');
     await admin.query(`select pg_terminate_backend(pid, 30000) from pg_stat_activity
                        where datname = current_database() and pid <> pg_backend_pid()`);
-    // So that the next call has to be counted, and the rates fetched, afresh.
-    await scene.backstage.advance(2 * MINUTE_MS);
     await eventually(async () => expect(await ana.balances()).toEqual({ USD: 4_00, MXN: 17_82 }));
     for (const route of [
       'GET /me',

@@ -11,6 +11,7 @@ import { arrivals } from './arrivals';
 import { monthOf, openingBalances } from './openingBalances';
 import { type EntryLine, type PostingRow, postings, type WalletLine } from './postings';
 import { type TransactionRow, transactions } from './transactions';
+import { UndoLog } from './undoLog';
 
 export type NewTransaction = Pick<
   TransactionRow,
@@ -44,6 +45,7 @@ function requireFunds(account: Pick<AccountRow, 'balanceMinor' | 'currency'>, ne
  */
 export class Books {
   readonly announcements: Announcement[] = [];
+  readonly undoLog = new UndoLog();
 
   private readonly month: Date;
   private readonly accountsByUser: Map<string, AccountRow[]>;
@@ -56,8 +58,6 @@ export class Books {
   private readonly posted: PostingRow[] = [];
   private readonly earlyRows: QueuedRows = new Map();
   private readonly otherRows: QueuedRows = new Map();
-  /** One for each change, oldest first. */
-  private readonly undoes: (() => void)[] = [];
 
   constructor(
     readonly now: Date,
@@ -70,22 +70,12 @@ export class Books {
 
   /** Takes one step or several. A refusal is given, not thrown, and leaves no trace of any of them. */
   attempt<Result>(steps: () => Result): Result | Refusal {
-    const undo = this.checkpoint();
+    const undo = this.undoLog.checkpoint();
     try {
       return steps();
     } catch (error) {
       return undo(error);
     }
-  }
-
-  /** Gives a function that takes back all that is written from now on if its error is a refusal, or throws it. */
-  checkpoint(): (error: unknown) => Refusal {
-    const kept = this.undoes.length;
-    return (error) => {
-      if (!(error instanceof Refusal)) throw error;
-      for (const undo of this.undoes.splice(kept).reverse()) undo();
-      return error;
-    };
   }
 
   holds(userId: string): boolean {
@@ -146,7 +136,7 @@ export class Books {
       sentMinor: 0n,
       createdAt: this.now,
     };
-    this.append(this.accountsOf(fields.userId), [account]);
+    this.undoLog.append(this.accountsOf(fields.userId), [account]);
     this.unopened.add(account);
     return account;
   }
@@ -165,7 +155,7 @@ export class Books {
     const toSave = this.unopened.has(account) ? this.opened : this.changed;
     const wasToSave = toSave.has(account);
     toSave.add(account);
-    this.undoes.push(() => {
+    this.undoLog.add(() => {
       Object.assign(account, before);
       if (!wasToSave) toSave.delete(account);
     });
@@ -216,8 +206,8 @@ export class Books {
         createdAt: wallet ? this.moveBalance(line) : this.now,
       };
     });
-    this.append(this.posted, rows);
-    this.append(this.recorded, newTransactions);
+    this.undoLog.append(this.posted, rows);
+    this.undoLog.append(this.recorded, newTransactions);
     for (const transaction of newTransactions) {
       this.keepAccountNames(transaction);
       this.announce([transaction.userId, 'transaction.updated', transaction.id]);
@@ -230,7 +220,7 @@ export class Books {
     const before = this.amended.get(id);
     if (!before) this.announce([userId, 'transaction.updated', id]);
     this.amended.set(id, transaction);
-    this.undoes.push(() => (before ? this.amended.set(id, before) : this.amended.delete(id)));
+    this.undoLog.add(() => (before ? this.amended.set(id, before) : this.amended.delete(id)));
     return transaction;
   }
 
@@ -249,7 +239,7 @@ export class Books {
   }
 
   announce(announcement: Announcement): void {
-    this.append(this.announcements, [announcement]);
+    this.undoLog.append(this.announcements, [announcement]);
   }
 
   async save(tx: DbTransaction): Promise<void> {
@@ -302,12 +292,6 @@ export class Books {
   private queue<Row>(queued: QueuedRows, writer: RowWriter<Row>, row: Row): void {
     const rows = queued.get(writer) ?? [];
     queued.set(writer, rows);
-    this.append(rows, [row]);
-  }
-
-  private append<Item>(list: Item[], items: readonly Item[]): void {
-    const { length } = list;
-    for (const item of items) list.push(item);
-    this.undoes.push(() => (list.length = length));
+    this.undoLog.append(rows, [row]);
   }
 }

@@ -70,7 +70,7 @@ async function decideOrRefuse<Result>(
   books: Books,
   decide: () => Result | Promise<Result>,
 ): Promise<Reply<Result>> {
-  const undo = books.checkpoint();
+  const undo = books.undoLog.checkpoint();
   try {
     return Reply.of<Result>(await decide());
   } catch (error) {

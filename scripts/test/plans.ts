@@ -23,13 +23,9 @@ export function usualStages(): Stage[] {
 }
 
 export function allStages(): Stage[] {
-  const onEmbedded = vitest(
-    'server, embedded',
-    ['server/src/features', 'proofs/contract/contract', ...LONG],
-    {
-      TEST_ENGINE: 'embedded',
-    },
-  );
+  const onEmbedded = vitest('server, embedded', ['server/src/features', ...LONG], {
+    TEST_ENGINE: 'embedded',
+  });
   return [
     // Packing also builds the command and the web app, so it ends before any test uses them.
     [[npmScript('lint')], [npmScript('build:native')], [npmScript('test:package'), npmScript('typecheck')]],

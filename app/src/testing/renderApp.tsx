@@ -1,6 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { getI18n } from 'react-i18next';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
+import { TransactionsCard } from '../components/TransactionsCard';
 import { navigationRef } from '../navigation/AppNavigator';
 import { saveSession } from '../state/savedSession';
 
@@ -16,7 +16,7 @@ export async function renderApp(route?, params?) {
   await startApp();
   await screen.findByTestId('balance:USD');
   // Home's lower cards come a frame later, and their requests must not fall into the test's own steps.
-  await screen.findByText(getI18n().t('home.latest'));
+  await waitFor(() => screen.UNSAFE_getByType(TransactionsCard));
   await act(async () => undefined);
   if (route) await goTo(route, params);
 }

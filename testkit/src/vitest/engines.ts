@@ -3,7 +3,8 @@ import type { Engine } from '../storage';
 
 /** A `describe` that shows as skipped without a PostgreSQL server. */
 export function onPostgres(name: string, suite: () => void): void {
-  describe.skipIf(!process.env.TEST_DATABASE_URL)(`${name}, on postgres`, suite);
+  const { TEST_DATABASE_URL, TEST_ENGINE } = process.env;
+  describe.skipIf(!TEST_DATABASE_URL || TEST_ENGINE === 'embedded')(`${name}, on postgres`, suite);
 }
 
 /** For the few suites that depend on the engine. The embedded one is slow, so the rest run on one. */

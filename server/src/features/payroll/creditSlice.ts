@@ -13,8 +13,8 @@ import { creditWages, returnToFunding, type RunTerms, sumOf, type Wage } from '.
 import { changeOutcomes, employerActions, OUR_SIDE } from './tables';
 import { dollars, firstFew } from './wording';
 
-/** About 50 ms of holding their wallets. */
-export const WAGE_SLICE_ROWS = 400;
+/** With twice as many, a payment to one of their wallets can wait over half a second. */
+export const WAGE_SLICE_ROWS = 200;
 
 type DueWage = Wage & { employeeId: string };
 type Crediting = Command & { slice: Slice; run: RunTerms; wages: DueWage[] };

@@ -11,11 +11,13 @@ const SPANISH = { language: 'es' };
 const SLOW = { offline: false, latency: 400, downloadThroughput: 500_000, uploadThroughput: 50_000 };
 
 test.use({ hasTouch: true, viewport: { width: 320, height: 568 }, locale: 'es-MX' });
+let devTools;
 test.beforeEach(async ({ page }) => {
   test.slow();
   await page.clock.install();
   await doubleTextSize(page);
-  await (await page.context().newCDPSession(page)).send('Network.emulateNetworkConditions', SLOW);
+  devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.emulateNetworkConditions', SLOW);
 });
 
 function thumbOn(app) {
@@ -94,6 +96,8 @@ test('4, 12, 6, 7, 11: one send by a double tap, a conversion, an expired quote,
   await expect(app.balance('MXN')).toContainText('MXN 1,782.00');
   await expect(app.balance('USD')).toContainText('USD 360.00');
 
+  // While it emulates a slow network, the browser does not tell the page that it is offline.
+  await devTools.detach();
   await page.context().setOffline(true);
   await tap(words.home.convert);
   await see(new RegExp(`^${words.common.offlineBalances.replace('{{asOf}}', '')}.*\\d\\d:\\d\\d`));

@@ -45,7 +45,7 @@ export function layoutFaults(page: Page) {
     const scrolls = (element) =>
       element !== null && (getComputedStyle(element).overflowY === 'auto' || scrolls(element.parentElement));
     function inView(element) {
-      element.scrollIntoView({ block: 'nearest' });
+      element.scrollIntoView({ block: 'center' });
       const { left, right, top, bottom } = boxOf(element);
       return element.contains(document.elementFromPoint((left + right) / 2, (top + bottom) / 2));
     }

@@ -39,7 +39,9 @@ export function Chips<Value extends string>({
   const maxWidth = MAX_CHIP_WIDTH * useWindowDimensions().fontScale;
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value | undefined, number>());
-  const reveal = (x = 0): void => scroller.current?.scrollTo({ x: Math.max(0, x - 2 * space.lg) });
+  function reveal(x: number | undefined): void {
+    if (x !== undefined) scroller.current?.scrollTo({ x: Math.max(0, x - 2 * space.lg) });
+  }
   useEffect(() => reveal(offsets.current.get(value)), [value]);
 
   const group = (

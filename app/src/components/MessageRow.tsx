@@ -1,19 +1,19 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Message } from '@wallet/core/contract';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from './Row';
+import { useWording } from '../hooks/resources';
 import { useWrite } from '../hooks/useWrite';
 import { useOnline } from '../state/connectivity';
 import { dayText } from '../text/dates';
 import { dotted } from '../text/wording';
 import { colors, radius } from '../theme';
 import { destinationOf, isToldElsewhere, markOf } from './messageKinds';
+import { Row } from './Row';
 
 /** A message. It opens what it is about, and is then read. */
-export function MessageRow({ message }: { message: Message }): ReactNode {
-  const { t } = useTranslation();
+export const MessageRow = memo(function MessageRow({ message }: { message: Message }): ReactNode {
+  const { t } = useWording();
   const navigation = useNavigation();
   const online = useOnline();
   const markRead = useWrite('POST /messages/read');
@@ -43,7 +43,7 @@ export function MessageRow({ message }: { message: Message }): ReactNode {
       {!read && <View style={styles.unread} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   unread: {

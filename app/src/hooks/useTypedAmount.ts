@@ -13,7 +13,7 @@ export function useTypedAmount(text: string, currencyCode: string): TypedAmountS
   const { t, currencyOf } = useWording();
   const currency = currencyOf(currencyCode);
   // A lone mark is the start of ".50".
-  if (!currency || /^[.,]$/.test(text)) return {};
+  if (!currency || /^[.,]?$/.test(text)) return {};
   const read = readTypedAmount(text, currency, deviceDecimalSeparator());
   if ('amountMinor' in read) return read.amountMinor > 0n ? { amountMinor: Number(read.amountMinor) } : {};
   if (read.problem === 'empty') return {};

@@ -17,7 +17,10 @@ export function FetchLaterScreens(): ReactNode {
   const wanted = useAccounts().data !== undefined;
   const online = useOnline();
   useEffect(() => {
-    if (wanted && online) void Promise.allSettled([screenSource.load(), fetchSpanish()]);
+    if (!wanted || !online) return;
+    // From the browser's cache they come at once, and would run before Home's first frame.
+    const frame = requestAnimationFrame(() => void Promise.allSettled([screenSource.load(), fetchSpanish()]));
+    return () => cancelAnimationFrame(frame);
   }, [wanted, online]);
   return null;
 }

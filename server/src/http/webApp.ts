@@ -12,7 +12,7 @@ const FILE_NAME = /^[^?]*\./;
 
 /** Any address that is not a file's is a screen's, which the app itself reads. */
 async function filesAndScreens(scope: FastifyInstance, { root }: { root: string }): Promise<void> {
-  await scope.register(fastifyStatic, { root });
+  await scope.register(fastifyStatic, { root, preCompressed: true });
   scope.setNotFoundHandler((request, reply) =>
     ['GET', 'HEAD'].includes(request.method) && !FILE_NAME.test(request.url)
       ? reply.sendFile('index.html')

@@ -9,7 +9,7 @@ export const quote = {
   expiredTitle: 'Refresh the quote to continue',
   expiredDetail: 'This one has expired. No money moved.',
   refresh: 'Refresh quote',
-  offline: 'A live rate needs a connection. It will appear once you are back online.',
+  offline: 'A live rate needs a connection.',
   noExchange: 'No exchange, no spread',
   trend: {
     above: '{{percent}} above the {{days}}-day average',

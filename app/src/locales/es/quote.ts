@@ -9,7 +9,7 @@ export const quote = {
   expiredTitle: 'Actualiza la cotización para continuar',
   expiredDetail: 'Esta ya venció. No se movió dinero.',
   refresh: 'Actualizar cotización',
-  offline: 'Para cotizar necesitas conexión. El tipo de cambio aparecerá en cuanto vuelva.',
+  offline: 'Para cotizar necesitas conexión.',
   noExchange: 'Sin cambio ni margen',
   trend: {
     above: '{{percent}} arriba del promedio de {{days}} días',

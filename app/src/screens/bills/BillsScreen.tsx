@@ -13,6 +13,7 @@ import { TransactionsCard } from '../../components/TransactionsCard';
 import { WalletStatusNotice } from '../../components/WalletStatusNotice';
 import { useWording } from '../../hooks/resources';
 import { useRead } from '../../hooks/useRead';
+import { useScreenfulFirst } from '../../hooks/useScreenfulFirst';
 import { useOnline } from '../../state/connectivity';
 import { dayText } from '../../text/dates';
 import { summarize } from '../../text/transactionSummary';
@@ -21,10 +22,9 @@ import { LeftToPay } from './LeftToPay';
 import { PayeeRow } from './PayeeRow';
 import { SampleMark } from './SampleMark';
 
-/** More than a phone's screen holds. */
-const FIRST_PAYEES = 12;
-
-const payeeRow = (payee: Payee): ReactNode => <PayeeRow key={payee.id} payee={payee} />;
+function PayeeRows({ payees }: { payees: Payee[] | undefined }): ReactNode {
+  return useScreenfulFirst(payees).map((payee) => <PayeeRow key={payee.id} payee={payee} />);
+}
 
 /** What the biller got, if that differs from what left, and how the payment came about. */
 function paymentDetail(payment: Transaction, wording: Wording): string {
@@ -59,8 +59,7 @@ export function BillsScreen(): ReactNode {
         {payees?.length === 0 && (
           <EmptyNote icon="file-text" title={t('bills.noPayees')} hint={t('bills.noPayeesHint')} />
         )}
-        {payees?.slice(0, FIRST_PAYEES).map(payeeRow)}
-        <DrawnSecond>{payees?.slice(FIRST_PAYEES).map(payeeRow)}</DrawnSecond>
+        <PayeeRows payees={payees} />
       </Card>
       <DrawnSecond>
         <TransactionsCard

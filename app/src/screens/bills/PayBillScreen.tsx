@@ -2,6 +2,7 @@ import type { Payee } from '@wallet/core/contract';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
+import { DrawnSecond } from '../../components/DrawnSecond';
 import { LinkInHeader } from '../../components/HeaderLink';
 import { PaymentNotice } from '../../components/PaymentNotice';
 import { Screen } from '../../components/Screen';
@@ -65,9 +66,11 @@ function PayBillForm({ payee: saved, navigation, route }: PayBillProps & { payee
       <WalletStatusNotice />
       <StandingCard payee={payee} live={live} />
       <AmountCard biller={biller} standing={standing} form={form} />
-      <PayeePlans payee={payee} start={{ amountMinor, accountId: account?.id }} disabled={locked} />
-      <PastPayments payeeId={payee.id} />
-      <SampleMark billers={[biller]} />
+      <DrawnSecond>
+        <PayeePlans payee={payee} start={{ amountMinor, accountId: account?.id }} disabled={locked} />
+        <PastPayments payeeId={payee.id} />
+        <SampleMark billers={[biller]} />
+      </DrawnSecond>
       {account && amountMinor !== undefined && (
         <ConfirmBillSheet
           open={reviewing}

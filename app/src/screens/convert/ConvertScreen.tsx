@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DrawnSecond } from '../../components/DrawnSecond';
 import { IconDisc } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -79,13 +80,15 @@ function Converter({
         <Notice tone="link" icon="info" title={t('convert.nothingToSwap', { currency: to.currency })} />
       )}
       <QuoteCard live={live} rate={now.rate} />
-      <RateOptions
-        form={form}
-        rate={live.status === 'ratesDown' ? undefined : now.rate}
-        quote={live.status === 'live' ? live.quote : undefined}
-        debitMinor={debitMinor}
-        disabled={locked}
-      />
+      <DrawnSecond>
+        <RateOptions
+          form={form}
+          rate={live.status === 'ratesDown' ? undefined : now.rate}
+          quote={live.status === 'live' ? live.quote : undefined}
+          debitMinor={debitMinor}
+          disabled={locked}
+        />
+      </DrawnSecond>
     </Screen>
   );
 }

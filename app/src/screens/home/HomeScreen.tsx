@@ -6,6 +6,7 @@ import { ErrorNotice } from '../../components/Notice';
 import { PaymentNotice } from '../../components/PaymentNotice';
 import { Screen } from '../../components/Screen';
 import { TransactionsCard } from '../../components/TransactionsCard';
+import { useAccounts } from '../../hooks/resources';
 import { RATES_BACK_CHECK_MS } from '../../hooks/useRate';
 import { useRead } from '../../hooks/useRead';
 import { useOnline } from '../../state/connectivity';
@@ -17,20 +18,24 @@ import { WalletNotices } from './WalletNotices';
 
 const LATEST_COUNT = 5;
 
+/** Apart from Home, which would otherwise be drawn again whenever the user leaves it. */
+function AskUntilRatesAreBack(): ReactNode {
+  useRead(
+    'GET /accounts',
+    {},
+    { refetchOnMount: false, refetchInterval: useIsFocused() && RATES_BACK_CHECK_MS },
+  );
+  return null;
+}
+
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const focused = useIsFocused();
-  const accounts = useRead(
-    'GET /accounts',
-    {},
-    {
-      refetchInterval: ({ state }) => focused && online && state.data?.total === null && RATES_BACK_CHECK_MS,
-    },
-  );
+  const accounts = useAccounts();
 
   return (
     <Screen refreshable>
+      {online && accounts.data?.total === null && <AskUntilRatesAreBack />}
       <PaymentNotice />
       <WalletNotices />
       <FailedPayments />

@@ -4,17 +4,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, EmptyNote } from '../../components/Card';
 import { LinkInHeader } from '../../components/HeaderLink';
+import { MessageRow } from '../../components/MessageRow';
 import { MorePages } from '../../components/MorePages';
 import { ErrorNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Unloaded } from '../../components/Unloaded';
 import { useInbox } from '../../hooks/useInbox';
 import { usePages } from '../../hooks/usePages';
+import { useScreenfulFirst } from '../../hooks/useScreenfulFirst';
 import { useWrite } from '../../hooks/useWrite';
 import { useOnline } from '../../state/connectivity';
 import { useLanguage } from '../../state/language';
 import { dayText } from '../../text/dates';
-import { MessageRow } from '../../components/MessageRow';
 
 /** Each card's title with its messages: those that need the user, then the rest by day. */
 function groupsOf(t: TFunction, needingAction: Message[], all: Message[]): [string, Message[]][] {
@@ -30,10 +31,11 @@ function groupsOf(t: TFunction, needingAction: Message[], all: Message[]): [stri
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const { unread, needingAction } = useInbox();
+  const { unread, needingAction, newest } = useInbox();
   const pages = usePages('GET /messages', { language: useLanguage() });
   const markRead = useWrite('POST /messages/read');
-  const { items } = pages;
+  const items = pages.items ?? newest;
+  const drawn = useScreenfulFirst(items);
 
   return (
     <Screen refreshable>
@@ -44,7 +46,7 @@ export function InboxScreen(): ReactNode {
         onPress={() => markRead.run({ body: { ids: [], throughId: items?.[0]?.id } })}
       />
       <ErrorNotice error={markRead.error} />
-      {groupsOf(t, needingAction, items ?? []).map(([title, messages]) => (
+      {groupsOf(t, needingAction, drawn).map(([title, messages]) => (
         <Card key={title} list title={title}>
           {messages.map((message) => (
             <MessageRow key={message.id} message={message} />

@@ -1,26 +1,19 @@
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureRoot } from '../device/GestureRoot';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { restoreLanguage } from '../state/language';
+import { GestureRoot } from '../device/GestureRoot';
 import { colors, COLUMN_WIDTH } from '../theme';
-import { fontFiles } from '../theme/fontFiles';
 import { CrashGuard } from './CrashGuard';
 
-/** The fonts, the language and the phone-width column that everything is drawn in. */
+/** The phone-width column that everything is drawn in. */
 export function AppShell({ children }: PropsWithChildren): ReactNode {
-  const [fontsLoaded, fontError] = useFonts(fontFiles);
-  const [languageKnown, setLanguageKnown] = useState(false);
-  useEffect(() => void restoreLanguage().then(() => setLanguageKnown(true)), []);
-
   return (
     <GestureRoot style={styles.page}>
       <StatusBar style="light" />
       <View style={styles.column}>
         <SafeAreaProvider>
-          {languageKnown && (fontsLoaded || fontError !== null) && <CrashGuard>{children}</CrashGuard>}
+          <CrashGuard>{children}</CrashGuard>
         </SafeAreaProvider>
       </View>
     </GestureRoot>

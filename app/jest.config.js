@@ -1,5 +1,3 @@
-const { readdirSync, readFileSync } = require('node:fs');
-const path = require('node:path');
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const project = (platform) => ({
@@ -14,22 +12,4 @@ const project = (platform) => ({
   ),
 });
 
-/** The tests that ask which platform they are on, and those of the parts that differ by it. */
-function platformTests() {
-  const source = path.join(path.dirname(require.resolve('./package.json')), 'src');
-  return readdirSync(source, { recursive: true })
-    .filter((name) => /\.test\.tsx?$/.test(name))
-    .filter(
-      (name) =>
-        /^(device|navigation)\b/.test(name) ||
-        /\bPlatform\b/.test(readFileSync(path.join(source, name), 'utf8')),
-    )
-    .map((name) => `<rootDir>/src/${name.replaceAll(path.sep, '/')}`);
-}
-
-const android = {
-  ...project('android'),
-  ...(!process.env.TEST_BOTH_PLATFORMS && { testMatch: platformTests() }),
-};
-
-module.exports = { projects: [project('ios'), android], testTimeout: 60_000 };
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -4,13 +4,21 @@ import { ROOT } from '../run.js';
 import type { Stage } from './runStages';
 import { jest, npmScript, playwright, script, type Step, vitest } from './steps';
 
-/** They kill processes or fill memory, and take longer than all the other server tests together. */
+/** They sweep every route, live through many months, start and kill servers, or fill memory. */
 const LONG = [
-  'proofs/faults/**',
-  'proofs/release/backup.test.ts',
+  'proofs/{contract,faults,simulation}/**',
+  'proofs/release/{backup,nativeProjects}.test.ts',
+  'cli/src/{serve,processes/processes}.test.ts',
+  '**/fourteenMonths.test.ts',
   '**/kill*.test.ts',
   '**/sheets/limits.test.ts',
 ].map((files) => `--exclude=${files}`);
+
+/** A page costs ten times what a test under Jest does, so the other specs are left to `test:all`. */
+const MAIN_JOBS = ['journey', 'convert', 'billPaying', 'billPlans', 'employer', 'doubleTap'].map(
+  (name) => `e2e/${name}.spec.ts`,
+);
+const AS_IOS = '--selectProjects=ios';
 
 const inBrowser = (specs: string[] = []): Step[] => [
   script('buildWeb'),
@@ -19,7 +27,7 @@ const inBrowser = (specs: string[] = []): Step[] => [
 ];
 
 export function usualStages(): Stage[] {
-  return [[[script('buildCli'), vitest('server', LONG)], [jest([])], inBrowser()]];
+  return [[[script('buildCli'), vitest('server', LONG)], [jest([AS_IOS])], inBrowser(MAIN_JOBS)]];
 }
 
 export function allStages(): Stage[] {
@@ -31,7 +39,7 @@ export function allStages(): Stage[] {
     [[npmScript('lint')], [npmScript('build:native')], [npmScript('test:package'), npmScript('typecheck')]],
     // The long tests meet real time-outs, so they do not share the machine with a browser.
     [[vitest('server', []), onEmbedded]],
-    [[jest([], { TEST_BOTH_PLATFORMS: '1' })], inBrowser()],
+    [[jest([])], inBrowser()],
   ];
 }
 
@@ -52,10 +60,10 @@ export function changedStages(since = 'HEAD'): Stage[] {
   const specs = matching(/^e2e\/.*\.spec\.ts$/);
   return [
     [
-      folders.length > 0
-        ? [script('buildCli'), vitest('server', ['--passWithNoTests', ...folders, ...LONG])]
+      folders.length > 0 ? [script('buildCli'), vitest('server', ['--passWithNoTests', ...folders])] : [],
+      matching(/^(app|core)\//).length > 0
+        ? [jest([`--changedSince=${since}`, '--passWithNoTests', AS_IOS])]
         : [],
-      matching(/^(app|core)\//).length > 0 ? [jest([`--changedSince=${since}`, '--passWithNoTests'])] : [],
       specs.length > 0 ? inBrowser(['--pass-with-no-tests', ...specs]) : [],
     ],
   ];

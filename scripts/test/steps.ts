@@ -48,7 +48,7 @@ export function vitest(name: string, args: string[], env: Record<string, string>
   };
 }
 
-export function jest(args: string[], env: Record<string, string> = {}): Step {
+export function jest(args: string[]): Step {
   return {
     name: 'app',
     cwd: APP_FOLDER,
@@ -56,7 +56,6 @@ export function jest(args: string[], env: Record<string, string> = {}): Step {
       ...[inPackage('jest', 'bin/jest.js'), `--maxWorkers=${workers(0.5)}`],
       ...['--json', `--outputFile=${report}`, ...args],
     ],
-    env: () => env,
     count: countLikeJest,
   };
 }

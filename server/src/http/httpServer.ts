@@ -35,8 +35,10 @@ export async function buildHttpServer(
   app.setNotFoundHandler((_request, reply) => sendRefusal(reply, new Refusal('NOT_FOUND')));
   controlTraffic(app, services.context, metrics, leaving);
 
-  const openApi = JSON.stringify(openApiDocument());
-  app.get('/openapi.json', (_request, reply) => reply.type('application/json').send(openApi));
+  let openApi: string | undefined;
+  app.get('/openapi.json', (_request, reply) =>
+    reply.type('application/json').send((openApi ??= JSON.stringify(openApiDocument()))),
+  );
 
   limitUploads(app, services.payroll);
   await registerApi(app, services.handlers, services.auth.sessions);

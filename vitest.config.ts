@@ -6,6 +6,8 @@ export default defineConfig({
     globalSetup: 'testkit/src/vitest/globalSetup.ts',
     // Loading the server and PGlite again for each file would take longer than most files' tests.
     isolate: false,
+    // Optimizing PGlite's WebAssembly costs more than it saves in a test.
+    execArgv: ['--liftoff-only'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -1,10 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 import permissions from './src/locales/en/permissions.json';
 
 const PAGE_COLOR = '#050816';
 const APP_ID = 'com.payrollwallet.app';
 /** Raise it for each upload to a store. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 // Expo applies the base URL to native asset paths too, so only a web export gets it.
 const exportsWeb = process.argv.some((argument) => /^(--platform=)?web$/.test(argument));
@@ -12,7 +13,7 @@ const exportsWeb = process.argv.some((argument) => /^(--platform=)?web$/.test(ar
 const config: ExpoConfig = {
   name: 'Payroll Wallet',
   slug: 'payroll-wallet',
-  version: '1.0.0',
+  version,
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE_COLOR,

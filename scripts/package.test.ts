@@ -111,6 +111,17 @@ test('takes wages, converts them, pays a bill in Mexico, and keeps it all over a
   );
 });
 
+test('sets part of a wage aside by a plan', async () => {
+  const ana = await backstage.newUser();
+  const { id: toAccountId } = await ana.call('POST /sub-accounts', {
+    body: { name: 'Rent', currency: 'USD' },
+  });
+  await ana.call('POST /plans', { body: { kind: 'payday', toAccountId, percent: 30 } });
+  await backstage.payWages(ana, 50_000);
+  await until('the plan has run', async () => (await ana.balances()).Rent > 0);
+  assert.deepEqual(await ana.balances(), { USD: 35_000, Rent: 15_000 });
+});
+
 test("runs the operator's commands on the stopped sandbox, and loads the real server", async () => {
   await stopSandbox?.();
   const run = (...args: string[]) =>

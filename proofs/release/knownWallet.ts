@@ -4,7 +4,7 @@ import { type Answer, type Backstage, bodyOf, type Call, send, until, type User 
 
 /** Worked out by hand from the steps below, at MXN 18.00 to the dollar. */
 const BALANCES = { USD: 668_01, MXN: 1782_00, Rent: 150_00 };
-const READS = ['/me', '/card', '/payees', '/requests', '/alerts', '/transactions'];
+const READS = ['/me', '/card', '/payees', '/requests', '/alerts', '/transactions', '/plans', '/cases'];
 
 /** What one wallet showed through the API, for a copy of its database to show again. */
 export interface KnownWallet {
@@ -80,13 +80,23 @@ async function convertSaveAndRemit(user: User): Promise<void> {
   );
 }
 
-/** Makes a wallet with every kind of transaction, a pending bill, an open request, a session and stored keys. */
+/** None of them moves money before the next wage or a far better rate. */
+async function planAndReport(user: User): Promise<void> {
+  const target = { fromAccountId: user.mainAccountId, amountMinor: 50_00, targetRate: '19.5' };
+  await user.call('POST /plans', { body: { kind: 'targetRate', toCurrency: 'MXN', ...target } });
+  await user.call('POST /plans', { body: { kind: 'payday', toCurrency: 'MXN', percent: 10 } });
+  const [conversion] = await user.transactions('fx');
+  await user.call('POST /cases', { body: { transactionId: conversion?.id, reason: 'wrongAmount' } });
+}
+
+/** Makes a wallet with every kind of transaction, plans, a case, a pending bill, an open request, a session and stored keys. */
 export async function makeKnownWallet(backstage: Backstage): Promise<KnownWallet> {
   const user = await backstage.newUser({ usdMinor: 1000_00, name: 'Inés Núñez' });
   const friend = await backstage.newUser({ usdMinor: 100_00, name: 'Luis Pérez' });
   const { token } = user;
   await convertSaveAndRemit(user);
   await shop(backstage, user);
+  await planAndReport(user);
   const pendingBill = { id: await payBills(backstage, user), amountMinor: 10_00 };
   const toUser = { to: user.phone, currency: 'USD', note: "Luis's share" };
   await friend.call('POST /transfers', { body: { ...toUser, amountMinor: 25_00 } });

@@ -13,8 +13,8 @@ const plan = z
   .object({
     operations: count.default(50_000),
     seed: z.string().default(String(Date.now())),
-    // The server works on lists of commands, so many groups at once are quicker than a few.
-    groups: count.max(2000).default(600),
+    // The server works on lists, so many groups are quicker than a few. Too many starve its time-outs.
+    groups: count.max(2000).default(100),
   })
   .parse(values);
 

@@ -60,7 +60,9 @@ export function changedStages(since = 'HEAD'): Stage[] {
   const specs = matching(/^e2e\/.*\.spec\.ts$/);
   return [
     [
-      folders.length > 0 ? [script('buildCli'), vitest('server', ['--passWithNoTests', ...folders])] : [],
+      folders.length > 0
+        ? [script('buildCli'), vitest('server', ['--passWithNoTests', ...folders, ...LONG])]
+        : [],
       matching(/^(app|core)\//).length > 0
         ? [jest([`--changedSince=${since}`, '--passWithNoTests', AS_IOS])]
         : [],

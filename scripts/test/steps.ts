@@ -40,7 +40,7 @@ export function vitest(name: string, args: string[], env: Record<string, string>
   return {
     name,
     args: (report) => [
-      ...[inPackage('vitest', 'vitest.mjs'), 'run', `--maxWorkers=${workers(0.75)}`],
+      ...[inPackage('vitest', 'vitest.mjs'), 'run', `--maxWorkers=${workers(1)}`],
       ...['--reporter=default', '--reporter=json', `--outputFile=${report}`, ...args],
     ],
     env: () => ({ TEST_BUILT_CLI: '1', ...env }),

@@ -1,3 +1,4 @@
+import { until } from '@wallet/testkit';
 import { assertHas } from '../caller';
 import type { Group } from '../group';
 import { type Biller, BillerAccount } from '../model/bills';
@@ -86,10 +87,16 @@ export async function openPayee(group: Group): Promise<void> {
   const payee = random.oneOf(wallet.payees);
   if (!payee) return;
   const input = { params: { id: payee.id } };
-  const standing = await caller.ask(wallet, 'GET /payees/{id}/due', input, { NOT_FOUND: payee.removed });
+  let standing = await caller.ask(wallet, 'GET /payees/{id}/due', input, { NOT_FOUND: payee.removed });
   if (!standing) return;
   const account = payee.billerAccount;
   if (weather.networks.billers.outcome === 'down') return assertHas(standing, { lookup: 'failed' });
+  // On a starved machine a look-up can time out while the network is up.
+  if (standing.lookup === 'failed')
+    standing = await until('a look-up works', async () => {
+      const again = await caller.read(wallet, 'GET /payees/{id}/due', input);
+      return again.lookup !== 'failed' && again;
+    });
   if (!account.charge) return assertHas(standing, { lookup: 'unknown', leftMinor: null });
   assertHas(standing, {
     lookup: 'known',

@@ -1,5 +1,6 @@
 import { errorBody, idempotencyKey, routes, type RouteSpec } from '@wallet/core/contract';
 import { z } from 'zod';
+import manifest from '../../package.json' with { type: 'json' };
 
 function schemaOf(schema: z.ZodType, io: 'input' | 'output'): z.core.JSONSchema.JSONSchema {
   const json = z.toJSONSchema(schema, { io });
@@ -49,7 +50,7 @@ export function openApiDocument(): object {
   const bearer = { type: 'http', scheme: 'bearer' };
   return {
     openapi: '3.1.0',
-    info: { title: 'Payroll Wallet API', version: '1.0.0' },
+    info: { title: 'Payroll Wallet API', version: manifest.version },
     paths,
     components: {
       schemas: { Error: schemaOf(errorBody, 'output') },

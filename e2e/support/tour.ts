@@ -98,6 +98,11 @@ async function movingMoney(tour: Tour) {
   await openFromHub(words.titles.Convert);
   await fill(words.convert.amountToPay, '100');
   await stop('convert', 'MXN 1,782.00');
+  await tap(startingWith(words.convert.target.open));
+  await stop('rate', words.convert.target.tell);
+  await app.back();
+  await tap(startingWith(words.convert.payday.open));
+  await stop('payday', words.convert.payday.take);
 
   await app.open(luis, { language });
   await openFromHub(words.titles.Send);

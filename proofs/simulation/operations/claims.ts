@@ -4,8 +4,8 @@ import type { Group } from '../group';
 import { DAY } from '../model/calendar';
 import type { Wallet } from '../model/wallet';
 
-/** Fewer than the throttles on enrolling allow. */
-const TRIES_A_DAY = 4;
+/** Fewer than the throttles on enrolling allow, though each be sent twice at once and count double. */
+const TRIES_A_DAY = 2;
 
 /** A coworker gives the right details, with another phone. */
 async function dispute(group: Group, wallet: Wallet): Promise<void> {

@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
-import { batched } from './batcher';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { batched, UNHURRIED } from './batcher';
 
 test('calls made together share a list, and a bad one fails alone', async () => {
   const lists = [];
@@ -45,4 +45,17 @@ test('a list that is stuck gives its lane to the next', async () => {
   void read('stuck');
   await expect.poll(() => started).toEqual(['stuck']);
   expect(await read('next')).toBe('next');
+});
+
+test('unhurried calls that follow a list of several wait for each other', async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  const lists = [];
+  const run = batched(async (items) => (lists.push(items), items), UNHURRIED);
+  for (const items of [[1], [2, 3], [4], [5]]) {
+    items.forEach(run);
+    await vi.advanceTimersByTimeAsync(5);
+  }
+  await vi.advanceTimersByTimeAsync(40);
+  expect(lists).toEqual([[1], [2, 3], [4, 5]]);
 });

@@ -12,6 +12,8 @@ const LONGEST_WAIT_MS = 30_000;
 export interface BatchRules<Item> {
   /** How many lists may run at once. */
   lanes: number;
+  /** For work that no user waits on: while calls keep coming, it gathers them also with every lane free. */
+  unhurried?: true | undefined;
   /** No list overtakes another, however long that takes. */
   inOrder?: true;
   /** Items with the same owner never share a list. */
@@ -19,6 +21,8 @@ export interface BatchRules<Item> {
   /** Lists that run at once never share a resource. */
   resourcesOf?(item: Item): readonly string[];
 }
+
+export const UNHURRIED: BatchRules<unknown> = { lanes: 1, unhurried: true };
 
 interface Waiting<Item, Result> {
   item: Item;
@@ -40,6 +44,7 @@ export function batched<Item, Result>(
   let queue: Entry[] = [];
   let freeLanes = rules.lanes;
   let stuckLists = 0;
+  let gathersUntilMs = 0;
   let starting: NodeJS.Immediate | undefined;
   let gathering: NodeJS.Timeout | undefined;
   const held = new Set<string>();
@@ -88,6 +93,7 @@ export function batched<Item, Result>(
     const resources = rules.resourcesOf ? list.map(({ item }) => item).flatMap(rules.resourcesOf) : [];
     for (const resource of resources) held.add(resource);
     freeLanes -= 1;
+    if (rules.unhurried && list.length > 1) gathersUntilMs = performance.now() + LONGEST_GATHERING_MS;
     let isStuck = false;
     const patience = setTimeout(() => {
       if (rules.inOrder || stuckLists === MOST_STUCK) return;
@@ -108,8 +114,9 @@ export function batched<Item, Result>(
 
   function schedule(): void {
     if (freeLanes === 0 || queue.length === 0) return;
+    const isCalm = freeLanes === rules.lanes && performance.now() >= gathersUntilMs;
     // An immediate waits only for the requests that this turn of the event loop has already read.
-    if (freeLanes === rules.lanes || queue.length >= WORTH_A_LANE) starting ??= setImmediate(startList);
+    if (isCalm || queue.length >= WORTH_A_LANE) starting ??= setImmediate(startList);
     else gathering ??= setTimeout(startList, LONGEST_GATHERING_MS);
   }
 
@@ -124,9 +131,10 @@ export function batched<Item, Result>(
 export function batchedLookup<Row>(
   load: (keys: string[]) => Promise<Row[]>,
   keyOf: (row: Row) => string,
+  rules?: BatchRules<string>,
 ): (key: string) => Promise<Row | undefined> {
   return batched(async (keys) => {
     const rows = new Map((await load(keys)).map((row) => [keyOf(row), row]));
     return keys.map((key) => rows.get(key));
-  });
+  }, rules);
 }

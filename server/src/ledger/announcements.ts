@@ -1,5 +1,5 @@
 import type { ChangedPart } from '@wallet/core/contract';
-import { batched } from '../db/batcher';
+import { batched, UNHURRIED } from '../db/batcher';
 import type { Database, Queryable } from '../db/database';
 
 /** Names a change and its owner. The server that holds the owner's socket reads the record itself. */
@@ -21,7 +21,7 @@ export function announcer(db: Queryable): (announcements: Announcement[]) => Pro
       payloads,
     ]);
     return [];
-  });
+  }, UNHURRIED);
 }
 
 export function hearAnnouncements(

@@ -32,6 +32,8 @@ export interface CommandKind<Input extends Command, State, Result> {
   wallets?(command: Input): readonly string[];
   /** Decides with whichever of its wallets are free (`books.holds`), and so never waits for one. */
   takesFreeWallets?: true;
+  /** No user waits on it, so in a rush its lists may gather for longer. */
+  unhurried?: true;
   /** Runs on the connections that are kept for card approvals. */
   reserved?: true;
   /** Reads what the whole list needs, after the wallets are locked. */
@@ -98,6 +100,7 @@ export class MoneyPath {
     const share = this.shares[kind.reserved ? 'reserved' : 'usual'];
     const inList = batched((commands: Input[]) => this.commitList(share.db, kind, commands, walletsOf), {
       lanes: LANES,
+      unhurried: kind.unhurried,
       ownerOf: (command) => command.actorId,
       resourcesOf: walletsOf,
     });

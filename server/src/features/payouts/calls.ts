@@ -1,6 +1,6 @@
 // Who may call the network about a payout, and when. Whoever sets `calling_until` has the one call until then.
 import type { TransactionStatus } from '@wallet/core/contract';
-import { batched } from '../../db/batcher';
+import { batched, UNHURRIED } from '../../db/batcher';
 import type { Queryable } from '../../db/database';
 import type { TransactionDetails } from '../../ledger/transactions';
 import { USUAL_TIMEOUT_MS } from '../../providers/providerClient';
@@ -66,7 +66,7 @@ export class PayoutCalls {
     if (changed.length > 0)
       this.context.announce(changed.map(({ id, userId }) => [userId, 'transaction.updated', id]));
     return accepted.map(({ id }) => marked.has(id));
-  });
+  }, UNHURRIED);
 
   readonly release = batched<string, void>((ids) =>
     this.db.query(`update payouts set calling_until = null where id = any (array(${UNLOCKED}))`, [ids]),

@@ -1,6 +1,6 @@
 import type { Transaction } from '@wallet/core/contract';
 import { id as idField } from '@wallet/core/contract';
-import { batchedLookup } from '../../db/batcher';
+import { batchedLookup, UNHURRIED } from '../../db/batcher';
 import type { Queryable } from '../../db/database';
 import type { Job } from '../../jobs';
 import type { Books } from '../../ledger/books';
@@ -40,6 +40,7 @@ export class PayoutLifecycle {
         [ids],
       ),
     ({ id }) => id,
+    UNHURRIED,
   );
   private readonly record: Execute<Reporting, void>;
   private readonly markCancelling: Execute<PayoutCommand, boolean>;
@@ -53,6 +54,7 @@ export class PayoutLifecycle {
     money.wakeAfter(payouts.insert, this.worker);
 
     this.record = money.define({
+      unhurried: true,
       load: (tx, commands: Reporting[]) => {
         const refunded = commands.filter(({ report }) => !['pending', 'completed'].includes(report.status));
         const userIds = refunded.map(({ actorId }) => actorId);

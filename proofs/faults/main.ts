@@ -23,7 +23,6 @@ async function thenStop<Result>(database: { stop(): Promise<void> }, work: Promi
 }
 
 async function troubles(): Promise<void> {
-  execFileSync(process.execPath, ['--import', 'tsx', 'scripts/buildCli.ts'], { cwd: ROOT, stdio: 'inherit' });
   const postgres = await startPostgres(requirePostgres(), [
     'max_connections = 300',
     'shared_buffers = 512MB',
@@ -44,6 +43,7 @@ async function kills(): Promise<void> {
     outages: size >= 1,
     serverKills: Math.ceil(50 * size),
     databaseKills: Math.ceil(5 * size),
+    serving: { built: true, env: { PROCESSES: '2' } },
     onFault: (name) => console.log(`${seconds()} s: ${name}`),
   });
   console.table(await thenStop(cluster, run));
@@ -57,5 +57,6 @@ if (!(size > 0 && size <= 1) || names.some((name) => name !== 'kills' && !(name 
   console.error(`Names: kills; troubles, which is all of ${Object.keys(TROUBLES).join(', ')}`);
   process.exit(1);
 }
+execFileSync(process.execPath, ['--import', 'tsx', 'scripts/buildCli.ts'], { cwd: ROOT, stdio: 'inherit' });
 if (names.some((name) => name in TROUBLES)) await troubles();
 if (names.includes('kills')) await kills();

@@ -3,6 +3,7 @@ import type { Transaction } from '@wallet/core/contract';
 import {
   Backstage,
   type Deployment,
+  type ServeOptions,
   type ServeProcess,
   startDeployment,
   startServe,
@@ -20,6 +21,8 @@ import { judge } from './verdict';
 export interface FaultPlan extends LoadPlan {
   serverKills: number;
   databaseKills: number;
+  /** How the servers are started. */
+  serving?: Pick<ServeOptions, 'built' | 'env'>;
   onFault?(name: string): void;
 }
 
@@ -128,5 +131,6 @@ async function runOn(
 /** Two servers on one PostgreSQL, under load and faults. Throws if money or an event went astray. */
 export async function runServerFaults(cluster: Cluster, plan: FaultPlan): Promise<Record<string, number>> {
   const deployment = await startDeployment(cluster.url);
+  Object.assign(deployment.options, plan.serving);
   return runOn(cluster, deployment, plan).finally(() => deployment.close());
 }

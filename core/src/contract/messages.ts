@@ -27,7 +27,7 @@ export const messageRoutes = {
     summary: "The inbox, newest first, in the user's language unless another is given",
     query: z.object({ ...page, language: field.language.optional() }),
     reply: field.listOf(message).extend({
-      unread: z.int(),
+      unread: z.int().describe('Among the latest 1,000'),
       needingAction: z.array(message).describe('The newest that need action, whatever page they are on'),
     }),
   },

@@ -14,6 +14,8 @@ import { type MessageRow, messages } from './tables';
 import type { MessageWording } from './wording';
 
 const MOST_AT_ONCE = 50;
+/** Home asks for the unread count, so it must not grow with a long history. */
+const COUNTED = 1000;
 const OWN = 'user_id = $1 and kind = any ($2::text[])';
 const UNREAD_FAILURE = `kind = 'paymentFailed' and not read`;
 
@@ -72,7 +74,8 @@ export function messageRoutes(
           [...own, now],
         ),
         db.query<{ unread: number }>(
-          `select count(*)::integer as unread from messages where ${OWN} and not read`,
+          `select count(*)::integer as unread
+           from (select read from messages where ${OWN} order by seq desc limit ${COUNTED}) as newest where not read`,
           own,
         ),
       ]);

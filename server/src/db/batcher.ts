@@ -2,7 +2,7 @@ import { DatabaseUnavailable } from './database';
 
 const MAX_LIST = 256;
 /** Short lists cost more per item. While one list is under way, the next waits a moment for this many. */
-const WORTH_A_LANE = 32;
+const WORTH_A_LANE = 24;
 const LONGEST_GATHERING_MS = 40;
 /** A list that takes this long gives its lane to the next. So many may, or a slow database would get ever more. */
 const STUCK_AFTER_MS = 1000;

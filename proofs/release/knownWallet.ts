@@ -117,8 +117,9 @@ export async function makeKnownWallet(backstage: Backstage): Promise<KnownWallet
   );
   const reads: KnownWallet['reads'] = {};
   for (const path of READS) reads[path] = bodyOf(await send(backstage.url, { route: `GET ${path}`, token }));
-  // A payee's standing follows the network's look-ups, and so is not something stored for good.
-  for (const payee of (reads['/payees'] as { items: { standing?: unknown }[] }).items) delete payee.standing;
+  // These follow the network's look-ups and the rate feed, and so are not stored for good.
+  for (const [path, field] of Object.entries({ '/payees': 'standing', '/plans': 'estimate' }))
+    for (const item of (reads[path] as { items: Record<string, unknown>[] }).items) delete item[field];
   const recordedAt = new Date().toISOString();
   return {
     recordedAt,

@@ -25,10 +25,7 @@ interface Count {
   resetsAt: Date;
 }
 
-/** The hits that one server may still admit without asking. `hits` is the last total that it saw. */
-type Allowance = Count & { left: number };
-
-const HITS_AT_ONCE = 20;
+const HITS_AHEAD = 20;
 const COUNT_WITHIN_MS = 2000;
 const keyOf = (rule: ThrottleRule, subject: string): string => `${rule.name}:${subject}`;
 
@@ -40,7 +37,8 @@ export function tooManyUntil(until: Date, now: Date): Refusal {
 /** Counts in the database, so that a limit holds across servers. */
 export class Throttles {
   private readonly count = batched((hits: Hits[]) => this.countAll(hits));
-  private readonly allowances = new Map<string, Allowance>();
+  /** Hits that this server has counted ahead and not yet used. */
+  private readonly countedAhead = new Map<string, Count & { left: number }>();
   private readonly counting = new Map<string, Promise<void>>();
 
   constructor(
@@ -55,15 +53,15 @@ export class Throttles {
   }
 
   /**
-   * Like `take`, for a limit that every call meets. A window's first hits are counted only if more follow, and the
-   * rest several at once, so most need no query. Each further server can shift the limit by that many.
+   * Like `take`, for a limit that every call meets: it counts several hits at once, so most need no query.
+   * What one server has counted ahead, another cannot use.
    */
   async takeOften(rule: ThrottleRule, subject: string): Promise<void> {
     const key = keyOf(rule, subject);
     for (;;) {
-      const allowance = this.allowanceOf(rule, key);
-      if (allowance.left > 0) return void (allowance.left -= 1);
-      const counting = this.counting.get(key) ?? this.renew(rule, allowance);
+      const ahead = this.countedAhead.get(key);
+      if (ahead && ahead.left > 0 && ahead.resetsAt > this.clock.now()) return void (ahead.left -= 1);
+      const counting = this.counting.get(key) ?? this.countAhead(rule, key);
       this.counting.set(key, counting);
       await counting;
     }
@@ -78,32 +76,28 @@ export class Throttles {
 
   async forgetOld(): Promise<void> {
     const now = this.clock.now();
-    for (const [key, { resetsAt }] of this.allowances) if (resetsAt <= now) this.allowances.delete(key);
+    for (const [key, { resetsAt }] of this.countedAhead) if (resetsAt <= now) this.countedAhead.delete(key);
     await deleteInBatches(this.db, 'throttles', 'resets_at <= $1', [now]);
   }
 
-  private allowanceOf({ windowMs }: ThrottleRule, key: string): Allowance {
-    const [held, now] = [this.allowances.get(key), this.clock.now()];
-    if (held && held.resetsAt > now) return held;
-    const first = { key, hits: 0, resetsAt: later(now, windowMs), left: HITS_AT_ONCE };
-    this.allowances.set(key, first);
-    return first;
-  }
-
-  private async renew({ limit }: ThrottleRule, used: Allowance): Promise<void> {
-    const { key, resetsAt } = used;
-    const hits = used.hits === 0 ? 2 * HITS_AT_ONCE : HITS_AT_ONCE;
-    const windowMs = resetsAt.getTime() - this.clock.now().getTime();
-    const count = await within(COUNT_WITHIN_MS, this.count({ key, hits, windowMs }))
+  private async countAhead({ limit, windowMs }: ThrottleRule, key: string): Promise<void> {
+    const count = await within(COUNT_WITHIN_MS, this.count({ key, hits: HITS_AHEAD, windowMs }))
       .catch((error: unknown) => {
-        // While the database takes no writes, each server counts alone, so that reads are still answered.
-        if (error instanceof DatabaseUnavailable) return { key, hits: used.hits + hits, resetsAt };
+        if (error instanceof DatabaseUnavailable) return this.countHere(key, windowMs);
         throw error;
       })
       .finally(() => this.counting.delete(key));
-    const left = Math.min(HITS_AT_ONCE, limit - (count.hits - HITS_AT_ONCE));
-    this.allowances.set(key, { ...count, left });
+    const left = Math.min(HITS_AHEAD, limit - (count.hits - HITS_AHEAD));
     if (left <= 0) throw tooManyUntil(count.resetsAt, this.clock.now());
+    this.countedAhead.set(key, { ...count, left });
+  }
+
+  /** While the database takes no writes, each server counts alone, so that reads are still answered. */
+  private countHere(key: string, windowMs: number): Count {
+    const [last, now] = [this.countedAhead.get(key), this.clock.now()];
+    return last && last.resetsAt > now
+      ? { ...last, hits: last.hits + HITS_AHEAD }
+      : { key, hits: HITS_AHEAD, resetsAt: later(now, windowMs) };
   }
 
   private async countAll(hits: Hits[]): Promise<Count[]> {

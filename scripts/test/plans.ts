@@ -14,6 +14,9 @@ const LONG = [
   '**/sheets/limits.test.ts',
 ].map((files) => `--exclude=${files}`);
 
+/** Of the machine's cores. They meet real time-outs, so they leave room for their databases and processes. */
+const LONG_SHARE = 0.75;
+
 /** A page costs ten times what a test under Jest does, so the other specs are left to `test:all`. */
 const MAIN_JOBS = ['journey', 'convert', 'billPaying', 'billPlans', 'employer', 'doubleTap'].map(
   (name) => `e2e/${name}.spec.ts`,
@@ -32,13 +35,14 @@ export function usualStages(): Stage[] {
 
 export function allStages(): Stage[] {
   const onEmbedded = vitest('server, embedded', ['server/src/features', ...LONG], {
-    TEST_ENGINE: 'embedded',
+    env: { TEST_ENGINE: 'embedded' },
+    share: LONG_SHARE,
   });
   return [
     // Packing also builds the command and the web app, so it ends before any test uses them.
     [[npmScript('lint')], [npmScript('build:native')], [npmScript('test:package'), npmScript('typecheck')]],
-    // The long tests meet real time-outs, so they do not share the machine with a browser.
-    [[vitest('server', []), onEmbedded]],
+    // Nor do the long tests share the machine with a browser.
+    [[vitest('server', [], { share: LONG_SHARE }), onEmbedded]],
     [[jest([])], inBrowser()],
   ];
 }

@@ -36,11 +36,11 @@ export function script(name: string): Step {
 }
 
 /** Needs `buildCli` first: the built command starts in a third of the time. */
-export function vitest(name: string, args: string[], env: Record<string, string> = {}): Step {
+export function vitest(name: string, args: string[], { env = {}, share = 1 } = {}): Step {
   return {
     name,
     args: (report) => [
-      ...[inPackage('vitest', 'vitest.mjs'), 'run', `--maxWorkers=${workers(1)}`],
+      ...[inPackage('vitest', 'vitest.mjs'), 'run', `--maxWorkers=${workers(share)}`],
       ...['--reporter=default', '--reporter=json', `--outputFile=${report}`, ...args],
     ],
     env: () => ({ TEST_BUILT_CLI: '1', ...env }),

@@ -1,4 +1,5 @@
 import type { Message, NewPlan, Payee, Plan, PlanRun } from '@wallet/core/contract';
+import { decimalText } from '@wallet/core/money';
 import { type Backstage, payeeAt, until, type User } from '@wallet/testkit';
 import { Scene } from '@wallet/testkit/vitest';
 import { addBusinessDays, addDays, atHour } from '../../../calendar';
@@ -108,7 +109,7 @@ export class Planner {
   /** A run of this one wage. */
   async earn(usdMinor: number, payDate?: string): Promise<void> {
     const date = payDate ?? operatorDay(await this.backstage.now());
-    const file = `Employee ID,Net Pay\n${this.user.employeeId},${(usdMinor / 100).toFixed(2)}\n`;
+    const file = `Employee ID,Net Pay\n${this.user.employeeId},${decimalText(usdMinor, 2)}\n`;
     await this.backstage.post({ kind: 'payroll', payDate: date }, file);
   }
 }
